@@ -1,0 +1,40 @@
+import { getFeatureKind, type FeatureKind, type NewFeature } from '../model/feature';
+import type { Geometry, Position } from '../model/geometry';
+import { getBounds } from './bounds';
+import { containsPosition, getNearestPoint } from './nearestPoint';
+import { getDistanceM, METERS_PER_DEGREE, RADIANS_PER_DEGREE } from './sphere';
+
+// Smaller targets rank first; otherwise a point inside a perimeter could not be selected.
+const RANK_BY_KIND: Record<FeatureKind, number> = { waypoint: 0, symbol: 0, line: 1, polygon: 2 };
+
+function isNearBounds(geometry: Geometry, [lon, lat]: Position, toleranceM: number): boolean {
+  const [west, south, east, north] = getBounds(geometry);
+  const latMargin = toleranceM / METERS_PER_DEGREE;
+  const lonMargin = latMargin / Math.cos(lat * RADIANS_PER_DEGREE);
+  return (
+    lon >= west - lonMargin &&
+    lon <= east + lonMargin &&
+    lat >= south - latMargin &&
+    lat <= north + latMargin
+  );
+}
+
+/** The features that contain `position` or are within `toleranceM` of it, best match first. */
+export function findFeaturesAt<Candidate extends NewFeature>(
+  features: Iterable<Candidate>,
+  position: Position,
+  toleranceM: number,
+): Candidate[] {
+  return [...features]
+    .filter((feature) => isNearBounds(feature.geometry, position, toleranceM))
+    .map((feature) => ({
+      feature,
+      rank: RANK_BY_KIND[getFeatureKind(feature)],
+      distanceM: getDistanceM(position, getNearestPoint(feature.geometry, position)),
+    }))
+    .filter(
+      (hit) => hit.distanceM <= toleranceM || containsPosition(hit.feature.geometry, position),
+    )
+    .sort((a, b) => a.rank - b.rank || a.distanceM - b.distanceM)
+    .map((hit) => hit.feature);
+}

@@ -1,0 +1,11 @@
+import * as v from 'valibot';
+import { expect, test } from 'vitest';
+import { inviteCodeSchema } from './inviteCode';
+
+test.each(['K7QM4XHP', 'k7qm 4xhp', ' K7QM-4XHP\n'])('normalizes the code %j', (text) => {
+  expect(v.parse(inviteCodeSchema, text)).toBe('K7QM4XHP');
+});
+
+test.each(['K7QM4XH', 'K7QM4XHPP', 'K7QM4XH0'])('rejects the code %j', (text) => {
+  expect(v.safeParse(inviteCodeSchema, text).success).toBe(false);
+});

@@ -1,0 +1,96 @@
+import * as v from 'valibot';
+import { defineEndpoint } from '../api/endpoint';
+import { accountSchema } from '../model/account';
+import { featureFieldsSchema, featureRecordSchema } from '../model/feature';
+import { incidentFieldsSchema, incidentRecordSchema } from '../model/incident';
+import { memberSchema } from '../model/member';
+import { counterSchema, idSchema, timestampSchema } from '../model/primitives';
+import { MAX_PAGE_LENGTH } from './paging';
+
+const MAX_REQUEST_BYTES = 40 * 1024 * 1024;
+
+const changeEntries = {
+  changeId: idSchema,
+  /** The last server version that the device had applied when the edit began. */
+  baseVersion: counterSchema,
+  /** The changes that the device had applied on top of `baseVersion`. */
+  baseChangeIds: v.array(idSchema),
+  updatedAt: timestampSchema,
+};
+
+const featureChangeSchema = v.object({
+  type: v.literal('feature'),
+  ...changeEntries,
+  featureId: idSchema,
+  incidentId: v.nullable(idSchema),
+  fields: v.partial(featureFieldsSchema),
+});
+
+const incidentChangeSchema = v.object({
+  type: v.literal('incident'),
+  ...changeEntries,
+  incidentId: idSchema,
+  fields: v.partial(incidentFieldsSchema),
+});
+
+/** One saved edit. `fields` holds every field for a create, and the changed ones otherwise. */
+export const changeSchema = v.variant('type', [featureChangeSchema, incidentChangeSchema]);
+
+export type Change = v.InferOutput<typeof changeSchema>;
+export type FeatureChange = v.InferOutput<typeof featureChangeSchema>;
+export type IncidentChange = v.InferOutput<typeof incidentChangeSchema>;
+
+const cursorSchema = v.object({
+  /** The last sequence number pulled per scope: an incident id, or the user id for the personal map. */
+  sequences: v.record(idSchema, counterSchema),
+});
+
+export type SyncCursor = v.InferOutput<typeof cursorSchema>;
+
+export const INITIAL_CURSOR: SyncCursor = { sequences: {} };
+
+const serverChangeSchema = v.variant('type', [
+  v.object({ type: v.literal('feature'), record: featureRecordSchema }),
+  v.object({ type: v.literal('incident'), record: incidentRecordSchema }),
+  v.object({ type: v.literal('member'), record: memberSchema }),
+]);
+
+export type ServerChange = v.InferOutput<typeof serverChangeSchema>;
+
+const rejectionSchema = v.object({
+  changeId: idSchema,
+  /** A change rejected with `subscription_required` stays in the outbox. */
+  reason: v.picklist(['invalid', 'forbidden', 'archived', 'not_found', 'subscription_required']),
+});
+
+export type Rejection = v.InferOutput<typeof rejectionSchema>;
+export type RejectionReason = Rejection['reason'];
+
+const syncRequestSchema = v.object({
+  since: cursorSchema,
+  // The server applies `changeSchema` to each item, so that an invalid one is rejected alone.
+  changes: v.pipe(v.array(v.looseObject({ changeId: idSchema })), v.maxLength(MAX_PAGE_LENGTH)),
+  clientTime: timestampSchema,
+});
+
+export type SyncRequest = v.InferOutput<typeof syncRequestSchema>;
+
+const syncResponseSchema = v.object({
+  /** One page of pulled rows, plus the current row for each change in the request. */
+  serverChanges: v.array(serverChangeSchema),
+  /** Every change in the request that is not listed here is acknowledged. */
+  rejected: v.array(rejectionSchema),
+  cursor: cursorSchema,
+  hasMore: v.boolean(),
+  account: accountSchema,
+});
+
+export type SyncResponse = v.InferOutput<typeof syncResponseSchema>;
+
+export const syncEndpoint = defineEndpoint({
+  path: '/sync',
+  requestSchema: syncRequestSchema,
+  responseSchema: syncResponseSchema,
+  errorStatuses: {},
+  maxRequestBytes: MAX_REQUEST_BYTES,
+});

@@ -1,0 +1,110 @@
+import type { CommonErrorCode } from '../api/endpoint';
+import type { Result } from '../result';
+import { getRetryDelayMs } from '../time/backoff';
+import type { Clock } from '../time/clock';
+import type { Change, SyncCursor, SyncRequest, SyncResponse } from './protocol';
+
+export interface SyncStore {
+  readCursor: () => Promise<SyncCursor>;
+  /** The oldest outbox entries that fit in one request; empty while sync is paused. */
+  readOutboxPage: () => Promise<Change[]>;
+  /** Applies `response`, clears the settled `sentChanges` and stores the cursor, atomically. */
+  applyResponse: (sentChanges: Change[], response: SyncResponse) => Promise<void>;
+}
+
+export type SyncStatus =
+  { phase: 'idle' | 'syncing' } | { phase: 'failed'; error: CommonErrorCode | 'storage_error' };
+
+export interface SyncEngineOptions {
+  store: SyncStore;
+  clock: Clock;
+  sendRequest: (
+    request: SyncRequest,
+    signal: AbortSignal,
+  ) => Promise<Result<SyncResponse, CommonErrorCode>>;
+  onStatusChange: (status: SyncStatus) => void;
+}
+
+/** Pushes the outbox and pulls server changes, with one request in flight at a time. */
+export class SyncEngine {
+  private currentRun: Promise<void> | null = null;
+  private abortController = new AbortController();
+  private isRequestNeeded = false;
+  private failureCount = 0;
+  private cancelRetry: (() => void) | null = null;
+
+  constructor(private readonly options: SyncEngineOptions) {}
+
+  /** Syncs until nothing is left or a request fails. Never rejects; a failure schedules a retry. */
+  requestSync(): Promise<void> {
+    this.isRequestNeeded = true;
+    this.currentRun ??= this.runSync();
+    return this.currentRun;
+  }
+
+  /** Cancels the request in flight and any retry. Nothing is written once this resolves. */
+  async cancelSync(): Promise<void> {
+    this.abortController.abort();
+    this.cancelRetry?.();
+    this.failureCount = 0;
+    await this.currentRun;
+  }
+
+  /** Syncs at once with the backoff reset, abandoning a request sent over a previous connection. */
+  async restartSync(): Promise<void> {
+    await this.cancelSync();
+    await this.requestSync();
+  }
+
+  private async runSync(): Promise<void> {
+    this.cancelRetry?.();
+    this.abortController = new AbortController();
+    const { signal } = this.abortController;
+    this.options.onStatusChange({ phase: 'syncing' });
+
+    const status = await this.exchangePages(signal).catch((): SyncStatus => ({
+      phase: 'failed',
+      error: 'storage_error',
+    }));
+
+    this.currentRun = null;
+    this.options.onStatusChange(status);
+    if (signal.aborted) return;
+    if (status.phase !== 'failed') {
+      if (this.isRequestNeeded) await this.requestSync();
+    } else if (status.error !== 'unauthorized') {
+      this.scheduleRetry();
+    }
+  }
+
+  private async exchangePages(signal: AbortSignal): Promise<SyncStatus> {
+    const { store, clock, sendRequest } = this.options;
+    let changes = await store.readOutboxPage();
+
+    while (this.isRequestNeeded || changes.length > 0) {
+      this.isRequestNeeded = false;
+      const since = await store.readCursor();
+      const result = await sendRequest({ since, changes, clientTime: clock.getTimeMs() }, signal);
+      if (signal.aborted) break;
+      if (!result.ok) return { phase: 'failed', error: result.error };
+
+      await store.applyResponse(changes, result.value);
+      this.failureCount = 0;
+      if (result.value.hasMore) this.isRequestNeeded = true;
+      // With a wrong clock, the store can still consider an expired entitlement valid.
+      const isPaused = result.value.rejected.some(
+        ({ reason }) => reason === 'subscription_required',
+      );
+      changes = isPaused ? [] : await store.readOutboxPage();
+    }
+    return { phase: 'idle' };
+  }
+
+  private scheduleRetry(): void {
+    this.failureCount += 1;
+    this.cancelRetry = this.options.clock.setTimer(
+      () => void this.requestSync(),
+      getRetryDelayMs(this.failureCount),
+    );
+  }
+}

@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    // `*.test.tsx` files and the phone's adapters run in Jest, under the iOS and Android presets.
+    include: ['**/*.test.ts'],
+    exclude: ['**/node_modules/**', 'apps/mobile/**'],
+    testTimeout: 30_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 10_000 } },
+  },
+});
