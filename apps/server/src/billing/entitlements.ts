@@ -1,0 +1,36 @@
+import { getCapabilities, type Capabilities } from '@wildland/core/access/capabilities';
+import { NO_ENTITLEMENT, type Entitlement } from '@wildland/core/model/entitlement';
+import type { ServerContext } from '../context';
+import type { Database } from '../db/database';
+import { publishEvent } from '../realtime/events';
+
+export async function readEntitlement(db: Database, userId: string): Promise<Entitlement> {
+  const row = await db
+    .selectFrom('entitlements')
+    .select(['status', 'productId', 'expiresAt'])
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return row ? { ...row, expiresAt: row.expiresAt?.getTime() ?? null } : NO_ENTITLEMENT;
+}
+
+export async function readCapabilities(
+  { db, clock }: ServerContext,
+  userId: string,
+): Promise<Capabilities> {
+  return getCapabilities(await readEntitlement(db, userId), clock.getTimeMs());
+}
+
+/** Stores the entitlement and makes the user's connected devices pull it. */
+export async function writeEntitlement(
+  db: Database,
+  userId: string,
+  { status, productId, expiresAt }: Entitlement,
+): Promise<void> {
+  const columns = { status, productId, expiresAt: expiresAt === null ? null : new Date(expiresAt) };
+  await db
+    .insertInto('entitlements')
+    .values({ userId, ...columns })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(columns))
+    .execute();
+  await publishEvent(db, { type: 'access-changed', userId });
+}

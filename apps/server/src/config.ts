@@ -1,0 +1,28 @@
+import * as v from 'valibot';
+
+const portSchema = v.pipe(v.string(), v.digits(), v.transform(Number), v.maxValue(65_535));
+
+const configSchema = v.object({
+  DATABASE_URL: v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL')),
+  HOST: v.optional(v.string(), '127.0.0.1'),
+  PORT: v.optional(portSchema, '4000'),
+  /** The address of the desktop app. Its origin is the only one that CORS allows. */
+  DESKTOP_APP_URL: v.pipe(v.string(), v.url()),
+  /** The number of reverse proxies in front of the server, for reading the client's IP address. */
+  TRUSTED_PROXY_COUNT: v.optional(v.pipe(v.string(), v.digits(), v.transform(Number)), '0'),
+  LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error', 'silent']), 'info'),
+});
+
+export type Config = v.InferOutput<typeof configSchema>;
+
+/** Validates environment variables. Throws an error that names each missing or invalid one. */
+export function parseConfig(environment: Record<string, string | undefined>): Config {
+  const result = v.safeParse(configSchema, environment, { abortPipeEarly: true });
+  if (result.success) return result.output;
+
+  const problems = result.issues.map((issue) => {
+    const problem = issue.input === undefined ? 'Required, but not set' : issue.message;
+    return `${String(v.getDotPath(issue))}: ${problem}`;
+  });
+  throw new Error(`Invalid configuration.\n${problems.join('\n')}`);
+}

@@ -1,0 +1,33 @@
+import type { ServerMessage } from '@wildland/core/api/realtimeMessages';
+import { sql } from 'kysely';
+import type { Database } from '../db/database';
+
+export const EVENT_CHANNEL = 'realtime_events';
+
+/** An event that every replica receives. PostgreSQL limits its JSON to 8,000 bytes. */
+export type ReplicaEvent =
+  | { type: 'room-message'; roomName: string; message: ServerMessage }
+  /** The user's sessions, memberships or entitlement changed, so their rooms must be reloaded. */
+  | { type: 'access-changed'; userId: string };
+
+/** The room of an incident, or of the user's personal map when `incidentId` is null. */
+export function getRoomName(incidentId: string | null, userId: string): string {
+  return incidentId === null ? `user:${userId}` : getIncidentRoomName(incidentId);
+}
+
+function getIncidentRoomName(incidentId: string): string {
+  return `incident:${incidentId}`;
+}
+
+/** Inside a transaction, the event is delivered on commit and discarded on rollback. */
+export async function publishEvent(db: Database, event: ReplicaEvent): Promise<void> {
+  await sql`SELECT pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(event)})`.execute(db);
+}
+
+export function publishIncidentChanged(db: Database, incidentId: string): Promise<void> {
+  return publishEvent(db, {
+    type: 'room-message',
+    roomName: getIncidentRoomName(incidentId),
+    message: { type: 'incident-changed', incidentId },
+  });
+}

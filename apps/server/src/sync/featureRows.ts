@@ -1,0 +1,60 @@
+import type { FeatureRecord } from '@wildland/core/model/feature';
+import { sql, type Selectable } from 'kysely';
+import type { Database } from '../db/database';
+import { reserveSequences } from './scopes';
+import type { SyncTables } from './syncTables';
+
+export type FeatureRow = Omit<Selectable<SyncTables['features']>, 'byteCount' | 'sequence'>;
+
+export async function readFeatureRows(db: Database, featureIds: string[]): Promise<FeatureRow[]> {
+  if (featureIds.length === 0) return [];
+  return db
+    .selectFrom('features')
+    .select(['featureId', 'scopeId', 'authorId', 'fields', 'version', 'updatedAt'])
+    .where('featureId', '=', sql<string>`any(${featureIds})`)
+    .execute();
+}
+
+/** Inserts or updates `rows`, giving each the scope's next sequence number. */
+export async function writeFeatureRows(
+  transaction: Database,
+  scopeId: string,
+  rows: FeatureRow[],
+): Promise<void> {
+  const firstSequence = await reserveSequences(transaction, scopeId, rows.length);
+  const values = rows.map((row, index) => ({
+    ...row,
+    fields: JSON.stringify(row.fields),
+    sequence: firstSequence + index,
+  }));
+  const { numInsertedOrUpdatedRows } = await transaction
+    .insertInto('features')
+    .values(values)
+    .onConflict((conflict) =>
+      conflict
+        .column('featureId')
+        .doUpdateSet((expression) => ({
+          fields: expression.ref('excluded.fields'),
+          version: expression.ref('excluded.version'),
+          sequence: expression.ref('excluded.sequence'),
+          updatedAt: expression.ref('excluded.updatedAt'),
+        }))
+        .where('features.scopeId', '=', scopeId),
+    )
+    .executeTakeFirst();
+  if (Number(numInsertedOrUpdatedRows) !== rows.length) {
+    throw new Error(`A feature id for scope ${scopeId} was concurrently created in another scope`);
+  }
+}
+
+/** Converts a row of a scope that `userId` can read. */
+export function toFeatureRecord(row: FeatureRow, userId: string): FeatureRecord {
+  return {
+    ...row.fields,
+    id: row.featureId,
+    incidentId: row.scopeId === userId ? null : row.scopeId,
+    authorId: row.authorId,
+    version: row.version,
+    updatedAt: row.updatedAt.getTime(),
+  };
+}

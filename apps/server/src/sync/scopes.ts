@@ -1,0 +1,63 @@
+import type { Database } from '../db/database';
+
+export interface Scope {
+  scopeId: string;
+  /** Null for the personal map. */
+  incidentId: string | null;
+  sequence: number;
+}
+
+/** Returns false when `scopeId` is already in use. */
+export async function createScope(db: Database, scopeId: string): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await db
+    .insertInto('scopes')
+    .values({ scopeId })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirst();
+  return numInsertedOrUpdatedRows === 1n;
+}
+
+/** Makes other writers to the scope wait until `transaction` ends. */
+export async function lockScope(transaction: Database, scopeId: string): Promise<void> {
+  await transaction
+    .selectFrom('scopes')
+    .select('scopeId')
+    .where('scopeId', '=', scopeId)
+    .forNoKeyUpdate()
+    .execute();
+}
+
+/**
+ * Reserves `count` consecutive sequence numbers and returns the first. The update holds the scope's
+ * row lock until `transaction` ends, so commit order equals sequence order and no pull skips a row.
+ */
+export async function reserveSequences(
+  transaction: Database,
+  scopeId: string,
+  count: number,
+): Promise<number> {
+  const { sequence } = await transaction
+    .updateTable('scopes')
+    .set((expression) => ({ sequence: expression('sequence', '+', count) }))
+    .where('scopeId', '=', scopeId)
+    .returning('sequence')
+    .executeTakeFirstOrThrow();
+  return sequence - count + 1;
+}
+
+/** The user's personal map and each incident they are a member of. */
+export async function listScopes(db: Database, userId: string): Promise<Scope[]> {
+  const rows = await db
+    .selectFrom('scopes')
+    .select(['scopeId', 'sequence'])
+    .where('scopeId', '=', userId)
+    .unionAll(
+      db
+        .selectFrom('memberships')
+        .innerJoin('scopes', 'scopeId', 'incidentId')
+        .select(['scopeId', 'scopes.sequence'])
+        .where('userId', '=', userId),
+    )
+    .execute();
+  return rows.map((row) => ({ ...row, incidentId: row.scopeId === userId ? null : row.scopeId }));
+}
