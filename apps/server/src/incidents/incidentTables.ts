@@ -1,5 +1,5 @@
 import type { IncidentFields } from '@wildland/core/model/incident';
-import type { Role } from '@wildland/core/model/member';
+import type { RemovalReason, Role } from '@wildland/core/model/member';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export interface IncidentTables {
@@ -11,11 +11,21 @@ export interface IncidentTables {
     sequence: number;
     updatedAt: Date;
   };
+  /** Current members only, so that no query can mistake a former member for one. */
   memberships: {
     incidentId: string;
     userId: string;
     role: Role;
     joinedAt: Generated<Date>;
+    sequence: number;
+  };
+  /** Ended memberships. A user has a row here or in `memberships` for an incident, never both. */
+  removals: {
+    incidentId: string;
+    userId: string;
+    reason: RemovalReason;
+    /** The incident's invite code when the membership ended. */
+    inviteCode: string;
     sequence: number;
   };
 }

@@ -14,6 +14,11 @@ export async function addMember(
     .values({ ...member, sequence })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+  await transaction
+    .deleteFrom('removals')
+    .where('incidentId', '=', member.incidentId)
+    .where('userId', '=', member.userId)
+    .execute();
   await publishIncidentChanged(transaction, member.incidentId);
 }
 

@@ -17,6 +17,17 @@ export const memberSchema = v.object({
 
 export type Member = v.InferOutput<typeof memberSchema>;
 
+/** An ended membership. `deleted` means that the owner deleted the incident. */
+export const removalSchema = v.object({
+  incidentId: idSchema,
+  userId: idSchema,
+  reason: v.picklist(['removed', 'left', 'deleted']),
+});
+
+export type Removal = v.InferOutput<typeof removalSchema>;
+
+export type RemovalReason = Removal['reason'];
+
 export function getMemberName(member: Pick<Member, 'displayName' | 'callsign'>): string {
   return member.callsign ?? member.displayName;
 }

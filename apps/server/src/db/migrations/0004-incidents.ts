@@ -17,4 +17,16 @@ export const incidentsSql = `
     PRIMARY KEY (incident_id, user_id)
   );
   CREATE INDEX ON memberships (user_id);
+  CREATE UNIQUE INDEX ON memberships (incident_id) WHERE role = 'owner';
+
+  -- user_id has no foreign key: other members' devices must learn of a deleted account too.
+  CREATE TABLE removals (
+    incident_id uuid REFERENCES incidents ON DELETE CASCADE,
+    user_id uuid,
+    reason text NOT NULL CHECK (reason IN ('removed', 'left', 'deleted')),
+    invite_code text NOT NULL,
+    sequence integer NOT NULL,
+    PRIMARY KEY (incident_id, user_id)
+  );
+  CREATE INDEX ON removals (user_id);
 `;
