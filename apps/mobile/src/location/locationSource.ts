@@ -1,0 +1,59 @@
+import type { LocationSource } from '@wildland/app/src/services/LocationSource';
+import { parseLocationFix } from '@wildland/core/location/locationFix';
+import { SECOND_MS } from '@wildland/core/time/durations';
+import * as Location from 'expo-location';
+import { backgroundLocation } from './backgroundLocation';
+import { getPermissionState } from './getPermissionState';
+
+/** On expo-location's scale from 0 (unusable) to 3 (high). */
+const MIN_COMPASS_ACCURACY = 2;
+
+export const locationSource: LocationSource = {
+  async getAccess() {
+    const [isServiceEnabled, foreground, background] = await Promise.all([
+      Location.hasServicesEnabledAsync(),
+      Location.getForegroundPermissionsAsync(),
+      Location.getBackgroundPermissionsAsync(),
+    ]);
+    return {
+      isServiceEnabled,
+      foreground: getPermissionState(foreground),
+      background: getPermissionState(background),
+      isPrecise:
+        foreground.ios?.accuracy !== 'reduced' && foreground.android?.accuracy !== 'coarse',
+    };
+  },
+
+  async requestPermission() {
+    await Location.requestForegroundPermissionsAsync();
+  },
+
+  async watchFixes(listener) {
+    const subscription = await Location.watchPositionAsync(
+      {
+        accuracy: Location.Accuracy.Highest,
+        timeInterval: SECOND_MS,
+        distanceInterval: 0,
+        // Android would prompt for network location, and start no GPS if the user declined.
+        mayShowUserSettingsDialog: false,
+      },
+      (location) => {
+        const fix = parseLocationFix(location);
+        if (fix) listener(fix);
+      },
+    );
+    return () => subscription.remove();
+  },
+
+  async watchCompass(listener) {
+    const subscription = await Location.watchHeadingAsync(({ magHeading, accuracy }) =>
+      listener({
+        magneticHeadingDeg: magHeading,
+        needsCalibration: accuracy < MIN_COMPASS_ACCURACY,
+      }),
+    );
+    return () => subscription.remove();
+  },
+
+  background: backgroundLocation,
+};

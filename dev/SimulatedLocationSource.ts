@@ -1,0 +1,133 @@
+import type {
+  BackgroundLocation,
+  BackgroundOptions,
+  BackgroundTask,
+  CompassReading,
+  LocationAccess,
+  LocationSource,
+  PermissionState,
+} from '@wildland/app/src/services/LocationSource';
+import { getBearingDeg, getDestination, getDistanceM } from '@wildland/core/geo/sphere';
+import { convertTrueToMagnetic, getDeclinationDeg } from '@wildland/core/location/declination';
+import type { LocationFix } from '@wildland/core/location/locationFix';
+import type { Position } from '@wildland/core/model/geometry';
+import type { Clock } from '@wildland/core/time/clock';
+import { SECOND_MS } from '@wildland/core/time/durations';
+
+type PermissionName = 'foreground' | 'background';
+
+const DEFAULT_ACCURACY_M = 4;
+
+/** A GPS, a compass and their permission dialogs, driven by the dev panel or by a test. */
+export class SimulatedLocationSource implements LocationSource {
+  access: LocationAccess = {
+    isServiceEnabled: true,
+    foreground: 'granted',
+    background: 'prompt',
+    isPrecise: true,
+  };
+  /** How the simulated user answers each permission dialog. */
+  permissionAnswers: Record<PermissionName, PermissionState> = {
+    foreground: 'granted',
+    background: 'granted',
+  };
+  /** Null while background updates are stopped. */
+  backgroundOptions: BackgroundOptions | null = null;
+  lastFix: LocationFix | null = null;
+
+  private readonly fixListeners = new Set<(fix: LocationFix) => void>();
+  private readonly compassListeners = new Set<(reading: CompassReading) => void>();
+  private lastReading: CompassReading | null = null;
+  private backgroundTask: BackgroundTask | undefined;
+  private cancelTimer: (() => void) | undefined;
+
+  constructor(private readonly clock: Clock) {}
+
+  getAccess = (): Promise<LocationAccess> => Promise.resolve({ ...this.access });
+
+  requestPermission = (): Promise<void> => this.answerPermissionDialog('foreground');
+
+  watchFixes = (listener: (fix: LocationFix) => void): Promise<() => void> => {
+    this.fixListeners.add(listener);
+    if (this.lastFix && this.canDeliverFixes()) listener(this.lastFix);
+    return Promise.resolve(() => void this.fixListeners.delete(listener));
+  };
+
+  watchCompass = (listener: (reading: CompassReading) => void): Promise<() => void> => {
+    this.compassListeners.add(listener);
+    if (this.lastReading) listener(this.lastReading);
+    return Promise.resolve(() => void this.compassListeners.delete(listener));
+  };
+
+  background: BackgroundLocation = {
+    defineTask: (task) => {
+      this.backgroundTask = task;
+    },
+    requestPermission: () => this.answerPermissionDialog('background'),
+    startUpdates: (options) => {
+      this.backgroundOptions = options;
+      return Promise.resolve();
+    },
+    stopUpdates: () => {
+      this.backgroundOptions = null;
+      return Promise.resolve();
+    },
+  };
+
+  isGpsRunning(): boolean {
+    return this.fixListeners.size > 0 || this.backgroundOptions !== null;
+  }
+
+  /** Emits one fix, and resolves once the background task, if it is running, has handled it. */
+  async setPosition(position: Position, overrides: Partial<LocationFix> = {}): Promise<void> {
+    const timeMs = this.clock.getTimeMs();
+    const fix = { position, accuracyM: DEFAULT_ACCURACY_M, courseDeg: null, timeMs, ...overrides };
+    this.lastFix = fix;
+    if (!this.canDeliverFixes()) return;
+
+    for (const listener of this.fixListeners) listener(fix);
+    if (this.backgroundOptions) await this.backgroundTask?.([fix]);
+  }
+
+  setCompassReading(reading: CompassReading): void {
+    this.lastReading = reading;
+    for (const listener of this.compassListeners) listener(reading);
+  }
+
+  /** Emits a fix every second along `route`, and then at its end, until `stopFixes` is called. */
+  walkRoute([position, ...waypoints]: [Position, ...Position[]], speedMps = 1.4): void {
+    this.stopFixes();
+    const [waypoint, ...laterWaypoints] = waypoints;
+    let remainingRoute: [Position, ...Position[]] = [position];
+    let courseDeg: number | null = null;
+    if (waypoint) {
+      courseDeg = getBearingDeg(position, waypoint);
+      remainingRoute =
+        getDistanceM(position, waypoint) <= speedMps
+          ? [waypoint, ...laterWaypoints]
+          : [getDestination(position, courseDeg, speedMps), ...waypoints];
+      const declinationDeg = getDeclinationDeg(position, this.clock.getTimeMs());
+      const magneticHeadingDeg = convertTrueToMagnetic(courseDeg, declinationDeg);
+      this.setCompassReading({ magneticHeadingDeg, needsCalibration: false });
+    }
+    void this.setPosition(position, { courseDeg });
+    this.cancelTimer = this.clock.setTimer(
+      () => this.walkRoute(remainingRoute, speedMps),
+      SECOND_MS,
+    );
+  }
+
+  /** Simulates the loss of the GPS signal. */
+  stopFixes(): void {
+    this.cancelTimer?.();
+  }
+
+  private canDeliverFixes(): boolean {
+    return this.access.isServiceEnabled && this.access.foreground === 'granted';
+  }
+
+  private answerPermissionDialog(name: PermissionName): Promise<void> {
+    if (this.access[name] === 'prompt') this.access[name] = this.permissionAnswers[name];
+    return Promise.resolve();
+  }
+}

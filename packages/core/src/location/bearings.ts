@@ -1,0 +1,26 @@
+import { normalizeBearingDeg } from '../geo/sphere';
+import type { Quantity } from '../units/quantities';
+
+export type NorthReference = 'true' | 'magnetic';
+
+const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
+
+function formatDegrees(bearingDeg: number): string {
+  return `${String(normalizeBearingDeg(Math.round(bearingDeg))).padStart(3, '0')}°`;
+}
+
+/** For a stat: "035°" with the unit "true" or "mag". */
+export function getBearingQuantity(bearingDeg: number, reference: NorthReference): Quantity {
+  return { value: formatDegrees(bearingDeg), unit: reference === 'true' ? 'true' : 'mag' };
+}
+
+/** For running text: "035° T" or "023° M". */
+export function formatBearing(bearingDeg: number, reference: NorthReference): string {
+  return `${formatDegrees(bearingDeg)} ${reference === 'true' ? 'T' : 'M'}`;
+}
+
+/** The nearest of the eight compass points: "NE". */
+export function formatCompassPoint(bearingDeg: number): string {
+  // Bearings from 337.5° round to index 8, which is north again.
+  return COMPASS_POINTS[Math.round(normalizeBearingDeg(bearingDeg) / 45)] ?? 'N';
+}
