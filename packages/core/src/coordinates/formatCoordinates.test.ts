@@ -1,0 +1,23 @@
+import { expect, test } from 'vitest';
+import { formatCoordinates } from './formatCoordinates';
+
+test.each([
+  ['dd', '37.74590, -119.53320'],
+  ['ddm', 'N 37° 44.754′ W 119° 31.992′'],
+  ['utm', '11S 276808E 4180644N'],
+  ['usng', '11S KB 76808 80644'],
+] as const)('formats a position as %s', (format, expected) => {
+  expect(formatCoordinates([-119.5332, 37.7459], format)).toBe(expected);
+});
+
+test('writes a one-digit zone without padding', () => {
+  expect(formatCoordinates([-155.5, 19.5], 'usng')).toMatch(/^5Q KB \d{5} \d{5}$/);
+});
+
+test('never writes negative zero', () => {
+  expect(formatCoordinates([-0.000001, 0], 'dd')).toBe('0.00000, 0.00000');
+});
+
+test('uses degrees and minutes where the grid is undefined', () => {
+  expect(formatCoordinates([-100, 85], 'utm')).toBe('N 85° 00.000′ W 100° 00.000′');
+});

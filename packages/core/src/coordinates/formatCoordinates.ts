@@ -1,0 +1,51 @@
+import type { Position } from '../model/geometry';
+import { formatDegreesMinutes } from './degreesMinutes';
+import { findLatitudeBand } from './latitudeBands';
+import { convertToSquare } from './usng';
+import { convertToUtm } from './utm';
+
+export const COORDINATE_FORMATS = ['ddm', 'dd', 'utm', 'usng'] as const;
+
+export type CoordinateFormat = (typeof COORDINATE_FORMATS)[number];
+
+/** The formats that the parser reads; degrees, minutes and seconds is input only. */
+export type CoordinateInputFormat = CoordinateFormat | 'dms';
+
+export const COORDINATE_FORMAT_NAMES: Record<CoordinateInputFormat, string> = {
+  ddm: 'Degrees and minutes',
+  dd: 'Decimal degrees',
+  dms: 'Degrees, minutes, seconds',
+  utm: 'UTM',
+  usng: 'US National Grid',
+};
+
+function formatDecimalDegrees(angleDeg: number): string {
+  // Rounding first drops the sign of a value that rounds to zero.
+  return Number(angleDeg.toFixed(5)).toFixed(5);
+}
+
+function padDigits(value: number, digitCount: number): string {
+  return String(value).padStart(digitCount, '0');
+}
+
+/** The groups that are read out one at a time, such as latitude and then longitude. */
+export function formatCoordinateParts(position: Position, format: CoordinateFormat): string[] {
+  if (format === 'dd') return [position[1], position[0]].map(formatDecimalDegrees);
+  const band = findLatitudeBand(position[1]);
+  if (format === 'ddm' || !band) return formatDegreesMinutes(position);
+
+  const utm = convertToUtm(position);
+  if (format === 'utm') {
+    const northing = padDigits(Math.round(utm.northingM), 7);
+    return [`${utm.zone}${band}`, `${Math.round(utm.eastingM)}E`, `${northing}N`];
+  }
+  // USNG names a cell, so its digits are truncated rather than rounded.
+  const { square, eastingM, northingM } = convertToSquare(utm);
+  const digits = [eastingM, northingM].map((offsetM) => padDigits(Math.floor(offsetM), 5));
+  return [`${utm.zone}${band} ${square}`, digits.join(' ')];
+}
+
+/** One line on WGS 84. Polar positions have no UTM or USNG form and use degrees and minutes. */
+export function formatCoordinates(position: Position, format: CoordinateFormat): string {
+  return formatCoordinateParts(position, format).join(format === 'dd' ? ', ' : ' ');
+}
