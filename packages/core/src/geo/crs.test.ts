@@ -1,0 +1,73 @@
+import { assert, describe, expect, it } from 'vitest';
+import type { Position } from '../model/geometry';
+import { parseCrs, type Crs, type CrsPoint } from './crs';
+import { getDistanceM } from './sphere';
+
+function createGeographicWkt(datumName: string, spheroid: string): string {
+  return `GEOGCS["GCS_${datumName}",DATUM["${datumName}",SPHEROID["Spheroid",${spheroid}]],PRIMEM["Greenwich",0],UNIT["Degree",0.0174532925199433]]`;
+}
+
+function getCrs(definition: string): Crs {
+  const result = parseCrs(definition);
+  assert(result.ok);
+  return result.value;
+}
+
+const CLARKE_1866 = '6378206.4,294.9786982';
+const NAD83_WKT = createGeographicWkt('D_North_American_1983', '6378137,298.257222101');
+const ESRI_NAD27_WKT = createGeographicWkt('D_North_American_1927', CLARKE_1866);
+const OGC_NAD27_WKT = createGeographicWkt('North_American_Datum_1927', CLARKE_1866);
+const OLD_HAWAIIAN_WKT = createGeographicWkt('D_Old_Hawaiian', CLARKE_1866);
+const ALASKA_ZONE_1_WKT = `PROJCS["Alaska 1",${NAD83_WKT},PROJECTION["Hotine_Oblique_Mercator"],PARAMETER["latitude_of_center",57],PARAMETER["longitude_of_center",-133.666666666667],PARAMETER["azimuth",323.130102361111],PARAMETER["rectified_grid_angle",323.130102361111],PARAMETER["scale_factor",0.9999],PARAMETER["false_easting",5000000],PARAMETER["false_northing",-5000000],UNIT["metre",1]]`;
+
+// The expected values are from gdaltransform 3.6.2.
+const CASES: [title: string, definition: string, point: CrsPoint, position: Position][] = [
+  ['NAD83 UTM', 'EPSG:26911', [500000, 4427757.2], [-117, 40]],
+  ['NAD83(2011) UTM', 'epsg:6340', [500000, 4427757.2], [-117, 40]],
+  ['California Albers', 'EPSG:3310', [-86523.9, 109795.7], [-121, 39]],
+  ['Oregon Lambert in feet', 'EPSG:2992', [1443877.1, 820548.9], [-120, 44]],
+  ['Web Mercator', 'EPSG:102100', [-13247019.4, 4028802], [-119, 34]],
+  ['oblique Mercator', ALASKA_ZONE_1_WKT, [798964.3, 686504.4], [-134, 58]],
+  ['NAD27 UTM in Nevada', 'EPSG:26711', [500079.3, 4427558.6], [-117, 40]],
+  ['NAD27 UTM in Alaska', 'EPSG:26706', [476361.6, 7186113.1], [-147.5, 64.8]],
+  ['NAD27 in Esri WKT', ESRI_NAD27_WKT, [-111.999257, 35.999996], [-112, 36]],
+  ['NAD27 in OGC WKT', OGC_NAD27_WKT, [-111.999257, 35.999996], [-112, 36]],
+  ['Old Hawaiian', OLD_HAWAIIAN_WKT, [-156.302742, 20.80314], [-156.3, 20.8]],
+];
+
+describe('parseCrs', () => {
+  it.each(CASES)('converts %s to WGS 84', (_title, definition, point, position) => {
+    expect(getDistanceM(getCrs(definition).toWgs84(point), position)).toBeLessThan(2);
+  });
+
+  it.each(CASES)('round-trips a position through %s', (_title, definition, _point, position) => {
+    const crs = getCrs(definition);
+    expect(getDistanceM(crs.toWgs84(crs.fromWgs84(position)), position)).toBeLessThan(0.01);
+  });
+
+  it('applies no datum shift in projectLonLat', () => {
+    expect(getCrs('EPSG:26711').projectLonLat([-117, 40])[0]).toBeCloseTo(500000);
+  });
+
+  it('converts a point outside the domain to NaN', () => {
+    expect(getCrs('EPSG:3857').fromWgs84([0, 90])).toEqual([NaN, NaN]);
+  });
+
+  it('rejects a datum with no known shift, and names the system', () => {
+    expect(parseCrs(createGeographicWkt('Local_1950', '6378388,297'))).toEqual({
+      ok: false,
+      error: { kind: 'unsupported-crs', crsName: 'GCS Local 1950' },
+    });
+  });
+
+  it.each([
+    '',
+    'EPSG:99999',
+    'PROJCS["Truncated",',
+    '+proj=unknown',
+    'LOCAL_CS["Site grid",UNIT["Meter",1]]',
+    `PROJCS["Chart",${NAD83_WKT},PROJECTION["Mercator"],PARAMETER["Standard_Parallel_1",41.0],UNIT["Meter",1]]`,
+  ])('rejects %j', (definition) => {
+    expect(parseCrs(definition).ok).toBe(false);
+  });
+});
