@@ -31,10 +31,13 @@ function padDigits(value: number, digitCount: number): string {
 /** The groups that are read out one at a time, such as latitude and then longitude. */
 export function formatCoordinateParts(position: Position, format: CoordinateFormat): string[] {
   if (format === 'dd') return [position[1], position[0]].map(formatDecimalDegrees);
-  const band = findLatitudeBand(position[1]);
+
+  // Without rounding, floating-point error at the equator can pair a band with the wrong hemisphere.
+  const lat = Number(position[1].toFixed(10));
+  const band = findLatitudeBand(lat);
   if (format === 'ddm' || !band) return formatDegreesMinutes(position);
 
-  const utm = convertToUtm(position);
+  const utm = convertToUtm([position[0], lat]);
   if (format === 'utm') {
     const northing = padDigits(Math.round(utm.northingM), 7);
     return [`${utm.zone}${band}`, `${Math.round(utm.eastingM)}E`, `${northing}N`];

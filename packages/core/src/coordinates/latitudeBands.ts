@@ -8,8 +8,6 @@ const EDGE_TOLERANCE_DEG = 0.5;
 /** The UTM and USNG band letter. Undefined in the polar regions, which the grids do not cover. */
 export function findLatitudeBand(lat: number): string | undefined {
   if (lat < MIN_LAT || lat > MAX_LAT) return undefined;
-  // The sum below rounds a tiny negative latitude up to the equator.
-  if (lat < 0 && lat > -1) return 'M';
   return BANDS[Math.floor((lat - MIN_LAT) / BAND_HEIGHT_DEG)] ?? 'X';
 }
 
