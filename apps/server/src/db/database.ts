@@ -3,9 +3,10 @@ import type { Pool } from 'pg';
 import type { AuthTables } from '../auth/authTables';
 import type { BillingTables } from '../billing/billingTables';
 import type { IncidentTables } from '../incidents/incidentTables';
+import type { PositionTables } from '../realtime/positionTables';
 import type { SyncTables } from '../sync/syncTables';
 
-type Tables = AuthTables & BillingTables & IncidentTables & SyncTables;
+type Tables = AuthTables & BillingTables & IncidentTables & PositionTables & SyncTables;
 
 /** A connection pool or an open transaction. */
 export type Database = Kysely<Tables>;

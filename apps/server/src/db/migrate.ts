@@ -4,6 +4,7 @@ import { accountsSql } from './migrations/0001-accounts';
 import { entitlementsSql } from './migrations/0002-entitlements';
 import { syncSql } from './migrations/0003-sync';
 import { incidentsSql } from './migrations/0004-incidents';
+import { positionsSql } from './migrations/0005-positions';
 
 function defineMigration(statements: string): Migration {
   return {
@@ -19,6 +20,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0002-entitlements': defineMigration(entitlementsSql),
   '0003-sync': defineMigration(syncSql),
   '0004-incidents': defineMigration(incidentsSql),
+  '0005-positions': defineMigration(positionsSql),
 };
 
 /** Applies pending migrations under a lock, so replicas can start at the same time. */

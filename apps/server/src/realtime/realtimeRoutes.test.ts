@@ -1,11 +1,19 @@
+import { randomUUID } from 'node:crypto';
 import { signOutEndpoint } from '@wildland/core/api/authEndpoints';
 import { joinIncidentEndpoint } from '@wildland/core/api/incidentEndpoints';
 import { CLOSE_CODES } from '@wildland/core/api/realtimeMessages';
+import { buildPositionReport } from '@wildland/core/location/livePosition';
+import { buildFix } from '@wildland/core/testing/locationFactories';
 import { buildFeatureChange } from '@wildland/core/testing/syncFactories';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { setUpTestServer } from '../testing/TestServer';
 import { connectSocket, openSocket } from '../testing/testSocket';
+
+const POSITION_MESSAGE = {
+  type: 'position',
+  ...buildPositionReport(randomUUID(), buildFix({ accuracyM: 4 })),
+} as const;
 
 const server = setUpTestServer();
 
@@ -76,6 +84,44 @@ test('closes a socket that sends a malformed message', async () => {
   socket.sendText('{"type":');
 
   expect(await socket.closeCode).toBe(CLOSE_CODES.invalidMessage);
+});
+
+test.each([
+  ['a latitude out of range', JSON.stringify({ ...POSITION_MESSAGE, lat: 91 })],
+  ['an infinite accuracy', JSON.stringify(POSITION_MESSAGE).replace(':4,', ':1e999,')],
+  ['an unknown message type', '{"type":"subscribe"}'],
+  ['a second token', '{"type":"authenticate","token":"other"}'],
+  ['a JSON value that is not an object', 'null'],
+])('closes an authenticated socket that sends %s', async (_description, text) => {
+  const socket = await connectSocket(server, await server.createUser());
+
+  socket.sendText(text);
+
+  expect(await socket.closeCode).toBe(CLOSE_CODES.invalidMessage);
+});
+
+test('closes a socket that sends a position before its token', async () => {
+  const socket = await openSocket(server);
+
+  socket.sendMessage(POSITION_MESSAGE);
+
+  expect(await socket.closeCode).toBe(CLOSE_CODES.invalidMessage);
+});
+
+test('closes a socket that sends more than 4 KiB with the standard code 1009', async () => {
+  const socket = await openSocket(server);
+
+  socket.sendText('x'.repeat(4097));
+
+  expect(await socket.closeCode).toBe(1009);
+});
+
+test('closes a socket that exceeds the message rate limit', async () => {
+  const socket = await connectSocket(server, await server.createUser());
+
+  for (let index = 0; index < 600; index++) socket.sendMessage(POSITION_MESSAGE);
+
+  expect(await socket.closeCode).toBe(CLOSE_CODES.rateLimited);
 });
 
 test('makes devices pull after the event listener reconnects', async () => {
