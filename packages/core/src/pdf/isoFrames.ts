@@ -1,0 +1,77 @@
+import type { PDFObject } from '@cantoo/pdf-lib';
+import { parseCrs, type Crs } from '../geo/crs';
+import { createFailure, createSuccess } from '../result';
+import { applyMatrix, type AffineMatrix, type Point } from './affine';
+import { fitPageToCrs, type FrameCandidate, type GeoreferenceResult } from './frameCandidate';
+import type { LoadedPage } from './loadPdfPages';
+import { getBoxCorners, removeClosingPoint } from './pageGeometry';
+import type { PagePoint } from './pdfMap';
+import { getEntry, readList, readNumber, readNumbers, readPoints, readText } from './pdfValues';
+
+const UNIT_SQUARE = getBoxCorners([0, 0, 1, 1]);
+
+/** Reads the viewports that have a geospatial measure dictionary (ISO 32000). */
+export function readIsoFrames(page: LoadedPage): FrameCandidate[] {
+  return readList(getEntry(page.dictionary, 'VP')).flatMap((viewport) => {
+    const measure = getEntry(viewport, 'Measure');
+    if (readText(getEntry(measure, 'Subtype')) !== 'GEO') return [];
+    return {
+      outline: removeClosingPoint(readViewportPoints(viewport, getEntry(measure, 'Bounds'))),
+      georeference: readMeasure(measure, readViewportPoints(viewport, getEntry(measure, 'LPTS'))),
+    };
+  });
+}
+
+/** Converts points given as fractions of the viewport's BBox; they default to its corners. */
+function readViewportPoints(
+  viewport: PDFObject | undefined,
+  array: PDFObject | undefined,
+): PagePoint[] {
+  // The BBox must not be normalized: ArcMap writes it top to bottom and measures from the top.
+  const [x1 = NaN, y1 = NaN, x2 = NaN, y2 = NaN] = readNumbers(getEntry(viewport, 'BBox'));
+  const unitToPage: AffineMatrix = [x2 - x1, 0, 0, y2 - y1, x1, y1];
+  const points = readPoints(array);
+  return (points.length > 0 ? points : UNIT_SQUARE).map((point) => applyMatrix(unitToPage, point));
+}
+
+function readMeasure(measure: PDFObject | undefined, pagePoints: PagePoint[]): GeoreferenceResult {
+  const groundPoints = readPoints(getEntry(measure, 'GPTS'));
+  const system = getEntry(measure, 'GCS');
+  if (!system || groundPoints.length !== pagePoints.length) {
+    return createFailure('invalid-georeference');
+  }
+  const parsedSystem = readCoordinateSystem(system);
+  if (!parsedSystem) return createFailure('unsupported-crs');
+
+  const { crs, definition } = parsedSystem;
+  const pageToCrs = fitPageToCrs(
+    convertGroundPoints(groundPoints, crs).map((target, index) => ({
+      source: pagePoints[index] ?? [NaN, NaN],
+      target,
+    })),
+  );
+  if (!pageToCrs.ok) return pageToCrs;
+  return createSuccess({
+    encoding: 'iso32000',
+    crs: { name: crs.name, definition },
+    pageToCrs: pageToCrs.value,
+  });
+}
+
+/** A system has a WKT, an EPSG code or both. */
+function readCoordinateSystem(system: PDFObject): { crs: Crs; definition: string } | null {
+  const wkt = readText(getEntry(system, 'WKT')) ?? '';
+  const epsgCode = readNumber(getEntry(system, 'EPSG')) ?? '';
+  for (const definition of [wkt, `EPSG:${epsgCode}`]) {
+    const crs = parseCrs(definition);
+    if (crs.ok) return { crs: crs.value, definition };
+  }
+  return null;
+}
+
+/** GPTS holds latitude and longitude on the system's datum; some writers put northing and easting. */
+function convertGroundPoints(groundPoints: Point[], crs: Crs): Point[] {
+  const points = groundPoints.map(([y, x]): Point => [x, y]);
+  const isProjected = points.flat().some((value) => Math.abs(value) > 360);
+  return isProjected ? points : points.map(crs.projectLonLat);
+}

@@ -1,0 +1,50 @@
+import { ParseSpeeds, PDFDocument, type PDFDict, type PDFPage } from '@cantoo/pdf-lib';
+import { normalizeBearingDeg } from '../geo/sphere';
+import { createFailure, createSuccess, type Result } from '../result';
+import { intersectBoxes } from './pageGeometry';
+import type { PageBox, PdfMapPage } from './pdfMap';
+import { removeStreams } from './removeStreams';
+
+export interface LoadedPage extends Pick<
+  PdfMapPage,
+  'pageIndex' | 'mediaBox' | 'cropBox' | 'rotationDeg'
+> {
+  dictionary: PDFDict;
+}
+
+// At this speed the parser yields to the event loop after every 500 objects.
+const LOAD_OPTIONS = { parseSpeed: ParseSpeeds.Medium, updateMetadata: false };
+
+export async function loadPdfPages(
+  bytes: Uint8Array,
+): Promise<Result<LoadedPage[], 'encrypted' | 'unreadable'>> {
+  const structure = removeStreams(bytes);
+  if (!structure) return createFailure('unreadable');
+  try {
+    const rawPdf = await PDFDocument.load(structure, { ...LOAD_OPTIONS, ignoreEncryption: true });
+    const pdf = rawPdf.isEncrypted ? await decryptWithoutPassword(structure) : rawPdf;
+    return pdf ? createSuccess(pdf.getPages().map(describePage)) : createFailure('encrypted');
+  } catch {
+    return createFailure('unreadable');
+  }
+}
+
+/** A PDF that only restricts editing is encrypted with the empty password. */
+function decryptWithoutPassword(bytes: Uint8Array): Promise<PDFDocument | null> {
+  return PDFDocument.load(bytes, { ...LOAD_OPTIONS, password: '' }).catch(() => null);
+}
+
+function describePage(page: PDFPage, pageIndex: number): LoadedPage {
+  const mediaBox = convertRectangle(page.getMediaBox());
+  return {
+    pageIndex,
+    mediaBox,
+    cropBox: intersectBoxes(convertRectangle(page.getCropBox()), mediaBox),
+    rotationDeg: normalizeBearingDeg(page.getRotation().angle),
+    dictionary: page.node,
+  };
+}
+
+function convertRectangle({ x, y, width, height }: ReturnType<PDFPage['getMediaBox']>): PageBox {
+  return [x, y, x + width, y + height];
+}
