@@ -1,0 +1,14 @@
+export const BLACK = '#000000';
+export const WHITE = '#FFFFFF';
+export const BLUE = '#0000FF';
+export const NAVY = '#000080';
+export const PURPLE = '#900090';
+export const GRAY = '#808080';
+export const RED = '#FF0000';
+export const YELLOW = '#FFFF00';
+export const FIRE_RED = '#E60000';
+export const ROUTE_GREEN = '#38A800';
+export const REPAIR_GREEN = '#009000';
+export const AIR_PURPLE = '#A900E6';
+export const PINK = '#FF00C5';
+export const ORANGE = '#FFAA00';
