@@ -1,25 +1,33 @@
 import { getReadOnlyReason } from '@wildland/core/access/roles';
-import { featureFieldsSchema } from '@wildland/core/model/feature';
-import { mergeChange } from '@wildland/core/sync/merge';
 import type { FeatureChange, Rejection, RejectionReason } from '@wildland/core/sync/protocol';
-import * as v from 'valibot';
 import type { Database } from '../db/database';
 import { findIncidentRecord } from '../incidents/incidentRecords';
 import { getRoomName, publishEvent } from '../realtime/events';
+import { mergeFeatureChange } from './featureMerge';
 import { readFeatureRows, writeFeatureRows, type FeatureRow } from './featureRows';
 import {
   appendHistory,
   findAppliedChangeIds,
-  readHistoryAfterBase,
-  type Accepted,
+  readConcurrentHistory,
+  toAcceptedChange,
+  type AcceptedChange,
 } from './history';
+import { appendNotices, buildNotices, type Notice } from './notices';
 import { lockScope } from './scopes';
+import { assignAuthors, type Sender } from './sender';
 
 /** Consecutive changes to features of one scope. */
 export interface FeatureBatch {
   type: 'feature-batch';
   incidentId: string | null;
   changes: FeatureChange[];
+}
+
+interface MergedBatch {
+  rowsById: Map<string, FeatureRow>;
+  accepted: AcceptedChange[];
+  notices: Notice[];
+  rejected: Rejection[];
 }
 
 async function findAccessError(
@@ -29,50 +37,56 @@ async function findAccessError(
 ): Promise<RejectionReason | null> {
   if (incidentId === null) return null;
   const incident = await findIncidentRecord(db, incidentId, userId);
-  if (!incident || incident.deleted) return 'forbidden';
+  if (!incident) return 'forbidden';
   const readOnlyReason = getReadOnlyReason(incident);
   return readOnlyReason === 'viewer' ? 'forbidden' : readOnlyReason;
 }
 
-/** Returns undefined when `change` lacks fields, which makes it an edit to an unknown feature. */
-function buildFirstRow(change: FeatureChange, userId: string): FeatureRow | undefined {
-  if (!v.is(featureFieldsSchema, change.fields)) return undefined;
-  return {
-    featureId: change.featureId,
-    scopeId: change.incidentId ?? userId,
-    authorId: userId,
-    fields: change.fields,
-    version: 1,
-    updatedAt: new Date(change.updatedAt),
-  };
-}
-
-async function buildNextRow(
+async function mergeBatch(
   db: Database,
-  row: FeatureRow,
-  change: FeatureChange,
-  unwrittenChanges: Accepted<FeatureChange>[],
-): Promise<FeatureRow> {
-  const history = [
-    ...(change.baseVersion < row.version
-      ? await readHistoryAfterBase(db, row.scopeId, change)
-      : []),
-    ...unwrittenChanges.filter(({ featureId }) => featureId === row.featureId),
-  ];
-  return {
-    ...row,
-    fields: mergeChange(row.fields, change, history),
-    version: row.version + 1,
-    updatedAt: new Date(Math.max(row.updatedAt.getTime(), change.updatedAt)),
-  };
+  sender: Sender,
+  scopeId: string,
+  changes: FeatureChange[],
+): Promise<MergedBatch> {
+  const featureIds = changes.map(({ featureId }) => featureId);
+  const storedRows = await readFeatureRows(db, featureIds);
+  const storedRowsById = new Map(storedRows.map((row) => [row.featureId, row]));
+  const batch: MergedBatch = { rowsById: new Map(), accepted: [], notices: [], rejected: [] };
+
+  for (const change of await assignAuthors(db, sender, scopeId, changes)) {
+    const { changeId, featureId } = change;
+    const storedRow = storedRowsById.get(featureId);
+    const changedRow = batch.rowsById.get(featureId);
+    const hasNewerVersion = storedRow !== undefined && storedRow.version > change.baseVersion;
+    const result = mergeFeatureChange({
+      scopeId,
+      row: changedRow ?? storedRow,
+      change,
+      history: [
+        ...(hasNewerVersion ? await readConcurrentHistory(db, scopeId, change) : []),
+        ...(changedRow ? batch.accepted.filter(({ recordId }) => recordId === featureId) : []),
+      ],
+      receivedAtMs: sender.receivedAtMs,
+    });
+    if (!result.ok) {
+      batch.rejected.push({ changeId, reason: result.error });
+      continue;
+    }
+    const { row, overwrites } = result.value;
+    batch.rowsById.set(featureId, row);
+    batch.accepted.push(toAcceptedChange(change, row.version, overwrites));
+    batch.notices.push(...buildNotices(change, overwrites));
+  }
+  return batch;
 }
 
 /** Applies a batch in order inside `transaction`, and returns the changes that were rejected. */
 export async function applyFeatureChanges(
   transaction: Database,
-  userId: string,
+  sender: Sender,
   { incidentId, changes }: FeatureBatch,
 ): Promise<Rejection[]> {
+  const { userId } = sender;
   const scopeId = incidentId ?? userId;
   await lockScope(transaction, scopeId);
   const appliedChangeIds = await findAppliedChangeIds(transaction, changes);
@@ -81,47 +95,22 @@ export async function applyFeatureChanges(
   const accessError = await findAccessError(transaction, incidentId, userId);
   if (accessError) return newChanges.map(({ changeId }) => ({ changeId, reason: accessError }));
 
-  const storedRows = await readFeatureRows(
-    transaction,
-    newChanges.map(({ featureId }) => featureId),
-  );
-  const storedRowsById = new Map(storedRows.map((row) => [row.featureId, row]));
-  const changedRowsById = new Map<string, FeatureRow>();
-  const accepted: Accepted<FeatureChange>[] = [];
-  const rejected: Rejection[] = [];
+  const batch = await mergeBatch(transaction, sender, scopeId, newChanges);
+  const lastChange = batch.accepted.at(-1);
+  if (!lastChange) return batch.rejected;
 
-  for (const change of newChanges) {
-    const { changeId, featureId } = change;
-    const row = changedRowsById.get(featureId) ?? storedRowsById.get(featureId);
-    if (row && row.scopeId !== scopeId) {
-      rejected.push({ changeId, reason: 'forbidden' });
-      continue;
-    }
-    const nextRow = row
-      ? await buildNextRow(transaction, row, change, accepted)
-      : buildFirstRow(change, userId);
-    if (!nextRow) {
-      rejected.push({ changeId, reason: 'not_found' });
-      continue;
-    }
-    changedRowsById.set(featureId, nextRow);
-    accepted.push({ ...change, version: nextRow.version });
-  }
-
-  const lastChange = accepted.at(-1);
-  if (!lastChange) return rejected;
-
-  await writeFeatureRows(transaction, scopeId, [...changedRowsById.values()]);
-  await appendHistory(transaction, userId, accepted);
+  await writeFeatureRows(transaction, scopeId, [...batch.rowsById.values()]);
+  await appendHistory(transaction, scopeId, userId, batch.accepted);
+  await appendNotices(transaction, scopeId, batch.notices);
   // One event per batch is enough, because a device answers it by pulling everything new.
   await publishEvent(transaction, {
     type: 'room-message',
     roomName: getRoomName(incidentId, userId),
     message: {
       type: 'feature-changed',
-      featureId: lastChange.featureId,
+      featureId: lastChange.recordId,
       version: lastChange.version,
     },
   });
-  return rejected;
+  return batch.rejected;
 }

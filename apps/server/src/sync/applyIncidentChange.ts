@@ -1,5 +1,9 @@
 import { canManageIncident } from '@wildland/core/access/roles';
-import { incidentFieldsSchema, type IncidentRecord } from '@wildland/core/model/incident';
+import {
+  incidentFieldsSchema,
+  type IncidentFields,
+  type IncidentRecord,
+} from '@wildland/core/model/incident';
 import { mergeChange } from '@wildland/core/sync/merge';
 import type { IncidentChange, Rejection } from '@wildland/core/sync/protocol';
 import * as v from 'valibot';
@@ -7,16 +11,24 @@ import type { Database } from '../db/database';
 import { findIncidentRecord } from '../incidents/incidentRecords';
 import { generateInviteCode } from '../incidents/inviteCodes';
 import { addMember } from '../incidents/memberships';
+import { removeAllMembers } from '../incidents/removals';
 import { publishEvent, publishIncidentChanged } from '../realtime/events';
-import { appendHistory, findAppliedChangeIds, readHistoryAfterBase } from './history';
+import {
+  appendHistory,
+  findAppliedChangeIds,
+  readConcurrentHistory,
+  toAcceptedChange,
+} from './history';
 import { createScope, lockScope, reserveSequences } from './scopes';
+import type { Sender } from './sender';
+
+type AuthoredChange = IncidentChange & { authorId: string };
 
 async function insertIncident(
   transaction: Database,
-  userId: string,
-  change: IncidentChange,
-): Promise<void> {
-  const { incidentId } = change;
+  change: AuthoredChange,
+): Promise<Partial<IncidentFields>> {
+  const { incidentId, authorId: userId } = change;
   await transaction
     .insertInto('incidents')
     .values({
@@ -28,22 +40,23 @@ async function insertIncident(
       updatedAt: new Date(change.updatedAt),
     })
     .execute();
-  await appendHistory(transaction, userId, [{ ...change, version: 1 }]);
+  await appendHistory(transaction, incidentId, userId, [toAcceptedChange(change, 1)]);
   await addMember(transaction, { incidentId, userId, role: 'owner' });
   await publishEvent(transaction, { type: 'access-changed', userId });
+  return change.fields;
 }
 
 async function updateIncident(
   transaction: Database,
-  userId: string,
-  change: IncidentChange,
+  change: AuthoredChange,
   incident: IncidentRecord,
-): Promise<void> {
+): Promise<IncidentFields> {
   const history =
     change.baseVersion < incident.version
-      ? await readHistoryAfterBase(transaction, incident.id, change)
+      ? await readConcurrentHistory(transaction, incident.id, change)
       : [];
-  const fields = mergeChange(v.parse(incidentFieldsSchema, incident), change, history);
+  const currentFields = v.parse(incidentFieldsSchema, incident);
+  const { fields, overwrites } = mergeChange(currentFields, change, history);
   const version = incident.version + 1;
   await transaction
     .updateTable('incidents')
@@ -55,14 +68,30 @@ async function updateIncident(
     })
     .where('incidentId', '=', incident.id)
     .execute();
-  await appendHistory(transaction, userId, [{ ...change, version }]);
+  await appendHistory(transaction, incident.id, change.authorId, [
+    toAcceptedChange(change, version, overwrites),
+  ]);
   await publishIncidentChanged(transaction, incident.id);
+  return fields;
+}
+
+async function markIncidentDeleted(
+  transaction: Database,
+  incidentId: string,
+  deletedAtMs: number,
+): Promise<void> {
+  await removeAllMembers(transaction, incidentId);
+  await transaction
+    .updateTable('scopes')
+    .set({ deletedAt: new Date(deletedAtMs) })
+    .where('scopeId', '=', incidentId)
+    .execute();
 }
 
 /** Creates or edits an incident inside `transaction`. Returns the rejection, if there is one. */
 export async function applyIncidentChange(
   transaction: Database,
-  userId: string,
+  { userId, receivedAtMs }: Sender,
   change: IncidentChange,
 ): Promise<Rejection[]> {
   const { changeId, incidentId } = change;
@@ -73,13 +102,14 @@ export async function applyIncidentChange(
   const appliedChangeIds = await findAppliedChangeIds(transaction, [change]);
   if (appliedChangeIds.has(changeId)) return [];
 
-  if (isNewScope) {
-    await insertIncident(transaction, userId, change);
-    return [];
-  }
-
   const incident = await findIncidentRecord(transaction, incidentId, userId);
-  if (!incident || !canManageIncident(incident.role)) return [{ changeId, reason: 'forbidden' }];
-  await updateIncident(transaction, userId, change, incident);
+  const isAllowed = incident ? canManageIncident(incident.role) : isNewScope;
+  if (!isAllowed) return [{ changeId, reason: 'forbidden' }];
+
+  const authoredChange = { ...change, authorId: userId };
+  const fields = incident
+    ? await updateIncident(transaction, authoredChange, incident)
+    : await insertIncident(transaction, authoredChange);
+  if (fields.deleted) await markIncidentDeleted(transaction, incidentId, receivedAtMs);
   return [];
 }

@@ -1,12 +1,27 @@
 import type { FeatureFields } from '@wildland/core/model/feature';
 import type { IncidentFields } from '@wildland/core/model/incident';
-import type { HistoryEntry } from '@wildland/core/sync/merge';
-import type { Change } from '@wildland/core/sync/protocol';
+import type { EditPair, HistoryEntry } from '@wildland/core/sync/merge';
+import { getRecordId, type Change } from '@wildland/core/sync/protocol';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
 
-/** A change with the version of the record that it produced. */
-export type Accepted<ChangeType extends Change> = ChangeType & { version: number };
+export interface AcceptedChange extends HistoryEntry<FeatureFields & IncidentFields> {
+  recordId: string;
+  lostFieldNames: string[];
+}
+
+export function toAcceptedChange(
+  change: Change & { authorId: string },
+  version: number,
+  overwrites: EditPair<object>[] = [],
+): AcceptedChange {
+  const { changeId, authorId, updatedAt, fields } = change;
+  const lostFieldNames = overwrites
+    .filter(({ loser }) => loser.changeId === changeId)
+    .flatMap(({ loser }) => Object.keys(loser.fields));
+  const recordId = getRecordId(change);
+  return { changeId, authorId, updatedAt, fields, version, recordId, lostFieldNames };
+}
 
 export async function findAppliedChangeIds(db: Database, changes: Change[]): Promise<Set<string>> {
   const changeIds = changes.map((change) => change.changeId);
@@ -18,35 +33,35 @@ export async function findAppliedChangeIds(db: Database, changes: Change[]): Pro
   return new Set(rows.map((row) => row.changeId));
 }
 
-/** The history of the record that `change` edits, after the change's `baseVersion`. */
-export async function readHistoryAfterBase(
+/** The stored changes to the record of `change` that its author had not seen. */
+export async function readConcurrentHistory(
   db: Database,
   scopeId: string,
   change: Change,
 ): Promise<HistoryEntry<FeatureFields & IncidentFields>[]> {
-  const featureId = change.type === 'feature' ? change.featureId : null;
   const rows = await db
     .selectFrom('history')
-    .select(['changeId', 'version', 'updatedAt', 'fields'])
+    .select(['changeId', 'authorId', 'version', 'updatedAt', 'fields'])
     .where('scopeId', '=', scopeId)
-    .where('featureId', featureId === null ? 'is' : '=', featureId)
+    .where('recordId', '=', getRecordId(change))
     .where('version', '>', change.baseVersion)
+    .where('changeId', '<>', sql<string>`all(${change.baseChangeIds})`)
     .execute();
   return rows.map((row) => ({ ...row, updatedAt: row.updatedAt.getTime() }));
 }
 
 export async function appendHistory(
   db: Database,
-  authorId: string,
-  changes: Accepted<Change>[],
+  scopeId: string,
+  senderId: string,
+  changes: AcceptedChange[],
 ): Promise<void> {
   const rows = changes.map((change) => ({
-    changeId: change.changeId,
-    scopeId: change.incidentId ?? authorId,
-    featureId: change.type === 'feature' ? change.featureId : null,
-    authorId,
+    ...change,
+    scopeId,
+    relayId: senderId === change.authorId ? null : senderId,
     fields: JSON.stringify(change.fields),
-    version: change.version,
+    fieldNames: Object.keys(change.fields),
     updatedAt: new Date(change.updatedAt),
   }));
   await db.insertInto('history').values(rows).execute();

@@ -1,30 +1,47 @@
 import { MAX_PAGE_LENGTH, takePage } from '@wildland/core/sync/paging';
-import type { Change, ServerChange, SyncCursor, SyncResponse } from '@wildland/core/sync/protocol';
+import type { ServerChange, SyncCursor } from '@wildland/core/sync/protocol';
+import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import { findIncidentRecord } from '../incidents/incidentRecords';
 import { listChangedMembers } from '../incidents/memberships';
-import { readFeatureRows, toFeatureRecord } from './featureRows';
-import { listScopes, type Scope } from './scopes';
+import { listChangedRemovals } from '../incidents/removals';
+import { readFeatureRows, toServerChange } from './featureRows';
+import { readOverwrites } from './notices';
+import type { PushedIds } from './parseChanges';
+import { listScopes, type SequenceRange } from './scopes';
 
-interface ChangedScope extends Scope {
-  pulledSequence: number;
-}
-
-interface ChangedFeature {
-  featureId: string;
+interface ChangedRow {
+  /** Null for a notice. */
+  featureId: string | null;
   scopeId: string;
   sequence: number;
   byteCount: number;
 }
 
+interface PulledPage {
+  serverChanges: ServerChange[];
+  sequences: SyncCursor['sequences'];
+  hasMore: boolean;
+}
+
 /** Lists up to one more than a page, so that the caller can tell whether a scope is complete. */
-function listChangedFeatures(db: Database, scope: ChangedScope): Promise<ChangedFeature[]> {
+function listChangedRows(
+  db: Database,
+  userId: string,
+  range: SequenceRange,
+): Promise<ChangedRow[]> {
+  const columns = ['scopeId', 'sequence', 'byteCount'] as const;
+  const rows = db
+    .selectFrom('notices')
+    .select([sql<string | null>`null::uuid`.as('featureId'), ...columns])
+    .where('userId', '=', userId)
+    .unionAll(db.selectFrom('features').select(['featureId', ...columns]));
   return db
-    .selectFrom('features')
-    .select(['featureId', 'scopeId', 'sequence', 'byteCount'])
-    .where('scopeId', '=', scope.scopeId)
-    .where('sequence', '>', scope.pulledSequence)
-    .where('sequence', '<=', scope.sequence)
+    .selectFrom(rows.as('rows'))
+    .selectAll()
+    .where('scopeId', '=', range.scopeId)
+    .where('sequence', '>', range.afterSequence)
+    .where('sequence', '<=', range.lastSequence)
     .orderBy('sequence')
     .limit(MAX_PAGE_LENGTH + 1)
     .execute();
@@ -33,50 +50,58 @@ function listChangedFeatures(db: Database, scope: ChangedScope): Promise<Changed
 async function readIncidentChanges(
   db: Database,
   userId: string,
-  { incidentId, pulledSequence }: ChangedScope,
+  { scopeId, afterSequence }: SequenceRange,
 ): Promise<ServerChange[]> {
-  const incident = incidentId && (await findIncidentRecord(db, incidentId, userId));
+  const incident = scopeId !== userId && (await findIncidentRecord(db, scopeId, userId));
   if (!incident) return [];
-  const members = await listChangedMembers(db, incident.id, pulledSequence);
+  const members = await listChangedMembers(db, scopeId, afterSequence);
+  const removals = await listChangedRemovals(db, scopeId, afterSequence);
   return [
     { type: 'incident', record: incident },
     ...members.map((record): ServerChange => ({ type: 'member', record })),
+    ...removals.map((record): ServerChange => ({ type: 'removal', record })),
   ];
 }
 
-/** Reads one page of rows changed after `since`, and the current row for each of `pushedChanges`. */
+/** Reads one page of rows changed after `since`, and the current row for each of `pushedIds`. */
 export async function pullChanges(
   db: Database,
   userId: string,
   since: SyncCursor,
-  pushedChanges: Change[],
-): Promise<Pick<SyncResponse, 'serverChanges' | 'cursor' | 'hasMore'>> {
-  const pushedIncidentIds = new Set(pushedChanges.map((change) => change.incidentId));
+  pushedIds: PushedIds,
+): Promise<PulledPage> {
   const sequences: SyncCursor['sequences'] = {};
   const serverChanges: ServerChange[] = [];
-  const changedFeatures: ChangedFeature[] = [];
+  const changedRanges: SequenceRange[] = [];
+  const changedRows: ChangedRow[] = [];
 
-  for (const scope of await listScopes(db, userId)) {
-    sequences[scope.scopeId] = scope.sequence;
-    const pulledSequence = since.sequences[scope.scopeId] ?? 0;
-    if (pulledSequence >= scope.sequence && !pushedIncidentIds.has(scope.incidentId)) continue;
-    serverChanges.push(...(await readIncidentChanges(db, userId, { ...scope, pulledSequence })));
-    changedFeatures.push(...(await listChangedFeatures(db, { ...scope, pulledSequence })));
+  for (const { scopeId, sequence } of await listScopes(db, userId)) {
+    sequences[scopeId] = sequence;
+    const range = { scopeId, afterSequence: since.sequences[scopeId] ?? 0, lastSequence: sequence };
+    if (range.afterSequence === sequence && !pushedIds.incidentIds.has(scopeId)) continue;
+    changedRanges.push(range);
+    serverChanges.push(...(await readIncidentChanges(db, userId, range)));
+    changedRows.push(...(await listChangedRows(db, userId, range)));
   }
 
-  const page = takePage(changedFeatures, (feature) => feature.byteCount);
-  const deferredFeatures = changedFeatures.slice(page.length);
-  for (const { scopeId, sequence } of deferredFeatures) {
+  const page = takePage(changedRows, (row) => row.byteCount);
+  const deferredRows = changedRows.slice(page.length);
+  for (const { scopeId, sequence } of deferredRows) {
     sequences[scopeId] = Math.min(sequences[scopeId] ?? 0, sequence - 1);
   }
 
-  const pushedFeatures = pushedChanges.filter((change) => change.type === 'feature');
-  const featureIds = [...page, ...pushedFeatures].map(({ featureId }) => featureId);
+  const featureIds = [...page.flatMap((row) => row.featureId ?? []), ...pushedIds.featureIds];
   for (const row of await readFeatureRows(db, featureIds)) {
     // A pushed id can name a feature in a scope that this user cannot read.
-    if (row.scopeId in sequences) {
-      serverChanges.push({ type: 'feature', record: toFeatureRecord(row, userId) });
-    }
+    if (row.scopeId in sequences) serverChanges.push(toServerChange(row, userId));
   }
-  return { serverChanges, cursor: { sequences }, hasMore: deferredFeatures.length > 0 };
+
+  for (const range of changedRanges) {
+    const notices = page.filter((row) => row.scopeId === range.scopeId && row.featureId === null);
+    const lastSequence = notices.at(-1)?.sequence;
+    if (lastSequence === undefined) continue;
+    const overwrites = await readOverwrites(db, userId, { ...range, lastSequence });
+    serverChanges.push(...overwrites.map((record) => ({ type: 'overwrite' as const, record })));
+  }
+  return { serverChanges, sequences, hasMore: deferredRows.length > 0 };
 }

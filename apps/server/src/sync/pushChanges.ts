@@ -2,6 +2,7 @@ import type { Change, IncidentChange, Rejection } from '@wildland/core/sync/prot
 import type { Database } from '../db/database';
 import { applyFeatureChanges, type FeatureBatch } from './applyFeatureChanges';
 import { applyIncidentChange } from './applyIncidentChange';
+import type { Sender } from './sender';
 
 function groupConsecutiveChanges(changes: Change[]): (IncidentChange | FeatureBatch)[] {
   const groups: (IncidentChange | FeatureBatch)[] = [];
@@ -24,7 +25,7 @@ function groupConsecutiveChanges(changes: Change[]): (IncidentChange | FeatureBa
  */
 export async function pushChanges(
   db: Database,
-  userId: string,
+  sender: Sender,
   changes: Change[],
 ): Promise<Rejection[]> {
   const rejected: Rejection[] = [];
@@ -33,8 +34,8 @@ export async function pushChanges(
       .transaction()
       .execute((transaction) =>
         group.type === 'incident'
-          ? applyIncidentChange(transaction, userId, group)
-          : applyFeatureChanges(transaction, userId, group),
+          ? applyIncidentChange(transaction, sender, group)
+          : applyFeatureChanges(transaction, sender, group),
       );
     rejected.push(...groupRejections);
   }

@@ -1,10 +1,17 @@
 import type { Database } from '../db/database';
 
-export interface Scope {
+interface Scope {
   scopeId: string;
   /** Null for the personal map. */
   incidentId: string | null;
   sequence: number;
+}
+
+/** The sequence numbers of a scope after `afterSequence`, up to and including `lastSequence`. */
+export interface SequenceRange {
+  scopeId: string;
+  afterSequence: number;
+  lastSequence: number;
 }
 
 /** Returns false when `scopeId` is already in use. */

@@ -55,6 +55,23 @@ export const featureFieldsSchema = v.object({
 
 export type FeatureFields = v.InferOutput<typeof featureFieldsSchema>;
 
+/** Values that one change wrote. */
+export const featureEditSchema = v.object({
+  changeId: idSchema,
+  authorId: v.nullable(idSchema),
+  updatedAt: timestampSchema,
+  fields: v.partial(featureFieldsSchema),
+});
+
+/** Two concurrent edits, made within 5 s, that wrote different values to the same fields. */
+const conflictSchema = v.object({
+  id: idSchema,
+  winner: featureEditSchema,
+  loser: featureEditSchema,
+});
+
+export type Conflict = v.InferOutput<typeof conflictSchema>;
+
 /** A feature as the server stores it. */
 export const featureRecordSchema = v.object({
   ...featureFieldsSchema.entries,
@@ -66,6 +83,9 @@ export const featureRecordSchema = v.object({
   /** 0 until the server has accepted the feature. */
   version: counterSchema,
   updatedAt: timestampSchema,
+  conflicts: v.optional(v.array(conflictSchema)),
+  /** The start of a deleted feature's retention period. */
+  deletedAt: v.optional(timestampSchema),
 });
 
 export type FeatureRecord = v.InferOutput<typeof featureRecordSchema>;

@@ -1,37 +1,108 @@
 import { expect, test } from 'vitest';
-import { getChangedFields, mergeChange } from './merge';
+import { getChangedFields, mergeChange, type HistoryEntry } from './merge';
 
-const current = { name: 'DP-2', notes: '' };
-const rename = { changeId: 'rename', version: 2, updatedAt: 2000, fields: { name: 'DP-2' } };
-const earlierChange = {
-  baseVersion: 1,
-  baseChangeIds: [],
-  updatedAt: 1000,
-  fields: { name: 'DP-3' },
+const current = { name: 'DP-2', notes: '', deleted: false };
+type Fields = typeof current;
+
+const RENAME_TIME_MS = 60_000;
+const rename: HistoryEntry<Fields> = {
+  changeId: 'rename',
+  authorId: 'crew',
+  version: 2,
+  updatedAt: RENAME_TIME_MS,
+  fields: { name: 'DP-2', deleted: false },
 };
 
+/** A change that is concurrent with `rename`, made `offsetMs` after it. */
+function buildChange(offsetMs: number, fields: Partial<Fields> = { name: 'DP-3' }) {
+  const updatedAt = RENAME_TIME_MS + offsetMs;
+  const baseChangeIds: string[] = [];
+  return {
+    changeId: 'incoming',
+    authorId: 'dozer',
+    baseVersion: 1,
+    baseChangeIds,
+    updatedAt,
+    fields,
+  };
+}
+
 test('keeps both of two concurrent changes to different fields', () => {
-  const change = { ...earlierChange, fields: { notes: 'Gate locked' } };
+  const result = mergeChange(current, buildChange(0, { notes: 'Gate locked' }), [rename]);
 
-  expect(mergeChange(current, change, [rename])).toEqual({ name: 'DP-2', notes: 'Gate locked' });
+  expect(result).toEqual({
+    fields: { ...current, notes: 'Gate locked' },
+    overwrites: [],
+    conflicts: [],
+  });
 });
 
-test('an earlier change loses a field to a concurrent change', () => {
-  expect(mergeChange(current, earlierChange, [rename]).name).toBe('DP-2');
+test('an earlier change loses a field to a concurrent change, and is reported', () => {
+  const { fields, overwrites } = mergeChange(current, buildChange(-10_000), [rename]);
+
+  expect(fields.name).toBe('DP-2');
+  expect(overwrites).toMatchObject([{ loser: { authorId: 'dozer', fields: { name: 'DP-3' } } }]);
 });
 
-test('a later change wins a field from a concurrent change', () => {
-  expect(mergeChange(current, { ...earlierChange, updatedAt: 3000 }, [rename]).name).toBe('DP-3');
+test('a later change wins a field from a concurrent change, which is reported', () => {
+  const { fields, overwrites } = mergeChange(current, buildChange(10_000), [rename]);
+
+  expect(fields.name).toBe('DP-3');
+  expect(overwrites).toMatchObject([{ loser: { authorId: 'crew', fields: { name: 'DP-2' } } }]);
 });
 
-test('a history entry at baseVersion is not concurrent, whatever its time', () => {
-  expect(mergeChange(current, { ...earlierChange, baseVersion: 2 }, [rename]).name).toBe('DP-3');
+test('a change that loses one field still applies its others', () => {
+  const change = buildChange(-10_000, { name: 'DP-3', notes: 'Gate locked' });
+
+  expect(mergeChange(current, change, [rename]).fields).toEqual({
+    ...current,
+    notes: 'Gate locked',
+  });
 });
 
-test('a history entry in baseChangeIds is not concurrent, whatever its time', () => {
-  const change = { ...earlierChange, baseChangeIds: ['rename'] };
+test('does not report a concurrent value that had already been replaced', () => {
+  const replaced = { ...rename, changeId: 'replaced', fields: { name: 'DP-9' } };
 
-  expect(mergeChange(current, change, [rename]).name).toBe('DP-3');
+  const { overwrites } = mergeChange(current, buildChange(10_000), [
+    replaced,
+    { ...rename, version: 3 },
+  ]);
+
+  expect(overwrites.map(({ loser }) => loser.changeId)).toEqual(['rename']);
+});
+
+test.each([
+  ['at baseVersion', { baseVersion: 2 }],
+  ['in baseChangeIds', { baseChangeIds: ['rename'] }],
+])('a history entry %s is not concurrent, whatever its time', (_description, base) => {
+  const result = mergeChange(current, { ...buildChange(-1000), ...base }, [rename]);
+
+  expect(result).toEqual({ fields: { ...current, name: 'DP-3' }, overwrites: [], conflicts: [] });
+});
+
+test.each([
+  [10_000, true],
+  [-10_000, false],
+])('a delete made %i ms after a concurrent edit leaves deleted %s', (offsetMs, expected) => {
+  const deletion = buildChange(offsetMs, { deleted: true });
+
+  expect(mergeChange(current, deletion, [rename]).fields.deleted).toBe(expected);
+});
+
+test('different values written within 5 s give a conflict that holds both', () => {
+  const { conflicts } = mergeChange(current, buildChange(5000), [rename]);
+
+  expect(conflicts.map(({ winner, loser }) => [winner.fields, loser.fields])).toEqual([
+    [{ name: 'DP-3' }, { name: 'DP-2' }],
+  ]);
+});
+
+test('different values written more than 5 s apart give no conflict', () => {
+  expect(mergeChange(current, buildChange(-5001), [rename]).conflicts).toEqual([]);
+});
+
+test('equal values written within 5 s give no conflict', () => {
+  expect(mergeChange(current, buildChange(1000, { name: 'DP-2' }), [rename]).conflicts).toEqual([]);
 });
 
 test('getChangedFields compares values structurally', () => {

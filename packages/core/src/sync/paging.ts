@@ -6,8 +6,9 @@ export function takePage<Item>(items: Item[], getByteCount: (item: Item) => numb
   const page: Item[] = [];
   let byteCount = 0;
   for (const item of items.slice(0, MAX_PAGE_LENGTH)) {
-    byteCount += getByteCount(item);
-    if (byteCount > MAX_PAGE_BYTES && page.length > 0) break;
+    const itemByteCount = getByteCount(item);
+    byteCount += itemByteCount;
+    if (itemByteCount > 0 && byteCount > MAX_PAGE_BYTES && page.length > 0) break;
     page.push(item);
   }
   return page;

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import { defineEndpoint } from '../api/endpoint';
 import { accountSchema } from '../model/account';
-import { featureFieldsSchema, featureRecordSchema } from '../model/feature';
+import { featureEditSchema, featureFieldsSchema, featureRecordSchema } from '../model/feature';
 import { incidentFieldsSchema, incidentRecordSchema } from '../model/incident';
-import { memberSchema } from '../model/member';
+import { memberSchema, removalSchema } from '../model/member';
 import { counterSchema, idSchema, timestampSchema } from '../model/primitives';
 import { MAX_PAGE_LENGTH } from './paging';
 
@@ -24,6 +24,9 @@ const featureChangeSchema = v.object({
   featureId: idSchema,
   incidentId: v.nullable(idSchema),
   fields: v.partial(featureFieldsSchema),
+  resolvedConflictId: v.optional(idSchema),
+  /** Present on a change that reached the sending device by transfer from its author. */
+  authorId: v.optional(idSchema),
 });
 
 const incidentChangeSchema = v.object({
@@ -40,27 +43,46 @@ export type Change = v.InferOutput<typeof changeSchema>;
 export type FeatureChange = v.InferOutput<typeof featureChangeSchema>;
 export type IncidentChange = v.InferOutput<typeof incidentChangeSchema>;
 
+export function getRecordId(change: Change): string {
+  return change.type === 'feature' ? change.featureId : change.incidentId;
+}
+
 const cursorSchema = v.object({
+  /** Changes when the server is restored from a backup. Null before the first sync. */
+  epoch: v.nullable(idSchema),
   /** The last sequence number pulled per scope: an incident id, or the user id for the personal map. */
   sequences: v.record(idSchema, counterSchema),
 });
 
 export type SyncCursor = v.InferOutput<typeof cursorSchema>;
 
-export const INITIAL_CURSOR: SyncCursor = { sequences: {} };
+export const INITIAL_CURSOR: SyncCursor = { epoch: null, sequences: {} };
+
+/** Values of the receiving user that lost to a concurrent change. */
+const overwriteSchema = v.object({
+  featureId: idSchema,
+  incidentId: v.nullable(idSchema),
+  loser: featureEditSchema,
+  winner: v.pick(featureEditSchema, ['authorId', 'updatedAt']),
+});
+
+export type Overwrite = v.InferOutput<typeof overwriteSchema>;
 
 const serverChangeSchema = v.variant('type', [
   v.object({ type: v.literal('feature'), record: featureRecordSchema }),
   v.object({ type: v.literal('incident'), record: incidentRecordSchema }),
   v.object({ type: v.literal('member'), record: memberSchema }),
+  v.object({ type: v.literal('removal'), record: removalSchema }),
+  v.object({ type: v.literal('overwrite'), record: overwriteSchema }),
+  /** A feature that was purged. */
+  v.object({ type: v.literal('tombstone'), record: v.object({ id: idSchema }) }),
 ]);
 
 export type ServerChange = v.InferOutput<typeof serverChangeSchema>;
 
 const rejectionSchema = v.object({
   changeId: idSchema,
-  /** A change rejected with `subscription_required` stays in the outbox. */
-  reason: v.picklist(['invalid', 'forbidden', 'archived', 'not_found', 'subscription_required']),
+  reason: v.picklist(['invalid', 'forbidden', 'archived', 'not_found', 'purged']),
 });
 
 export type Rejection = v.InferOutput<typeof rejectionSchema>;
@@ -76,9 +98,13 @@ const syncRequestSchema = v.object({
 export type SyncRequest = v.InferOutput<typeof syncRequestSchema>;
 
 const syncResponseSchema = v.object({
-  /** One page of pulled rows, plus the current row for each change in the request. */
+  /** `paused`: the user has no entitlement. `reset`: the cursor dates from before a restore. */
+  status: v.picklist(['ok', 'paused', 'reset']),
+  /** How many of the request's changes, from the first, were acknowledged or rejected. */
+  processedCount: counterSchema,
+  /** One page of pulled rows, plus the current row for each processed change. */
   serverChanges: v.array(serverChangeSchema),
-  /** Every change in the request that is not listed here is acknowledged. */
+  /** Every processed change that is not listed here is acknowledged. */
   rejected: v.array(rejectionSchema),
   cursor: cursorSchema,
   hasMore: v.boolean(),

@@ -92,10 +92,7 @@ export class SyncEngine {
       this.failureCount = 0;
       if (result.value.hasMore) this.isRequestNeeded = true;
       // With a wrong clock, the store can still consider an expired entitlement valid.
-      const isPaused = result.value.rejected.some(
-        ({ reason }) => reason === 'subscription_required',
-      );
-      changes = isPaused ? [] : await store.readOutboxPage();
+      changes = result.value.status === 'paused' ? [] : await store.readOutboxPage();
     }
     return { phase: 'idle' };
   }

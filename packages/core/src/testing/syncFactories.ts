@@ -43,6 +43,8 @@ export function buildIncidentChange(overrides: Partial<IncidentChange> = {}): In
 
 export function buildSyncResponse(overrides: Partial<SyncResponse> = {}): SyncResponse {
   return {
+    status: 'ok',
+    processedCount: 0,
     serverChanges: [],
     rejected: [],
     cursor: INITIAL_CURSOR,

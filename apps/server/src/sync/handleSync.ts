@@ -1,0 +1,78 @@
+import { getCapabilities } from '@wildland/core/access/capabilities';
+import { takePage } from '@wildland/core/sync/paging';
+import type { ServerChange, SyncRequest, SyncResponse } from '@wildland/core/sync/protocol';
+import { readAccount } from '../auth/accounts';
+import type { Database } from '../db/database';
+import { listUserRemovals } from '../incidents/removals';
+import { isStaleCursor, readEpoch } from './epoch';
+import { readByteCounts } from './featureRows';
+import { getPushedIds, parseChanges } from './parseChanges';
+import { pullChanges } from './pullChanges';
+import { pushChanges } from './pushChanges';
+import type { Sender } from './sender';
+
+/** The user's removals from the incidents that the requesting device still holds. */
+async function readOwnRemovals(
+  db: Database,
+  userId: string,
+  { since, changes }: SyncRequest,
+): Promise<ServerChange[]> {
+  const { incidentIds } = getPushedIds(changes);
+  const removals = await listUserRemovals(db, userId);
+  return removals
+    .filter(({ incidentId }) => incidentId in since.sequences || incidentIds.has(incidentId))
+    .map((record) => ({ type: 'removal', record }));
+}
+
+/** The response carries the whole row of each change, so small edits to large rows are paged too. */
+async function limitByRowSize(
+  db: Database,
+  changes: SyncRequest['changes'],
+): Promise<SyncRequest['changes']> {
+  if (changes.length <= 1) return changes;
+  const uncountedByteCounts: Map<unknown, number> = await readByteCounts(
+    db,
+    getPushedIds(changes).featureIds,
+  );
+  return takePage(changes, ({ featureId }) => {
+    const byteCount = uncountedByteCounts.get(featureId) ?? 0;
+    uncountedByteCounts.delete(featureId);
+    return byteCount;
+  });
+}
+
+export async function handleSync(
+  db: Database,
+  sender: Sender,
+  request: SyncRequest,
+): Promise<SyncResponse> {
+  const { userId, receivedAtMs } = sender;
+  const { since } = request;
+  const account = await readAccount(db, userId);
+  const emptyPush = { account, processedCount: 0, rejected: [] };
+
+  if (!getCapabilities(account.entitlement, receivedAtMs).canSync) {
+    const serverChanges = await readOwnRemovals(db, userId, request);
+    return { ...emptyPush, status: 'paused', serverChanges, cursor: since, hasMore: false };
+  }
+
+  const epoch = await readEpoch(db);
+  if (await isStaleCursor(db, userId, since, epoch)) {
+    const cursor = { epoch, sequences: {} };
+    return { ...emptyPush, status: 'reset', serverChanges: [], cursor, hasMore: true };
+  }
+
+  const inputs = await limitByRowSize(db, request.changes);
+  const { changes, invalid } = parseChanges({ ...request, changes: inputs }, receivedAtMs);
+  const rejected = await pushChanges(db, sender, changes);
+  const page = await pullChanges(db, userId, since, getPushedIds(inputs));
+  return {
+    status: 'ok',
+    account,
+    processedCount: inputs.length,
+    rejected: [...invalid, ...rejected],
+    serverChanges: [...page.serverChanges, ...(await readOwnRemovals(db, userId, request))],
+    cursor: { epoch, sequences: page.sequences },
+    hasMore: page.hasMore,
+  };
+}
