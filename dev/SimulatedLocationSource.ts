@@ -2,13 +2,13 @@ import type {
   BackgroundLocation,
   BackgroundOptions,
   BackgroundTask,
-  CompassReading,
   LocationAccess,
   LocationSource,
   PermissionState,
 } from '@wildland/app/src/services/LocationSource';
 import { getBearingDeg, getDestination, getDistanceM } from '@wildland/core/geo/sphere';
 import { convertTrueToMagnetic, getDeclinationDeg } from '@wildland/core/location/declination';
+import type { CompassReading } from '@wildland/core/location/heading';
 import type { LocationFix } from '@wildland/core/location/locationFix';
 import type { Position } from '@wildland/core/model/geometry';
 import type { Clock } from '@wildland/core/time/clock';

@@ -1,3 +1,4 @@
+import type { CompassReading } from '@wildland/core/location/heading';
 import type { LocationFix } from '@wildland/core/location/locationFix';
 
 /** `prompt`: a request shows the system dialog. `denied`: only the system settings can grant it. */
@@ -12,11 +13,6 @@ export interface LocationAccess {
   background: PermissionState;
   /** False when the user allowed only approximate location. */
   isPrecise: boolean;
-}
-
-export interface CompassReading {
-  magneticHeadingDeg: number;
-  needsCalibration: boolean;
 }
 
 export interface BackgroundOptions {

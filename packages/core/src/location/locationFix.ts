@@ -4,6 +4,7 @@ import { SECOND_MS } from '../time/durations';
 /** Below this speed the reported course is GPS noise, and Android reports 0 for an unknown one. */
 const MIN_COURSE_SPEED_MPS = 0.5;
 const MAX_CURRENT_FIX_AGE_MS = 30 * SECOND_MS;
+const MAX_CONTINUOUS_INTERVAL_MS = 60 * SECOND_MS;
 
 /** One reading of the device's own location. */
 export interface LocationFix {
@@ -45,4 +46,12 @@ export function parseLocationFix({ coords, timestamp }: PlatformLocation): Locat
 /** Whether `fix` is recent enough to stand for where the device is at `nowMs`. */
 export function isFixCurrent(fix: LocationFix, nowMs: number): boolean {
   return nowMs - fix.timeMs <= MAX_CURRENT_FIX_AGE_MS;
+}
+
+/** Whether two fixes are too far apart in time for a straight line to stand for the route between. */
+export function isFixGap(
+  from: Pick<LocationFix, 'timeMs'>,
+  to: Pick<LocationFix, 'timeMs'>,
+): boolean {
+  return Math.abs(to.timeMs - from.timeMs) > MAX_CONTINUOUS_INTERVAL_MS;
 }
