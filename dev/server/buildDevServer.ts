@@ -3,6 +3,7 @@ import { buildServer } from '@wildland/server/buildServer';
 import { parseConfig } from '@wildland/server/config';
 import type { ServerContext, ServerDependencies } from '@wildland/server/context';
 import { registerDevRoutes } from './devRoutes';
+import { createDevTiles } from './tiles/devTiles';
 
 export interface DevServerOptions {
   environment: Record<string, string | undefined>;
@@ -11,8 +12,19 @@ export interface DevServerOptions {
 
 /** The production server, with fakes in place of outside services and the `/dev` routes added. */
 export async function buildDevServer(options: DevServerOptions): Promise<ServerContext> {
-  const config = parseConfig({ DESKTOP_APP_URL: 'http://localhost:8081', ...options.environment });
-  const context = await buildServer({ config, clock: systemClock, ...options.overrides });
+  const devTiles = createDevTiles();
+  const config = parseConfig({
+    DESKTOP_APP_URL: 'http://localhost:8081',
+    ...devTiles.environment,
+    ...options.environment,
+  });
+  const context = await buildServer({
+    config,
+    clock: systemClock,
+    tileUpstream: devTiles.tileUpstream,
+    ...options.overrides,
+  });
   registerDevRoutes(context);
+  devTiles.attachToServer(context);
   return context;
 }

@@ -10,6 +10,7 @@ import { handleRequestError } from './http/errorHandler';
 import { registerIncidentRoutes } from './incidents/incidentRoutes';
 import { registerRealtimeRoutes } from './realtime/realtimeRoutes';
 import { registerSyncRoutes } from './sync/syncRoutes';
+import { registerTileRoutes } from './tiles/tileRoutes';
 
 const CORS_PREFLIGHT_MAX_AGE_S = 7200;
 
@@ -42,5 +43,6 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
   registerIncidentRoutes(context);
   registerSyncRoutes(context);
   await registerRealtimeRoutes(context);
+  await registerTileRoutes(context);
   return context;
 }

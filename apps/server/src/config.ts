@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { tileConfigSchema } from './tiles/tileConfig';
 
 const portSchema = v.pipe(v.string(), v.digits(), v.transform(Number), v.maxValue(65_535));
 
@@ -11,6 +12,7 @@ const configSchema = v.object({
   /** The number of reverse proxies in front of the server, for reading the client's IP address. */
   TRUSTED_PROXY_COUNT: v.optional(v.pipe(v.string(), v.digits(), v.transform(Number)), '0'),
   LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error', 'silent']), 'info'),
+  ...tileConfigSchema.entries,
 });
 
 export type Config = v.InferOutput<typeof configSchema>;

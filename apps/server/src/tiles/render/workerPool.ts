@@ -1,0 +1,17 @@
+import { availableParallelism } from 'node:os';
+import { MINUTE_MS } from '@wildland/core/time/durations';
+import { Piscina } from 'piscina';
+
+export type WorkerPool<Task> = Piscina<Task, Uint8Array>;
+
+/** Runs the default export of the TypeScript module at `moduleUrl` on threads started on demand. */
+export function createWorkerPool<Task>(moduleUrl: string): WorkerPool<Task> {
+  return new Piscina({
+    filename: moduleUrl,
+    execArgv: ['--import', 'tsx'],
+    minThreads: 0,
+    // Half of the cores stay free for sync and PostgreSQL.
+    maxThreads: Math.ceil(availableParallelism() / 2),
+    idleTimeout: 10 * MINUTE_MS,
+  });
+}

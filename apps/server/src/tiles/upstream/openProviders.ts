@@ -1,0 +1,35 @@
+import type { Tile } from '@wildland/core/tiles/tileCoordinates';
+import { getMetersPerMercatorUnit } from '@wildland/core/geo/mercator';
+
+const USGS_URL = 'https://basemap.nationalmap.gov/arcgis/rest/services';
+// ArcGIS puts the row before the column.
+const ARCGIS_TILE_PATH = 'MapServer/tile/{z}/{y}/{x}';
+
+/** URL templates of the providers whose terms allow proxying, caching and downloading. */
+export const OPEN_PROVIDER_URLS = {
+  'national-map': `${USGS_URL}/USGSTopo/${ARCGIS_TILE_PATH}`,
+  'usgs-imagery': `${USGS_URL}/USGSImageryOnly/${ARCGIS_TILE_PATH}`,
+  'usgs-imagery-topo': `${USGS_URL}/USGSImageryTopo/${ARCGIS_TILE_PATH}`,
+  'canada-toporama':
+    'https://maps.geogratis.gc.ca/wms/toporama_en?SERVICE=WMS&REQUEST=GetMap&VERSION=1.1.1&LAYERS=WMS-Toporama&STYLES=&SRS=EPSG:3857&BBOX={bbox}&WIDTH=256&HEIGHT=256&FORMAT=image/png',
+  elevation: 'https://s3.amazonaws.com/elevation-tiles-prod/terrarium/{z}/{x}/{y}.png',
+};
+
+export type OpenProviderId = keyof typeof OPEN_PROVIDER_URLS;
+
+/** West, south, east and north in EPSG:3857 meters, as WMS expects. */
+function formatBoundingBox({ z, x, y }: Tile): string {
+  const halfTileCount = 2 ** z / 2;
+  const tileWidthM = getMetersPerMercatorUnit(0) / 2 ** z;
+  const west = x - halfTileCount;
+  const north = halfTileCount - y;
+  return [west, north - 1, west + 1, north].map((edge) => (edge * tileWidthM).toFixed(2)).join(',');
+}
+
+export function expandUrlTemplate(urlTemplate: string, tile: Tile): string {
+  return urlTemplate
+    .replace('{z}', String(tile.z))
+    .replace('{x}', String(tile.x))
+    .replace('{y}', String(tile.y))
+    .replace('{bbox}', formatBoundingBox(tile));
+}

@@ -1,0 +1,24 @@
+import { getMetersPerMercatorUnit, unprojectPoint } from '../geo/mercator';
+
+/** A Web Mercator tile. `y` counts from the north. */
+export interface Tile {
+  z: number;
+  x: number;
+  y: number;
+}
+
+export function formatTilePath({ z, x, y }: Tile): string {
+  return `${z}/${x}/${y}`;
+}
+
+export function isValidTile({ z, x, y }: Tile): boolean {
+  return (
+    [z, x, y].every((value) => Number.isInteger(value) && value >= 0) && Math.max(x, y) < 2 ** z
+  );
+}
+
+/** The ground width of a tile at zoom `z`, along the fractional tile row `y`. */
+export function getTileWidthM(z: number, y: number): number {
+  const [, lat] = unprojectPoint({ x: 0, y: y / 2 ** z });
+  return getMetersPerMercatorUnit(lat) / 2 ** z;
+}
