@@ -17,6 +17,14 @@ const ANGLE_PATTERN = new RegExp(
 const PACKED_PATTERN = /^(\d{2,3})(\d\d(?:\.\d+)?)(\d\d(?:\.\d+)?)?$/;
 const HEMISPHERE_AXES: Record<string, string> = { N: 'LAT', S: 'LAT', E: 'LON', W: 'LON' };
 
+export function splitTokens(text: string): string[] {
+  // A hyphen after a whole number separates components (37-44-12). Elsewhere it is a sign.
+  const spacedText = text.replace(/([\d.]+)-(?=\d)/g, (match, number: string) =>
+    number.includes('.') ? match : `${number} `,
+  );
+  return spacedText.match(/[\d.]+|LAT|LON|BY|\S/g) ?? [];
+}
+
 /** Reads `tokens` as one latitude or longitude, without checking ranges. */
 export function parseAngle(tokens: string[]): Angle | undefined {
   const match: (string | undefined)[] | null = ANGLE_PATTERN.exec(tokens.join(' '));
@@ -40,6 +48,11 @@ export function parseAngle(tokens: string[]): Angle | undefined {
 
 export function getMagnitudeDeg({ components }: Angle): number {
   return components.reduce((sum, component, index) => sum + component / 60 ** index, 0);
+}
+
+export function getSignedDeg(angle: Angle): number {
+  const isNegative = angle.sign === '-' || angle.hemisphere === 'S' || angle.hemisphere === 'W';
+  return isNegative ? -getMagnitudeDeg(angle) : getMagnitudeDeg(angle);
 }
 
 /** A message for the user if `angle` is invalid on either axis. */

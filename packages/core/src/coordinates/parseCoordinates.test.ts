@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { getDistanceM } from '../geo/sphere';
 import type { Position } from '../model/geometry';
 import { COORDINATE_FORMATS, formatCoordinates } from './formatCoordinates';
-import { parseCoordinates } from './parseCoordinates';
+import { parseCoordinates, parseSingleAngle } from './parseCoordinates';
 import type { ParsedCoordinates } from './parsedCoordinates';
 
 const HALF_DOME: Position = [-119.5332, 37.7459];
@@ -120,4 +120,13 @@ test.each(COORDINATE_FORMATS)('reads back any western position formatted as %s',
       expect(getDistanceM(parsed.position, position)).toBeLessThan(1.4);
     }),
   );
+});
+
+test.each([
+  ["119° 18.750' W", { angleDeg: -119.3125, hemisphere: 'W' }],
+  ['37,25°', { angleDeg: 37.25, hemisphere: undefined }],
+  ['37 75', undefined],
+  ['n/a', undefined],
+])('parses %j as a single angle', (text, expected) => {
+  expect(parseSingleAngle(text)).toEqual(expected);
 });

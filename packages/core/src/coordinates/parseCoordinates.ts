@@ -1,5 +1,6 @@
 import { createFailure } from '../result';
 import { normalizeCoordinateText } from './normalizeCoordinateText';
+import { findAngleError, getSignedDeg, parseAngle, splitTokens } from './parseAngle';
 import type { CoordinatesResult } from './parsedCoordinates';
 import { parseUsng, parseUtm } from './parseGridReference';
 import { parseLatLon } from './parseLatLon';
@@ -16,4 +17,14 @@ export function parseCoordinates(text: string): CoordinatesResult {
   }
   const normalizedText = normalizeCoordinateText(text);
   return parseUtm(normalizedText) ?? parseUsng(normalizedText) ?? parseLatLon(normalizedText);
+}
+
+/** Parses one latitude or longitude, such as a spreadsheet cell. The caller checks its range. */
+export function parseSingleAngle(
+  text: string,
+): { angleDeg: number; hemisphere: string | undefined } | undefined {
+  if (text.length > MAX_TEXT_LENGTH) return undefined;
+  const angle = parseAngle(splitTokens(normalizeCoordinateText(text).replace(',', '.')));
+  if (!angle || findAngleError(angle)) return undefined;
+  return { angleDeg: getSignedDeg(angle), hemisphere: angle.hemisphere };
 }

@@ -1,17 +1,16 @@
 import { createFailure, createSuccess } from '../result';
-import { findAngleError, getMagnitudeDeg, parseAngle, type Angle } from './parseAngle';
+import {
+  findAngleError,
+  getMagnitudeDeg,
+  getSignedDeg,
+  parseAngle,
+  splitTokens,
+  type Angle,
+} from './parseAngle';
 import type { CoordinatesResult } from './parsedCoordinates';
 
 const SEPARATORS = [',', ';', '/', '|', 'X', 'BY'];
 const FORMATS_BY_COMPONENT_COUNT = ['dd', 'ddm', 'dms'] as const;
-
-function splitTokens(text: string): string[] {
-  // A hyphen after a whole number separates components (37-44-12). Elsewhere it is a sign.
-  const spacedText = text.replace(/([\d.]+)-(?=\d)/g, (match, number: string) =>
-    number.includes('.') ? match : `${number} `,
-  );
-  return spacedText.match(/[\d.]+|LAT|LON|BY|\S/g) ?? [];
-}
 
 /** Every way to read `tokens` as two angles. A single separator fixes the division. */
 function listAnglePairs(tokens: string[]): [Angle, Angle][] {
@@ -35,10 +34,6 @@ function isLongitudeFirst([first, second]: [Angle, Angle]): boolean {
   return first.sign === '-' && getMagnitudeDeg(first) > 90 && getMagnitudeDeg(second) <= 90;
 }
 
-function isNegative({ sign, hemisphere }: Angle): boolean {
-  return sign === '-' || hemisphere === 'S' || hemisphere === 'W';
-}
-
 /** Whether the position lies in North America or Hawaii when its longitude is read as west. */
 function isWestLikely(lat: number, lonMagnitudeDeg: number): boolean {
   return lat >= 17 && lonMagnitudeDeg >= 52 && lonMagnitudeDeg < 172;
@@ -51,14 +46,14 @@ function resolvePosition(latitude: Angle, longitude: Angle): CoordinatesResult {
   const angleError = findAngleError(latitude) ?? findAngleError(longitude);
   if (angleError) return createFailure(angleError);
 
-  const lat = getMagnitudeDeg(latitude) * (isNegative(latitude) ? -1 : 1);
+  const lat = getSignedDeg(latitude);
   const lonMagnitudeDeg = getMagnitudeDeg(longitude);
   if (Math.abs(lat) > 90) return createFailure('Latitude must be 90° or less, and comes first.');
   if (lonMagnitudeDeg > 180) return createFailure('Longitude must be 180° or less.');
 
   const isWestAssumed =
     !longitude.sign && !longitude.hemisphere && isWestLikely(lat, lonMagnitudeDeg);
-  const lon = isWestAssumed || isNegative(longitude) ? -lonMagnitudeDeg : lonMagnitudeDeg;
+  const lon = isWestAssumed ? -lonMagnitudeDeg : getSignedDeg(longitude);
   const componentCount = Math.max(latitude.components.length, longitude.components.length);
   const format = FORMATS_BY_COMPONENT_COUNT[componentCount - 1] ?? 'dd';
   return createSuccess({ position: [lon, lat], format, isWestAssumed });

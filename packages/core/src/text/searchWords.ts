@@ -1,13 +1,15 @@
-/** Splits `text` into lowercase words, without accents, apostrophes or other punctuation. */
+/** Lowercases `text` and removes its accents and apostrophes. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]|['`‘’ʻʼ]/g, '')
+    .replace(/œ/g, 'oe');
+}
+
+/** Splits `text` into normalized words, without punctuation. */
 export function splitSearchWords(text: string): string[] {
-  return (
-    text
-      .normalize('NFD')
-      .toLowerCase()
-      .replace(/[\u0300-\u036f]|['`‘’ʻʼ]/g, '')
-      .replace(/œ/g, 'oe')
-      .match(/[a-z\d]+/g) ?? []
-  );
+  return normalizeSearchText(text).match(/[a-z\d]+/g) ?? [];
 }
 
 /** Whether each of `queryWords` starts one of `words`, in any order. */
