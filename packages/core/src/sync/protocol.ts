@@ -18,7 +18,7 @@ const changeEntries = {
   updatedAt: timestampSchema,
 };
 
-const featureChangeSchema = v.object({
+export const featureChangeSchema = v.object({
   type: v.literal('feature'),
   ...changeEntries,
   featureId: idSchema,
