@@ -3,12 +3,14 @@ import {
   reportPositionEndpoint,
 } from '@wildland/core/api/positionEndpoints';
 import { createFailure, createSuccess } from '@wildland/core/result';
+import { MINUTE_MS } from '@wildland/core/time/durations';
 import { readCapabilities } from '../billing/entitlements';
 import type { ServerContext } from '../context';
+import { scheduleJob } from '../db/scheduleJob';
 import { registerEndpoint } from '../http/registerEndpoint';
 import { listScopes } from '../sync/scopes';
 import type { PositionBatcher } from './PositionBatcher';
-import { removePosition } from './positionStore';
+import { purgeExpiredPositions, removePosition } from './positionStore';
 
 export function registerPositionRoutes(context: ServerContext, batcher: PositionBatcher): void {
   registerEndpoint(context, reportPositionEndpoint, async ({ body, session: { userId } }) => {
@@ -29,5 +31,11 @@ export function registerPositionRoutes(context: ServerContext, batcher: Position
   registerEndpoint(context, removePositionEndpoint, async ({ body, session: { userId } }) => {
     await removePosition(context, { incidentId: body.incidentId, userId });
     return createSuccess({});
+  });
+
+  scheduleJob(context, {
+    name: 'purge-positions',
+    intervalMs: 10 * MINUTE_MS,
+    run: () => purgeExpiredPositions(context),
   });
 }
