@@ -1,0 +1,92 @@
+import { unzlibSync } from 'fflate';
+
+const HEADER_CHUNK_OFFSET = 8;
+const CHUNK_OVERHEAD_BYTES = 12;
+const IDAT_CHUNK_TYPE = 0x49444154;
+const CHANNEL_COUNTS_BY_COLOR_TYPE: Partial<Record<number, number>> = { 2: 3, 6: 4 };
+const FILTER = { sub: 1, up: 2, average: 3, paeth: 4 };
+
+interface PngImage {
+  width: number;
+  height: number;
+  channelCount: number;
+  pixels: Uint8Array;
+}
+
+function joinDataChunks(bytes: Uint8Array, view: DataView): Uint8Array {
+  const data = new Uint8Array(bytes.length);
+  let dataLength = 0;
+  for (let offset = HEADER_CHUNK_OFFSET; offset < bytes.length;) {
+    const chunkLength = view.getUint32(offset);
+    if (view.getUint32(offset + 4) === IDAT_CHUNK_TYPE) {
+      data.set(bytes.subarray(offset + 8, offset + 8 + chunkLength), dataLength);
+      dataLength += chunkLength;
+    }
+    offset += chunkLength + CHUNK_OVERHEAD_BYTES;
+  }
+  return data.subarray(0, dataLength);
+}
+
+function predictByte(filter: number, left: number, above: number, aboveLeft: number): number {
+  if (filter === FILTER.paeth) {
+    const leftError = Math.abs(above - aboveLeft);
+    const aboveError = Math.abs(left - aboveLeft);
+    const aboveLeftError = Math.abs(left + above - 2 * aboveLeft);
+    if (leftError <= aboveError && leftError <= aboveLeftError) return left;
+    return aboveError <= aboveLeftError ? above : aboveLeft;
+  }
+  if (filter === FILTER.sub) return left;
+  if (filter === FILTER.up) return above;
+  return filter === FILTER.average ? (left + above) >> 1 : 0;
+}
+
+function unfilterRows(
+  filtered: Uint8Array,
+  { width, height, channelCount, pixels }: PngImage,
+): void {
+  const rowLength = width * channelCount;
+  for (let row = 0; row < height; row++) {
+    const filter = filtered[row * (rowLength + 1)] ?? 0;
+    for (let channel = 0; channel < channelCount; channel++) {
+      let left = 0;
+      let aboveLeft = 0;
+      const rowEnd = (row + 1) * rowLength;
+      for (let index = row * rowLength + channel; index < rowEnd; index += channelCount) {
+        const above = row === 0 ? 0 : (pixels[index - rowLength] ?? 0);
+        left =
+          ((filtered[index + row + 1] ?? 0) + predictByte(filter, left, above, aboveLeft)) & 0xff;
+        pixels[index] = left;
+        aboveLeft = above;
+      }
+    }
+  }
+}
+
+/**
+ * Decodes an 8-bit RGB or RGBA PNG without interlacing, and throws for anything else. The PNG
+ * libraries need Node's zlib or a Latin-1 `TextDecoder`, and the phone has neither.
+ */
+export function decodePng(bytes: Uint8Array): PngImage {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const [width, height] = [view.getUint32(16), view.getUint32(20)];
+  const [bitDepth, colorType, interlace] = [
+    view.getUint8(24),
+    view.getUint8(25),
+    view.getUint8(28),
+  ];
+  const channelCount = CHANNEL_COUNTS_BY_COLOR_TYPE[colorType];
+  if (!channelCount || bitDepth !== 8 || interlace !== 0) {
+    throw new Error(
+      `Unsupported PNG: colorType ${colorType}, bitDepth ${bitDepth}, interlace ${interlace}`,
+    );
+  }
+
+  const filtered = unzlibSync(joinDataChunks(bytes, view));
+  const expectedLength = height * (width * channelCount + 1);
+  if (filtered.length !== expectedLength) {
+    throw new Error(`PNG has ${filtered.length} bytes of pixel data, expected ${expectedLength}`);
+  }
+  const image = { width, height, channelCount, pixels: new Uint8Array(expectedLength - height) };
+  unfilterRows(filtered, image);
+  return image;
+}
