@@ -1,0 +1,60 @@
+import { formatCount } from '../../units/quantities';
+
+const MAX_EXAMPLE_COUNT = 3;
+const MAX_LABEL_LENGTH = 60;
+
+/** Each message is its verb, the count with its noun, and the reason. */
+const WARNING_TEXTS = {
+  'no-coordinates': ['Skipped', 'item', 'with no coordinates'],
+  'invalid-coordinates': ['Skipped', 'item', 'with unreadable or out-of-range coordinates'],
+  'short-line': ['Skipped', 'line', 'with fewer than 2 points'],
+  'short-ring': ['Skipped', 'polygon outline', 'with fewer than 3 points'],
+  'too-many-vertices': ['Skipped', 'polygon', 'with more than 500,000 points'],
+  'extra-cells': ['Skipped', 'row', 'with more values than the table has columns'],
+  'unsupported-datum': ['Skipped', 'row', 'on a datum other than WGS 84, NAD83 or NAD27'],
+  'image-overlay': ['Skipped', 'image overlay', 'because images cannot be imported'],
+  'network-link': ['Skipped', 'network link', 'to data outside this file'],
+  'unread-file': ['Skipped', 'file', 'in the archive; unzip it to import separately'],
+  photo: ['Left out the photos of', 'item', 'because images cannot be imported'],
+  'missing-table': ['Read', 'shapefile', 'without names, because the .dbf file is missing'],
+  'long-notes': ['Shortened the notes of', 'item', 'to 100,000 characters'],
+  'long-attributes': ['Left out the attributes of', 'item', 'for exceeding 200,000 characters'],
+} as const;
+
+export type WarningKind = keyof typeof WARNING_TEXTS;
+
+export interface ImportWarning {
+  summary: string;
+  /** The first few affected items, such as "Row 4, Row 9". */
+  examples: string;
+}
+
+/** Collects what an import leaves out, grouped by cause. */
+export class ImportWarnings {
+  private readonly groups = new Map<WarningKind, { count: number; labels: string[] }>();
+
+  add(kind: WarningKind, label: string): void {
+    const group = this.groups.get(kind) ?? { count: 0, labels: [] };
+    group.count++;
+    if (group.count <= MAX_EXAMPLE_COUNT) group.labels.push(label.slice(0, MAX_LABEL_LENGTH));
+    this.groups.set(kind, group);
+  }
+
+  has(kind: WarningKind): boolean {
+    return this.groups.has(kind);
+  }
+
+  toArray(): ImportWarning[] {
+    return [...this.groups].map(([kind, { count, labels }]) => {
+      const [verb, noun, reason] = WARNING_TEXTS[kind];
+      return {
+        summary: `${verb} ${formatCount(count, noun)} ${reason}`,
+        examples: [...new Set(labels)].join(', ') + (count > labels.length ? ' and more' : ''),
+      };
+    });
+  }
+}
+
+export function formatWarning({ summary, examples }: ImportWarning): string {
+  return `${summary}: ${examples}.`;
+}

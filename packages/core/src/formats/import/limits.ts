@@ -1,0 +1,23 @@
+import { ImportError } from './ImportError';
+
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+const MAX_FILE_SIZE_MB = 50;
+const MAX_EXPANDED_SIZE_MB = 100;
+
+/** Throws an `ImportError` if a file of `sizeBytes` is too large to import. */
+export function assertFileSize(sizeBytes: number): void {
+  if (sizeBytes <= MAX_FILE_SIZE_MB * BYTES_PER_MEGABYTE) return;
+  throw new ImportError(
+    'too-large',
+    `The file is larger than the ${MAX_FILE_SIZE_MB} MB limit. Ask for it in smaller parts.`,
+  );
+}
+
+/** Throws an `ImportError` if archive entries that total `sizeBytes` are too large to import. */
+export function assertExpandedSize(sizeBytes: number): void {
+  if (sizeBytes <= MAX_EXPANDED_SIZE_MB * BYTES_PER_MEGABYTE) return;
+  throw new ImportError(
+    'too-large',
+    `The archive expands past the ${MAX_EXPANDED_SIZE_MB} MB limit. Ask for it in smaller parts.`,
+  );
+}

@@ -1,0 +1,26 @@
+import { parseCrs, type Crs } from '../../geo/crs';
+import type { Task } from '../../time/task';
+import { ImportError } from './ImportError';
+import { listPaths, type SourceRecord } from './sourceRecord';
+
+function requireCrs(definition: string): Crs {
+  const result = parseCrs(definition);
+  if (result.ok) return result.value;
+  throw new ImportError(
+    'unsupported-crs',
+    `The coordinate system “${result.error.crsName.slice(0, 80)}” isn't supported. Ask for the file in WGS 84.`,
+  );
+}
+
+/** Converts the positions of `records` to WGS 84 in place. */
+export function* reprojectRecords(records: SourceRecord[], crsDefinition: string): Task<void> {
+  const crs = requireCrs(crsDefinition);
+  for (const [index, record] of records.entries()) {
+    for (const path of listPaths(record.parts)) {
+      for (const position of path) {
+        [position[0], position[1]] = crs.toWgs84([position[0], position[1]]);
+        yield index / records.length;
+      }
+    }
+  }
+}

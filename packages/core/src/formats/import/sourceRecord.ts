@@ -1,0 +1,53 @@
+import type { FeatureFields } from '../../model/feature';
+import { positionSchema, type Position } from '../../model/geometry';
+
+/** The parts of a geometry of any type, not yet validated. An unreadable number is NaN. */
+export interface GeometryParts {
+  points: Position[];
+  lines: Position[][];
+  polygons: Position[][][];
+}
+
+export type Attributes = FeatureFields['attributes'];
+
+/** One row, placemark, track or feature of a file. Every reader produces these. */
+export interface SourceRecord {
+  /** Identifies the record in a warning, such as "Row 4". */
+  label: string;
+  parts: GeometryParts;
+  attributes: Attributes;
+  /** These are set where the format defines them; otherwise they come from `attributes`. */
+  name?: string;
+  notes?: string;
+  color?: string;
+  time?: string;
+  /** The shapefile or KML folder that holds the record. */
+  layerName?: string;
+}
+
+export function createGeometryParts(parts: Partial<GeometryParts> = {}): GeometryParts {
+  return { points: parts.points ?? [], lines: parts.lines ?? [], polygons: parts.polygons ?? [] };
+}
+
+export function listPaths(parts: GeometryParts): Position[][] {
+  return [parts.points, ...parts.lines, ...parts.polygons.flat()];
+}
+
+export function isValidPosition(position: Position): boolean {
+  return positionSchema.check(position);
+}
+
+export function createPosition(lon: number, lat: number, elevationM = NaN): Position {
+  return Number.isFinite(elevationM) ? [lon, lat, elevationM] : [lon, lat];
+}
+
+/** Returns NaN for blank `text`, which `Number` reads as 0 and would place on the equator. */
+export function parseNumber(text: string | undefined): number {
+  const value = Number(text);
+  return value === 0 && !text?.trim() ? NaN : value;
+}
+
+/** Lowercase letters and digits only, so that `Fire_Name` and `fire name` compare equal. */
+export function normalizeKey(key: string): string {
+  return key.toLowerCase().replace(/[^a-z\d]/g, '');
+}
