@@ -25,3 +25,10 @@ export function createMalformedError(fileKind: string): ImportError {
     `The ${fileKind} is damaged or incomplete. Ask for it again, or download it again.`,
   );
 }
+
+export function createUnsupportedFormatError(): ImportError {
+  return new ImportError(
+    'unsupported-format',
+    "It isn't a GPX, KML, KMZ, GeoJSON, CSV or PDF file, or a zipped shapefile.",
+  );
+}

@@ -1,0 +1,47 @@
+import { geoJSONToWkt } from 'betterknown';
+import Papa from 'papaparse';
+import { getPaths, type Geometry } from '../../model/geometry';
+import { mapItems, type Task } from '../../time/task';
+import { FORMULA_PATTERN } from '../spreadsheetFormulas';
+import { formatTime, getSymbolAttributes } from './eventAttributes';
+import type { ExportDocument, ExportedFeature } from './exportDocument';
+
+// Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
+const BYTE_ORDER_MARK = '\ufeff';
+const FIELD_HEADERS = ['Name', 'Latitude', 'Longitude', 'Notes', 'Color', 'Created', 'WKT'];
+const RESERVED_HEADER_PATTERN =
+  /^(name|notes|color|created|wkt|geom(etry)?|lat(itude)?|long?|lng|longitude|datum.*)$/i;
+
+function writeRow(cells: unknown[]): string {
+  return `${Papa.unparse([cells], { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+}
+
+/** WKT requires the same dimension for every vertex, so partial elevations are omitted. */
+function writeWkt(geometry: Geometry): string {
+  const hasAllElevations = getPaths(geometry).every((path) =>
+    path.every(({ length }) => length > 2),
+  );
+  const omitElevation = (value: unknown[]): unknown[] =>
+    typeof value[0] === 'number' ? value.slice(0, 2) : (value as unknown[][]).map(omitElevation);
+  const coordinates = hasAllElevations ? geometry.coordinates : omitElevation(geometry.coordinates);
+  return geoJSONToWkt({ type: geometry.type, coordinates } as Geometry);
+}
+
+function getFieldCells({ geometry, name, notes, color, createdAt }: ExportedFeature): unknown[] {
+  const [lon, lat] = geometry.type === 'Point' ? geometry.coordinates : [];
+  return [name, lat, lon, notes.trim(), color, formatTime(createdAt), writeWkt(geometry)];
+}
+
+export function* writeCsv({ features }: ExportDocument): Task<string> {
+  const attributeKeys = [
+    ...new Set(features.flatMap((feature) => Object.keys(getSymbolAttributes(feature)))),
+  ];
+  const attributeHeaders = attributeKeys.map((key) =>
+    RESERVED_HEADER_PATTERN.test(key) ? `Source ${key}` : key,
+  );
+  const rows = yield* mapItems(features, (feature) => {
+    const attributes = getSymbolAttributes(feature);
+    return writeRow([...getFieldCells(feature), ...attributeKeys.map((key) => attributes[key])]);
+  });
+  return BYTE_ORDER_MARK + writeRow([...FIELD_HEADERS, ...attributeHeaders]) + rows.join('');
+}

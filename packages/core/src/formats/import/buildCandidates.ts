@@ -1,0 +1,45 @@
+import type { NewFeature } from '../../model/feature';
+import type { Task } from '../../time/task';
+import { AttributeReader } from './AttributeReader';
+import { buildGeometries } from './buildGeometries';
+import { buildImportedFeature } from './buildImportedFeature';
+import type { ImportWarnings, WarningKind } from './ImportWarnings';
+import type { SourceRecord } from './sourceRecord';
+
+// ArcGIS ends the current version of an archived row in the year 9999, or not at all.
+const OPEN_END_DATE_PATTERN = /\b9999\b|^2534\d{11}$/;
+
+/** Why the source marks a row as no longer on the map. */
+export type ObsoleteReason = 'flagged-deleted' | 'superseded';
+
+export interface ImportCandidate {
+  feature: NewFeature;
+  obsoleteReason: ObsoleteReason | null;
+}
+
+function getObsoleteReason(attributes: AttributeReader): ObsoleteReason | null {
+  if (/^(y|true)/i.test(attributes.getText(['deletethis']) ?? '')) return 'flagged-deleted';
+  const endDate = attributes.getText(['gdbtodate', 'gdbtodat']);
+  return endDate && !OPEN_END_DATE_PATTERN.test(endDate) ? 'superseded' : null;
+}
+
+/** Turns the records of any format into valid features. */
+export function* buildCandidates(
+  records: SourceRecord[],
+  warnings: ImportWarnings,
+): Task<ImportCandidate[]> {
+  const candidates: ImportCandidate[] = [];
+  const normalizedKeyCache = new Map<string, string>();
+  for (const [index, record] of records.entries()) {
+    const { name = '', label } = record;
+    const addWarning = (kind: WarningKind): void => warnings.add(kind, name || label);
+    const attributes = new AttributeReader(record.attributes, normalizedKeyCache);
+    const obsoleteReason = getObsoleteReason(attributes);
+    for (const geometry of buildGeometries(record.parts, addWarning)) {
+      const feature = buildImportedFeature(geometry, record, attributes, addWarning);
+      candidates.push({ feature, obsoleteReason });
+      yield index / records.length;
+    }
+  }
+  return candidates;
+}

@@ -1,0 +1,102 @@
+import { colord, extend } from 'colord';
+import namesPlugin from 'colord/plugins/names';
+import { parseISO } from 'date-fns/parseISO';
+import * as v from 'valibot';
+import { normalizeBearingDeg } from '../../geo/sphere';
+import {
+  MAX_ATTRIBUTES_LENGTH,
+  MAX_FEATURE_NAME_LENGTH,
+  MAX_NOTES_LENGTH,
+  type NewFeature,
+} from '../../model/feature';
+import type { Geometry } from '../../model/geometry';
+import { singleLineTextSchema } from '../../model/primitives';
+import { getSymbolKind, type SymbolKind } from '../../symbols/symbolCatalog';
+import * as keys from './attributeKeys';
+import type { AttributeReader } from './AttributeReader';
+import { convertHtml } from './convertHtml';
+import type { WarningKind } from './ImportWarnings';
+import { inferSymbolCode } from './inferSymbol';
+import type { SourceRecord } from './sourceRecord';
+
+extend([namesPlugin]);
+
+function parseColor(text: string): string | undefined {
+  const color = colord(text.replace(/^(?=[\da-f]{6}$)/i, '#'));
+  return color.isValid() && color.alpha() > 0 ? color.alpha(1).toHex().toUpperCase() : undefined;
+}
+
+/** Accepts ISO 8601 and epoch milliseconds. Other forms are ambiguous, and stay attributes. */
+function parseTimeMs(text: string): number | undefined {
+  if (/^\d{12,13}$/.test(text)) return Number(text);
+  const timeMs = /^\d{4}-\d\d-\d\d/.test(text) ? parseISO(text).getTime() : NaN;
+  return Number.isNaN(timeMs) ? undefined : timeMs;
+}
+
+function parseRotationDeg(text: string): number | undefined {
+  return Number.isFinite(Number(text)) ? normalizeBearingDeg(Number(text)) : undefined;
+}
+
+function readName(attributes: AttributeReader, kind: SymbolKind): string | undefined {
+  const name = attributes.consumeValue(keys.NAME_KEYS, String);
+  if (name) return name;
+
+  // Every row of the NWCG Event schema names its incident, which identifies only the perimeter.
+  const category = attributes.getText(keys.CATEGORY_KEYS);
+  if (category && !(kind === 'polygon' && /fire/i.test(category))) return undefined;
+  const otherNameKeys = attributes.listKeys().filter((key) => key.endsWith('name'));
+  return attributes.getText([...keys.FIRE_NAME_KEYS, ...otherNameKeys, ...keys.FALLBACK_NAME_KEYS]);
+}
+
+function readNotes(attributes: AttributeReader): string | undefined {
+  return (
+    attributes.consumeValue(keys.NOTES_KEYS, String) ??
+    attributes.consumeValue(keys.HTML_NOTES_KEYS, (html) => convertHtml(html).text)
+  );
+}
+
+/** Cuts `text` to `maxLength` code units without splitting a surrogate pair. */
+function truncateText(text: string, maxLength: number): string {
+  return text.length > maxLength ? text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '') : text;
+}
+
+export function buildImportedFeature(
+  geometry: Geometry,
+  record: SourceRecord,
+  attributes: AttributeReader,
+  addWarning: (kind: WarningKind) => void,
+): NewFeature {
+  const kind = getSymbolKind(geometry);
+  const { name: recordName = '', notes: recordNotes = '', time = '' } = record;
+  const name = v.parse(singleLineTextSchema, recordName || (readName(attributes, kind) ?? ''));
+  const sourceNotes = recordNotes.trim() || (readNotes(attributes) ?? '');
+  const notes = (name.length > MAX_FEATURE_NAME_LENGTH ? `${name}\n${sourceNotes}` : sourceNotes)
+    .replace(/\r\n?/g, '\n')
+    .trim();
+  const color = record.color
+    ? parseColor(record.color)
+    : attributes.consumeValue(
+        kind === 'point' ? keys.POINT_COLOR_KEYS : keys.SHAPE_COLOR_KEYS,
+        parseColor,
+      );
+  const symbolCode = inferSymbolCode(record, attributes, { kind, hasColor: Boolean(color) });
+  const rotationDeg = symbolCode && attributes.consumeValue(['angle'], parseRotationDeg);
+  const createdAt =
+    parseTimeMs(time.trim()) ?? attributes.consumeValue(keys.TIME_KEYS, parseTimeMs);
+
+  const remainingAttributes = attributes.getRemaining();
+  const hasLongAttributes = JSON.stringify(remainingAttributes).length > MAX_ATTRIBUTES_LENGTH;
+  if (hasLongAttributes) addWarning('long-attributes');
+  if (notes.length > MAX_NOTES_LENGTH) addWarning('long-notes');
+  return {
+    geometry,
+    name: truncateText(name, MAX_FEATURE_NAME_LENGTH),
+    notes: truncateText(notes, MAX_NOTES_LENGTH),
+    color,
+    symbolCode: symbolCode ?? null,
+    rotationDeg,
+    createdAt,
+    captureMethod: 'imported',
+    attributes: hasLongAttributes ? {} : remainingAttributes,
+  };
+}

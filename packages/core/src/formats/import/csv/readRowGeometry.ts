@@ -1,0 +1,64 @@
+import { wktToGeoJSON } from 'betterknown';
+import { parseCoordinates } from '../../../coordinates/parseCoordinates';
+import type { ParsedCoordinates } from '../../../coordinates/parsedCoordinates';
+import { getGeometryParts } from '../geojson/geometryParts';
+import { createGeometryParts, parseNumber, type GeometryParts } from '../sourceRecord';
+import type { CsvMapping } from './csvLayout';
+
+interface RowGeometry {
+  parts: GeometryParts;
+  /** Set when the longitude has no sign or letter, and would lie in North America if west. */
+  unsignedCoordinates?: ParsedCoordinates;
+}
+
+export function joinCells(row: string[], indexes: number[]): string {
+  return indexes
+    .map((index) => row[index])
+    .join(' ')
+    .trim();
+}
+
+function createPoint(lon: number, lat: number): RowGeometry {
+  return { parts: createGeometryParts({ points: [[lon, lat]] }) };
+}
+
+function readWkt(text: string): RowGeometry {
+  try {
+    return { parts: getGeometryParts(wktToGeoJSON(text)) };
+  } catch {
+    return createPoint(NaN, NaN);
+  }
+}
+
+function readPosition(text: string): RowGeometry {
+  const result = parseCoordinates(text);
+  if (!result.ok) return createPoint(NaN, NaN);
+  const parts = createGeometryParts({ points: [result.value.position] });
+  return { parts, unsignedCoordinates: result.value.isWestAssumed ? result.value : undefined };
+}
+
+/** Replaces a decimal comma, and removes the `'…` or `="…"` that keeps a cell text in Excel. */
+function normalizeNumberText(text: string): string {
+  return text.replace(/^'|^="(.*)"$/, '$1').replace(',', '.');
+}
+
+function readLatLon(latText: string, lonText: string): RowGeometry {
+  const lat = parseNumber(latText);
+  const lon = parseNumber(lonText);
+  const isUnambiguous = !Number.isNaN(lat + lon) && Math.min(lat, lon) < 1;
+  return isUnambiguous ? createPoint(lon, lat) : readPosition(`LAT ${latText}; LON ${lonText}`);
+}
+
+export function readRowGeometry(row: string[], columns: CsvMapping['columns']): RowGeometry {
+  const wkt = joinCells(row, columns.geometry);
+  if (wkt.includes('(')) return readWkt(wkt);
+
+  const latText = joinCells(row, columns.latitude);
+  const lonText = joinCells(row, columns.longitude);
+  if (latText && lonText) {
+    return readLatLon(normalizeNumberText(latText), normalizeNumberText(lonText));
+  }
+
+  const positionText = joinCells(row, columns.position);
+  return positionText ? readPosition(positionText) : { parts: createGeometryParts() };
+}

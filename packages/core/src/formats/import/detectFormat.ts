@@ -1,0 +1,38 @@
+import { createUnsupportedFormatError, ImportError } from './ImportError';
+
+const SIGNATURE_LENGTH = 1024;
+const TEXT_SAMPLE_LENGTH = 16_384;
+
+/** Recognizes a binary file by its signature. Returns null for any other content. */
+export function detectBinaryFormat(bytes: Uint8Array): 'pdf' | 'zip' | null {
+  const signature = String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH));
+  if (signature.startsWith('PK\x03\x04') || signature.startsWith('PK\x05\x06')) return 'zip';
+  if (/(^|[\n\xbf])%PDF-\d/.test(signature)) return 'pdf';
+  if (signature.startsWith('\x00\x00\x27\x0a')) {
+    throw new ImportError(
+      'unsupported-format',
+      'This is one part of a shapefile. Import a ZIP file that holds its .shp, .dbf and .prj files.',
+    );
+  }
+  return null;
+}
+
+function detectXmlFormat(sample: string): 'gpx' | 'kml' {
+  const rootName = /<(?:[\w-]+:)?(\w+)/.exec(sample.replace(/<!--[^]*?-->/g, ''))?.[1] ?? '';
+  if (rootName === 'gpx') return 'gpx';
+  if (['kml', 'Document', 'Folder', 'Placemark'].includes(rootName)) return 'kml';
+  if (!/<(!doctype )?html/i.test(sample)) throw createUnsupportedFormatError();
+  throw new ImportError(
+    'unsupported-format',
+    'This is a web page, not a map file. Open it in a browser and download the file from there.',
+  );
+}
+
+/** Recognizes a text file by its first characters. Throws an `ImportError` for binary content. */
+export function detectTextFormat(text: string): 'gpx' | 'kml' | 'geojson' | 'csv' {
+  const sample = text.trimStart().slice(0, TEXT_SAMPLE_LENGTH);
+  if (!sample) throw new ImportError('no-coordinates', 'The file is empty.');
+  if (sample.includes('\0')) throw createUnsupportedFormatError();
+  if (sample.startsWith('<')) return detectXmlFormat(sample);
+  return /^(\{|\[\s*[[\]{\d"-])/.test(sample) ? 'geojson' : 'csv';
+}

@@ -1,0 +1,49 @@
+import {
+  findSymbolByName,
+  type IncidentSymbol,
+  type SymbolKind,
+} from '../../symbols/symbolCatalog';
+import { CATEGORY_KEYS, FIRE_NAME_KEYS, SYMBOL_KEYS } from './attributeKeys';
+import type { AttributeReader } from './AttributeReader';
+import { normalizeKey, type SourceRecord } from './sourceRecord';
+
+type SymbolCode = IncidentSymbol['code'];
+
+/** Infrared flight products carry no category; their layer or placemark name gives it. */
+const INFRARED_LAYERS: [kind: SymbolKind, namePattern: RegExp, code: SymbolCode][] = [
+  ['point', /isolated(heat|fires?)?(sources?)?$/, 'ir-isolated-heat-source'],
+  ['point', /possible(ir)?heat(sources?)?$/, 'possible-ir-heat-source'],
+  ['polygon', /intense(heat)?$/, 'ir-intense-heat'],
+  ['polygon', /scattered(heat)?$/, 'ir-scattered-heat'],
+  ['polygon', /(heat|aircraft\d*)perimeter$/, 'ir-heat-perimeter'],
+  ['polygon', /cloud(aoi|cover)$/, 'cloud-cover'],
+];
+
+function findInfraredSymbolCode(
+  { name, layerName }: SourceRecord,
+  kind: SymbolKind,
+): SymbolCode | undefined {
+  const names = [normalizeKey(name ?? ''), normalizeKey(layerName ?? '')];
+  return INFRARED_LAYERS.find(
+    ([layerKind, pattern]) => layerKind === kind && names.some((text) => pattern.test(text)),
+  )?.[2];
+}
+
+export function inferSymbolCode(
+  record: SourceRecord,
+  attributes: AttributeReader,
+  { kind, hasColor }: { kind: SymbolKind; hasColor: boolean },
+): SymbolCode | undefined {
+  const findCode = (name: string): SymbolCode | undefined => findSymbolByName(name, kind)?.code;
+  const category = attributes.getText(CATEGORY_KEYS);
+  if (category) {
+    const code = attributes.consumeValue(CATEGORY_KEYS, findCode);
+    // A symbol would hide the color, which tells more than the category "Other" does.
+    return category === 'Other' && hasColor ? undefined : code;
+  }
+
+  const code =
+    attributes.consumeValue(SYMBOL_KEYS, findCode) ?? findInfraredSymbolCode(record, kind);
+  const isFirePerimeter = kind === 'polygon' && attributes.getText(FIRE_NAME_KEYS);
+  return code ?? (isFirePerimeter ? 'wildfire-daily-fire-perimeter' : undefined);
+}
