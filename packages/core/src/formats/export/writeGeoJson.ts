@@ -1,25 +1,8 @@
-import type { Geometry, Position } from '../../model/geometry';
 import { findFeatureSymbol, getSymbolKind } from '../../symbols/symbolCatalog';
 import { mapItems, type Task } from '../../time/task';
-import { isClockwise } from '../ringOrientation';
+import { orientGeometry } from '../ringOrientation';
 import { getEventAttributes } from './eventAttributes';
 import type { ExportDocument, ExportedFeature } from './exportDocument';
-
-/** RFC 7946 requires a counterclockwise outer ring and clockwise holes. */
-function orientRings(rings: Position[][]): Position[][] {
-  return rings.map((ring, index) => (isClockwise(ring) === index > 0 ? ring : [...ring].reverse()));
-}
-
-function orientGeometry(geometry: Geometry): Geometry {
-  switch (geometry.type) {
-    case 'Polygon':
-      return { type: 'Polygon', coordinates: orientRings(geometry.coordinates) };
-    case 'MultiPolygon':
-      return { type: 'MultiPolygon', coordinates: geometry.coordinates.map(orientRings) };
-    default:
-      return geometry;
-  }
-}
 
 /** The simplestyle properties that CalTopo and geojson.io read. A symbol has no color of its own. */
 function getStyleProperties(feature: ExportedFeature): Record<string, string> {

@@ -79,7 +79,7 @@ export function buildImportedFeature(
         kind === 'point' ? keys.POINT_COLOR_KEYS : keys.SHAPE_COLOR_KEYS,
         parseColor,
       );
-  const symbolCode = inferSymbolCode(record, attributes, { kind, hasColor: Boolean(color) });
+  const symbolCode = inferSymbolCode(record, attributes, kind);
   const rotationDeg = symbolCode && attributes.consumeValue(['angle'], parseRotationDeg);
   const createdAt =
     parseTimeMs(time.trim()) ?? attributes.consumeValue(keys.TIME_KEYS, parseTimeMs);

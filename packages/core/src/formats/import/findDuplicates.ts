@@ -1,20 +1,19 @@
 import type { NewFeature } from '../../model/feature';
-import { getPaths } from '../../model/geometry';
+import { getPaths, type Position } from '../../model/geometry';
 import { mapItems, runSubtask, type Task } from '../../time/task';
+import { orientGeometry } from '../ringOrientation';
 
 const MICRODEGREES_PER_DEGREE = 1e6;
 
-/** Sums rounded coordinates, so that the key survives the reversed rings of another format. */
+function getPathKey(path: Position[]): string {
+  const roundDeg = (valueDeg: number): number => Math.round(valueDeg * MICRODEGREES_PER_DEGREE);
+  return path.map((position) => `${roundDeg(position[0])} ${roundDeg(position[1])}`).join();
+}
+
+/** Ignores precision and ring direction, in which the formats of one map differ. */
 function getContentKey({ geometry, name = '', notes = '', symbolCode }: NewFeature): string {
-  let lonSum = 0;
-  let latSum = 0;
-  for (const path of getPaths(geometry)) {
-    for (const position of path) {
-      lonSum += Math.round(position[0] * MICRODEGREES_PER_DEGREE);
-      latSum += Math.round(position[1] * MICRODEGREES_PER_DEGREE);
-    }
-  }
-  return [geometry.type, lonSum, latSum, symbolCode, name, notes.trim()].join('\n');
+  const pathKeys = getPaths(orientGeometry(geometry)).map(getPathKey);
+  return [geometry.type, pathKeys.join(';'), symbolCode, name, notes.trim()].join('\n');
 }
 
 /** The `features` that have the geometry, symbol, name and notes of one of `existingFeatures`. */

@@ -32,14 +32,16 @@ function findInfraredSymbolCode(
 export function inferSymbolCode(
   record: SourceRecord,
   attributes: AttributeReader,
-  { kind, hasColor }: { kind: SymbolKind; hasColor: boolean },
+  kind: SymbolKind,
 ): SymbolCode | undefined {
   const findCode = (name: string): SymbolCode | undefined => findSymbolByName(name, kind)?.code;
   const category = attributes.getText(CATEGORY_KEYS);
   if (category) {
     const code = attributes.consumeValue(CATEGORY_KEYS, findCode);
-    // A symbol would hide the color, which tells more than the category "Other" does.
-    return category === 'Other' && hasColor ? undefined : code;
+    // The GeoJSON export gives a feature without a symbol this category and a color.
+    return category === 'Other' && attributes.getText(['marker-color', 'stroke'])
+      ? undefined
+      : code;
   }
 
   const code =

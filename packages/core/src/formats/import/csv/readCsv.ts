@@ -35,7 +35,11 @@ function listUsedColumns({
 }
 
 /** Software writes signed decimal degrees, whereas people omit the W from degrees and minutes. */
-function inferHemisphere(unsignedCoordinates: ParsedCoordinates[]): 'east' | 'west' {
+function inferHemisphere(
+  unsignedCoordinates: ParsedCoordinates[],
+  lonHeader: string,
+): 'east' | 'west' {
+  if (/[^a-z]w(est)?\b/i.test(lonHeader)) return 'west';
   return unsignedCoordinates.every(({ format }) => format === 'dd') ? 'east' : 'west';
 }
 
@@ -91,7 +95,11 @@ export function* readCsv(
   }
 
   const hemisphere =
-    chosenMapping?.unsignedHemisphere ?? inferHemisphere([...unsignedCoordinatesByLabel.values()]);
+    chosenMapping?.unsignedHemisphere ??
+    inferHemisphere(
+      [...unsignedCoordinatesByLabel.values()],
+      joinCells(headers, columns.longitude),
+    );
   for (const [label, { position }] of unsignedCoordinatesByLabel) {
     if (hemisphere === 'east') position[0] = Math.abs(position[0]);
     warnings.add(`assumed-${hemisphere}`, label);

@@ -42,6 +42,14 @@ function normalizeNumberText(text: string): string {
   return text.replace(/^'|^="(.*)"$/, '$1').replace(',', '.');
 }
 
+/** A numeric column loses the leading zeros that a UTM northing near the equator needs. */
+function padNorthing(utmText: string): string {
+  return utmText.replace(
+    / (\d+)(?=([.,]\d+)?$)/,
+    (_match, meters: string) => ` ${meters.padStart(7, '0')}`,
+  );
+}
+
 function readLatLon(latText: string, lonText: string): RowGeometry {
   const lat = parseNumber(latText);
   const lon = parseNumber(lonText);
@@ -60,5 +68,6 @@ export function readRowGeometry(row: string[], columns: CsvMapping['columns']): 
   }
 
   const positionText = joinCells(row, columns.position);
-  return positionText ? readPosition(positionText) : { parts: createGeometryParts() };
+  if (!positionText) return { parts: createGeometryParts() };
+  return readPosition(columns.position.length > 1 ? padNorthing(positionText) : positionText);
 }

@@ -1,0 +1,102 @@
+import { expect, test } from 'vitest';
+import { getImportError, importContent } from '../../testing/importHelpers';
+
+const NO_COLUMNS = { name: [], latitude: [], longitude: [], position: [], geometry: [] };
+const HELISPOT = {
+  name: 'H-1',
+  geometry: { coordinates: [expect.closeTo(-119.3125, 4), expect.closeTo(37.225, 4)] },
+};
+
+test.each([
+  ['commas', 'Name,Latitude,Longitude\nH-1,37.225,-119.3125'],
+  ['semicolons and decimal commas', 'Name;Lat;Lon\r\nH-1;37,225;-119,3125\r\n'],
+  ['tabs', 'name\tlng\tlat\nH-1\t-119.3125\t37.225'],
+  ['a separator hint', 'sep=|\nName|Y|X\nH-1|37.225|-119.3125'],
+  [
+    'title and blank rows',
+    'Helispots by lat/long,,\n,,\nName,Lat,Long\n\nH-1,37.225,-119.3125\n,,',
+  ],
+  ['decorated headers', ' Site Name , Latitude (DD), LongWGS84\nH-1, 37.225°, −119.3125°'],
+  ['degrees and minutes', "Name,Lat,Lon\nH-1,37° 13.500' N,W 119 18.750"],
+  ['degrees, minutes and seconds', `Name,Lat,Lon\nH-1,37°13'30"N,119°18'45"W`],
+  [
+    'separate degree and minute columns',
+    'Name,Lat Deg,Lat Min,Long Deg,Long Min\nH-1,37,13.5,119,18.75',
+  ],
+  ['hemisphere columns', 'Name,Lat,N/S,Lon,E/W\nH-1,37.225,N,119.3125,W'],
+  ['a hemisphere in the header', 'Name,Lat (N),Long (W)\nH-1,37.225,119.3125'],
+  ['one coordinate column', 'Name,Lat/Long\nH-1,"37.225, -119.3125"'],
+  ['UTM columns', 'Name,Zone,Easting,Northing\nH-1,11S,294836,4122338'],
+  ['a USNG column', 'Name,USNG\nH-1,11S KB 94836 22338'],
+  ['a WKT column', 'WKT,Name\nPOINT (-119.3125 37.225),H-1'],
+])('reads a table with %s', async (_description, csv) => {
+  expect((await importContent(csv)).features).toMatchObject([HELISPOT]);
+});
+
+test('reads quoted line breaks throughout a file of several chunks', async () => {
+  const rows = Array.from({ length: 6000 }, (_, index) => `"P${index}",37,-119,"a,""b""\nc"`);
+
+  const { features } = await importContent(['Name,Lat,Lon,Notes', ...rows].join('\n'));
+
+  expect(features.map(({ name, notes }) => `${name} ${notes}`)).toEqual(
+    rows.map((_, index) => `P${index} a,"b"\nc`),
+  );
+});
+
+test.each([
+  ['B,,,', 'Skipped 1 item with no coordinates: Row 3.'],
+  ['B,unknown,-119,', 'Skipped 1 item with unreadable or out-of-range coordinates: Row 3.'],
+  ['B,37,2,-119,3', 'Skipped 1 row with more values than the table has columns: Row 3.'],
+  ['B,37,-119,NAD27', 'Skipped 1 row on a datum other than WGS 84 or NAD 83: Row 3.'],
+])('skips the row %j and reports it', async (row, expectedWarning) => {
+  const result = await importContent(`Name,Lat,Lon,Datum\nA,37,-119,WGS 84\n${row}`);
+
+  expect(result).toMatchObject({ features: [{ name: 'A' }], warnings: [expectedWarning] });
+});
+
+test('refuses an unmatched quotation mark, which would swallow the following rows', async () => {
+  const error = await getImportError('Lat,Lon,Name\n37,-119,"H-1\n38,-118,H-2');
+
+  expect(error.message).toBe('Row 2 has an unmatched quotation mark.');
+});
+
+test.each([
+  ['unknown headers', 'Site,First,Second\nH-1,37.2,-119.3', ['Site', 'First', 'Second']],
+  ['no header row', 'H-1,37.2,-119.3', ['Column 1', 'Column 2', 'Column 3']],
+  ['two latitudes', 'Start Lat,End Lat,Lon\n37,38,-119', ['Start Lat', 'End Lat', 'Lon']],
+  ['swapped columns', 'Lat,Lon\n-119.3,37.2', ['Lat', 'Lon']],
+])('asks for the columns of a table with %s', async (_description, csv, headers) => {
+  expect(await getImportError(csv)).toMatchObject({
+    code: 'no-coordinate-columns',
+    layout: { headers },
+  });
+});
+
+test('uses the chosen columns', async () => {
+  const columns = { ...NO_COLUMNS, name: [0], latitude: [2], longitude: [1] };
+
+  const { features } = await importContent('H-1,-119.3125,37.225', {
+    columns,
+    unsignedHemisphere: null,
+  });
+
+  expect(features).toMatchObject([HELISPOT]);
+});
+
+test('reports how it read a longitude without a sign', async () => {
+  expect(await importContent('Lat,Lon\n37.2,119.3')).toMatchObject({
+    coordinates: [[119.3, 37.2]],
+    warnings: ['Read 1 longitude with no minus sign or W as east: Row 2.'],
+  });
+});
+
+test('uses the chosen hemisphere for a longitude without a sign', async () => {
+  const columns = { ...NO_COLUMNS, latitude: [0], longitude: [1] };
+
+  const { coordinates } = await importContent('Lat,Lon\n37.2,119.3', {
+    columns,
+    unsignedHemisphere: 'west',
+  });
+
+  expect(coordinates).toEqual([[-119.3, 37.2]]);
+});

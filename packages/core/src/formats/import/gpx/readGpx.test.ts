@@ -1,0 +1,66 @@
+import { expect, test } from 'vitest';
+import { importContent } from '../../testing/importHelpers';
+
+const SEGMENT = '<trkseg><trkpt lat="37" lon="-119"/><trkpt lat="38" lon="-118"/></trkseg>';
+
+function importGpx(content: string) {
+  return importContent(`<?xml version="1.0"?><!-- <kml> --><gpx version="1.1">${content}</gpx>`);
+}
+
+test('reads the fields of a waypoint', async () => {
+  const { features } = await importGpx(
+    `<wpt lon='-119.3' lat='37.2'><ele>2100</ele><time>2026-08-15T14:00:00-07:00</time>
+     <name>Pump &amp; hose &#128293;</name><desc><![CDATA[Mark <b>3</b>]]></desc><sym>Flag</sym></wpt>`,
+  );
+
+  expect(features).toMatchObject([
+    {
+      geometry: { coordinates: [-119.3, 37.2, 2100] },
+      name: 'Pump & hose 🔥',
+      notes: 'Mark 3',
+      createdAt: Date.UTC(2026, 7, 15, 21),
+      attributes: { sym: 'Flag' },
+    },
+  ]);
+});
+
+test('keeps the segments of a track apart', async () => {
+  const { features } = await importGpx(`<trk>${SEGMENT}${SEGMENT}</trk>`);
+
+  expect(features).toMatchObject([{ geometry: { type: 'MultiLineString' } }]);
+});
+
+test('reads the Garmin color of a track', async () => {
+  const extension =
+    '<gpxx:TrackExtension><gpxx:DisplayColor>DarkBlue</gpxx:DisplayColor></gpxx:TrackExtension>';
+
+  const { features } = await importGpx(
+    `<trk><extensions>${extension}</extensions>${SEGMENT}</trk>`,
+  );
+
+  expect(features).toMatchObject([{ color: '#00008B' }]);
+});
+
+test('follows the road points of a Garmin route', async () => {
+  const { coordinates } = await importGpx(
+    '<rte><rtept lat="1" lon="1"><extensions><gpxx:rpt lat="2" lon="2"/></extensions></rtept><rtept lat="3" lon="3"/></rte>',
+  );
+
+  expect(coordinates.flat(2)).toEqual([1, 1, 2, 2, 3, 3]);
+});
+
+test('reports a waypoint with a blank coordinate instead of placing it at zero', async () => {
+  const { warnings } = await importGpx(
+    `<wpt lat="" lon="-119"><name>H-1</name></wpt><trk>${SEGMENT}</trk>`,
+  );
+
+  expect(warnings).toEqual(['Skipped 1 item with unreadable or out-of-range coordinates: H-1.']);
+});
+
+test('does not expand entities that a DTD defines', async () => {
+  const { features } = await importContent(
+    '<!DOCTYPE gpx [<!ENTITY a "expanded">]><gpx><wpt lat="1" lon="1"><name>&a;</name></wpt></gpx>',
+  );
+
+  expect(features).toMatchObject([{ name: '&a;' }]);
+});
