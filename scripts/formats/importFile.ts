@@ -6,13 +6,24 @@ import {
   type ImportedFeatures,
 } from '@wildland/core/formats/import/importFeatures';
 import { assertFileSize } from '@wildland/core/formats/import/limits';
+import type { PdfMap } from '@wildland/core/pdf/pdfMap';
 import { systemClock } from '@wildland/core/time/clock';
 
 export type ImportOutcome =
-  ({ type: 'features' } & ImportedFeatures) | { type: 'error'; code: string; message: string };
+  | ({ type: 'features' } & ImportedFeatures)
+  | { type: 'pdf'; pdfMap: PdfMap }
+  | { type: 'error'; code: string; message: string };
+
+async function importPdf(bytes: Uint8Array): Promise<ImportOutcome> {
+  const { readPdfMap } = await import('@wildland/core/pdf/readPdfMap');
+  const result = await readPdfMap(bytes);
+  return result.ok
+    ? { type: 'pdf', pdfMap: result.value }
+    : { type: 'error', code: result.error.kind, message: result.error.message };
+}
 
 async function importBytes(bytes: Uint8Array): Promise<ImportOutcome> {
-  detectBinaryFormat(bytes);
+  if (detectBinaryFormat(bytes) === 'pdf') return importPdf(bytes);
   const result = await importFeatures(bytes, { clock: systemClock });
   if (!result.ok) throw result.error;
   return { type: 'features', ...result.value };

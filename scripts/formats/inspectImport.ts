@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { formatWarning } from '@wildland/core/formats/import/ImportWarnings';
 import { buildFeatureFields, getFeatureKind, type NewFeature } from '@wildland/core/model/feature';
+import { inspectPdfMap } from '@wildland/core/pdf/inspectPdfMap';
 import { importFile, type ImportOutcome } from './importFile';
 
 function toGeoJsonFeature(feature: NewFeature): object {
@@ -16,6 +17,8 @@ function describeOutcome(outcome: ImportOutcome): object {
         features: outcome.candidates.map(({ feature }) => toGeoJsonFeature(feature)),
         warnings: outcome.warnings.map(formatWarning),
       };
+    case 'pdf':
+      return inspectPdfMap(outcome.pdfMap);
     case 'error':
       return { error: `Couldn't read this file. ${outcome.message}` };
   }

@@ -6,6 +6,7 @@ import {
   type NewFeature,
 } from '@wildland/core/model/feature';
 import * as v from 'valibot';
+import { comparePdfMap, type ExpectedPdfMap } from './comparePdfMap';
 import { summarizeGeometries, type GeometrySummary } from './geometrySummary';
 import { importFile, type ImportOutcome } from './importFile';
 import { reportChecks } from './reportChecks';
@@ -24,7 +25,7 @@ interface ExpectedFeatures extends GeometrySummary {
   sampleNames: string[];
 }
 
-type ExpectedEntry = ExpectedFeatures | { refusal: string };
+type ExpectedEntry = ExpectedFeatures | ExpectedPdfMap | { refusal: string };
 
 function compareFeatures(features: NewFeature[], expected: ExpectedFeatures): string[] {
   const actual = summarizeGeometries(features);
@@ -58,6 +59,9 @@ function compareOutcome(outcome: ImportOutcome, expected: ExpectedEntry): string
       outcome.candidates.map(({ feature }) => feature),
       expected,
     );
+  }
+  if (outcome.type === 'pdf' && 'controlPoints' in expected) {
+    return comparePdfMap(outcome.pdfMap, expected);
   }
   return [`imported as ${outcome.type}, expected ${JSON.stringify(expected)}`];
 }

@@ -4,9 +4,9 @@ import { counterSchema, idSchema, singleLineTextSchema, timestampSchema } from '
 
 // Together these limits keep one feature below the sync request limit, so it cannot block an outbox.
 export const MAX_FEATURE_NAME_LENGTH = 200;
-const MAX_NOTES_LENGTH = 100_000;
-const MAX_ATTRIBUTES_LENGTH = 200_000;
-const MAX_VERTEX_COUNT = 500_000;
+export const MAX_NOTES_LENGTH = 100_000;
+export const MAX_ATTRIBUTES_LENGTH = 200_000;
+export const MAX_VERTEX_COUNT = 500_000;
 
 const DEFAULT_FEATURE_COLOR = '#1F4D3A';
 

@@ -12,6 +12,7 @@ import { FakeClock } from '../../testing/FakeClock';
 import type { ExportFormat } from './exportDocument';
 import { exportFeatures } from './exportFeatures';
 import { getExportFileName } from './exportFileName';
+import type { SymbolImages } from './writeKmz';
 
 const incident = { name: 'Cañón ridge 4', number: 'CA-YNP-000084' };
 const TIME_MS = new Date(2026, 7, 15, 14, 32).getTime();
@@ -19,11 +20,11 @@ const TIME_MS = new Date(2026, 7, 15, 14, 32).getTime();
 function exportFeature(
   fields: Partial<Feature>,
   format: ExportFormat,
-  icons?: Map<string, Uint8Array>,
+  symbolImages?: SymbolImages,
 ) {
   return exportFeatures({ incident, features: [buildFeature(fields)] }, format, {
     clock: new FakeClock(),
-    icons,
+    symbolImages,
   });
 }
 
@@ -81,13 +82,13 @@ test('escapes notes for the HTML balloon of a KML viewer', async () => {
 });
 
 test('embeds the icon of a symbol in KMZ', async () => {
-  const png = Uint8Array.of(1, 2, 3);
+  const uri = 'data:image/png;base64,AQID';
 
   const files = unzipSync(
-    await exportFeature({ symbolCode: 'helispot' }, 'kmz', new Map([['helispot', png]])),
+    await exportFeature({ symbolCode: 'helispot' }, 'kmz', { helispot: { uri } }),
   );
 
-  expect(files['icons/helispot.png']).toEqual(png);
+  expect(files['icons/helispot.png']).toEqual(Uint8Array.of(1, 2, 3));
   expect(new TextDecoder().decode(files['doc.kml'])).toContain('<href>icons/helispot.png</href>');
 });
 

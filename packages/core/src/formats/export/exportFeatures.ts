@@ -5,21 +5,21 @@ import { writeCsv } from './writeCsv';
 import { writeGeoJson } from './writeGeoJson';
 import { writeGpx } from './writeGpx';
 import { writeKml } from './writeKml';
-import { writeKmz } from './writeKmz';
+import { writeKmz, type SymbolImages } from './writeKmz';
 
 const TEXT_WRITERS = { gpx: writeGpx, kml: writeKml, geojson: writeGeoJson, csv: writeCsv };
 
 interface ExportOptions extends TaskOptions {
-  /** PNG images by symbol code, which a KMZ file embeds. */
-  icons?: ReadonlyMap<string, Uint8Array>;
+  /** The source of the icons that a KMZ file embeds. */
+  symbolImages?: SymbolImages;
 }
 
 /** Returns the content of the file. Rejects if `options.signal` aborts. */
 export async function exportFeatures(
   exportDocument: ExportDocument,
   format: ExportFormat,
-  { icons = new Map(), ...options }: ExportOptions,
+  { symbolImages = {}, ...options }: ExportOptions,
 ): Promise<Uint8Array> {
-  if (format === 'kmz') return runTask(writeKmz(exportDocument, icons), options);
+  if (format === 'kmz') return runTask(writeKmz(exportDocument, symbolImages), options);
   return strToU8(await runTask(TEXT_WRITERS[format](exportDocument), options));
 }

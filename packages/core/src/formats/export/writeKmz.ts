@@ -1,10 +1,15 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { findFeatureSymbol } from '../../symbols/symbolCatalog';
 import { runSubtask, type Task } from '../../time/task';
 import { concatBytes } from '../concatBytes';
 import type { ExportDocument } from './exportDocument';
 import { writeKml } from './writeKml';
 
 const CHUNK_SIZE_BYTES = 32_768;
+
+/** PNG data URIs by symbol code. */
+export type SymbolImages = Record<string, { uri: string }>;
 
 function getIconPath(symbolCode: string): string {
   return `icons/${symbolCode}.png`;
@@ -32,11 +37,24 @@ function* writeZip(files: (readonly [path: string, bytes: Uint8Array])[]): Task<
   return concatBytes(chunks);
 }
 
-/** `icons` holds PNG images by symbol code. */
+function getIcons(
+  { features }: ExportDocument,
+  symbolImages: SymbolImages,
+): Map<string, Uint8Array> {
+  const icons = new Map<string, Uint8Array>();
+  for (const symbol of new Set(features.map(findFeatureSymbol))) {
+    if (symbol?.kind !== 'point') continue;
+    const [, base64] = symbolImages[symbol.code]?.uri.split(',') ?? [];
+    if (base64) icons.set(symbol.code, fromBase64(base64));
+  }
+  return icons;
+}
+
 export function* writeKmz(
   exportDocument: ExportDocument,
-  icons: ReadonlyMap<string, Uint8Array>,
+  symbolImages: SymbolImages,
 ): Task<Uint8Array> {
+  const icons = getIcons(exportDocument, symbolImages);
   const iconPaths = new Map([...icons.keys()].map((code) => [code, getIconPath(code)]));
   const kml = yield* runSubtask(writeKml(exportDocument, iconPaths), 0, 0.4);
   const iconFiles = [...icons].map(([code, png]) => [getIconPath(code), png] as const);

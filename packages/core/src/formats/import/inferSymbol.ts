@@ -39,9 +39,7 @@ export function inferSymbolCode(
   if (category) {
     const code = attributes.consumeValue(CATEGORY_KEYS, findCode);
     // The GeoJSON export gives a feature without a symbol this category and a color.
-    return category === 'Other' && attributes.getText(['marker-color', 'stroke'])
-      ? undefined
-      : code;
+    return category === 'Other' && attributes.getText(['markercolor', 'stroke']) ? undefined : code;
   }
 
   const code =

@@ -32,7 +32,8 @@ function evaluateDelimiter(sample: string, delimiter: string): Dialect {
   const rows = Papa.parse<string[]>(sample, { delimiter, preview: SAMPLE_ROW_COUNT }).data;
   const valueCounts = rows.map(countValues);
   const maxValueCount = Math.max(...valueCounts);
-  const isTableRow = (row: string[]): boolean => countValues(row) > maxValueCount / 2;
+  const isTableRow = (row: string[]): boolean =>
+    countValues(row) > maxValueCount / 2 && (row.length > 1 || !/[\t;|,]/.test(row.join()));
   const splitRowCount = valueCounts.filter((count) => count > 1).length;
   const headerIndex = rows.findIndex(
     (row) => isTableRow(row) && hasCoordinateColumns(detectColumns(row)),
