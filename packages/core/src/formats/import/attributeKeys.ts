@@ -4,13 +4,14 @@ export const NAME_KEYS = ['name', 'label', 'title', 'pointname', 'featurename', 
 
 export const FALLBACK_NAME_KEYS = ['waypoint', 'point', 'site', 'station', 'location', 'id'];
 
+export const PERIMETER_NAME_KEYS = ['polyincidentname', 'polyincid'];
+
 export const FIRE_NAME_KEYS = [
   'incidentname',
   'incidentna',
   'incidname',
   'firename',
-  'polyincidentname',
-  'polyincid',
+  ...PERIMETER_NAME_KEYS,
 ];
 
 export const NOTES_KEYS = ['notes', 'comments', 'comment', 'note', 'remarks'];

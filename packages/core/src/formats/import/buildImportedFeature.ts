@@ -11,7 +11,7 @@ import {
 } from '../../model/feature';
 import type { Geometry } from '../../model/geometry';
 import { singleLineTextSchema } from '../../model/primitives';
-import { getSymbolKind, type SymbolKind } from '../../symbols/symbolCatalog';
+import { getSymbolKind } from '../../symbols/symbolCatalog';
 import * as keys from './attributeKeys';
 import type { AttributeReader } from './AttributeReader';
 import { convertHtml } from './convertHtml';
@@ -37,13 +37,12 @@ function parseRotationDeg(text: string): number | undefined {
   return Number.isFinite(Number(text)) ? normalizeBearingDeg(Number(text)) : undefined;
 }
 
-function readName(attributes: AttributeReader, kind: SymbolKind): string | undefined {
+function readName(attributes: AttributeReader): string | undefined {
   const name = attributes.consumeValue(keys.NAME_KEYS, String);
   if (name) return name;
 
-  // Every row of the NWCG Event schema names its incident, which identifies only the perimeter.
-  const category = attributes.getText(keys.CATEGORY_KEYS);
-  if (category && !(kind === 'polygon' && /fire/i.test(category))) return undefined;
+  // Every row of the NWCG Event schema names its incident, which would label them all alike.
+  if (attributes.getText(keys.CATEGORY_KEYS)) return attributes.getText(keys.PERIMETER_NAME_KEYS);
   const otherNameKeys = attributes.listKeys().filter((key) => key.endsWith('name'));
   return attributes.getText([...keys.FIRE_NAME_KEYS, ...otherNameKeys, ...keys.FALLBACK_NAME_KEYS]);
 }
@@ -68,7 +67,7 @@ export function buildImportedFeature(
 ): NewFeature {
   const kind = getSymbolKind(geometry);
   const { name: recordName = '', notes: recordNotes = '', time = '' } = record;
-  const name = v.parse(singleLineTextSchema, recordName || (readName(attributes, kind) ?? ''));
+  const name = v.parse(singleLineTextSchema, recordName || (readName(attributes) ?? ''));
   const sourceNotes = recordNotes.trim() || (readNotes(attributes) ?? '');
   const notes = (name.length > MAX_FEATURE_NAME_LENGTH ? `${name}\n${sourceNotes}` : sourceNotes)
     .replace(/\r\n?/g, '\n')

@@ -37,9 +37,12 @@ function readPosition(text: string): RowGeometry {
   return { parts, unsignedCoordinates: result.value.isWestAssumed ? result.value : undefined };
 }
 
-/** Replaces a decimal comma, and removes the `'…` or `="…"` that keeps a cell text in Excel. */
+/** Undoes spreadsheet notation: `'1` and `="1"` for text, `(1)` for -1, and decimal commas. */
 function normalizeNumberText(text: string): string {
-  return text.replace(/^'|^="(.*)"$/, '$1').replace(',', '.');
+  return text
+    .replace(/^'|^="(.*)"$/, '$1')
+    .replace(/^\(([\d.,]+)\)$/, '-$1')
+    .replace(',', '.');
 }
 
 /** A numeric column loses the leading zeros that a UTM northing near the equator needs. */
