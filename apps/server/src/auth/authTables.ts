@@ -13,7 +13,16 @@ export interface AuthTables {
     sessionId: Generated<string>;
     userId: string;
     tokenHash: string;
-    createdAt: Date;
+    deviceName: string | null;
+    refreshedAt: Date;
+    expiresAt: Date;
+  };
+  /** The latest unused sign-in mail of each address, which need not have an account. */
+  magicLinks: {
+    email: string;
+    tokenHash: string;
+    codeHash: string;
+    attemptCount: number;
     expiresAt: Date;
   };
 }

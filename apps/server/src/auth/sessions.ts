@@ -1,6 +1,9 @@
+import type { Device } from '@wildland/core/api/accountEndpoints';
+import type { Clock } from '@wildland/core/time/clock';
 import { DAY_MS } from '@wildland/core/time/durations';
 import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
+import type { Database } from '../db/database';
 import { publishEvent } from '../realtime/events';
 import { generateToken, hashToken } from './tokens';
 
@@ -12,20 +15,34 @@ export interface Session {
   userId: string;
 }
 
-/** Returns the session token. Only its hash is stored. */
-export async function createSession({ db, clock }: ServerContext, userId: string): Promise<string> {
-  const token = generateToken();
+function buildLifetime(clock: Clock): { refreshedAt: Date; expiresAt: Date } {
   const nowMs = clock.getTimeMs();
+  return { refreshedAt: new Date(nowMs), expiresAt: new Date(nowMs + SESSION_LIFETIME_MS) };
+}
+
+/** Returns the session token. Only its hash is stored. */
+export async function createSession(
+  { db, clock }: ServerContext,
+  userId: string,
+  deviceName?: string,
+): Promise<string> {
+  const token = generateToken();
   await db
     .insertInto('sessions')
-    .values({
-      userId,
-      tokenHash: hashToken(token),
-      createdAt: new Date(nowMs),
-      expiresAt: new Date(nowMs + SESSION_LIFETIME_MS),
-    })
+    .values({ userId, deviceName, tokenHash: hashToken(token), ...buildLifetime(clock) })
     .execute();
   return token;
+}
+
+export async function refreshSession(
+  { db, clock }: ServerContext,
+  { sessionId }: Session,
+): Promise<void> {
+  await db
+    .updateTable('sessions')
+    .set(buildLifetime(clock))
+    .where('sessionId', '=', sessionId)
+    .execute();
 }
 
 export function findSession(
@@ -48,7 +65,46 @@ export async function findRequestSession(
   return token === undefined ? undefined : findSession(context, token);
 }
 
-export async function deleteSession({ db }: ServerContext, session: Session): Promise<void> {
-  await db.deleteFrom('sessions').where('sessionId', '=', session.sessionId).execute();
-  await publishEvent(db, { type: 'access-changed', userId: session.userId });
+/** The unexpired sessions of the user of `current`, most recently refreshed first. */
+export async function listDevices(
+  { db, clock }: ServerContext,
+  current: Session,
+): Promise<Device[]> {
+  const rows = await db
+    .selectFrom('sessions')
+    .select(['sessionId', 'deviceName', 'refreshedAt'])
+    .where('userId', '=', current.userId)
+    .where('expiresAt', '>', new Date(clock.getTimeMs()))
+    .orderBy('refreshedAt', 'desc')
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    refreshedAt: row.refreshedAt.getTime(),
+    isCurrent: row.sessionId === current.sessionId,
+  }));
+}
+
+export async function deleteSession(
+  { db }: ServerContext,
+  { sessionId, userId }: Session,
+): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('sessionId', '=', sessionId)
+    .where('userId', '=', userId)
+    .execute();
+  await publishEvent(db, { type: 'access-changed', userId });
+}
+
+export async function deleteOtherSessions(
+  db: Database,
+  userId: string,
+  currentSessionId: string | null,
+): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('sessionId', 'is distinct from', currentSessionId)
+    .execute();
+  await publishEvent(db, { type: 'access-changed', userId });
 }

@@ -1,7 +1,10 @@
-import { SECOND_MS } from '@wildland/core/time/durations';
+import { MINUTE_MS, SECOND_MS } from '@wildland/core/time/durations';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { hashToken } from '../auth/tokens';
+
+// A whole fire camp can share one satellite IP address.
+const IP_LIMIT = { maxAttemptCount: 2000, windowMs: 15 * MINUTE_MS };
 
 interface RateLimit {
   name: string;
@@ -36,5 +39,23 @@ export function createRateLimiter(pool: Pool, limit: RateLimit): RateLimiter {
     async refundAttempt(key) {
       await limiter.reward(hashToken(key));
     },
+  };
+}
+
+export interface CallerRateLimiter {
+  /** Counts one attempt, and returns whether both `key` and `ipAddress` are within their limits. */
+  consumeAttempt: (key: string, ipAddress: string) => Promise<boolean>;
+  refundAttempt: RateLimiter['refundAttempt'];
+}
+
+/** Applies `limit` to each key, and a far higher limit to each IP address. */
+export function createCallerRateLimiter(pool: Pool, limit: RateLimit): CallerRateLimiter {
+  const keyLimiter = createRateLimiter(pool, limit);
+  const ipLimiter = createRateLimiter(pool, { ...IP_LIMIT, name: `${limit.name}-ip` });
+
+  return {
+    consumeAttempt: async (key, ipAddress) =>
+      (await ipLimiter.consumeAttempt(ipAddress)) && keyLimiter.consumeAttempt(key),
+    refundAttempt: keyLimiter.refundAttempt,
   };
 }

@@ -24,7 +24,8 @@ export interface IncidentTables {
     incidentId: string;
     userId: string;
     reason: RemovalReason;
-    /** The incident's invite code when the membership ended. */
+    /** The member's role and the incident's invite code when the membership ended. */
+    role: Role;
     inviteCode: string;
     sequence: number;
   };

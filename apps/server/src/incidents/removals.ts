@@ -7,18 +7,19 @@ import { reserveSequences } from '../sync/scopes';
 export async function removeMember(transaction: Database, removal: Removal): Promise<void> {
   const { incidentId, userId } = removal;
   const sequence = await reserveSequences(transaction, incidentId, 1);
-  await transaction
+  const { role } = await transaction
     .deleteFrom('memberships')
     .where('incidentId', '=', incidentId)
     .where('userId', '=', userId)
-    .execute();
+    .returning('role')
+    .executeTakeFirstOrThrow();
   const inviteCode = transaction
     .selectFrom('incidents')
     .select('inviteCode')
     .where('incidentId', '=', incidentId);
   await transaction
     .insertInto('removals')
-    .values({ ...removal, inviteCode, sequence })
+    .values({ ...removal, role, inviteCode, sequence })
     .execute();
   await publishIncidentChanged(transaction, incidentId);
   await publishEvent(transaction, { type: 'access-changed', userId });

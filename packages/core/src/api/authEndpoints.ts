@@ -1,33 +1,96 @@
 import * as v from 'valibot';
 import { accountSchema } from '../model/account';
+import {
+  emailSchema,
+  mailedCodeSchema,
+  newPasswordSchema,
+  passwordSchema,
+} from '../model/credentials';
+import { singleLineTextSchema } from '../model/primitives';
 import { defineEndpoint, emptyBodySchema } from './endpoint';
 
-const INVALID_EMAIL_MESSAGE = 'Enter an email address, such as name@agency.gov.';
-
-const emailSchema = v.pipe(
-  v.string(),
-  v.trim(),
-  v.toLowerCase(),
-  v.maxLength(254, INVALID_EMAIL_MESSAGE),
-  v.rfcEmail(INVALID_EMAIL_MESSAGE),
+/** Truncated instead of refused, because the user cannot change it to get past sign-in. */
+const deviceNameSchema = v.optional(
+  v.pipe(
+    singleLineTextSchema,
+    v.transform((name) => name.slice(0, 80)),
+  ),
 );
 
-export const credentialsSchema = v.object({
-  email: emailSchema,
-  password: v.pipe(
-    v.string(),
-    v.nonEmpty('Enter your password.'),
-    v.maxLength(256, 'Use 256 characters or fewer.'),
-  ),
+const signInResponseSchema = v.object({ token: v.string(), account: accountSchema });
+
+export type SignInResponse = v.InferOutput<typeof signInResponseSchema>;
+
+/** A mailed link or code proves the address, so it creates the account where none exists. */
+const mailSignInResponseSchema = v.object({
+  ...signInResponseSchema.entries,
+  isNewAccount: v.boolean(),
 });
+
+export const credentialsSchema = v.object({ email: emailSchema, password: passwordSchema });
 
 export type Credentials = v.InferOutput<typeof credentialsSchema>;
 
 export const passwordSignInEndpoint = defineEndpoint({
   path: '/auth/password',
-  requestSchema: credentialsSchema,
-  responseSchema: v.object({ token: v.string(), account: accountSchema }),
+  requestSchema: v.object({ ...credentialsSchema.entries, deviceName: deviceNameSchema }),
+  responseSchema: signInResponseSchema,
   errorStatuses: { invalid_credentials: 401, rate_limited: 429 },
+});
+
+export const requestMagicLinkEndpoint = defineEndpoint({
+  path: '/auth/magic-link/request',
+  requestSchema: v.object({
+    email: emailSchema,
+    /** Selects the wording of the mail. The one for `password` has a code and no link. */
+    purpose: v.optional(v.picklist(['sign-in', 'password'])),
+  }),
+  responseSchema: emptyBodySchema,
+  errorStatuses: { rate_limited: 429, mail_failed: 503 },
+});
+
+/** Names the address that a link signs in, without consuming the link. */
+export const previewMagicLinkEndpoint = defineEndpoint({
+  path: '/auth/magic-link/preview',
+  requestSchema: v.object({ linkToken: v.string() }),
+  responseSchema: v.object({ email: v.string() }),
+  errorStatuses: { invalid_link: 401 },
+});
+
+export const verifyMagicLinkEndpoint = defineEndpoint({
+  path: '/auth/magic-link/verify',
+  requestSchema: v.union([
+    v.object({ linkToken: v.string(), deviceName: deviceNameSchema }),
+    v.object({ email: emailSchema, code: mailedCodeSchema, deviceName: deviceNameSchema }),
+  ]),
+  responseSchema: mailSignInResponseSchema,
+  errorStatuses: { invalid_link: 401, invalid_code: 401, rate_limited: 429 },
+});
+
+export const newPasswordRequestSchema = v.object({
+  code: mailedCodeSchema,
+  password: newPasswordSchema,
+});
+
+export type NewPasswordRequest = v.InferOutput<typeof newPasswordRequestSchema>;
+
+export const resetPasswordEndpoint = defineEndpoint({
+  path: '/auth/password/reset',
+  requestSchema: v.object({
+    ...newPasswordRequestSchema.entries,
+    email: emailSchema,
+    deviceName: deviceNameSchema,
+  }),
+  responseSchema: mailSignInResponseSchema,
+  errorStatuses: { invalid_code: 401, rate_limited: 429 },
+});
+
+/** Extends the session. The token stays the same, so a lost response cannot sign a device out. */
+export const refreshSessionEndpoint = defineEndpoint({
+  path: '/auth/refresh',
+  requestSchema: emptyBodySchema,
+  responseSchema: accountSchema,
+  errorStatuses: {},
 });
 
 export const signOutEndpoint = defineEndpoint({

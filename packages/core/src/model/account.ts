@@ -1,6 +1,20 @@
 import * as v from 'valibot';
 import { entitlementSchema } from './entitlement';
-import { idSchema } from './primitives';
+import { idSchema, singleLineTextSchema } from './primitives';
+
+export const MAX_DISPLAY_NAME_LENGTH = 60;
+
+/** The fields of the Profile form. An empty `callsign` means that the user has none. */
+export const profileSchema = v.object({
+  displayName: v.pipe(
+    singleLineTextSchema,
+    v.nonEmpty('Enter your name.'),
+    v.maxLength(MAX_DISPLAY_NAME_LENGTH, `Use ${MAX_DISPLAY_NAME_LENGTH} characters or fewer.`),
+  ),
+  callsign: v.pipe(singleLineTextSchema, v.maxLength(20, 'Use 20 characters or fewer.')),
+});
+
+export type Profile = v.InferOutput<typeof profileSchema>;
 
 /** The signed-in user's own profile and entitlement. */
 export const accountSchema = v.object({

@@ -17,6 +17,10 @@ export const memberSchema = v.object({
 
 export type Member = v.InferOutput<typeof memberSchema>;
 
+export const memberKeySchema = v.pick(memberSchema, ['incidentId', 'userId']);
+
+export type MemberKey = v.InferOutput<typeof memberKeySchema>;
+
 /** An ended membership. `deleted` means that the owner deleted the incident. */
 export const removalSchema = v.object({
   incidentId: idSchema,

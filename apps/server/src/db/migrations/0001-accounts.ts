@@ -12,10 +12,19 @@ export const accountsSql = `
     session_id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     token_hash text NOT NULL UNIQUE,
-    created_at timestamptz NOT NULL,
+    device_name text,
+    refreshed_at timestamptz NOT NULL,
     expires_at timestamptz NOT NULL
   );
   CREATE INDEX ON sessions (user_id);
+
+  CREATE TABLE magic_links (
+    email text PRIMARY KEY,
+    token_hash text NOT NULL UNIQUE,
+    code_hash text NOT NULL,
+    attempt_count integer NOT NULL,
+    expires_at timestamptz NOT NULL
+  );
 
   -- The columns are those that rate-limiter-flexible expects.
   CREATE TABLE rate_limits (

@@ -24,6 +24,7 @@ export const incidentsSql = `
     incident_id uuid REFERENCES incidents ON DELETE CASCADE,
     user_id uuid,
     reason text NOT NULL CHECK (reason IN ('removed', 'left', 'deleted')),
+    role text NOT NULL,
     invite_code text NOT NULL,
     sequence integer NOT NULL,
     PRIMARY KEY (incident_id, user_id)

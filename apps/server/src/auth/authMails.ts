@@ -1,0 +1,46 @@
+import { APP_NAME, buildPhoneLink } from '@wildland/core/api/appLinks';
+import { MAGIC_LINK_LIFETIME_MS } from '@wildland/core/model/credentials';
+import { MINUTE_MS } from '@wildland/core/time/durations';
+import { renderCodeMail } from '../mail/codeMailLayout';
+import type { Mail } from '../mail/mailer';
+import type { MagicLink } from './magicLinks';
+
+const FOOTER =
+  `This works once and expires in ${MAGIC_LINK_LIFETIME_MS / MINUTE_MS} minutes. ` +
+  'Never give the code to anyone. If you didn’t ask for it, ignore this email.';
+
+export function buildSignInMail(link: MagicLink, desktopAppUrl: string): Mail {
+  const { email, code, linkToken } = link;
+  // Browsers do not send a fragment, so the token reaches no access log.
+  const desktopUrl = new URL(`/sign-in-link#${linkToken}`, desktopAppUrl).href;
+  const phoneUrl = buildPhoneLink(`/sign-in-link?token=${linkToken}`);
+
+  return {
+    to: email,
+    subject: `${code} is your ${APP_NAME} sign-in code`,
+    ...renderCodeMail({
+      heading: 'Your sign-in code',
+      instruction: 'Type this code into the app, or open a link below on the device you’re using.',
+      code,
+      links: [
+        { label: 'Open the phone app', url: phoneUrl },
+        { label: 'Open the desktop app', url: desktopUrl },
+      ],
+      footer: FOOTER,
+    }),
+  };
+}
+
+export function buildPasswordMail({ email, code }: MagicLink): Mail {
+  return {
+    to: email,
+    subject: `${code} is your ${APP_NAME} password code`,
+    ...renderCodeMail({
+      heading: 'Set a new password',
+      instruction: 'Type this code into the app along with your new password.',
+      code,
+      links: [],
+      footer: FOOTER,
+    }),
+  };
+}
