@@ -1,4 +1,4 @@
-import type { Account } from '@wildland/core/model/account';
+import { getDefaultDisplayName, type Account } from '@wildland/core/model/account';
 import type { Insertable } from 'kysely';
 import { readEntitlement } from '../billing/entitlements';
 import type { Database } from '../db/database';
@@ -16,6 +16,21 @@ export function createUser(db: Database, user: Insertable<AuthTables['users']>):
     await createScope(transaction, userId);
     return userId;
   });
+}
+
+export async function findUserId(db: Database, email: string): Promise<string | undefined> {
+  const row = await db
+    .selectFrom('users')
+    .select('userId')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  return row?.userId;
+}
+
+/** Returns the id of the user with `email`, creating one with the default profile if needed. */
+export async function ensureUser(db: Database, email: string): Promise<string> {
+  const userId = await findUserId(db, email);
+  return userId ?? createUser(db, { email, displayName: getDefaultDisplayName(email) });
 }
 
 export async function readAccount(db: Database, userId: string): Promise<Account> {

@@ -7,21 +7,18 @@ import {
 import { createFailure, createSuccess } from '@wildland/core/result';
 import type { ServerContext } from '../context';
 import { registerPublicEndpoint } from '../http/registerEndpoint';
+import { ensureUser } from './accounts';
 import type { AuthLimiters } from './authLimiters';
 import { buildPasswordMail, buildSignInMail } from './authMails';
 import { consumeLinkToken, findLinkToken, generateMagicLink, storeMagicLink } from './magicLinks';
 import { verifyMailedCode } from './mailedCodes';
-import { ensureUser, signInUser } from './signIn';
+import { signInUser } from './signIn';
 
 export function registerMagicLinkRoutes(context: ServerContext, limiters: AuthLimiters): void {
-  const { config, mailer, server } = context;
+  const { config, db, mailer, server } = context;
 
-  async function signInByEmail(
-    email: string,
-    deviceName: string | undefined,
-  ): Promise<SignInResponse & { isNewAccount: boolean }> {
-    const { userId, isNewAccount } = await ensureUser(context, email);
-    return { ...(await signInUser(context, userId, deviceName)), isNewAccount };
+  async function signInByEmail(email: string, deviceName?: string): Promise<SignInResponse> {
+    return signInUser(context, await ensureUser(db, email), deviceName);
   }
 
   registerPublicEndpoint(context, requestMagicLinkEndpoint, async ({ body, ipAddress }) => {

@@ -4,12 +4,12 @@ import { createFailure, createSuccess } from '@wildland/core/result';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { registerEndpoint, registerPublicEndpoint } from '../http/registerEndpoint';
-import { readAccount } from './accounts';
+import { ensureUser, readAccount } from './accounts';
 import type { AuthLimiters } from './authLimiters';
 import { verifyMailedCode } from './mailedCodes';
 import { hashPassword, verifyPassword } from './passwords';
 import { deleteOtherSessions } from './sessions';
-import { ensureUser, signInUser } from './signIn';
+import { signInUser } from './signIn';
 
 /** Replacing a password ends every session but `sessionId`, since the old one may have leaked. */
 async function storePassword(
@@ -56,9 +56,9 @@ export function registerPasswordRoutes(context: ServerContext, limiters: AuthLim
     const verification = await verifyMailedCode(context, limiters, { ...body, ipAddress });
     if (!verification.ok) return verification;
 
-    const { userId, isNewAccount } = await ensureUser(context, body.email);
+    const userId = await ensureUser(db, body.email);
     await storePassword(db, { userId, sessionId: null }, body.password);
-    return createSuccess({ ...(await signInUser(context, userId, body.deviceName)), isNewAccount });
+    return createSuccess(await signInUser(context, userId, body.deviceName));
   });
 
   registerEndpoint(context, setPasswordEndpoint, async ({ body, ipAddress, session }) => {

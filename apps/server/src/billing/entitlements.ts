@@ -3,12 +3,18 @@ import { NO_ENTITLEMENT, type Entitlement } from '@wildland/core/model/entitleme
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { publishEvent } from '../realtime/events';
+import type { EntitlementSource } from './billingTables';
 
+/** Of the user's entitlements from each source, the one that lasts longest. */
 export async function readEntitlement(db: Database, userId: string): Promise<Entitlement> {
   const row = await db
     .selectFrom('entitlements')
     .select(['status', 'productId', 'expiresAt'])
     .where('userId', '=', userId)
+    .where('status', '!=', 'none')
+    .orderBy((expression) => expression('status', '=', 'expired'))
+    .orderBy('expiresAt', (order) => order.desc().nullsFirst())
+    .limit(1)
     .executeTakeFirst();
   return row ? { ...row, expiresAt: row.expiresAt?.getTime() ?? null } : NO_ENTITLEMENT;
 }
@@ -25,12 +31,13 @@ export async function writeEntitlement(
   db: Database,
   userId: string,
   { status, productId, expiresAt }: Entitlement,
+  source: EntitlementSource = 'grant',
 ): Promise<void> {
   const columns = { status, productId, expiresAt: expiresAt === null ? null : new Date(expiresAt) };
   await db
     .insertInto('entitlements')
-    .values({ userId, ...columns })
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet(columns))
+    .values({ userId, source, ...columns })
+    .onConflict((conflict) => conflict.columns(['userId', 'source']).doUpdateSet(columns))
     .execute();
   await publishEvent(db, { type: 'access-changed', userId });
 }

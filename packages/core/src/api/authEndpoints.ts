@@ -21,12 +21,6 @@ const signInResponseSchema = v.object({ token: v.string(), account: accountSchem
 
 export type SignInResponse = v.InferOutput<typeof signInResponseSchema>;
 
-/** A mailed link or code proves the address, so it creates the account where none exists. */
-const mailSignInResponseSchema = v.object({
-  ...signInResponseSchema.entries,
-  isNewAccount: v.boolean(),
-});
-
 export const credentialsSchema = v.object({ email: emailSchema, password: passwordSchema });
 
 export type Credentials = v.InferOutput<typeof credentialsSchema>;
@@ -57,13 +51,14 @@ export const previewMagicLinkEndpoint = defineEndpoint({
   errorStatuses: { invalid_link: 401 },
 });
 
+/** A mailed link or code proves the address, so it creates the account where none exists. */
 export const verifyMagicLinkEndpoint = defineEndpoint({
   path: '/auth/magic-link/verify',
   requestSchema: v.union([
     v.object({ linkToken: v.string(), deviceName: deviceNameSchema }),
     v.object({ email: emailSchema, code: mailedCodeSchema, deviceName: deviceNameSchema }),
   ]),
-  responseSchema: mailSignInResponseSchema,
+  responseSchema: signInResponseSchema,
   errorStatuses: { invalid_link: 401, invalid_code: 401, rate_limited: 429 },
 });
 
@@ -81,7 +76,7 @@ export const resetPasswordEndpoint = defineEndpoint({
     email: emailSchema,
     deviceName: deviceNameSchema,
   }),
-  responseSchema: mailSignInResponseSchema,
+  responseSchema: signInResponseSchema,
   errorStatuses: { invalid_code: 401, rate_limited: 429 },
 });
 

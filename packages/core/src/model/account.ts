@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { entitlementSchema } from './entitlement';
 import { idSchema, singleLineTextSchema } from './primitives';
 
-export const MAX_DISPLAY_NAME_LENGTH = 60;
+const MAX_DISPLAY_NAME_LENGTH = 60;
 
 /** The fields of the Profile form. An empty `callsign` means that the user has none. */
 export const profileSchema = v.object({
@@ -26,3 +26,12 @@ export const accountSchema = v.object({
 });
 
 export type Account = v.InferOutput<typeof accountSchema>;
+
+export function getDefaultDisplayName(email: string): string {
+  return email.slice(0, Math.min(email.indexOf('@'), MAX_DISPLAY_NAME_LENGTH));
+}
+
+/** Whether the user has yet to enter a name or a callsign. */
+export function hasDefaultProfile({ email, displayName, callsign }: Account): boolean {
+  return callsign === null && displayName === getDefaultDisplayName(email);
+}
