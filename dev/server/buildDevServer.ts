@@ -2,7 +2,10 @@ import { systemClock } from '@wildland/core/time/clock';
 import { buildServer } from '@wildland/server/buildServer';
 import { parseConfig } from '@wildland/server/config';
 import type { ServerContext, ServerDependencies } from '@wildland/server/context';
+import { registerDevBillingRoutes } from './devBillingRoutes';
+import { DevInbox } from './DevInbox';
 import { registerDevRoutes } from './devRoutes';
+import { FakePaymentGateway } from './FakePaymentGateway';
 import { createDevTiles } from './tiles/devTiles';
 
 export interface DevServerOptions {
@@ -15,16 +18,25 @@ export async function buildDevServer(options: DevServerOptions): Promise<ServerC
   const devTiles = createDevTiles();
   const config = parseConfig({
     DESKTOP_APP_URL: 'http://localhost:8081',
+    SMTP_URL: 'smtp://mail.invalid',
+    MAIL_FROM: 'sign-in@mail.invalid',
     ...devTiles.environment,
     ...options.environment,
   });
+  const clock = options.overrides?.clock ?? systemClock;
+  const mailer = new DevInbox(clock);
+  const paymentGateway = new FakePaymentGateway(clock);
   const context = await buildServer({
     config,
-    clock: systemClock,
+    clock,
+    mailer,
+    paymentGateway,
     tileUpstream: devTiles.tileUpstream,
     ...options.overrides,
   });
   registerDevRoutes(context);
+  registerDevBillingRoutes(context, paymentGateway);
+  context.server.get('/dev/mail', () => mailer.mails);
   devTiles.attachToServer(context);
   return context;
 }

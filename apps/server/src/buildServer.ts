@@ -3,6 +3,7 @@ import fastifyCors from '@fastify/cors';
 import fastify from 'fastify';
 import { Pool } from 'pg';
 import { registerAuthRoutes } from './auth/authRoutes';
+import { registerBillingRoutes } from './billing/billingRoutes';
 import type { ServerContext, ServerDependencies } from './context';
 import { createDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
@@ -40,6 +41,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
 
   const context: ServerContext = { ...dependencies, server, pool, db };
   registerAuthRoutes(context);
+  await registerBillingRoutes(context);
   registerIncidentRoutes(context);
   registerSyncRoutes(context);
   await registerRealtimeRoutes(context);

@@ -4,6 +4,8 @@ import { parseConfig } from './config';
 const environment = {
   DATABASE_URL: 'postgres://db.example.com/wildland',
   DESKTOP_APP_URL: 'https://map.example.com',
+  SMTP_URL: 'smtps://mail.example.com',
+  MAIL_FROM: 'sign-in@example.com',
 };
 
 test('listens on loopback by default', () => {

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { optionalStripeEntries } from './billing/stripe/stripeConfig';
 import { tileConfigSchema } from './tiles/tileConfig';
 
 const portSchema = v.pipe(v.string(), v.digits(), v.transform(Number), v.maxValue(65_535));
@@ -11,6 +12,9 @@ const configSchema = v.object({
   DESKTOP_APP_URL: v.pipe(v.string(), v.url()),
   /** The number of reverse proxies in front of the server, for reading the client's IP address. */
   TRUSTED_PROXY_COUNT: v.optional(v.pipe(v.string(), v.digits(), v.transform(Number)), '0'),
+  SMTP_URL: v.pipe(v.string(), v.regex(/^smtps?:\/\//, 'Expected an smtp:// or smtps:// URL')),
+  MAIL_FROM: v.pipe(v.string(), v.includes('@', 'Expected an email address')),
+  ...optionalStripeEntries,
   LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error', 'silent']), 'info'),
   ...tileConfigSchema.entries,
 });

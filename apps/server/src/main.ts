@@ -1,12 +1,18 @@
 import { systemClock } from '@wildland/core/time/clock';
+import { findStripeConfig } from './billing/stripe/stripeConfig';
+import { createStripeGateway } from './billing/stripe/stripeGateway';
 import { buildServer } from './buildServer';
 import { parseConfig } from './config';
+import { createSmtpMailer } from './mail/smtpMailer';
 import { createHttpTileUpstream } from './tiles/upstream/httpTileUpstream';
 
 const config = parseConfig(process.env);
+const stripeConfig = findStripeConfig(config);
 const { server } = await buildServer({
   config,
   clock: systemClock,
+  mailer: createSmtpMailer(config),
+  paymentGateway: stripeConfig && createStripeGateway(stripeConfig),
   tileUpstream: createHttpTileUpstream(config),
 });
 
