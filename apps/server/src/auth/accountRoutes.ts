@@ -1,9 +1,15 @@
-import { updateProfileEndpoint } from '@wildland/core/api/accountEndpoints';
+import {
+  deleteAccountEndpoint,
+  listSharedIncidentsEndpoint,
+  updateProfileEndpoint,
+} from '@wildland/core/api/accountEndpoints';
 import { createSuccess } from '@wildland/core/result';
 import type { ServerContext } from '../context';
 import { registerEndpoint } from '../http/registerEndpoint';
 import { markMembershipsChanged } from '../incidents/memberships';
+import { listSharedIncidents } from '../incidents/ownedIncidents';
 import { readAccount } from './accounts';
+import { deleteAccount } from './deleteAccount';
 
 export function registerAccountRoutes(context: ServerContext): void {
   const { db } = context;
@@ -17,4 +23,12 @@ export function registerAccountRoutes(context: ServerContext): void {
     await markMembershipsChanged(db, userId);
     return createSuccess(await readAccount(db, userId));
   });
+
+  registerEndpoint(context, listSharedIncidentsEndpoint, async ({ session }) =>
+    createSuccess(await listSharedIncidents(db, session.userId)),
+  );
+
+  registerEndpoint(context, deleteAccountEndpoint, ({ body, receivedAtMs, session: { userId } }) =>
+    deleteAccount(context, { userId, receivedAtMs }, body.newOwners),
+  );
 }

@@ -1,5 +1,8 @@
+import { createSuccess } from '@wildland/core/result';
 import { readAccount } from '../auth/accounts';
+import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
+import { callPaymentGateway } from './callPaymentGateway';
 import type { PaymentGateway } from './paymentGateway';
 
 export async function findCustomerId(db: Database, userId: string): Promise<string | undefined> {
@@ -29,4 +32,17 @@ export async function ensureCustomer(
     .returning('customerId')
     .executeTakeFirstOrThrow();
   return customerId;
+}
+
+/** Cancels the user's subscriptions and deletes them at the provider. Returns false if that fails. */
+export async function deleteCustomer(context: ServerContext, userId: string): Promise<boolean> {
+  const customerId = await findCustomerId(context.db, userId);
+  if (!customerId) return true;
+
+  const result = await callPaymentGateway(context, async (gateway) => {
+    await gateway.deleteCustomer(customerId);
+    await context.db.deleteFrom('customers').where('customerId', '=', customerId).execute();
+    return createSuccess(null);
+  });
+  return result.ok;
 }
