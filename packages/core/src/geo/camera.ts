@@ -1,5 +1,6 @@
 import type { Bounds, Position } from '../model/geometry';
 import { getMetersPerMercatorUnit, projectPosition, unprojectPoint } from './mercator';
+import { normalizeSignedDeg, RADIANS_PER_DEGREE } from './sphere';
 
 /** Mapbox and MapLibre both draw the world 512 points wide at zoom 0. */
 const WORLD_SIZE_PT = 512;
@@ -18,8 +19,55 @@ export interface Viewport {
   padding: { top: number; right: number; bottom: number; left: number };
 }
 
+/** Points to the right of and below the center of the map view. */
+export interface ScreenOffset {
+  x: number;
+  y: number;
+}
+
+function getWorldSizePt(zoom: number): number {
+  return WORLD_SIZE_PT * 2 ** zoom;
+}
+
 export function getMetersPerPoint(camera: Camera): number {
-  return getMetersPerMercatorUnit(camera.center[1]) / (WORLD_SIZE_PT * 2 ** camera.zoom);
+  return getMetersPerMercatorUnit(camera.center[1]) / getWorldSizePt(camera.zoom);
+}
+
+function rotateClockwise({ x, y }: ScreenOffset, angleDeg: number): ScreenOffset {
+  const sine = Math.sin(angleDeg * RADIANS_PER_DEGREE);
+  const cosine = Math.cos(angleDeg * RADIANS_PER_DEGREE);
+  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
+}
+
+/** Where `camera` draws `position`, in the copy of the world nearest to its center. */
+export function getScreenOffset(camera: Camera, position: Position): ScreenOffset {
+  const worldSizePt = getWorldSizePt(camera.zoom);
+  const northUpOffset = {
+    x: (normalizeSignedDeg(position[0] - camera.center[0]) / 360) * worldSizePt,
+    y: (projectPosition(position).y - projectPosition(camera.center).y) * worldSizePt,
+  };
+  return rotateClockwise(northUpOffset, -camera.bearingDeg);
+}
+
+/** The position that `camera` draws at `offset`. */
+export function getPositionAtOffset(camera: Camera, offset: ScreenOffset): Position {
+  const worldSizePt = getWorldSizePt(camera.zoom);
+  const center = projectPosition(camera.center);
+  const { x, y } = rotateClockwise(offset, camera.bearingDeg);
+  const [lon, lat] = unprojectPoint({
+    x: center.x + x / worldSizePt,
+    y: center.y + y / worldSizePt,
+  });
+  return [normalizeSignedDeg(lon), lat];
+}
+
+/** The center at which `camera` would draw `position` at `offset`. */
+export function getCenterForOffset(
+  camera: Camera,
+  position: Position,
+  offset: ScreenOffset,
+): Position {
+  return getPositionAtOffset({ ...camera, center: position }, { x: -offset.x, y: -offset.y });
 }
 
 /** The north-up camera that centers `bounds` in the uncovered part of `viewport`. */
@@ -30,7 +78,7 @@ export function fitCameraToBounds(bounds: Bounds, viewport: Viewport, maxZoom: n
   const worldSizePt = Math.min(
     Math.max(1, viewport.width - left - right) / (southeast.x - northwest.x),
     Math.max(1, viewport.height - top - bottom) / (southeast.y - northwest.y),
-    WORLD_SIZE_PT * 2 ** maxZoom,
+    getWorldSizePt(maxZoom),
   );
   const center = unprojectPoint({
     x: (northwest.x + southeast.x + (right - left) / worldSizePt) / 2,

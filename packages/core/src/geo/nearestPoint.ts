@@ -1,19 +1,23 @@
 import { getPaths, getPolygons, type Geometry, type Position } from '../model/geometry';
 import { normalizeSignedDeg, RADIANS_PER_DEGREE } from './sphere';
 
-/**
- * The position on `geometry` nearest to `origin`; for a polygon, on its edge.
- * Segments are compared in an equirectangular projection centered on `origin`.
- */
-export function getNearestPoint(geometry: Geometry, origin: Position): Position {
-  const lonScale = Math.cos(origin[1] * RADIANS_PER_DEGREE);
-  let nearestX = Infinity;
-  let nearestY = Infinity;
+/** A position on one of several paths. */
+export interface PathLocation {
+  position: Position;
+  pathIndex: number;
+  /** The vertex that ends the segment containing `position`; 0 at the start of the path. */
+  vertexIndex: number;
+}
 
-  for (const path of getPaths(geometry)) {
+/** Segments are compared in an equirectangular projection centered on `origin`. */
+export function getNearestLocation(paths: Position[][], origin: Position): PathLocation {
+  const lonScale = Math.cos(origin[1] * RADIANS_PER_DEGREE);
+  let nearest = { x: Infinity, y: Infinity, pathIndex: 0, vertexIndex: 0 };
+
+  paths.forEach((path, pathIndex) => {
     let previousX: number | undefined;
     let previousY: number | undefined;
-    for (const position of path) {
+    path.forEach((position, vertexIndex) => {
       const x = normalizeSignedDeg(position[0] - origin[0]) * lonScale;
       const y = position[1] - origin[1];
       const deltaX = (previousX ?? x) - x;
@@ -23,15 +27,21 @@ export function getNearestPoint(geometry: Geometry, origin: Position): Position 
       const fraction = Math.min(1, Math.max(0, projection));
       const candidateX = x + fraction * deltaX;
       const candidateY = y + fraction * deltaY;
-      if (candidateX ** 2 + candidateY ** 2 < nearestX ** 2 + nearestY ** 2) {
-        nearestX = candidateX;
-        nearestY = candidateY;
+      if (candidateX ** 2 + candidateY ** 2 < nearest.x ** 2 + nearest.y ** 2) {
+        nearest = { x: candidateX, y: candidateY, pathIndex, vertexIndex };
       }
       previousX = x;
       previousY = y;
-    }
-  }
-  return [normalizeSignedDeg(origin[0] + nearestX / lonScale), origin[1] + nearestY];
+    });
+  });
+
+  const { x, y, ...indexes } = nearest;
+  return { position: [normalizeSignedDeg(origin[0] + x / lonScale), origin[1] + y], ...indexes };
+}
+
+/** The position on `geometry` nearest to `origin`; for a polygon, on its edge. */
+export function getNearestPoint(geometry: Geometry, origin: Position): Position {
+  return getNearestLocation(getPaths(geometry), origin).position;
 }
 
 /** Even-odd rule, so a position in a hole is outside. False for points and lines. */
