@@ -1,3 +1,5 @@
+import type { BaseMapId } from '@wildland/core/tiles/baseMaps';
+import type { Rgb } from '@wildland/server/tiles/render/colors';
 import { TERRAIN_STYLE, type TerrainStyle } from '@wildland/server/tiles/render/terrainStyle';
 
 const IMAGERY_STYLE: TerrainStyle = {
@@ -14,9 +16,10 @@ const IMAGERY_STYLE: TerrainStyle = {
   streamColor: [44, 72, 56],
 };
 
-function buildTintedStyle(low: TerrainStyle['shadowColor'], high: typeof low): TerrainStyle {
+function buildTintedStyle(low: Rgb, high: Rgb, shadowOpacity: number): TerrainStyle {
   return {
     ...TERRAIN_STYLE,
+    shadowOpacity,
     tint: [
       [1800, low],
       [2500, high],
@@ -25,13 +28,27 @@ function buildTintedStyle(low: TerrainStyle['shadowColor'], high: typeof low): T
 }
 
 /** How the synthetic terrain is drawn in place of each provider's map. */
-export const PROVIDER_STYLES = {
+export const PROVIDER_STYLES: Record<BaseMapId, TerrainStyle> = {
   'national-map': TERRAIN_STYLE,
+  terrain: TERRAIN_STYLE,
   'usgs-imagery': IMAGERY_STYLE,
   'usgs-imagery-topo': {
     ...IMAGERY_STYLE,
     contourColor: [240, 204, 150],
     streamColor: [110, 190, 240],
   },
-  'canada-toporama': { ...buildTintedStyle([206, 232, 190], [250, 250, 244]), shadowOpacity: 0.2 },
-} satisfies Record<string, TerrainStyle>;
+  'forest-service': buildTintedStyle([223, 235, 207], [223, 235, 207], 0.1),
+  'canada-toporama': buildTintedStyle([206, 232, 190], [250, 250, 244], 0.2),
+  'usgs-topo': {
+    ...buildTintedStyle([226, 238, 168], [255, 244, 200], 0.25),
+    contourColor: [166, 84, 30],
+  },
+  'mapbox-outdoors': buildTintedStyle([176, 218, 150], [216, 234, 184], 0.4),
+  'mapbox-streets': {
+    ...buildTintedStyle([222, 234, 212], [238, 234, 228], 0.12),
+    contourColor: null,
+  },
+  'mapbox-satellite': { ...IMAGERY_STYLE, shadowOpacity: 0.65, highlightOpacity: 0.5 },
+  'thunderforest-outdoors': buildTintedStyle([196, 222, 170], [240, 240, 226], 0.55),
+  'maptiler-topo': buildTintedStyle([200, 212, 172], [230, 224, 200], 0.45),
+};

@@ -3,9 +3,9 @@ import { formatTilePath, type Tile } from '@wildland/core/tiles/tileCoordinates'
 import type { TileLayerId } from '@wildland/core/tiles/tileLayers';
 import { ElevationReader } from './ElevationReader';
 import { getSourceWindow } from './render/elevationGrid';
-import type { RenderTask } from './render/renderWorker';
+import { renderTransparentTile } from './render/landOverlays';
+import type { RenderTask, TerrainOverlayId } from './render/renderWorker';
 import { getDrainageWindow } from './render/streams';
-import { TERRAIN_STYLE } from './render/terrainStyle';
 import { createWorkerPool } from './render/workerPool';
 import type { TileCache } from './TileCache';
 import type { TileResult, TileUpstream } from './upstream/TileUpstream';
@@ -14,7 +14,7 @@ const RENDER_WORKER_URL = new URL('./render/renderWorker.ts', import.meta.url).h
 
 /** Produces each layer's tiles, by proxying a provider or by rendering on a worker thread. */
 export class TileService {
-  private readonly workerPool = createWorkerPool<RenderTask>(RENDER_WORKER_URL);
+  private readonly workerPool = createWorkerPool<RenderTask, Uint8Array>(RENDER_WORKER_URL);
   private readonly elevationReader = new ElevationReader((tile) => this.getTile('elevation', tile));
 
   constructor(
@@ -32,9 +32,21 @@ export class TileService {
   }
 
   private loadTile(layerId: TileLayerId, tile: Tile): Promise<TileResult> {
-    return layerId === 'terrain'
-      ? this.renderTerrain(tile)
-      : this.upstream.fetchTile(layerId, tile);
+    switch (layerId) {
+      case 'terrain':
+        return this.renderTerrain(tile);
+      case 'hillshade':
+      case 'slope':
+      case 'contours-us':
+      case 'contours-metric':
+        return this.renderTerrainOverlay(layerId, tile);
+      case 'public-land':
+        return this.fetchLandTile(layerId, tile);
+      case 'private-land':
+        return this.renderPrivateLand(tile);
+      default:
+        return this.upstream.fetchTile(layerId, tile);
+    }
   }
 
   private async renderTerrain(tile: Tile): Promise<TileResult> {
@@ -45,12 +57,40 @@ export class TileService {
     if (!grid.ok) return grid;
     if (!drainageGrid.ok) return drainageGrid;
     return this.runTask({
-      type: 'terrain',
+      layerId: 'terrain',
       tile,
       grid: grid.value,
       drainageGrid: drainageGrid.value,
-      style: TERRAIN_STYLE,
     });
+  }
+
+  private async renderTerrainOverlay(layerId: TerrainOverlayId, tile: Tile): Promise<TileResult> {
+    const grid = await this.elevationReader.readGrid(getSourceWindow(tile));
+    return grid.ok ? this.runTask({ layerId, tile, grid: grid.value }) : grid;
+  }
+
+  private async renderPrivateLand(tile: Tile): Promise<TileResult> {
+    const [allLand, publicLand] = await Promise.all([
+      this.fetchLandTile('all-land', tile),
+      this.getTile('public-land', tile),
+    ]);
+    if (!allLand.ok) return allLand;
+    if (!publicLand.ok) return publicLand;
+    return this.runTask({
+      layerId: 'private-land',
+      allLand: allLand.value,
+      publicLand: publicLand.value,
+    });
+  }
+
+  /** The provider has no tile where there is nothing to draw. */
+  private async fetchLandTile(
+    providerId: 'public-land' | 'all-land',
+    tile: Tile,
+  ): Promise<TileResult> {
+    const result = await this.upstream.fetchTile(providerId, tile);
+    const isEmpty = !result.ok && result.error === 'not_found';
+    return isEmpty ? createSuccess(await renderTransparentTile()) : result;
   }
 
   private async runTask(task: RenderTask): Promise<TileResult> {

@@ -43,7 +43,7 @@ test('refuses a premium layer after the subscription has expired', async () => {
 
   const response = await getTile(`terrain/${TILE_PATH}`, user);
 
-  expect(response.status).toBe(403);
+  expect(response.status).toBe(402);
   expect(await response.json()).toEqual({ code: 'subscription_required' });
 });
 

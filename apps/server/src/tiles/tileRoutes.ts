@@ -1,4 +1,3 @@
-import { isValidTile } from '@wildland/core/tiles/tileCoordinates';
 import { detectTileContentType } from '@wildland/core/tiles/tileFormat';
 import { canUseTileLayer, TILE_LAYER_IDS, TILE_LAYERS } from '@wildland/core/tiles/tileLayers';
 import { DAY_MS, SECOND_MS } from '@wildland/core/time/durations';
@@ -7,33 +6,22 @@ import * as v from 'valibot';
 import { findRequestSession } from '../auth/sessions';
 import { readCapabilities } from '../billing/entitlements';
 import type { ServerContext } from '../context';
+import { registerBaseMapRoutes } from './baseMapRoutes';
 import { DiskCache } from './DiskCache';
 import { TileCache } from './TileCache';
+import { buildTileParamsSchema } from './tileParams';
 import { TileService } from './TileService';
 
 const CLIENT_MAX_AGE_S = (7 * DAY_MS) / SECOND_MS;
 const ERROR_STATUSES = {
   invalid_request: 400,
   unauthorized: 401,
-  subscription_required: 403,
+  subscription_required: 402,
   not_found: 404,
   unavailable: 502,
 };
 
-const tileIndexSchema = v.pipe(v.string(), v.digits(), v.transform(Number));
-
-const tileParamsSchema = v.pipe(
-  v.object({
-    layer: v.picklist(TILE_LAYER_IDS),
-    z: tileIndexSchema,
-    x: tileIndexSchema,
-    y: tileIndexSchema,
-  }),
-  v.check(({ layer, ...tile }) => {
-    const { minZoom, maxZoom } = TILE_LAYERS[layer];
-    return tile.z >= minZoom && tile.z <= maxZoom && isValidTile(tile);
-  }),
-);
+const tileParamsSchema = buildTileParamsSchema(TILE_LAYER_IDS);
 
 function sendError(reply: FastifyReply, code: keyof typeof ERROR_STATUSES): FastifyReply {
   return reply.code(ERROR_STATUSES[code]).header('cache-control', 'no-store').send({ code });
@@ -73,9 +61,11 @@ export async function registerTileRoutes(context: ServerContext): Promise<void> 
     maxSizeBytes: config.TILE_CACHE_MAX_MB * 1e6,
     onError: (error) => server.log.warn(`Tile cache I/O failed: ${String(error)}`),
   });
-  const tileService = new TileService(tileUpstream, new TileCache(diskCache, clock));
+  const cache = new TileCache(diskCache, clock);
+  const tileService = new TileService(tileUpstream, cache);
   server.addHook('onClose', () => tileService.stopWorkers());
 
+  registerBaseMapRoutes(context, cache);
   // Request logging is off because tile paths reveal where a user is.
   server.get('/tiles/:layer/:z/:x/:y', { logLevel: 'warn' }, (request, reply) =>
     handleTileRequest(context, tileService, request, reply),

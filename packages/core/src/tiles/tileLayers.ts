@@ -6,23 +6,33 @@ export const TILE_LAYER_IDS = [
   'terrain',
   'usgs-imagery',
   'usgs-imagery-topo',
+  'forest-service',
   'canada-toporama',
   'elevation',
+  'hillshade',
+  'slope',
+  'contours-us',
+  'contours-metric',
+  'public-land',
+  'private-land',
 ] as const;
 
 export type TileLayerId = (typeof TILE_LAYER_IDS)[number];
 
-export interface TileLayer {
+export interface TileSet {
   type: 'raster' | 'vector';
   minZoom: number;
   /** The last zoom level that has tiles. The map enlarges them beyond it. */
   maxZoom: number;
   /** The width at which a tile is drawn. An image can have more pixels than this. */
   tileSizePt: number;
+  attribution: string;
+}
+
+interface TileLayer extends TileSet {
   /** A typical size in mountainous terrain, for download estimates. */
   averageTileBytes: number;
   requiredCapability: 'canUsePremiumBaseMaps' | 'canUseOverlays' | null;
-  attribution: string;
 }
 
 const USGS_MAP = {
@@ -37,27 +47,51 @@ const USGS_MAP = {
 
 const ELEVATION_ATTRIBUTION = 'Mapzen, USGS, NRCan';
 
+const TERRAIN_OVERLAY = {
+  type: 'raster',
+  minZoom: 0,
+  // About 8 m a pixel in the contiguous US, where the source data has 10 m.
+  maxZoom: 14,
+  tileSizePt: 256,
+  averageTileBytes: 45_000,
+  requiredCapability: 'canUseOverlays',
+  attribution: ELEVATION_ATTRIBUTION,
+} as const satisfies TileLayer;
+
+const CONTOURS: TileLayer = { ...TERRAIN_OVERLAY, type: 'vector', minZoom: 10, tileSizePt: 512 };
+
+const LAND_OVERLAY: TileLayer = {
+  ...TERRAIN_OVERLAY,
+  averageTileBytes: 3000,
+  attribution: 'Bureau of Land Management',
+};
+
 export const TILE_LAYERS: Record<TileLayerId, TileLayer> = {
   'national-map': { ...USGS_MAP, requiredCapability: null },
   'usgs-imagery': USGS_MAP,
   'usgs-imagery-topo': USGS_MAP,
   terrain: { ...USGS_MAP, averageTileBytes: 60_000, attribution: ELEVATION_ATTRIBUTION },
+  'forest-service': {
+    ...USGS_MAP,
+    type: 'vector',
+    minZoom: 2,
+    maxZoom: 15,
+    tileSizePt: 512,
+    attribution: 'USDA Forest Service',
+  },
   'canada-toporama': {
     ...USGS_MAP,
-    minZoom: 7,
     maxZoom: 17,
     attribution: 'Contains information licensed under the Open Government Licence – Canada',
   },
-  elevation: {
-    type: 'raster',
-    minZoom: 0,
-    // About 8 m a pixel in the contiguous US, where the source data has 10 m.
-    maxZoom: 14,
-    tileSizePt: 256,
-    averageTileBytes: 100_000,
-    requiredCapability: null,
-    attribution: ELEVATION_ATTRIBUTION,
-  },
+  elevation: { ...TERRAIN_OVERLAY, averageTileBytes: 100_000, requiredCapability: null },
+  hillshade: TERRAIN_OVERLAY,
+  // Below zoom 12 a pixel averages so much ground that steep slopes would look gentle.
+  slope: { ...TERRAIN_OVERLAY, minZoom: 12, maxZoom: 15, averageTileBytes: 13_000 },
+  'contours-us': CONTOURS,
+  'contours-metric': CONTOURS,
+  'public-land': LAND_OVERLAY,
+  'private-land': LAND_OVERLAY,
 };
 
 export function canUseTileLayer(layerId: TileLayerId, capabilities: Capabilities): boolean {

@@ -32,3 +32,8 @@ export function buildColorTable(ramp: ColorRamp): Uint8Array {
   }
   return table;
 }
+
+/** Converts "#RRGGBB" to the 32-bit big-endian value of an opaque RGBA pixel. */
+export function parseOpaqueColor(hexColor: string): number {
+  return parseInt(`${hexColor.slice(1)}ff`, 16);
+}

@@ -13,6 +13,12 @@ const MAX_WIDTH_PX = 2.6;
 
 type Point = [x: number, y: number];
 
+/** The quadratic Bézier curve of a stream through one cell, in image pixels. */
+interface StreamCurve {
+  points: [start: Point, control: Point, end: Point];
+  widthPx: number;
+}
+
 /** The elevation pixels over which water is routed for `tile`. */
 export function getDrainageWindow(tile: Tile): PixelWindow {
   const z = Math.max(0, Math.min(tile.z - 2, MAX_DRAINAGE_ZOOM));
@@ -43,11 +49,8 @@ function interpolatePoint(from: Point, to: Point, fraction: number): Point {
   return [from[0] + (to[0] - from[0]) * fraction, from[1] + (to[1] - from[1]) * fraction];
 }
 
-function drawQuadraticCurve(
-  coverage: Float32Array,
-  [start, control, end]: [Point, Point, Point],
-  widthPx: number,
-): void {
+function drawCurve(coverage: Float32Array, { points, widthPx }: StreamCurve): void {
+  const [start, control, end] = points;
   const stepCount = Math.ceil(3 * Math.hypot(end[0] - start[0], end[1] - start[1])) + 1;
   for (let step = 0; step <= stepCount; step++) {
     const fraction = step / stepCount;
@@ -68,12 +71,19 @@ function getSmoothedCell(network: FlowNetwork, size: number, cell: number): Poin
   ];
 }
 
-/** How much of each pixel a drainage line covers. `grid` is the tile's `getDrainageWindow`. */
-export function computeStreamCoverage(grid: ElevationGrid): Float32Array {
-  const { size, elevationsM } = grid;
+/** Across a level surface, such as a lake, the route that water takes is arbitrary. */
+function isLevelAround({ size, elevationsM }: ElevationGrid, cell: number): boolean {
+  return [-3, 3, -3 * size, 3 * size].every(
+    (offset) => elevationsM[cell + offset] === elevationsM[cell],
+  );
+}
+
+/** The drainage lines of the tile whose `getDrainageWindow` is `grid`. */
+export function traceStreams(grid: ElevationGrid): StreamCurve[] {
+  const { size } = grid;
   const network = routeFlow(grid);
   const cellSizePx = IMAGE_SIZE_PX / (size - 2 * DRAINAGE_MARGIN_CELLS);
-  const coverage = new Float32Array(IMAGE_SIZE_PX ** 2);
+  const curves: StreamCurve[] = [];
 
   function getImagePoint(cell: number): Point {
     const [column, row] = getSmoothedCell(network, size, cell);
@@ -87,17 +97,22 @@ export function computeStreamCoverage(grid: ElevationGrid): Float32Array {
     for (let column = firstIndex; column < size - firstIndex; column++) {
       const cell = row * size + column;
       const catchmentSize = network.catchmentSizes[cell] ?? 0;
-      if (catchmentSize < MIN_CATCHMENT_CELLS) continue;
-      const receiver = network.receivers[cell] ?? cell;
-      // The route across a level surface, such as a lake, is arbitrary.
-      if (elevationsM[cell] === elevationsM[receiver]) continue;
+      if (catchmentSize < MIN_CATCHMENT_CELLS || isLevelAround(grid, cell)) continue;
 
+      const receiver = network.receivers[cell] ?? cell;
       const point = getImagePoint(cell);
       const start = interpolatePoint(point, getImagePoint(network.mainDonors[cell] ?? cell), 0.5);
       const isTributaryMouth = network.mainDonors[receiver] !== cell;
       const end = interpolatePoint(point, getImagePoint(receiver), isTributaryMouth ? 1 : 0.5);
-      drawQuadraticCurve(coverage, [start, point, end], getStreamWidthPx(catchmentSize));
+      curves.push({ points: [start, point, end], widthPx: getStreamWidthPx(catchmentSize) });
     }
   }
+  return curves;
+}
+
+/** How much of each image pixel a drainage line covers. */
+export function computeStreamCoverage(drainageGrid: ElevationGrid): Float32Array {
+  const coverage = new Float32Array(IMAGE_SIZE_PX ** 2);
+  for (const curve of traceStreams(drainageGrid)) drawCurve(coverage, curve);
   return coverage;
 }

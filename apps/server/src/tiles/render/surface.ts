@@ -12,6 +12,10 @@ export interface Surface {
   southGradients: Float32Array;
 }
 
+export function getPixelSizeM(tile: Tile, row: number): number {
+  return getTileWidthM(tile.z, tile.y + (row + 0.5) / IMAGE_SIZE_PX) / IMAGE_SIZE_PX;
+}
+
 export function buildSurface(tile: Tile, source: ElevationGrid): Surface {
   const { size, elevationsM: padded } = resampleGrid(source, getTileWindow(tile, tile.z + 1, 1));
   const elevationsM = new Float32Array(IMAGE_SIZE_PX ** 2);
@@ -41,8 +45,7 @@ export function computeIllumination({
   const exaggeration = 1.5 ** Math.max(0, 12 - tile.z);
   const illumination = new Float32Array(IMAGE_SIZE_PX ** 2);
   for (let row = 0, index = 0; row < IMAGE_SIZE_PX; row++) {
-    const scale =
-      (exaggeration * IMAGE_SIZE_PX) / getTileWidthM(tile.z, tile.y + row / IMAGE_SIZE_PX);
+    const scale = exaggeration / getPixelSizeM(tile, row);
     for (let column = 0; column < IMAGE_SIZE_PX; column++, index++) {
       const east = (eastGradients[index] ?? 0) * scale;
       const south = (southGradients[index] ?? 0) * scale;

@@ -18,7 +18,7 @@ const INDEX_CONTOUR = { widthPx: 1.6, opacity: 0.7 };
 const MIN_CONTOUR_SPACING_PX = 6;
 const HIGHLIGHT_COLOR: Rgb = [255, 254, 244];
 
-export interface TerrainMapInput {
+interface TerrainMapInput {
   tile: Tile;
   grid: ElevationGrid;
   drainageGrid: ElevationGrid;
@@ -50,7 +50,8 @@ function paintShading(pixels: Uint8Array, surface: Surface, style: TerrainStyle)
 /** Antialiases each contour from a pixel's distance to it: height difference over gradient. */
 function paintContours(pixels: Uint8Array, surface: Surface, color: Rgb): void {
   const { tile, elevationsM, eastGradients, southGradients } = surface;
-  const intervalM = getContourInterval(tile.z, 'us') * METERS_PER_FOOT;
+  // A 256-point tile is drawn at a map zoom one below its own.
+  const intervalM = getContourInterval(tile.z - 1, 'us') * METERS_PER_FOOT;
   for (let index = 0; index < elevationsM.length; index++) {
     const level = (elevationsM[index] ?? 0) / intervalM;
     const nearestLevel = Math.floor(level + 0.5);

@@ -2,10 +2,8 @@ import { availableParallelism } from 'node:os';
 import { MINUTE_MS } from '@wildland/core/time/durations';
 import { Piscina } from 'piscina';
 
-export type WorkerPool<Task> = Piscina<Task, Uint8Array>;
-
 /** Runs the default export of the TypeScript module at `moduleUrl` on threads started on demand. */
-export function createWorkerPool<Task>(moduleUrl: string): WorkerPool<Task> {
+export function createWorkerPool<Task, Output>(moduleUrl: string): Piscina<Task, Output> {
   return new Piscina({
     filename: moduleUrl,
     execArgv: ['--import', 'tsx'],
