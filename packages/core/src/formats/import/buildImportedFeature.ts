@@ -1,6 +1,5 @@
 import { colord, extend } from 'colord';
 import namesPlugin from 'colord/plugins/names';
-import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 import { normalizeBearingDeg } from '../../geo/sphere';
 import {
@@ -29,7 +28,9 @@ function parseColor(text: string): string | undefined {
 /** Accepts ISO 8601 and epoch milliseconds. Other forms are ambiguous, and stay attributes. */
 function parseTimeMs(text: string): number | undefined {
   if (/^\d{12,13}$/.test(text)) return Number(text);
-  const timeMs = /^\d{4}-\d\d-\d\d/.test(text) ? parseISO(text).getTime() : NaN;
+  if (!/^\d{4}-\d\d-\d\d/.test(text)) return undefined;
+  // A date alone means local midnight; `Date.parse` would read it as UTC.
+  const timeMs = Date.parse(`${text.slice(0, 10)}T${text.slice(11) || '00:00'}`);
   return Number.isNaN(timeMs) ? undefined : timeMs;
 }
 

@@ -13,6 +13,14 @@ test.each([
   expect((await importContent(bytes)).features).toMatchObject([{ name: 'Cañón' }]);
 });
 
+test('reads multi-byte characters across chunk boundaries', async () => {
+  const notes = '🔥'.repeat(1000);
+
+  const { features } = await importContent(`Lat,Lon,Notes\n${`37,-119,${notes}\n`.repeat(200)}`);
+
+  expect(new Set(features.map((feature) => feature.notes))).toEqual(new Set([notes]));
+});
+
 test.each([
   ['an empty file', ' \n', 'empty'],
   ['a file over the size limit', new Uint8Array(50 * 1024 * 1024 + 1), '50 MB'],

@@ -35,8 +35,8 @@ async function readRecords(
     return { records: await runReader(readArchive(bytes, warnings)) };
   }
 
-  const { decodeText } = await import('./decodeText');
-  const text = decodeText(bytes);
+  const { decodeFile } = await import('./decodeText');
+  const text = await runReader(decodeFile(bytes));
   switch (detectTextFormat(text)) {
     case 'gpx': {
       const { readGpx } = await import('./gpx/readGpx');

@@ -1,5 +1,5 @@
 import { runSubtask, type Task } from '../../../time/task';
-import { decodeText } from '../decodeText';
+import { decodeFile } from '../decodeText';
 import { readGeoJson } from '../geojson/readGeoJson';
 import { readGpx } from '../gpx/readGpx';
 import { ImportError } from '../ImportError';
@@ -26,21 +26,25 @@ function describeUnsupportedArchive(paths: string[]): string {
   return 'The archive holds no shapefile (.shp), KML, GPX or GeoJSON. Unzip it and import what is inside.';
 }
 
-function readLayer(
+function* readLayer(
   [path, bytes]: [string, Uint8Array],
   files: Map<string, Uint8Array>,
   warnings: ImportWarnings,
 ): Task<SourceRecord[]> {
-  if (/\.kml$/i.test(path)) return readKml(decodeText(bytes), warnings, [...files.keys()]);
-  if (/\.gpx$/i.test(path)) return readGpx(decodeText(bytes));
-  if (/\.geojson$/i.test(path)) return readGeoJson(decodeText(bytes));
+  if (/\.kml$/i.test(path))
+    return yield* readKml(yield* decodeFile(bytes), warnings, [...files.keys()]);
+  if (/\.gpx$/i.test(path)) return yield* readGpx(yield* decodeFile(bytes));
+  if (/\.geojson$/i.test(path)) return yield* readGeoJson(yield* decodeFile(bytes));
 
   const stem = path.replace(LAYER_PATTERN, '');
   const [dbf, prj, cpg] = ['dbf', 'prj', 'cpg'].map((extension) => {
     const sidecarPath = `${stem}.${extension}`.toLowerCase();
     return [...files].find(([otherPath]) => otherPath.toLowerCase() === sidecarPath)?.[1];
   });
-  return readShapefile({ layerName: getFileName(stem), shp: bytes, dbf, prj, cpg }, warnings);
+  return yield* readShapefile(
+    { layerName: getFileName(stem), shp: bytes, dbf, prj, cpg },
+    warnings,
+  );
 }
 
 /** Reads every layer of a KMZ or ZIP file. */

@@ -3,14 +3,15 @@ import { createPosition, parseNumber } from '../sourceRecord';
 
 // Some writers append a measure to longitude, latitude and altitude.
 const MAX_TUPLE_SIZE = 4;
+// Writers put 0 for "on the ground", which is not a measured elevation.
+const GROUND_ALTITUDE = 0;
 
 function readTuple(values: string[], offset: number, tupleSize: number): Position {
   const elevationM = tupleSize > 2 ? parseNumber(values[offset + 2]) : NaN;
-  // Writers put 0 for "on the ground", which is not a measured elevation.
   return createPosition(
     parseNumber(values[offset]),
     parseNumber(values[offset + 1]),
-    elevationM || NaN,
+    elevationM === GROUND_ALTITUDE ? NaN : elevationM,
   );
 }
 
@@ -22,8 +23,8 @@ function inferTupleSize(values: string[]): number {
   return Math.hypot(third - lon, fourth - lat) < Math.hypot(fourth - lon, fifth - lat) ? 2 : 3;
 }
 
-/** Parses a path. Infrared flight products separate its tuples with commas instead of spaces. */
-export function parseCoordinates(text: string): Position[] {
+/** Accepts spaces inside tuples, and the commas between tuples of infrared flight products. */
+function parseIrregularPath(text: string): Position[] {
   const compactText = /\s,|,\s/.test(text)
     ? text.replace(/\s+/g, ' ').replace(/ ?, ?/g, ',')
     : text;
@@ -32,6 +33,8 @@ export function parseCoordinates(text: string): Position[] {
   for (const token of tokens) {
     const values = token.split(',');
     if (token.endsWith(',')) values.pop();
+    // Without any decimal point, the extra commas may be decimal commas.
+    if (values.length > 3 && !token.includes('.')) return [[NaN, NaN]];
     const isOneTuple = values.length <= (tokens.length > 1 ? MAX_TUPLE_SIZE : 3);
     const tupleSize = isOneTuple ? values.length : inferTupleSize(values);
     for (let offset = 0; offset < values.length; offset += tupleSize) {
@@ -39,6 +42,24 @@ export function parseCoordinates(text: string): Position[] {
     }
   }
   return positions;
+}
+
+/** A well-formed path differs from JSON only in separators, and the native parser is far faster. */
+function parseRegularPath(text: string): Position[] | null {
+  try {
+    const positions = JSON.parse(`[[${text.replace(/\s+/g, '],[')}]]`) as Position[];
+    for (const position of positions) {
+      if (position.length > 3) return null;
+      if (position[2] === GROUND_ALTITUDE) position.pop();
+    }
+    return positions;
+  } catch {
+    return null;
+  }
+}
+
+export function parseCoordinates(text: string): Position[] {
+  return text ? (parseRegularPath(text) ?? parseIrregularPath(text)) : [];
 }
 
 /** Parses the single tuple of a `Point` or `gx:coord`. */

@@ -10,6 +10,10 @@ function isStyleSelector({ name }: XmlElement): boolean {
   return name === 'Style' || name === 'StyleMap' || name === 'CascadingStyle';
 }
 
+export function isStyleReference(element: XmlElement): boolean {
+  return element.name === 'styleUrl' || isStyleSelector(element);
+}
+
 export function indexStyles(root: XmlElement): StylesById {
   return new Map(
     findDescendants(root, isStyleSelector).map((style) => [
@@ -31,9 +35,8 @@ function resolveStyles(
   const owner = element.children.find((pair) => getChildText(pair, 'key') === 'normal') ?? element;
   const styleUrl = getChildText(owner, 'styleUrl');
   const sharedStyle = stylesById.get(styleUrl.slice(styleUrl.indexOf('#') + 1));
-  return [owner.children.find(isStyleSelector), sharedStyle].flatMap((selector) =>
-    resolveStyles(selector, stylesById, depth + 1),
-  );
+  const inlineStyles = resolveStyles(owner.children.find(isStyleSelector), stylesById, depth + 1);
+  return inlineStyles.concat(resolveStyles(sharedStyle, stylesById, depth + 1));
 }
 
 function getSubstyleNames({ lines, polygons }: GeometryParts): string[] {
@@ -58,7 +61,9 @@ export function getPlacemarkColor(
   stylesById: StylesById,
 ): string | undefined {
   const styles = resolveStyles(placemark, stylesById);
-  return getSubstyleNames(parts)
-    .flatMap((name) => styles.map((style) => readColor(findChild(style, name))))
-    .find(Boolean);
+  for (const name of getSubstyleNames(parts)) {
+    const color = styles.map((style) => readColor(findChild(style, name))).find(Boolean);
+    if (color) return color;
+  }
+  return undefined;
 }

@@ -14,17 +14,17 @@ async function importPlacemark(content: string, siblings = '') {
 }
 
 test.each([
-  '-119,37 -118,38 -117,39',
-  '\n\t-119,37,0\n\t-118,38,0\n\t-117,39,0\n',
-  '-119, 37, 0  -118, 38, 0 -117, 39, 0',
-  '-119,37,0,-118,38,0,-117,39,0,',
-  '-119,37,-118,38,-117,39',
+  '-119.5,37 -118,38 -117,39',
+  '\n\t-119.5,37,0\n\t-118,38,0\n\t-117,39,0\n',
+  '-119.5, 37, 0  -118, 38, 0 -117, 39, 0',
+  '-119.5,37,0,-118,38,0,-117,39,0,',
+  '-119.5,37,-118,38,-117,39',
 ])('reads the coordinates %j', async (text) => {
   const feature = await importPlacemark(
     `<LineString><coordinates>${text}</coordinates></LineString>`,
   );
 
-  expect(feature?.geometry.coordinates.flat()).toEqual([-119, 37, -118, 38, -117, 39]);
+  expect(feature?.geometry.coordinates.flat()).toEqual([-119.5, 37, -118, 38, -117, 39]);
 });
 
 test('puts the outer ring first whatever the order of the boundaries', async () => {

@@ -6,9 +6,7 @@ import type { SourceRecord } from '../sourceRecord';
 import { parseXml } from '../xml/parseXml';
 import { findChild, findDescendants, getChildText, type XmlElement } from '../xml/xmlElement';
 import { readPlacemarkParts } from './kmlGeometry';
-import { getPlacemarkColor, indexStyles, type StylesById } from './kmlStyles';
-
-const FEATURE_ELEMENT_PATTERN = /^(Placemark|NetworkLink|(Ground|Screen|Photo)Overlay)$/;
+import { getPlacemarkColor, indexStyles, isStyleReference } from './kmlStyles';
 
 /** Turns markup that a description holds without CDATA back into HTML text. */
 function consumeDescriptionMarkup({ name, text, parent }: XmlElement): boolean {
@@ -35,7 +33,6 @@ function readExtendedData(placemark: XmlElement): Record<string, string> {
 function readPlacemark(
   placemark: XmlElement,
   label: string,
-  stylesById: StylesById,
   warnings: ImportWarnings,
 ): SourceRecord {
   const name = getChildText(placemark, 'name');
@@ -45,14 +42,16 @@ function readPlacemark(
   const { pdfmaps_photos: avenzaPhotos, ...extendedData } = readExtendedData(placemark);
   if (avenzaPhotos?.trim() || /<img\s/i.test(descriptionHtml)) warnings.add('photo', name || label);
 
-  const [time] = findDescendants(placemark, (element) => /^(when|begin)$/.test(element.name));
+  const [time] = findDescendants(
+    placemark,
+    (child) => child.name === 'when' || child.name === 'begin',
+  );
   return {
     label,
     parts,
     attributes: { ...description.fields, ...extendedData },
     name,
     notes: description.text,
-    color: getPlacemarkColor(placemark, parts, stylesById),
     time: time?.text,
     layerName: placemark.parent?.name === 'Folder' ? getChildText(placemark.parent, 'name') : '',
   };
@@ -64,19 +63,37 @@ export function* readKml(
   warnings: ImportWarnings,
   archivePaths: string[] = [],
 ): Task<SourceRecord[]> {
-  const root = yield* runSubtask(parseXml(text, consumeDescriptionMarkup), 0, 0.5);
-  const stylesById = indexStyles(root);
-  const placemarks: XmlElement[] = [];
-  for (const feature of findDescendants(root, ({ name }) => FEATURE_ELEMENT_PATTERN.test(name))) {
-    const label = getChildText(feature, 'name') || 'Unnamed';
-    if (feature.name === 'Placemark') placemarks.push(feature);
-    else if (feature.name !== 'NetworkLink') warnings.add('image-overlay', label);
-    else if (!archivePaths.includes(getChildText(findChild(feature, 'Link'), 'href'))) {
-      warnings.add('network-link', label);
+  const placemarks: { record: SourceRecord; styleOwner: XmlElement }[] = [];
+
+  function consumeElement(element: XmlElement): boolean {
+    switch (element.name) {
+      case 'Placemark':
+        placemarks.push({
+          record: readPlacemark(element, `Placemark ${placemarks.length + 1}`, warnings),
+          styleOwner: { ...element, children: element.children.filter(isStyleReference) },
+        });
+        return true;
+      case 'GroundOverlay':
+      case 'PhotoOverlay':
+      case 'ScreenOverlay':
+        warnings.add('image-overlay', getChildText(element, 'name') || 'Unnamed');
+        return true;
+      case 'NetworkLink':
+        if (!archivePaths.includes(getChildText(findChild(element, 'Link'), 'href'))) {
+          warnings.add('network-link', getChildText(element, 'name') || 'Unnamed');
+        }
+        return true;
+      default:
+        return consumeDescriptionMarkup(element);
     }
   }
-  const records = mapItems(placemarks, (placemark, index) =>
-    readPlacemark(placemark, `Placemark ${index + 1}`, stylesById, warnings),
-  );
-  return yield* runSubtask(records, 0.5, 1);
+
+  const root = yield* runSubtask(parseXml(text, consumeElement), 0, 0.9);
+  // Colors are resolved last, because a shared style can follow the placemarks that use it.
+  const stylesById = indexStyles(root);
+  const records = mapItems(placemarks, ({ record, styleOwner }) => {
+    record.color = getPlacemarkColor(styleOwner, record.parts, stylesById);
+    return record;
+  });
+  return yield* runSubtask(records, 0.9, 1);
 }

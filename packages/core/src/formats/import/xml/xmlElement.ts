@@ -21,8 +21,11 @@ export function getChildText(parent: XmlElement | undefined, name: string): stri
 export function findDescendants(
   parent: XmlElement | undefined,
   isMatch: (element: XmlElement) => boolean,
+  matches: XmlElement[] = [],
 ): XmlElement[] {
-  return (parent?.children ?? []).flatMap((child) =>
-    isMatch(child) ? child : findDescendants(child, isMatch),
-  );
+  for (const child of parent?.children ?? []) {
+    if (isMatch(child)) matches.push(child);
+    else if (child.children.length > 0) findDescendants(child, isMatch, matches);
+  }
+  return matches;
 }
