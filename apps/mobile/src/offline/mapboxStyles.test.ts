@@ -63,6 +63,14 @@ test('reports progress', async () => {
   expect(onProgress).toHaveBeenCalledWith({ progress: 0.4, sizeBytes: 40_000 });
 });
 
+test('reports no progress before the pack has counted its resources', async () => {
+  const { onProgress, setStatus } = await startDownload();
+
+  emitEvent('Progress', { ...setStatus(NaN), requiredResourceCount: 0 });
+
+  expect(onProgress).not.toHaveBeenCalled();
+});
+
 test('succeeds with the size of a complete pack', async () => {
   const { result, setStatus } = await startDownload();
 

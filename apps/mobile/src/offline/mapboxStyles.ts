@@ -55,6 +55,8 @@ function waitForPack(
     };
     const handleProgress: PackListeners[0] = (_pack, status) => {
       restartSilenceTimer();
+      // Until it has counted its resources, a pack is "complete" at a percentage of NaN.
+      if (status.requiredResourceCount === 0) return;
       onProgress({ progress: status.percentage / 100, sizeBytes: status.completedResourceSize });
       if (status.state === OfflinePackDownloadState.Complete) resolve('idle');
     };

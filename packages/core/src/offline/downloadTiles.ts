@@ -21,7 +21,7 @@ import {
 /** Downloads leave this much free, so that the database can always save an edit. */
 export const RESERVED_FREE_BYTES = 200e6;
 
-const CONCURRENT_REQUEST_COUNT = 12;
+const CONCURRENT_REQUEST_COUNT = 10;
 const TILES_PER_FREE_SPACE_CHECK = 200;
 /** After this many failed tiles the provider is taken to be down, and the attempt ends. */
 const MAX_FAILED_TILE_COUNT = 25;
