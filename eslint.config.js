@@ -3,7 +3,13 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'test/**', 'bench/**'];
+const TEST_FILES = [
+  '**/*.test.{ts,tsx}',
+  '**/testing/**',
+  'test/**',
+  'bench/**',
+  'playwright.config.ts',
+];
 
 const DEV_IMPORTS = {
   regex: '(^|/)(dev|test|testing|bench)/|^@wildland/dev-',

@@ -7,6 +7,7 @@ import { registerBillingRoutes } from './billing/billingRoutes';
 import type { ServerContext, ServerDependencies } from './context';
 import { createDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
+import { registerDesktopAppRoutes } from './http/desktopAppRoutes';
 import { handleRequestError } from './http/errorHandler';
 import { registerIncidentRoutes } from './incidents/incidentRoutes';
 import { registerRealtimeRoutes } from './realtime/realtimeRoutes';
@@ -46,5 +47,6 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
   registerSyncRoutes(context);
   await registerRealtimeRoutes(context);
   await registerTileRoutes(context);
+  await registerDesktopAppRoutes(context);
   return context;
 }

@@ -10,6 +10,8 @@ const configSchema = v.object({
   PORT: v.optional(portSchema, '4000'),
   /** The address of the desktop app. Its origin is the only one that CORS allows. */
   DESKTOP_APP_URL: v.pipe(v.string(), v.url()),
+  /** The exported desktop app, for this server to serve. */
+  DESKTOP_APP_DIRECTORY: v.optional(v.string()),
   /** The number of reverse proxies in front of the server, for reading the client's IP address. */
   TRUSTED_PROXY_COUNT: v.optional(v.pipe(v.string(), v.digits(), v.transform(Number)), '0'),
   SMTP_URL: v.pipe(v.string(), v.regex(/^smtps?:\/\//, 'Expected an smtp:// or smtps:// URL')),

@@ -1,0 +1,47 @@
+import { App } from '@wildland/app/src/App';
+import { StandaloneScreen } from '@wildland/app/src/features/shell/StandaloneScreen';
+import type { Services } from '@wildland/app/src/services/Services';
+import { EmptyState } from '@wildland/app/src/ui/EmptyState';
+import { FONT_ASSETS } from '@wildland/app/src/ui/fonts';
+import { RADIUS, TEXT_STYLES } from '@wildland/app/src/ui/tokens';
+import { Toaster } from 'burnt/web';
+import { useFonts } from 'expo-font';
+import AppWindow from 'lucide-react-native/icons/app-window';
+import type { ReactNode } from 'react';
+import { useTabLock } from './useTabLock';
+
+const { fontFamily, fontSize } = TEXT_STYLES.rowTitle;
+
+interface DesktopAppProps {
+  services: Services;
+  storageName: string;
+}
+
+export function DesktopApp({ services, storageName }: DesktopAppProps): ReactNode {
+  const { status, takeOver } = useTabLock(storageName);
+  useFonts(FONT_ASSETS);
+
+  if (status === 'requesting') return null;
+  if (status === 'heldElsewhere') {
+    return (
+      <StandaloneScreen>
+        <EmptyState
+          icon={AppWindow}
+          title="Your maps are open in another tab"
+          message="The app works in one tab at a time, so that no edit is overwritten."
+          action={{ label: 'Use this tab', onPress: takeOver }}
+        />
+      </StandaloneScreen>
+    );
+  }
+  return (
+    <>
+      <App services={services} />
+      <Toaster
+        position="top-center"
+        theme="system"
+        toastOptions={{ style: { fontFamily, fontSize, borderRadius: RADIUS.card } }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { mergeScenes } from '@wildland/app/src/features/map/scene/mapScene';
+import type { MapRendererProps } from '@wildland/app/src/services/MapRenderer';
+import type { Map as MapLibreMap } from 'maplibre-gl';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import {
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { applyScene, loadSceneImages } from './applyScene';
+import { createMap } from './createMap';
+
+export function MapLibreRenderer(props: MapRendererProps): ReactNode {
+  const { ref, scene } = props;
+  const containerRef = useRef<HTMLDivElement>(null);
+  const mapRef = useRef<MapLibreMap>(null);
+  const propsRef = useRef(props);
+  const appliedSceneRef = useRef(mergeScenes([]));
+  const [isStyleLoaded, setIsStyleLoaded] = useState(false);
+
+  useLayoutEffect(() => {
+    propsRef.current = props;
+  });
+
+  useLayoutEffect(() => {
+    if (!containerRef.current) return;
+    const map = createMap(containerRef.current, () => propsRef.current);
+    mapRef.current = map;
+    appliedSceneRef.current = mergeScenes([]);
+    map.on('style.load', () => setIsStyleLoaded(true));
+    return () => {
+      setIsStyleLoaded(false);
+      map.remove();
+    };
+  }, []);
+
+  useEffect(() => {
+    const map = mapRef.current;
+    if (!map || !isStyleLoaded) return;
+    let isCurrent = true;
+    void loadSceneImages(map, scene).then(() => {
+      if (!isCurrent) return;
+      applyScene(map, appliedSceneRef.current, scene);
+      appliedSceneRef.current = scene;
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [scene, isStyleLoaded]);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      moveCamera({ center, zoom, bearingDeg }, duration) {
+        mapRef.current?.easeTo({
+          duration,
+          ...(center && { center: [center[0], center[1]] }),
+          ...(zoom !== undefined && { zoom }),
+          ...(bearingDeg !== undefined && { bearing: bearingDeg }),
+        });
+      },
+    }),
+    [],
+  );
+
+  return <div ref={containerRef} aria-busy style={{ position: 'absolute', inset: 0 }} />;
+}

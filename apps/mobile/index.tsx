@@ -1,0 +1,4 @@
+import { createMobileServices } from './src/mobileServices';
+import { registerApp } from './src/registerApp';
+
+registerApp(createMobileServices());

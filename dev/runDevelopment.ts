@@ -1,0 +1,72 @@
+import { networkInterfaces } from 'node:os';
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+import { runExpo } from '../scripts/runExpo';
+import { DEMO_USERS } from './demoIncident';
+import { loadEnvironment } from './server/environment';
+import { startDevServer } from './server/startDevServer';
+
+const { values: flags } = parseArgs({ options: { phone: { type: 'boolean', default: false } } });
+const { APP_PORT = '8081' } = loadEnvironment();
+const appUrl = `http://localhost:${APP_PORT}`;
+
+function getLanAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flatMap((entries) => entries ?? []);
+  const lanAddress = addresses.find(({ family, internal }) => family === 'IPv4' && !internal);
+  if (!lanAddress)
+    throw new Error('No LAN address. Connect this computer to the network that the phone uses.');
+  return lanAddress.address;
+}
+
+function printSummary(apiUrl: string): void {
+  const lines = [
+    ...(flags.phone
+      ? []
+      : [`App            ${appUrl}`, `Second device  ${appUrl}/device.html?device=crew`]),
+    `Server         ${apiUrl}`,
+    '',
+    'Demo accounts',
+    ...Object.values(DEMO_USERS).map(
+      ({ email, password, role }) =>
+        `  ${email.padEnd(30)} password: ${password}   ${role ?? 'not a member'}`,
+    ),
+    '',
+    'Ctrl-C stops everything.',
+  ];
+  console.log(`\n${lines.join('\n')}\n`);
+}
+
+async function runDevelopment(): Promise<void> {
+  const host = flags.phone ? getLanAddress() : '127.0.0.1';
+  const { server, config } = await startDevServer({
+    environment: { HOST: host, DESKTOP_APP_URL: appUrl },
+  });
+  const apiUrl = `http://${host}:${config.PORT}`;
+  printSummary(apiUrl);
+
+  const shutdown = new AbortController();
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => shutdown.abort());
+  const project = flags.phone
+    ? { directory: 'phone', args: ['--dev-client'] }
+    : { directory: 'browser', args: ['--web', '--localhost'] };
+  try {
+    await runExpo(
+      join(import.meta.dirname, project.directory),
+      ['start', '--port', APP_PORT, ...project.args],
+      {
+        stdio: 'inherit',
+        cancelSignal: shutdown.signal,
+        env: { BROWSER: 'none', EXPO_PUBLIC_API_URL: apiUrl },
+      },
+    );
+  } catch (error) {
+    if (!shutdown.signal.aborted) throw error;
+  } finally {
+    await server.close();
+  }
+}
+
+await runDevelopment().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exit(1);
+});

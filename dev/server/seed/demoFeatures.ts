@@ -1,0 +1,71 @@
+import { getBearingDeg, getDestination, getDistanceM } from '@wildland/core/geo/sphere';
+import type { NewFeature } from '@wildland/core/model/feature';
+import type { Position } from '@wildland/core/model/geometry';
+
+const MAX_SEGMENT_LENGTH_M = 25;
+
+/** Subdivides `path` by midpoint displacement, so that it looks walked. The result is repeatable. */
+function roughenPath(path: Position[], roughness: number): Position[] {
+  return path.flatMap((from, index): Position[] => {
+    const to = path[index + 1];
+    const lengthM = to ? getDistanceM(from, to) : 0;
+    if (!to || lengthM < MAX_SEGMENT_LENGTH_M) return [from];
+    const midpoint: Position = [(from[0] + to[0]) / 2, (from[1] + to[1]) / 2];
+    const offsetM = lengthM * roughness * Math.sin(lengthM * 977);
+    const displaced = getDestination(midpoint, getBearingDeg(from, to) + 90, offsetM);
+    return roughenPath([from, displaced, to], roughness).slice(0, -1);
+  });
+}
+
+function buildPoint(
+  symbolCode: string,
+  name: string,
+  coordinates: Position,
+  notes = '',
+): NewFeature {
+  return { symbolCode, name, notes, geometry: { type: 'Point', coordinates } };
+}
+
+function buildLine(symbolCode: string, name: string, coordinates: Position[]): NewFeature {
+  return { symbolCode, name, geometry: { type: 'LineString', coordinates } };
+}
+
+const ANCHOR_POINT: Position = [-119.5098, 37.7352];
+const FIRE_HEAD: Position = [-119.4921, 37.7392];
+
+// prettier-ignore
+const OPEN_EDGE = roughenPath([ANCHOR_POINT, [-119.5052, 37.7386], [-119.5018, 37.7452], [-119.5001, 37.7518], [-119.4948, 37.7484], FIRE_HEAD], 0.22);
+// prettier-ignore
+const CONTAINED_EDGE = roughenPath([FIRE_HEAD, [-119.4952, 37.7322], [-119.4992, 37.7277], [-119.5071, 37.7284], ANCHOR_POINT], 0.12);
+// prettier-ignore
+const HAND_LINE = roughenPath([ANCHOR_POINT, [-119.5091, 37.7378], [-119.5062, 37.7408], [-119.5038, 37.7462]], 0.04);
+// prettier-ignore
+const PLANNED_LINE = roughenPath([[-119.5038, 37.7462], [-119.5036, 37.7528], [-119.4992, 37.7556]], 0.04);
+// prettier-ignore
+const DOZER_LINE = roughenPath([[-119.5182, 37.7332], [-119.5139, 37.7354], ANCHOR_POINT], 0.03);
+// prettier-ignore
+const ESCAPE_ROUTE = roughenPath([[-119.5091, 37.7378], [-119.5124, 37.7402], [-119.5163, 37.745]], 0.05);
+
+/** A fire on its third day, placed on the ridge at the center of the synthetic terrain. */
+export const DEMO_FEATURES: NewFeature[] = [
+  {
+    symbolCode: 'wildfire-daily-fire-perimeter',
+    name: 'Granite Creek perimeter',
+    geometry: { type: 'Polygon', coordinates: [[...OPEN_EDGE, ...CONTAINED_EDGE.slice(1)]] },
+  },
+  buildLine('contained-fire-edge', 'South flank', CONTAINED_EDGE),
+  buildLine('completed-hand-line', 'Ridge hand line', HAND_LINE),
+  buildLine('planned-hand-line', 'Tie-in to the summit', PLANNED_LINE),
+  buildLine('completed-dozer-line', 'Saddle dozer line', DOZER_LINE),
+  buildLine('escape-route', 'Div A escape route', ESCAPE_ROUTE),
+  buildPoint('safety-zone', 'Meadow', [-119.5163, 37.745], 'Green grass, room for 3 crews.'),
+  buildPoint('drop-point', 'DP-20', [-119.5188, 37.7328], 'Turnaround for crew carriers.'),
+  buildPoint('helispot', 'H-3', [-119.5102, 37.7482], 'Type 2. Approach from the west.'),
+  buildPoint('lookout', 'Lookout 1', [-119.5113, 37.7549]),
+  buildPoint('hot-spot-spot-fire', 'Spot 2', [-119.4962, 37.7542], 'Quarter acre, creeping.'),
+  buildPoint('dip-site', 'River dip', [-119.5108, 37.7268]),
+  {
+    ...buildPoint('hazard-tree', 'Burning snag', [-119.5082, 37.7432], 'Leaning toward the line.'),
+    alertRadiusM: 60,
+  },
+];

@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import { buildFeatureFields } from '@wildland/core/model/feature';
+import type { Change } from '@wildland/core/sync/protocol';
+import { DAY_MS, MINUTE_MS } from '@wildland/core/time/durations';
+import type { ServerContext } from '@wildland/server/context';
+import { addMember } from '@wildland/server/incidents/memberships';
+import { pushChanges } from '@wildland/server/sync/pushChanges';
+import { formatISO } from 'date-fns/formatISO';
+import { DEMO_INCIDENT_ID, DEMO_USERS } from '../../demoIncident';
+import { createDevUser } from '../devRoutes';
+import { DEMO_FEATURES } from './demoFeatures';
+
+function buildDemoChanges(nowMs: number): Change[] {
+  const base = { incidentId: DEMO_INCIDENT_ID, baseVersion: 0, baseChangeIds: [] };
+  const startMs = nowMs - 2 * DAY_MS;
+  const startDate = formatISO(startMs, { representation: 'date' });
+  return [
+    {
+      ...base,
+      type: 'incident',
+      changeId: randomUUID(),
+      updatedAt: startMs,
+      fields: {
+        name: 'Granite Creek',
+        number: 'CA-SNF-000412',
+        startDate,
+        status: 'active',
+        deleted: false,
+      },
+    },
+    ...DEMO_FEATURES.map((feature, index): Change => {
+      const updatedAt = nowMs - (DEMO_FEATURES.length - index) * 23 * MINUTE_MS;
+      return {
+        ...base,
+        type: 'feature',
+        changeId: randomUUID(),
+        featureId: randomUUID(),
+        updatedAt,
+        fields: buildFeatureFields(feature, updatedAt),
+      };
+    }),
+  ];
+}
+
+/** Creates the demo accounts and their incident, unless the database has users already. */
+export async function seedDemoIncident(context: ServerContext): Promise<void> {
+  const { db, clock } = context;
+  if (await db.selectFrom('users').select('userId').limit(1).executeTakeFirst()) return;
+
+  for (const { role, startPosition, ...user } of Object.values(DEMO_USERS)) {
+    const userId = await createDevUser(context, user);
+    if (role === 'owner') {
+      await pushChanges(context, userId, buildDemoChanges(clock.getTimeMs()));
+    } else if (role !== null) {
+      await db
+        .transaction()
+        .execute((transaction) =>
+          addMember(transaction, { incidentId: DEMO_INCIDENT_ID, userId, role }),
+        );
+    }
+  }
+}

@@ -1,0 +1,21 @@
+import type { ServerContext } from '@wildland/server/context';
+import { buildDevServer, type DevServerOptions } from './buildDevServer';
+import { loadEnvironment } from './environment';
+import { ensureDatabase, getDevDatabaseName } from './localPostgres';
+import { seedDemoIncident } from './seed/seedDemoIncident';
+
+/** Creates, migrates and seeds the development database, and starts the server on it. */
+export async function startDevServer(options: DevServerOptions): Promise<ServerContext> {
+  const context = await buildDevServer({
+    ...options,
+    environment: {
+      LOG_LEVEL: 'warn',
+      ...loadEnvironment(),
+      ...options.environment,
+      DATABASE_URL: await ensureDatabase(getDevDatabaseName()),
+    },
+  });
+  await seedDemoIncident(context);
+  await context.server.listen({ host: context.config.HOST, port: context.config.PORT });
+  return context;
+}

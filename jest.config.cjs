@@ -1,0 +1,23 @@
+const ES_MODULE_PACKAGES = require('./test/screens/esModulePackages.cjs');
+
+function buildProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/packages/app', '<rootDir>/apps/mobile'],
+    testMatch: ['**/*.test.tsx', '<rootDir>/apps/mobile/**/*.test.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/screens/setUpJest.ts'],
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(.pnpm|', `(.pnpm|${ES_MODULE_PACKAGES.join('|')}|`),
+    ),
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(buildProject),
+  globalSetup: './test/screens/startServerProcess.cjs',
+  globalTeardown: './test/screens/stopServerProcess.cjs',
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+};

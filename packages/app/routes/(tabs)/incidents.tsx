@@ -1,0 +1,1 @@
+export { IncidentsScreen as default } from '../../src/features/incidents/IncidentsScreen';

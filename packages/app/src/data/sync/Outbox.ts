@@ -1,0 +1,47 @@
+import type { Change } from '@wildland/core/sync/protocol';
+import type { Collection } from '../database/collection';
+import type { DocumentStore } from '../database/DocumentStore';
+import type { LiveQuery } from '../database/LiveQuery';
+import type { WriteBatch } from '../database/WriteBatch';
+
+interface OutboxEntry {
+  /** The order in which changes were saved, and must be sent. */
+  sequence: number;
+  change: Change;
+}
+
+const outboxCollection: Collection<OutboxEntry> = {
+  name: 'outbox',
+  getId: (entry) => entry.change.changeId,
+};
+
+/** Saved changes that the server has not acknowledged. */
+export class Outbox {
+  private lastSequence: number;
+
+  private constructor(readonly entries: LiveQuery<OutboxEntry>) {
+    this.lastSequence = entries
+      .getDocuments()
+      .reduce((max, entry) => Math.max(max, entry.sequence), 0);
+  }
+
+  static async loadOutbox(documents: DocumentStore): Promise<Outbox> {
+    return new Outbox(await documents.openLiveQuery(outboxCollection));
+  }
+
+  /** Oldest first. */
+  getChanges(): Change[] {
+    return [...this.entries.getDocuments()]
+      .sort((a, b) => a.sequence - b.sequence)
+      .map((entry) => entry.change);
+  }
+
+  appendChange(batch: WriteBatch, change: Change): void {
+    this.lastSequence += 1;
+    batch.putDocument(outboxCollection, { sequence: this.lastSequence, change });
+  }
+
+  removeChange(batch: WriteBatch, changeId: string): void {
+    batch.removeDocument(outboxCollection, changeId);
+  }
+}

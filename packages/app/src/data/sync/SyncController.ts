@@ -1,0 +1,94 @@
+import type { ServerMessage } from '@wildland/core/api/realtimeMessages';
+import { syncEndpoint } from '@wildland/core/sync/protocol';
+import { SyncEngine, type SyncStatus } from '@wildland/core/sync/syncEngine';
+import { createStore } from 'zustand/vanilla';
+import type { Network } from '../../services/Network';
+import type { ApiClient } from '../api/ApiClient';
+import type { RealtimeClient } from '../api/RealtimeClient';
+import type { RepositoryContext } from '../repositoryContext';
+import { DeviceSyncStore } from './DeviceSyncStore';
+
+const PULL_TRIGGERS: ServerMessage['type'][] = [
+  'subscribed',
+  'feature-changed',
+  'incident-changed',
+];
+
+interface SyncDependencies extends RepositoryContext {
+  api: ApiClient;
+  realtime: RealtimeClient;
+  network: Network;
+}
+
+interface ConnectionState {
+  status: SyncStatus;
+  /** Null until a sync has completed since the app started. */
+  lastSyncedAt: number | null;
+  isOnline: boolean;
+}
+
+/** Decides when the sync engine runs and when the socket is open. */
+export class SyncController {
+  readonly state = createStore<ConnectionState>(() => ({
+    status: { phase: 'idle' },
+    lastSyncedAt: null,
+    isOnline: true,
+  }));
+  private readonly engine: SyncEngine;
+
+  constructor(private readonly dependencies: SyncDependencies) {
+    const { api, clock } = dependencies;
+    this.engine = new SyncEngine({
+      store: new DeviceSyncStore(dependencies),
+      clock,
+      sendRequest: async (request, signal) => {
+        const result = await api.callEndpoint(syncEndpoint, request, signal);
+        if (result.ok && !result.value.hasMore)
+          this.state.setState({ lastSyncedAt: clock.getTimeMs() });
+        return result;
+      },
+      onStatusChange: (status) => this.state.setState({ status }),
+    });
+  }
+
+  /** Syncs after each save, realtime event, sign-in and reconnect, until the result is called. */
+  startAutomaticSync(): () => Promise<void> {
+    const { outbox, realtime, session, network } = this.dependencies;
+    const unsubscribeFunctions = [
+      outbox.entries.subscribe(() => {
+        // A running sync rereads the outbox after each response.
+        if (this.state.getState().status.phase !== 'syncing') void this.requestSync();
+      }),
+      realtime.subscribe(({ type }) => {
+        if (PULL_TRIGGERS.includes(type)) void this.requestSync();
+      }),
+      session.state.subscribe(({ token }, previous) => {
+        if (token !== previous.token) void this.restartSync();
+      }),
+      network.watchConnectivity((isOnline) => {
+        this.state.setState({ isOnline });
+        void (isOnline ? this.restartSync() : this.stopSync());
+      }),
+    ];
+    return () => {
+      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+      return this.stopSync();
+    };
+  }
+
+  async requestSync(): Promise<void> {
+    if (this.dependencies.session.state.getState().token !== null) await this.engine.requestSync();
+  }
+
+  /** Reconnects and syncs at once, with the backoff reset. */
+  async restartSync(): Promise<void> {
+    this.dependencies.realtime.restartConnection();
+    await this.engine.cancelSync();
+    await this.requestSync();
+  }
+
+  private stopSync(): Promise<void> {
+    this.dependencies.realtime.closeConnection();
+    return this.engine.cancelSync();
+  }
+}

@@ -1,0 +1,89 @@
+import { canManageIncident } from '@wildland/core/access/roles';
+import { getFireAreaM2 } from '@wildland/core/model/fireArea';
+import type { Incident } from '@wildland/core/model/incident';
+import { formatInviteCode } from '@wildland/core/model/inviteCode';
+import { MINUTE_MS } from '@wildland/core/time/durations';
+import { formatQuantity, getAreaQuantity } from '@wildland/core/units/quantities';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+import { router } from 'expo-router';
+import Flame from 'lucide-react-native/icons/flame';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNowMs } from '../../runtime/useNowMs';
+import { useSetting } from '../../runtime/useSetting';
+import { Badge } from '../../ui/Badge';
+import { Card } from '../../ui/Card';
+import { IconButton } from '../../ui/IconButton';
+import { joinDetails } from '../../ui/joinDetails';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { MapPreview } from '../map/MapPreview';
+import { useFeatures } from '../map/useFeatures';
+import { unitSystemSetting } from '../settings/displaySettings';
+import { PendingBadge } from '../sync/PendingBadge';
+import { formatMemberCount, ROLE_LABELS, STATUS_LABELS } from './incidentText';
+import { useMembers, useOpenMap } from './useIncidents';
+
+/** The incident that leads the list, with a picture of its map. */
+export function IncidentCard({ incident }: { incident: Incident }): ReactNode {
+  const openMap = useOpenMap();
+  const features = useFeatures(incident.id);
+  const members = useMembers(incident.id);
+  const [unitSystem] = useSetting(unitSystemSetting);
+  const dayNumber = differenceInCalendarDays(useNowMs(MINUTE_MS), parseISO(incident.startDate)) + 1;
+  const areaM2 = useMemo(() => getFireAreaM2(features ?? []), [features]);
+  const isActive = incident.status === 'active';
+
+  return (
+    <Card variant="flush">
+      <Touchable onPress={() => openMap(incident.id)}>
+        <MapPreview features={features} height={168} />
+        <Column gap="xs" style={styles.details}>
+          <Row gap="sm" justify="space-between">
+            <Text variant="sheetTitle" numberOfLines={2}>
+              {incident.name}
+            </Text>
+            <Badge label={STATUS_LABELS[incident.status]} tone={isActive ? 'primary' : 'neutral'} />
+          </Row>
+          <Text variant="secondary" color="textMuted">
+            {joinDetails(
+              incident.number,
+              isActive && dayNumber > 0 && `Day ${dayNumber}`,
+              formatMemberCount(members.length),
+              ROLE_LABELS[incident.role],
+            )}
+          </Text>
+          <Row gap="sm" wrap style={styles.badges}>
+            {areaM2 !== null && (
+              <Badge icon={Flame} label={formatQuantity(getAreaQuantity(areaM2, unitSystem))} />
+            )}
+            {incident.inviteCode !== null && (
+              <Badge icon={KeyRound} label={`Code ${formatInviteCode(incident.inviteCode)}`} />
+            )}
+            <PendingBadge incidentId={incident.id} />
+          </Row>
+        </Column>
+      </Touchable>
+      {canManageIncident(incident.role) && (
+        <View style={styles.editButton}>
+          <IconButton
+            label="Edit incident"
+            icon={Pencil}
+            onPress={() => router.push(`/incident/${incident.id}/edit`)}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  badges: { marginTop: SPACING.xs },
+  editButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
+});

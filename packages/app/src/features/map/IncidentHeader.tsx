@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { TONES } from '../../ui/themes';
+import { SPACING, TARGET_SIZE } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { getMapName } from '../incidents/incidentText';
+import { MemberCount } from '../members/MemberCount';
+import { useSyncSummary } from '../sync/useSyncSummary';
+import { useMapContent } from './useMapContent';
+
+export function IncidentHeader(): ReactNode {
+  const { incident, incidentId } = useMapContent();
+  const { label, icon, tone } = useSyncSummary(incidentId);
+  return (
+    <Card variant="floating" style={styles.card}>
+      <Touchable
+        accessibilityHint="Opens the list of incidents"
+        onPress={() => router.navigate('/incidents')}
+        style={styles.title}
+      >
+        <Row gap="xs">
+          <Text role="heading" variant="sheetTitle" numberOfLines={1}>
+            {getMapName(incident)}
+          </Text>
+          <Icon icon={ChevronDown} size={20} />
+        </Row>
+        <Row gap="xs">
+          <Icon icon={icon} color={TONES[tone].foreground} size={16} />
+          <Text
+            variant="secondary"
+            color={tone === 'warning' ? 'warning' : 'textMuted'}
+            numberOfLines={1}
+          >
+            {label}
+          </Text>
+        </Row>
+      </Touchable>
+      {incident && <MemberCount incidentId={incident.id} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm },
+  title: {
+    flex: 1,
+    minHeight: TARGET_SIZE.primary,
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+  },
+});

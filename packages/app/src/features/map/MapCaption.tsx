@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { Text } from '../../ui/Text';
+import { COLORS_BY_THEME, type Colors } from '../../ui/themes';
+import { useThemeName } from '../../ui/useTheme';
+
+/** The colors for marks drawn straight on the base map, which stays light in the dark theme. */
+export function useMapColors(): Colors {
+  return COLORS_BY_THEME[useThemeName() === 'nightRed' ? 'nightRed' : 'light'];
+}
+
+export function MapCaption({
+  text,
+  fontSize = 13,
+}: {
+  text: string;
+  fontSize?: number;
+}): ReactNode {
+  const colors = useMapColors();
+  return (
+    <Text
+      variant="caption"
+      numberOfLines={2}
+      maxFontSizeMultiplier={1.2}
+      style={{ fontSize, color: colors.text, pointerEvents: 'none' }}
+    >
+      {text}
+    </Text>
+  );
+}

@@ -1,0 +1,132 @@
+import type { Camera } from '@wildland/core/geo/camera';
+import type { Bounds, Position } from '@wildland/core/model/geometry';
+import type { ReactElement } from 'react';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { memoizePerRuntime } from '../../runtime/runtime';
+import type { SheetInsets } from '../../ui/Sheet';
+import { savedCameraSetting } from './savedCamera';
+import type { MapScene } from './scene/mapScene';
+
+/** The order in which scenes are stacked, from the bottom up. */
+export const SCENE_SLOTS = [
+  'base',
+  'pdf',
+  'overlay',
+  'shade',
+  'zones',
+  'features',
+  'draft',
+  'members',
+  'puck',
+] as const;
+
+export type SceneSlot = (typeof SCENE_SLOTS)[number];
+
+const WESTERN_US_CAMERA: Camera = { center: [-114.5, 41], zoom: 3.6, bearingDeg: 0 };
+const CLOSE_ZOOM = 14;
+const NO_INSETS: SheetInsets = { left: 0, bottom: 0 };
+
+export type CameraRequest = { camera: Partial<Camera> } | { bounds: Bounds; maxZoom: number };
+
+export interface MapState {
+  /** Changes on every frame of a gesture. */
+  camera: Camera;
+  /** Null until the map has been laid out. */
+  size: { width: number; height: number } | null;
+  /** A movement that waits until the map is on screen. */
+  cameraRequest: CameraRequest | null;
+  panel: { key: number; element: ReactElement } | null;
+  sheetInsets: SheetInsets;
+  scenesById: Record<string, { slot: SceneSlot; scene: MapScene }>;
+}
+
+export interface MapEvents {
+  press: Position;
+  longPress: Position;
+  /** The user moved the map. */
+  gesture: Camera;
+  tileError: null;
+}
+
+type HandlerLists = { [Name in keyof MapEvents]: ((value: MapEvents[Name]) => void)[] };
+
+/** The state and commands of the main map. It can be used from any screen. */
+export class MapController {
+  readonly state: StoreApi<MapState>;
+  private readonly handlers: HandlerLists = {
+    press: [],
+    longPress: [],
+    gesture: [],
+    tileError: [],
+  };
+  private panelCount = 0;
+
+  constructor(camera: Camera) {
+    this.state = createStore<MapState>(() => ({
+      camera,
+      size: null,
+      cameraRequest: null,
+      panel: null,
+      sheetInsets: NO_INSETS,
+      scenesById: {},
+    }));
+  }
+
+  moveCamera(camera: Partial<Camera>): void {
+    this.state.setState({ cameraRequest: { camera } });
+  }
+
+  /** Frames `bounds`, north up, in the area that controls and sheets leave uncovered. */
+  showBounds(bounds: Bounds, maxZoom = CLOSE_ZOOM): void {
+    this.state.setState({ cameraRequest: { bounds, maxZoom } });
+  }
+
+  /** Centers the position in the uncovered area, zooming in if the map is far out. */
+  showPosition([lon, lat]: Position): void {
+    this.showBounds([lon, lat, lon, lat], Math.max(CLOSE_ZOOM, this.state.getState().camera.zoom));
+  }
+
+  /** Shows `element`, usually a `Sheet`, in place of the map's controls and any other panel. */
+  openPanel(element: ReactElement): void {
+    this.panelCount += 1;
+    this.state.setState({ panel: { key: this.panelCount, element } });
+  }
+
+  closePanel = (): void => {
+    this.state.setState({ panel: null, sheetInsets: NO_INSETS });
+  };
+
+  setSheetInsets = (sheetInsets: SheetInsets): void => {
+    this.state.setState({ sheetInsets });
+  };
+
+  /** Adds or replaces the scene with `id`; null removes it. */
+  setScene(id: string, slot: SceneSlot, scene: MapScene | null): void {
+    const { scenesById } = this.state.getState();
+    const { [id]: previous, ...otherScenes } = scenesById;
+    if (!scene && !previous) return;
+    this.state.setState({
+      scenesById: scene ? { ...scenesById, [id]: { slot, scene } } : otherScenes,
+    });
+  }
+
+  addHandler<Name extends keyof MapEvents>(
+    name: Name,
+    handler: (value: MapEvents[Name]) => void,
+  ): () => void {
+    const handlers = this.handlers[name];
+    handlers.push(handler);
+    return () => void handlers.splice(handlers.indexOf(handler), 1);
+  }
+
+  /** A press goes only to the newest handler, so that a panel can take it over while it is open. */
+  emitEvent<Name extends keyof MapEvents>(name: Name, value: MapEvents[Name]): void {
+    const isExclusive = name === 'press' || name === 'longPress';
+    for (const handler of this.handlers[name].slice(isExclusive ? -1 : 0)) handler(value);
+  }
+}
+
+export const getMapController = memoizePerRuntime(
+  ({ settings }) =>
+    new MapController(settings.getValue(savedCameraSetting)?.camera ?? WESTERN_US_CAMERA),
+);

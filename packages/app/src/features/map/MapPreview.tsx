@@ -1,0 +1,92 @@
+import { getCombinedBounds } from '@wildland/core/geo/bounds';
+import { fitCameraToBounds, type Camera } from '@wildland/core/geo/camera';
+import MapIcon from 'lucide-react-native/icons/map';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../runtime/useRuntime';
+import type { MapHandle } from '../../services/MapRenderer';
+import { Icon } from '../../ui/Icon';
+import { NightFilter } from '../../ui/NightFilter';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/tokens';
+import { createStyles, useThemeName } from '../../ui/useTheme';
+import { useBaseMap, useTileAuthorization } from '../layers/useBaseMap';
+import { buildFeatureScene, type DrawableFeature } from './scene/featureScene';
+import { mergeScenes } from './scene/mapScene';
+import { SHADE_SCENES } from './scene/shadeScene';
+
+const MAX_ZOOM = 14;
+const PADDING = { top: SPACING.lg, right: SPACING.xl, bottom: SPACING.xl, left: SPACING.xl };
+
+function StaticMap({
+  features,
+  camera,
+}: {
+  features: DrawableFeature[];
+  camera: Camera;
+}): ReactNode {
+  const { MapRenderer } = useServices();
+  const handleRef = useRef<MapHandle>(null);
+  const themeName = useThemeName();
+  const baseScene = useBaseMap().scene;
+  const authorization = useTileAuthorization();
+  const scene = useMemo(
+    () => mergeScenes([baseScene, SHADE_SCENES[themeName], buildFeatureScene(features, themeName)]),
+    [baseScene, features, themeName],
+  );
+  useEffect(() => handleRef.current?.moveCamera(camera, 0), [camera]);
+  return (
+    <NightFilter aria-hidden style={StyleSheet.absoluteFill}>
+      <MapRenderer
+        ref={handleRef}
+        scene={scene}
+        initialCamera={camera}
+        isInteractive={false}
+        authorization={authorization}
+      />
+    </NightFilter>
+  );
+}
+
+interface MapPreviewProps {
+  /** Must be memoized; undefined while loading. */
+  features: DrawableFeature[] | undefined;
+  height: number;
+}
+
+/** A picture of `features` on the base map. */
+export function MapPreview({ features, height }: MapPreviewProps): ReactNode {
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const camera = useMemo(() => {
+    const bounds = width > 0 && getCombinedBounds(features ?? []);
+    return bounds && fitCameraToBounds(bounds, { width, height, padding: PADDING }, MAX_ZOOM);
+  }, [features, width, height]);
+
+  return (
+    <View
+      style={[styles.preview, { height }]}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
+      {features && camera && <StaticMap features={features} camera={camera} />}
+      {features?.length === 0 && (
+        <>
+          <Icon icon={MapIcon} color="primary" size={32} />
+          <Text variant="label" color="primary">
+            Nothing mapped yet
+          </Text>
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  preview: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    backgroundColor: colors.primaryContainer,
+    pointerEvents: 'box-only',
+  },
+}));

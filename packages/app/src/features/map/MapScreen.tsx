@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { Column } from '../../ui/layout';
+import { ThemedStatusBar } from '../../ui/Screen';
+import { PositionReadout } from '../coordinates/PositionReadout';
+import { FeatureLayers } from '../editor/FeatureLayers';
+import { useCurrentIncident } from '../incidents/useIncidents';
+import { BaseMapLayers } from '../layers/BaseMapLayers';
+import { MapAttribution } from '../layers/MapAttribution';
+import { TileErrorBanner } from '../layers/TileErrorBanner';
+import { LocateButton } from '../location/LocateButton';
+import { OwnLocationPuck } from '../location/OwnLocationPuck';
+import { OfflineBanner } from '../sync/OfflineBanner';
+import { CameraMemory } from './CameraMemory';
+import { IncidentHeader } from './IncidentHeader';
+import { MapCanvas } from './MapCanvas';
+import { MapLayout } from './MapLayout';
+import { MapToolbar } from './MapToolbar';
+import { ScaleBar } from './ScaleBar';
+
+export function MapScreen(): ReactNode {
+  const incident = useCurrentIncident();
+  if (incident === undefined) return null;
+
+  return (
+    <Column grow>
+      <ThemedStatusBar />
+      <MapCanvas />
+      <CameraMemory key={incident?.id} incidentId={incident?.id ?? null} />
+      <BaseMapLayers />
+      <FeatureLayers />
+      <OwnLocationPuck />
+      <MapLayout
+        header={<IncidentHeader />}
+        banners={
+          <>
+            <OfflineBanner />
+            <TileErrorBanner />
+          </>
+        }
+        captions={
+          <>
+            <ScaleBar />
+            <MapAttribution />
+          </>
+        }
+        readout={<PositionReadout />}
+        edgeButtons={<LocateButton />}
+        toolbar={<MapToolbar />}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,15 @@
+import type { IconComponent } from '../../ui/Icon';
+import type { ColorName } from '../../ui/themes';
+
+export interface MapAction {
+  label: string;
+  icon: IconComponent;
+  color?: ColorName;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+/** The actions that the toolbar's More button reveals. */
+export function useMoreActions(): MapAction[] {
+  return [];
+}

@@ -1,0 +1,31 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { FeedbackProvider } from '../../ui/feedback/FeedbackProvider';
+import { COLORS_BY_THEME } from '../../ui/themes';
+import { ThemeContext } from '../../ui/useTheme';
+import { useAppThemeName } from '../settings/displaySettings';
+import { useAutomaticSync } from '../sync/useAutomaticSync';
+
+/** The theme, the navigation stack, and everything that runs whichever screen is open. */
+export function AppShell(): ReactNode {
+  const themeName = useAppThemeName();
+  const { background } = COLORS_BY_THEME[themeName];
+  // The navigator's and the window's own backgrounds show during transitions and rotation.
+  const navigationTheme = useMemo(() => {
+    const baseTheme = themeName === 'light' ? DefaultTheme : DarkTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background } };
+  }, [themeName, background]);
+  useEffect(() => void setBackgroundColorAsync(background), [background]);
+  useAutomaticSync();
+
+  return (
+    <ThemeContext value={themeName}>
+      <ThemeProvider value={navigationTheme}>
+        <FeedbackProvider>
+          <Stack screenOptions={{ headerShown: false }} />
+        </FeedbackProvider>
+      </ThemeProvider>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,20 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { Banner } from '../../ui/Banner';
+import { useMapContent } from '../map/useMapContent';
+import { useIsOffline } from './useIsOffline';
+import { usePendingCount } from './usePendingCount';
+import { formatPendingCount } from './useSyncSummary';
+
+export function OfflineBanner(): ReactNode {
+  const pendingCount = usePendingCount(useMapContent().incidentId);
+  const isOffline = useIsOffline();
+  if (!isOffline) return null;
+  return (
+    <Banner
+      icon={CloudOff}
+      message="Offline — changes saved locally."
+      detail={pendingCount > 0 ? formatPendingCount(pendingCount) : undefined}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { systemClock } from '@wildland/core/time/clock';
+import { TextInput } from 'react-native';
+import { SimulatedLocationSource } from '../../../../dev/SimulatedLocationSource';
+import { TestClient } from '../../../../test/support/TestClient';
+import { createDataServices } from '../data/testing/dataServices';
+import type { DateInputProps } from '../services/DateInput';
+
+/** Arranges and inspects the state of the real backend that screen tests run against. */
+export const server = new TestClient(process.env.TEST_SERVER_URL, systemClock);
+
+function DateInput({ label, value, onChange }: DateInputProps) {
+  return <TextInput aria-label={label} value={value} onChangeText={onChange} />;
+}
+
+/** The `Services` of one test device, apart from the map renderer. */
+export function createTestServices() {
+  return {
+    ...createDataServices(server.url),
+    DateInput,
+    locationSource: new SimulatedLocationSource(systemClock),
+  };
+}
+
+export type TestServices = ReturnType<typeof createTestServices>;

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { Icon, type IconComponent } from './Icon';
+import type { ColorName } from './themes';
+import { FLOATING_SHADOW, RADIUS, TARGET_SIZE } from './tokens';
+import { Touchable } from './Touchable';
+import { createStyles } from './useTheme';
+
+interface IconButtonProps {
+  /** The accessible name. */
+  label: string;
+  icon: IconComponent;
+  onPress: () => void;
+  /** `floating` stands on the map, and `square` beside a `Button`. */
+  variant?: 'round' | 'plain' | 'square' | 'floating';
+  color?: ColorName;
+  /** Set for a toggle. */
+  isSelected?: boolean;
+  disabled?: boolean;
+}
+
+export function IconButton({
+  label,
+  icon,
+  onPress,
+  variant = 'round',
+  color = 'text',
+  isSelected,
+  disabled,
+}: IconButtonProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={label}
+      aria-selected={isSelected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.button, styles[variant], isSelected && styles.selected]}
+    >
+      <Icon icon={icon} color={isSelected ? 'onPrimary' : color} />
+    </Touchable>
+  );
+}
+
+const SMALL = {
+  width: TARGET_SIZE.minimum,
+  height: TARGET_SIZE.minimum,
+  borderRadius: RADIUS.pill,
+};
+const LARGE = {
+  width: TARGET_SIZE.primary,
+  height: TARGET_SIZE.primary,
+  borderRadius: RADIUS.card,
+};
+
+const useStyles = createStyles((colors) => ({
+  button: { alignItems: 'center', justifyContent: 'center' },
+  plain: SMALL,
+  round: { ...SMALL, backgroundColor: colors.surfaceMuted },
+  square: { ...LARGE, backgroundColor: colors.surfaceMuted },
+  floating: { ...LARGE, backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
+  selected: { backgroundColor: colors.primary },
+}));

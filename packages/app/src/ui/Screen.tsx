@@ -1,0 +1,111 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { Column, Row } from './layout';
+import { navigateBack } from './navigation';
+import { Text } from './Text';
+import { MAX_CONTENT_WIDTH, SPACING } from './tokens';
+import { createStyles, useThemeName } from './useTheme';
+
+interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** A tab's first screen: a large title, no Back button, and the tab bar below. */
+  isTab?: boolean;
+  headerActions?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** False when `children` scroll by themselves, as a FlashList does. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** Sets the status bar's colors for the theme while the screen is focused. */
+export function ThemedStatusBar(): ReactNode {
+  const themeName = useThemeName();
+  const isFocused = useIsFocused();
+  // The status bar's text cannot be red.
+  return (
+    isFocused && (
+      <StatusBar
+        style={themeName === 'light' ? 'dark' : 'light'}
+        hidden={themeName === 'nightRed'}
+      />
+    )
+  );
+}
+
+export function Screen({
+  title,
+  subtitle,
+  isTab = false,
+  headerActions,
+  footer,
+  isScrollable = true,
+  children,
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: isTab ? 0 : insets.bottom,
+  };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <ThemedStatusBar />
+      <Column grow style={safeArea}>
+        <Row
+          gap={isTab ? 'sm' : 'xs'}
+          style={[styles.column, styles.header, !isTab && styles.stackHeader]}
+        >
+          {!isTab && (
+            <IconButton label="Back" icon={ChevronLeft} variant="plain" onPress={navigateBack} />
+          )}
+          <Column grow>
+            <Text role="heading" variant={isTab ? 'screenTitle' : 'sheetTitle'} numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle !== undefined && (
+              <Text variant="secondary" color="textMuted" numberOfLines={2}>
+                {subtitle}
+              </Text>
+            )}
+          </Column>
+          {headerActions}
+        </Row>
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, styles.scrollContent]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.column, styles.fixedContent]}>{children}</View>
+        )}
+        {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+      </Column>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.lg,
+  },
+  header: { minHeight: 72, paddingVertical: SPACING.md },
+  stackHeader: { paddingLeft: SPACING.xs },
+  scrollContent: { flexGrow: 1, gap: SPACING.lg, paddingBottom: SPACING.lg },
+  fixedContent: { flex: 1, gap: SPACING.md },
+  footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+}));

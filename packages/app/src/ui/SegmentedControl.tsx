@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { Row } from './layout';
+import { Text } from './Text';
+import { RADIUS, SPACING, TARGET_SIZE } from './tokens';
+import { Touchable } from './Touchable';
+import { createStyles } from './useTheme';
+
+interface SegmentedControlProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row role="radiogroup" aria-label={label} gap="sm" align="stretch" wrap>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <Text variant="rowTitle" color={isSelected ? 'onPrimary' : 'text'} align="center">
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  segment: {
+    flexGrow: 1,
+    minWidth: TARGET_SIZE.minimum,
+    minHeight: TARGET_SIZE.primary,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surfaceMuted,
+  },
+  selected: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,48 @@
+import type { ReactNode, Ref } from 'react';
+import {
+  StyleSheet,
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+} from 'react-native';
+import { SPACING, TEXT_STYLES, type TextVariant } from './tokens';
+import { useColors, useThemeName } from './useTheme';
+
+export interface TextInputProps extends NativeTextInputProps {
+  ref?: Ref<NativeTextInput>;
+  variant?: TextVariant;
+}
+
+/** A themed input with no outline. `TextField` and `SearchField` wrap it. */
+export function TextInput({ variant = 'body', style, ...props }: TextInputProps): ReactNode {
+  const colors = useColors();
+  // iOS misplaces the text of a single-line input that has a line height.
+  const { fontFamily, fontSize } = TEXT_STYLES[variant];
+  return (
+    <NativeTextInput
+      keyboardAppearance={useThemeName() === 'light' ? 'light' : 'dark'}
+      placeholderTextColor={colors.textMuted}
+      cursorColor={colors.primary}
+      maxFontSizeMultiplier={2}
+      style={[
+        styles.input,
+        props.multiline && styles.multiline,
+        { fontFamily, fontSize, color: colors.text },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The wrapper draws the focus indicator.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingHorizontal: SPACING.lg,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 96, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+});

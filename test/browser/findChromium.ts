@@ -1,0 +1,15 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromium(): string {
+  const { CHROMIUM_PATH, PATH = '' } = process.env as Record<string, string | undefined>;
+  const candidates = PATH.split(delimiter).flatMap((directory) =>
+    PROGRAM_NAMES.map((name) => join(directory, name)),
+  );
+  const path = CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!path)
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  return path;
+}

@@ -1,0 +1,64 @@
+import {
+  test as baseTest,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import type { Position } from '@wildland/core/model/geometry';
+import { systemClock } from '@wildland/core/time/clock';
+import { TestClient } from '../support/TestClient';
+import { pressControl, signIn } from './actions';
+
+interface DeviceOptions extends BrowserContextOptions {
+  user?: { email: string; password: string };
+  /** Opens the map of the user's incident with this name. */
+  incidentName?: string;
+  /** Grants the location permission, with a fix at this position. */
+  position?: Position;
+}
+
+interface Fixtures {
+  isNightRed: boolean;
+  server: TestClient;
+  /** Opens the production desktop app with storage of its own. */
+  openDevice: (options?: DeviceOptions) => Promise<Page>;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  isNightRed: [false, { option: true }],
+  server: new TestClient(process.env.TEST_SERVER_URL, systemClock),
+
+  async openDevice({ browser, server, isNightRed }, provideFixture) {
+    const contexts: BrowserContext[] = [];
+    const pageErrors: Error[] = [];
+
+    await provideFixture(async ({ user, incidentName, position, ...contextOptions } = {}) => {
+      const context = await browser.newContext({
+        baseURL: server.url,
+        serviceWorkers: 'block',
+        ...(position && {
+          permissions: ['geolocation'],
+          geolocation: { longitude: position[0], latitude: position[1], accuracy: 4 },
+        }),
+        ...contextOptions,
+      });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => pageErrors.push(error));
+
+      await page.goto('/incidents');
+      if (user) await signIn(page, user);
+      if (isNightRed) {
+        await pressControl(page, 'Settings', 'tab');
+        await pressControl(page, 'Night red', 'radio');
+        await pressControl(page, 'Incidents', 'tab');
+      }
+      if (incidentName) await page.getByRole('button', { name: incidentName }).click();
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(pageErrors).toEqual([]);
+  },
+});

@@ -1,0 +1,14 @@
+/** Packages that ship only ES modules or source, which Babel must compile for Jest. */
+module.exports = [
+  '@rnmapbox',
+  '@shopify/flash-list',
+  '@exodus/bytes',
+  'betterknown',
+  'entities',
+  'flatbush',
+  'flatqueue',
+  'htmlparser2',
+  'lucide-react-native',
+  'saxen',
+  'uuid',
+];

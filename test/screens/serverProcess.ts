@@ -1,0 +1,5 @@
+import { startTestServer } from '../support/startTestServer';
+
+const { url, stopServer } = await startTestServer();
+process.once('disconnect', stopServer);
+process.send?.(url);
