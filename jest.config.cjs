@@ -3,6 +3,7 @@ const ES_MODULE_PACKAGES = require('./test/screens/esModulePackages.cjs');
 function buildProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/packages/app', '<rootDir>/apps/mobile'],
     testMatch: ['**/*.test.tsx', '<rootDir>/apps/mobile/**/*.test.ts'],

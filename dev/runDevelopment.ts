@@ -6,7 +6,13 @@ import { DEMO_USERS } from './demoIncident';
 import { loadEnvironment } from './server/environment';
 import { startDevServer } from './server/startDevServer';
 
-const { values: flags } = parseArgs({ options: { phone: { type: 'boolean', default: false } } });
+const { values: flags } = parseArgs({
+  options: {
+    phone: { type: 'boolean' },
+    'live-tiles': { type: 'boolean' },
+    'terrain-directory': { type: 'string' },
+  },
+});
 const { APP_PORT = '8081' } = loadEnvironment();
 const appUrl = `http://localhost:${APP_PORT}`;
 
@@ -40,6 +46,7 @@ async function runDevelopment(): Promise<void> {
   const host = flags.phone ? getLanAddress() : '127.0.0.1';
   const { server, config } = await startDevServer({
     environment: { HOST: host, DESKTOP_APP_URL: appUrl },
+    tiles: { isLive: flags['live-tiles'], terrainDirectory: flags['terrain-directory'] },
   });
   const apiUrl = `http://${host}:${config.PORT}`;
   printSummary(apiUrl);

@@ -6,16 +6,17 @@ import { registerDevBillingRoutes } from './devBillingRoutes';
 import { DevInbox } from './DevInbox';
 import { registerDevRoutes } from './devRoutes';
 import { FakePaymentGateway } from './FakePaymentGateway';
-import { createDevTiles } from './tiles/devTiles';
+import { createDevTiles, type DevTileOptions } from './tiles/devTiles';
 
 export interface DevServerOptions {
   environment: Record<string, string | undefined>;
   overrides?: Partial<ServerDependencies>;
+  tiles?: DevTileOptions;
 }
 
 /** The production server, with fakes in place of outside services and the `/dev` routes added. */
 export async function buildDevServer(options: DevServerOptions): Promise<ServerContext> {
-  const devTiles = createDevTiles();
+  const devTiles = createDevTiles(options.tiles);
   const config = parseConfig({
     DESKTOP_APP_URL: 'http://localhost:8081',
     SMTP_URL: 'smtp://mail.invalid',

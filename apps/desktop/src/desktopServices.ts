@@ -2,10 +2,15 @@ import type { Services } from '@wildland/app/src/services/Services';
 import { systemClock } from '@wildland/core/time/clock';
 import { createBrowserStorage } from './browserStorage';
 import { DateInput } from './DateInput';
+import { filePicker } from './filePicker';
+import { fileStore } from './fileStore';
 import { openIndexedDbDriver } from './indexedDbDriver';
 import { locationSource } from './locationSource';
 import { MapLibreRenderer } from './map/MapLibreRenderer';
 import { network } from './network';
+import { notifier } from './notifier';
+import { placeSearch } from './placeSearch';
+import { shareSheet } from './shareSheet';
 
 interface DesktopOptions {
   apiUrl: string;
@@ -18,11 +23,17 @@ export function createDesktopServices({ apiUrl, storageName }: DesktopOptions): 
     apiUrl,
     clock: systemClock,
     DateInput,
+    filePicker,
+    fileStore,
     generateId: () => crypto.randomUUID(),
     locationSource,
     MapRenderer: MapLibreRenderer,
+    nativeStyles: null,
     network,
+    notifier,
     openDatabaseDriver: () => openIndexedDbDriver(storageName),
+    placeSearch,
     secureStorage: createBrowserStorage(storageName),
+    shareSheet,
   };
 }

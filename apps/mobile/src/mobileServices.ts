@@ -3,9 +3,15 @@ import { systemClock } from '@wildland/core/time/clock';
 import { randomUUID } from 'expo-crypto';
 import { getApiUrl, getMapboxToken } from './buildSettings';
 import { DateInput } from './DateInput';
+import { createFilePicker } from './files/filePicker';
+import { shareSheet } from './files/shareSheet';
 import { locationSource } from './location/locationSource';
 import { createMapRenderer } from './map/createMapRenderer';
 import { network } from './network';
+import { notifier } from './notifications/notifier';
+import { fileStore } from './offline/fileStore';
+import { mapboxStyles } from './offline/mapboxStyles';
+import { placeSearch } from './placeSearch';
 import { secureStorage } from './secureStorage';
 import { openSqliteDriver } from './sqliteDriver';
 
@@ -14,11 +20,17 @@ export function createMobileServices(): Services {
     apiUrl: getApiUrl(),
     clock: systemClock,
     DateInput,
+    filePicker: createFilePicker(),
+    fileStore,
     generateId: randomUUID,
     locationSource,
     MapRenderer: createMapRenderer(getMapboxToken()),
+    nativeStyles: mapboxStyles,
     network,
+    notifier,
     openDatabaseDriver: openSqliteDriver,
+    placeSearch,
     secureStorage,
+    shareSheet,
   };
 }

@@ -50,7 +50,8 @@ export async function seedDemoIncident(context: ServerContext): Promise<void> {
   for (const { role, startPosition, ...user } of Object.values(DEMO_USERS)) {
     const userId = await createDevUser(context, user);
     if (role === 'owner') {
-      await pushChanges(context, userId, buildDemoChanges(clock.getTimeMs()));
+      const receivedAtMs = clock.getTimeMs();
+      await pushChanges(db, { userId, receivedAtMs }, buildDemoChanges(receivedAtMs));
     } else if (role !== null) {
       await db
         .transaction()

@@ -7,9 +7,13 @@ import {
   SymbolLayer,
 } from '@rnmapbox/maps';
 import type { SceneLayer } from '@wildland/app/src/features/map/scene/mapScene';
-import { memo, type ComponentProps, type ReactNode } from 'react';
+import { memo, type ComponentProps, type JSXElementConstructor, type ReactNode } from 'react';
 
-const COMPONENTS_BY_TYPE = {
+type LayerProps = Omit<ComponentProps<typeof LineLayer>, 'style'> & {
+  style: Record<string, unknown>;
+};
+
+const COMPONENTS_BY_TYPE: Record<SceneLayer['type'], JSXElementConstructor<LayerProps>> = {
   background: BackgroundLayer,
   circle: CircleLayer,
   fill: FillLayer,
@@ -17,8 +21,6 @@ const COMPONENTS_BY_TYPE = {
   raster: RasterLayer,
   symbol: SymbolLayer,
 };
-
-type FilterExpression = ComponentProps<typeof LineLayer>['filter'];
 
 export interface OrderedLayer {
   layer: SceneLayer;
@@ -44,7 +46,7 @@ export const MapboxLayer = memo(function MapboxLayer({
   const sourceProps = layer.type !== 'background' && {
     sourceID: layer.source,
     sourceLayerID: layer['source-layer'],
-    filter: layer.filter as FilterExpression,
+    filter: layer.filter as LayerProps['filter'],
   };
   return (
     <Layer

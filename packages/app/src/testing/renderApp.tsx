@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { NewFeature } from '@wildland/core/model/feature';
 import type { Role } from '@wildland/core/model/member';
-import { renderRouter } from 'expo-router/testing-library';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
 import type { TestUser } from '../../../../test/support/TestClient';
 import { currentIncidentIdSetting } from '../features/incidents/useIncidents';
 import { getMapController } from '../features/map/MapController';
@@ -34,10 +35,12 @@ export async function renderApp({ url = '/', user, prepareRuntime, ...options }:
 
   // The database and the server update the app at times that a test cannot wrap in `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  renderRouter('./packages/app/routes', {
-    initialUrl: url,
-    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
-  });
+  // Not `renderRouter`, whose fake timers would stop the database and the network.
+  render(
+    <ServicesContext value={services}>
+      <ExpoRoot context={getMockContext('./packages/app/routes')} location={url} />
+    </ServicesContext>,
+  );
   await screen.findAllByRole('button');
 
   /** Kills the app and starts it again with the same storage. */

@@ -1,6 +1,9 @@
+import { MemoryFileStore } from '@wildland/core/testing/MemoryFileStore';
 import { systemClock } from '@wildland/core/time/clock';
 import { TextInput } from 'react-native';
 import { SimulatedLocationSource } from '../../../../dev/SimulatedLocationSource';
+import { createFakePlaceSearch } from '../../../../test/fakePlaceSearch';
+import { RecordingNotifier } from '../../../../test/RecordingNotifier';
 import { TestClient } from '../../../../test/support/TestClient';
 import { createDataServices } from '../data/testing/dataServices';
 import type { DateInputProps } from '../services/DateInput';
@@ -17,7 +20,11 @@ export function createTestServices() {
   return {
     ...createDataServices(server.url),
     DateInput,
+    fileStore: new MemoryFileStore(),
     locationSource: new SimulatedLocationSource(systemClock),
+    nativeStyles: null,
+    notifier: new RecordingNotifier(),
+    placeSearch: createFakePlaceSearch(),
   };
 }
 

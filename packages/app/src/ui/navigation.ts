@@ -8,6 +8,6 @@ export function navigateBack(): void {
 
 /** Closes every screen above the tabs and shows the Map tab. */
 export function navigateToMap(): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate('/');
+  if (router.canDismiss()) router.dismissTo('/');
+  else router.navigate('/');
 }
