@@ -1,0 +1,53 @@
+import type MiniSearch from 'minisearch';
+import type { Guide, GuideSection } from './model';
+import { findPageLocations } from './pages';
+import { parseSearchIndex } from './searchIndex';
+import { buildQuery, extractQueryTerms, parsePageQuery } from './searchQuery';
+
+export interface GuideSearchResult {
+  section: GuideSection;
+  /** The section's own terms that matched, after completion and typo correction. */
+  terms: string[];
+  /** Set for a page query: the first block on that page. */
+  blockIndex?: number;
+}
+
+export class GuideSearch {
+  private index: MiniSearch | undefined;
+
+  constructor(private readonly guide: Pick<Guide, 'sections' | 'serializedSearchIndex'>) {}
+
+  /** Parses the index once. Call it when the search field gains focus, ahead of the first key. */
+  loadIndex(): MiniSearch {
+    this.index ??= parseSearchIndex(this.guide.serializedSearchIndex);
+    return this.index;
+  }
+
+  /** Ranks title matches first, then keyword matches, then matches in the text. */
+  search(text: string): GuideSearchResult[] {
+    const { sections } = this.guide;
+    const page = parsePageQuery(text);
+    if (page !== undefined) {
+      return findPageLocations(sections, page).map((location) => ({ ...location, terms: [] }));
+    }
+
+    const index = this.loadIndex();
+    const terms = extractQueryTerms(text);
+    const titleQuery = buildQuery(index, terms);
+    // One letter starts a word in nearly every section's text, so it narrows only the titles.
+    const textQuery = buildQuery(
+      index,
+      terms.filter((term) => !/^[a-z]$/.test(term)),
+    );
+    const matches = [
+      ...index.search(titleQuery, { fields: ['title'] }),
+      ...index.search(titleQuery, { fields: ['title', 'keywords'] }),
+      ...index.search(textQuery),
+    ];
+    // A Map keeps each section's first rank and its last, most complete, list of terms.
+    const termsBySection = new Map(
+      matches.map((match) => [sections[Number(match.id)], match.terms]),
+    );
+    return [...termsBySection].flatMap(([section, terms]) => (section ? { section, terms } : []));
+  }
+}
