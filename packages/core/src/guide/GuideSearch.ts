@@ -2,7 +2,7 @@ import type MiniSearch from 'minisearch';
 import type { Guide, GuideSection } from './model';
 import { findPageLocations } from './pages';
 import { parseSearchIndex } from './searchIndex';
-import { buildQuery, extractQueryTerms, parsePageQuery } from './searchQuery';
+import { buildQueries, parsePageQuery } from './searchQuery';
 
 export interface GuideSearchResult {
   section: GuideSection;
@@ -32,13 +32,7 @@ export class GuideSearch {
     }
 
     const index = this.loadIndex();
-    const terms = extractQueryTerms(text);
-    const titleQuery = buildQuery(index, terms);
-    // One letter starts a word in nearly every section's text, so it narrows only the titles.
-    const textQuery = buildQuery(
-      index,
-      terms.filter((term) => !/^[a-z]$/.test(term)),
-    );
+    const { titleQuery, textQuery } = buildQueries(index, text);
     const matches = [
       ...index.search(titleQuery, { fields: ['title'] }),
       ...index.search(titleQuery, { fields: ['title', 'keywords'] }),

@@ -18,7 +18,7 @@ export function parsePageQuery(text: string): string | undefined {
 }
 
 /** Stop words are kept only if there is nothing else, since "to" may be the start of "torch". */
-export function extractQueryTerms(text: string): string[] {
+function extractQueryTerms(text: string): string[] {
   const terms = [...new Set(extractTerms(text.slice(0, MAX_QUERY_LENGTH)))];
   const significantTerms = terms.filter((term) => !STOP_WORDS.has(term));
   return significantTerms.length > 0 ? significantTerms : terms;
@@ -33,22 +33,39 @@ function listTranspositions(term: string): string[] {
   );
 }
 
+function findCorrections(index: MiniSearch, term: string): string[] {
+  const matches = [
+    ...index.search(term, { fuzzy: term.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1 }),
+    ...index.search({ queries: listTranspositions(term), prefix: true }),
+  ];
+  return [...new Set(matches.flatMap(({ terms }) => terms))];
+}
+
 function buildTermQuery(index: MiniSearch, term: string): Query {
   // A number must match exactly: "100 feet" must not find 1,000 feet or 150 feet.
   if (/^\d+$/.test(term)) return term;
   const prefixQuery: Query = { queries: [term], prefix: true };
-  const isCorrectable = term.length >= MIN_LENGTH_FOR_ONE_EDIT;
-  if (!isCorrectable || index.search(prefixQuery).length > 0) return prefixQuery;
-  return {
-    combineWith: 'OR',
-    queries: [
-      { queries: [term], fuzzy: term.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1 },
-      { queries: listTranspositions(term), prefix: true },
-    ],
-  };
+  const isTypo = term.length >= MIN_LENGTH_FOR_ONE_EDIT && index.search(prefixQuery).length === 0;
+  return isTypo ? { combineWith: 'OR', queries: findCorrections(index, term) } : prefixQuery;
 }
 
-/** Requires every term. Only a term that starts no word of the guide is treated as a typo. */
-export function buildQuery(index: MiniSearch, terms: string[]): Query {
-  return { combineWith: 'AND', queries: terms.map((term) => buildTermQuery(index, term)) };
+/**
+ * Both queries require every term, except that `textQuery` leaves out single letters, which start
+ * a word in nearly every section's text.
+ */
+export function buildQueries(
+  index: MiniSearch,
+  text: string,
+): { titleQuery: Query; textQuery: Query } {
+  const titleQueries: Query[] = [];
+  const textQueries: Query[] = [];
+  for (const term of extractQueryTerms(text)) {
+    const query = buildTermQuery(index, term);
+    titleQueries.push(query);
+    if (!/^[a-z]$/.test(term)) textQueries.push(query);
+  }
+  return {
+    titleQuery: { combineWith: 'AND', queries: titleQueries },
+    textQuery: { combineWith: 'AND', queries: textQueries },
+  };
 }
