@@ -1,24 +1,18 @@
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import type { GuideContent } from '@wildland/core/guide/model';
+import { readSourceBytes } from '../readSourceBytes';
 import { assembleGuide } from './assembleGuide';
 import { compileFieldReference } from './fieldReference/compileFieldReference';
 import { findUnsourcedNumbers } from './fieldReference/findUnsourcedNumbers';
 
 const OUTPUT_DIRECTORY = new URL('../../packages/app/generated/', import.meta.url);
 
-async function readSource(source: string): Promise<Uint8Array> {
-  if (!/^https?:\/\//.test(source)) return new Uint8Array(await readFile(source));
-  const response = await fetch(source);
-  if (!response.ok) throw new Error(`GET ${source} returned status ${response.status}.`);
-  return new Uint8Array(await response.arrayBuffer());
-}
-
 /** Also checks the field reference's numbers, since only this build has the book to compare with. */
 async function compileFromPdf(source: string): Promise<GuideContent> {
   // Imported here, because loading pdfjs-dist and sharp takes longer than the whole other build.
   const { compileOfficialGuide } = await import('./official/compileOfficialGuide');
-  const book = await compileOfficialGuide(await readSource(source));
+  const book = await compileOfficialGuide(await readSourceBytes(source));
   const numbers = findUnsourcedNumbers(compileFieldReference().sections, book.sections);
   if (numbers.length > 0) {
     throw new Error(`The field reference has numbers that the book lacks:\n${numbers.join('\n')}`);
