@@ -4,4 +4,11 @@ import { configure } from '@testing-library/react-native';
 jest.mock('burnt', () => ({ toast: jest.fn() }));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
+// Jest performs no layout, and FlashList renders no rows until it has measured them.
+jest.mock('@shopify/flash-list', () => {
+  const { createElement } = jest.requireActual('react');
+  const { FlatList } = jest.requireActual('react-native');
+  return { FlashList: (props) => createElement(FlatList, { initialNumToRender: 100, ...props }) };
+});
+
 configure({ asyncUtilTimeout: 15_000 });

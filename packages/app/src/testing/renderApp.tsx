@@ -11,6 +11,18 @@ import { ServicesContext } from '../runtime/useRuntime';
 import { FakeMap } from './FakeMap';
 import { createTestServices, server, type TestServices } from './testServices';
 
+export async function renderRoutes(services: TestServices, url: string) {
+  // The database and the server update the app at times that a test cannot wrap in `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  // Not `renderRouter`, whose fake timers would stop the database and the network.
+  render(
+    <ServicesContext value={services}>
+      <ExpoRoot context={getMockContext('./packages/app/routes')} location={url} />
+    </ServicesContext>,
+  );
+  await screen.findAllByRole('button');
+}
+
 interface AppOptions {
   url?: string;
   /** Signs in and syncs before the first render. */
@@ -33,15 +45,7 @@ export async function renderApp({ url = '/', user, prepareRuntime, ...options }:
   // Jest performs no layout.
   getMapController(runtime).state.setState({ size: { width: 390, height: 844 } });
 
-  // The database and the server update the app at times that a test cannot wrap in `act`.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  // Not `renderRouter`, whose fake timers would stop the database and the network.
-  render(
-    <ServicesContext value={services}>
-      <ExpoRoot context={getMockContext('./packages/app/routes')} location={url} />
-    </ServicesContext>,
-  );
-  await screen.findAllByRole('button');
+  await renderRoutes(services, url);
 
   /** Kills the app and starts it again with the same storage. */
   function restartApp(restartUrl = '/') {
