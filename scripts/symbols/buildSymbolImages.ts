@@ -1,5 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
-import { listMapImages, type MapImage } from '@wildland/core/symbols/mapImages';
+import { convertToNightDrawing } from '@wildland/core/symbols/drawings/nightColors';
+import { listMapImages, NIGHT_IMAGE_SUFFIX, type MapImage } from '@wildland/core/symbols/mapImages';
 import { SYMBOLS } from '@wildland/core/symbols/symbolCatalog';
 import sharp from 'sharp';
 import { renderSvg } from './renderSvg';
@@ -13,10 +14,19 @@ async function renderImage({ id, drawing, widthPx }: MapImage): Promise<[string,
   return [id, { uri: `data:image/png;base64,${png.toString('base64')}`, pixelRatio: PIXEL_RATIO }];
 }
 
-const entries = await Promise.all(SYMBOLS.flatMap(listMapImages).map(renderImage));
+async function writeImages(fileName: string, images: MapImage[]): Promise<void> {
+  const entries = await Promise.all(images.map(renderImage));
+  await writeFile(new URL(fileName, OUTPUT_DIRECTORY), JSON.stringify(Object.fromEntries(entries)));
+}
+
+const images = SYMBOLS.flatMap(listMapImages);
+const nightImages = images.map(({ id, drawing, widthPx }) => ({
+  id: id + NIGHT_IMAGE_SUFFIX,
+  drawing: convertToNightDrawing(drawing),
+  widthPx,
+}));
+
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-await writeFile(
-  new URL('symbolImages.json', OUTPUT_DIRECTORY),
-  JSON.stringify(Object.fromEntries(entries)),
-);
-console.log(`Built ${entries.length} symbol images.`);
+await writeImages('symbolImages.json', images);
+await writeImages('nightSymbolImages.json', nightImages);
+console.log(`Built ${images.length} symbol images, for day and for night.`);

@@ -8,15 +8,14 @@ import type { IncidentSymbol } from './symbolCatalog';
 const POINT_PIXELS_PER_PT = 1.75;
 export const LINE_PIXELS_PER_PT = 1.25;
 
+export const END_IMAGE_SUFFIX = '-end';
+export const NIGHT_IMAGE_SUFFIX = '-night';
+
 export interface MapImage {
   id: string;
   drawing: Drawing;
   /** In density-independent pixels. */
   widthPx: number;
-}
-
-export function getEndMarkerImageId(symbolCode: string): string {
-  return `${symbolCode}-end`;
 }
 
 function listPatternImages(id: string, drawing: Drawing | undefined): MapImage[] {
@@ -33,7 +32,7 @@ export function listMapImages({ kind, code }: IncidentSymbol): MapImage[] {
     case 'line':
       return [
         ...listPatternImages(code, LINE_STYLES[code].marker?.drawing),
-        ...listPatternImages(getEndMarkerImageId(code), LINE_STYLES[code].endMarker),
+        ...listPatternImages(code + END_IMAGE_SUFFIX, LINE_STYLES[code].endMarker),
       ];
     case 'polygon':
       return listPatternImages(code, POLYGON_STYLES[code].hatch);

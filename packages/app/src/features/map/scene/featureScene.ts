@@ -1,11 +1,18 @@
-import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
-import { getFeatureKind, type FeatureFields, type FeatureKind } from '@wildland/core/model/feature';
-import { COLORS_BY_THEME, type ThemeName } from '../../../ui/themes';
+import { getFeatureKind, type FeatureFields } from '@wildland/core/model/feature';
+import { findFeatureSymbol } from '@wildland/core/symbols/symbolCatalog';
+import type { ThemeName } from '../../../ui/themes';
+import { NO_SYMBOL } from '../../symbols/layers/expressions';
+import { buildLabelLayers } from '../../symbols/layers/labelLayers';
+import { buildLineMarkerLayers } from '../../symbols/layers/lineMarkerLayers';
+import { buildLineStrokeLayers } from '../../symbols/layers/lineStrokeLayers';
+import { buildPointLayers } from '../../symbols/layers/pointLayers';
+import { buildPolygonLayers } from '../../symbols/layers/polygonLayers';
+import { getSymbolPalette } from '../../symbols/layers/symbolPalette';
 import {
   buildGeoJsonSource,
-  MAP_FONT_STACK,
   type MapScene,
   type SceneFeature,
+  type SceneImage,
   type SceneLayer,
 } from './mapScene';
 
@@ -16,66 +23,38 @@ export type DrawableFeature = Pick<
 
 const SOURCE_ID = 'features';
 
-function matchKinds(...kinds: FeatureKind[]): ExpressionSpecification {
-  return ['match', ['get', 'kind'], kinds, true, false];
-}
-
 /** `feature` with the properties that `buildFeatureLayers` reads. */
 export function buildSceneFeature(feature: DrawableFeature): SceneFeature {
-  const { geometry, name, color } = feature;
-  return { geometry, properties: { kind: getFeatureKind(feature), name, color } };
+  const { geometry, name, color, rotationDeg } = feature;
+  // A feature with an unknown code is drawn as a plain one, so that it never disappears.
+  const symbol = findFeatureSymbol(feature);
+  const kind = getFeatureKind({ geometry, symbolCode: symbol?.code });
+  return {
+    geometry,
+    properties: { kind, symbol: symbol?.code ?? NO_SYMBOL, name, color, rotationDeg },
+  };
 }
 
+/** A scene with these layers also needs `getFeatureImages`. */
 export function buildFeatureLayers(source: string, themeName: ThemeName): SceneLayer[] {
-  const { text, surface } = COLORS_BY_THEME[themeName === 'nightRed' ? 'nightRed' : 'light'];
+  const palette = getSymbolPalette(themeName);
   return [
-    {
-      id: `${source}-fills`,
-      type: 'fill',
-      source,
-      filter: matchKinds('polygon'),
-      paint: { 'fill-color': ['get', 'color'], 'fill-opacity': 0.2 },
-    },
-    {
-      id: `${source}-lines`,
-      type: 'line',
-      source,
-      filter: matchKinds('polygon', 'line'),
-      layout: { 'line-cap': 'round', 'line-join': 'round' },
-      paint: { 'line-color': ['get', 'color'], 'line-width': 2.5 },
-    },
-    {
-      id: `${source}-points`,
-      type: 'circle',
-      source,
-      filter: matchKinds('waypoint', 'symbol'),
-      paint: {
-        'circle-color': ['get', 'color'],
-        'circle-radius': 7,
-        'circle-stroke-color': '#FFFFFF',
-        'circle-stroke-width': 2.5,
-      },
-    },
-    {
-      id: `${source}-labels`,
-      type: 'symbol',
-      source,
-      filter: matchKinds('waypoint', 'symbol'),
-      layout: {
-        'text-field': ['get', 'name'],
-        'text-font': MAP_FONT_STACK,
-        'text-size': 14,
-        'text-anchor': 'top',
-        'text-offset': [0, 0.9],
-      },
-      paint: { 'text-color': text, 'text-halo-color': surface, 'text-halo-width': 1.5 },
-    },
+    ...buildPolygonLayers(source, palette),
+    ...buildLineStrokeLayers(source, palette),
+    ...buildLineMarkerLayers(source, palette),
+    ...buildPointLayers(source, palette),
+    ...buildLabelLayers(source, palette),
   ];
+}
+
+export function getFeatureImages(themeName: ThemeName): Record<string, SceneImage> {
+  return getSymbolPalette(themeName).images;
 }
 
 export function buildFeatureScene(features: DrawableFeature[], themeName: ThemeName): MapScene {
   return {
     sources: { [SOURCE_ID]: buildGeoJsonSource(features.map(buildSceneFeature)) },
     layers: buildFeatureLayers(SOURCE_ID, themeName),
+    images: getFeatureImages(themeName),
   };
 }

@@ -1,0 +1,65 @@
+import { searchSymbols } from '@wildland/core/symbols/searchSymbols';
+import {
+  findSymbol,
+  SYMBOLS,
+  type IncidentSymbol,
+  type SymbolKind,
+} from '@wildland/core/symbols/symbolCatalog';
+import { SYMBOL_GROUPS } from '@wildland/core/symbols/symbolGroups';
+
+const RECENT_COUNT = 4;
+
+// The most frequent categories in the national incident archive, and the safety symbols.
+const COMMON_CODES = [
+  'drop-point',
+  'hot-spot-spot-fire',
+  'helispot',
+  'safety-zone',
+  'completed-hand-line',
+  'completed-dozer-line',
+  'completed-road-as-line',
+  'escape-route',
+];
+
+export interface SymbolSection {
+  title: string;
+  symbols: IncidentSymbol[];
+}
+
+/** The section with the symbols of `kind`, or no section if there are none. */
+function buildSections(
+  title: string,
+  symbols: IncidentSymbol[],
+  kind: SymbolKind | undefined,
+  maxCount = Infinity,
+): SymbolSection[] {
+  const matchingSymbols = symbols.filter((symbol) => !kind || symbol.kind === kind);
+  return matchingSymbols.length > 0 ? [{ title, symbols: matchingSymbols.slice(0, maxCount) }] : [];
+}
+
+export function buildGroupSections(kind: SymbolKind | undefined): SymbolSection[] {
+  return SYMBOL_GROUPS.flatMap((group) =>
+    buildSections(
+      group,
+      SYMBOLS.filter((symbol) => symbol.group === group),
+      kind,
+    ),
+  );
+}
+
+export function buildSearchSections(query: string, kind: SymbolKind | undefined): SymbolSection[] {
+  return buildSections('Results', searchSymbols(query), kind);
+}
+
+/** The recently used symbols or, before any has been used, the common ones. */
+export function buildShortcutSections(
+  recentCodes: string[],
+  kind: SymbolKind | undefined,
+): SymbolSection[] {
+  const findSymbols = (codes: string[]): IncidentSymbol[] =>
+    codes.flatMap((code) => findSymbol(code) ?? []);
+  const recentSections = buildSections('Recent', findSymbols(recentCodes), kind, RECENT_COUNT);
+  return recentSections.length > 0
+    ? recentSections
+    : buildSections('Common', findSymbols(COMMON_CODES), kind, RECENT_COUNT);
+}
