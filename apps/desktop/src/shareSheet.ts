@@ -12,4 +12,9 @@ export const shareSheet: ShareSheet = {
     setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
     return Promise.resolve();
   },
+
+  async shareText(text) {
+    await navigator.clipboard.writeText(text);
+    return 'copied';
+  },
 };

@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 import { shareSheet } from './shareSheet';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -30,4 +31,12 @@ test('rejects when the sheet cannot open', async () => {
     .mockRejectedValueOnce(new Error('Another share request is being processed'));
 
   await expect(shareSheet.shareFile(FILE)).rejects.toThrow('Another share request');
+});
+
+test('shares text as a message', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+
+  await shareSheet.shareText('Join Ridge 4');
+
+  expect(share).toHaveBeenCalledWith({ message: 'Join Ridge 4' });
 });

@@ -1,6 +1,7 @@
 import type { ShareSheet } from '@wildland/app/src/services/ShareSheet';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 export const shareSheet: ShareSheet = {
   async shareFile({ name, mimeType, bytes }) {
@@ -9,5 +10,10 @@ export const shareSheet: ShareSheet = {
     file.create({ intermediates: true, overwrite: true });
     file.write(bytes);
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  },
+
+  async shareText(message) {
+    await Share.share({ message });
+    return 'shared';
   },
 };

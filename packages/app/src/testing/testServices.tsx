@@ -2,8 +2,10 @@ import { MemoryFileStore } from '@wildland/core/testing/MemoryFileStore';
 import { systemClock } from '@wildland/core/time/clock';
 import { TextInput } from 'react-native';
 import { SimulatedLocationSource } from '../../../../dev/SimulatedLocationSource';
+import { FakeFilePicker } from '../../../../test/FakeFilePicker';
 import { createFakePlaceSearch } from '../../../../test/fakePlaceSearch';
 import { RecordingNotifier } from '../../../../test/RecordingNotifier';
+import { RecordingShareSheet } from '../../../../test/RecordingShareSheet';
 import { TestClient } from '../../../../test/support/TestClient';
 import { createDataServices } from '../data/testing/dataServices';
 import type { DateInputProps } from '../services/DateInput';
@@ -20,11 +22,13 @@ export function createTestServices() {
   return {
     ...createDataServices(server.url),
     DateInput,
+    filePicker: new FakeFilePicker(),
     fileStore: new MemoryFileStore(),
     locationSource: new SimulatedLocationSource(systemClock),
     nativeStyles: null,
     notifier: new RecordingNotifier(),
     placeSearch: createFakePlaceSearch(),
+    shareSheet: new RecordingShareSheet(),
   };
 }
 
