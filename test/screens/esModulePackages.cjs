@@ -12,7 +12,9 @@ module.exports = [
   'flatbush',
   'flatqueue',
   'htmlparser2',
+  'lineclip',
   'lucide-react-native',
+  'quick-lru',
   'saxen',
   'uuid',
 ];
