@@ -32,7 +32,10 @@ function useTerrainLookup<Input, Output>(
   );
 
   useEffect(() => {
-    if (input === null) return setOutput(undefined);
+    if (input === null) {
+      setOutput(undefined);
+      return;
+    }
     let isCurrent = true;
     const cancelExpiry = runtime.clock.setTimer(
       () => setOutput(undefined),
