@@ -1,16 +1,19 @@
 import { getCapabilities, type Capabilities } from '@wildland/core/access/capabilities';
+import type { SignInResponse } from '@wildland/core/api/authEndpoints';
 import type { Account } from '@wildland/core/model/account';
-import { NO_ENTITLEMENT } from '@wildland/core/model/entitlement';
+import { NO_ENTITLEMENT, type Entitlement } from '@wildland/core/model/entitlement';
 import { createFailure, createSuccess, type Result } from '@wildland/core/result';
 import { dequal as isEqual } from 'dequal/lite';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SecureStorage } from '../services/SecureStorage';
 import type { Collection } from './database/collection';
 import type { DocumentStore } from './database/DocumentStore';
+import type { WriteBatch } from './database/WriteBatch';
 
 const TOKEN_KEY = 'sessionToken';
+const ACCOUNT_ID = 'current';
 
-const accountCollection: Collection<Account> = { name: 'account', getId: () => 'current' };
+const accountCollection: Collection<Account> = { name: 'account', getId: () => ACCOUNT_ID };
 
 export interface SessionState {
   /** The account that the device's data belongs to; null until the first sign-in. */
@@ -45,11 +48,10 @@ export class SessionStore {
   }
 
   /** Refuses a second account, so that one account's outbox is never sent as another's. */
-  async startSession(session: {
-    token: string;
-    account: Account;
-  }): Promise<Result<null, 'different_account'>> {
-    const { token, account } = session;
+  async startSession({
+    token,
+    account,
+  }: SignInResponse): Promise<Result<null, 'different_account'>> {
     const previousAccount = this.state.getState().account;
     if (previousAccount && previousAccount.userId !== account.userId) {
       return createFailure('different_account');
@@ -60,10 +62,30 @@ export class SessionStore {
     return createSuccess(null);
   }
 
+  /** Ignores an account that is not the stored one, such as one from a response after sign-out. */
   async updateAccount(account: Account): Promise<void> {
     if (isEqual(account, this.state.getState().account)) return;
-    await this.documents.writeBatch((batch) => batch.putDocument(accountCollection, account));
-    this.state.setState({ account });
+    const isStored = await this.documents.writeBatch(async (batch) => {
+      const [storedAccount] = await this.documents.readDocuments(accountCollection);
+      if (storedAccount?.userId !== account.userId) return false;
+      batch.putDocument(accountCollection, account);
+      return true;
+    });
+    if (isStored) this.state.setState({ account });
+  }
+
+  async updateEntitlement(entitlement: Entitlement): Promise<void> {
+    const { account } = this.state.getState();
+    if (account) await this.updateAccount({ ...account, entitlement });
+  }
+
+  /** Removes the account in the same batch as the documents that `removeData` removes. */
+  async removeAccount(removeData: (batch: WriteBatch) => Promise<void>): Promise<void> {
+    await this.documents.writeBatch(async (batch) => {
+      await removeData(batch);
+      batch.removeDocument(accountCollection, ACCOUNT_ID);
+    });
+    this.state.setState({ account: null });
   }
 
   /** Forgets `refusedToken` if it is still the current one. The account's data stays. */

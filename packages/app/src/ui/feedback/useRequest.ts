@@ -9,6 +9,7 @@ interface RequestState<Input> {
   /** Does nothing while the previous call is pending. */
   sendRequest: (input: Input) => void;
   isPending: boolean;
+  pendingInput: Input | undefined;
   /** The message for the failure of the latest call. */
   errorMessage: string | undefined;
 }
@@ -19,7 +20,7 @@ export function useRequest<ErrorCode extends string, Input = void>(
   errorMessages: Record<ErrorCode, string>,
 ): RequestState<Input> {
   const { showSaveError } = useFeedback();
-  const { mutate, isPending, data } = useMutation({
+  const { mutate, isPending, data, variables } = useMutation({
     mutationFn: runRequest,
     onError: showSaveError,
   });
@@ -29,6 +30,7 @@ export function useRequest<ErrorCode extends string, Input = void>(
       if (!isPending) mutate(input);
     },
     isPending,
+    pendingInput: isPending ? variables : undefined,
     errorMessage: data?.ok === false ? messages[data.error] : undefined,
   };
 }

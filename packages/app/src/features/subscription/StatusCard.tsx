@@ -1,0 +1,40 @@
+import type { BillingStatus } from '@wildland/core/model/subscription';
+import { MINUTE_MS } from '@wildland/core/time/durations';
+import Flame from 'lucide-react-native/icons/flame';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNowMs } from '../../runtime/useNowMs';
+import { ContourBackdrop } from '../../ui/ContourBackdrop';
+import { Icon } from '../../ui/Icon';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { TONES } from '../../ui/themes';
+import { RADIUS, SPACING } from '../../ui/tokens';
+import { useColors } from '../../ui/useTheme';
+import { describeSubscription } from './subscriptionText';
+
+export function StatusCard({ status }: { status: BillingStatus }): ReactNode {
+  const colors = useColors();
+  const { title, message, isProblem } = describeSubscription(status, useNowMs(MINUTE_MS));
+  const { background, foreground } = TONES[isProblem ? 'warning' : 'primary'];
+  return (
+    <Column gap="sm" style={[styles.card, { backgroundColor: colors[background] }]}>
+      <ContourBackdrop color={foreground} />
+      <Row gap="md">
+        <View style={[styles.emblem, { backgroundColor: colors.accent }]}>
+          <Icon icon={isProblem ? TriangleAlert : Flame} color="onAccent" />
+        </View>
+        <Text role="heading" variant="sheetTitle">
+          {title}
+        </Text>
+      </Row>
+      <Text>{message}</Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.lg, borderRadius: RADIUS.card, overflow: 'hidden' },
+  emblem: { padding: 10, borderRadius: RADIUS.tile },
+});
