@@ -8,9 +8,12 @@ import { Toaster } from 'burnt/web';
 import { useFonts } from 'expo-font';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import type { ReactNode } from 'react';
+import { installQrDetector } from './QrDetector';
 import { useTabLock } from './useTabLock';
 
 const { fontFamily, fontSize } = TEXT_STYLES.rowTitle;
+
+installQrDetector();
 
 interface DesktopAppProps {
   services: Services;

@@ -1,3 +1,5 @@
+import { createBackendPurchases } from '@wildland/app/src/features/subscription/backendPurchases';
+import { createPaymentBrowser } from '@wildland/app/src/features/subscription/paymentBrowser';
 import type { Services } from '@wildland/app/src/services/Services';
 import { systemClock } from '@wildland/core/time/clock';
 import { createBrowserStorage } from './browserStorage';
@@ -22,6 +24,7 @@ export function createDesktopServices({ apiUrl, storageName }: DesktopOptions): 
   return {
     apiUrl,
     clock: systemClock,
+    createPurchases: (api) => createBackendPurchases(api, createPaymentBrowser('desktop')),
     DateInput,
     filePicker,
     fileStore,

@@ -1,3 +1,5 @@
+import { createBackendPurchases } from '@wildland/app/src/features/subscription/backendPurchases';
+import { createPaymentBrowser } from '@wildland/app/src/features/subscription/paymentBrowser';
 import type { Services } from '@wildland/app/src/services/Services';
 import { systemClock } from '@wildland/core/time/clock';
 import { randomUUID } from 'expo-crypto';
@@ -19,6 +21,7 @@ export function createMobileServices(): Services {
   return {
     apiUrl: getApiUrl(),
     clock: systemClock,
+    createPurchases: (api) => createBackendPurchases(api, createPaymentBrowser('phone')),
     DateInput,
     filePicker: createFilePicker(),
     fileStore,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import type { DevDevice } from './devDevice';
 import { DeviceSection } from './DeviceSection';
+import { EntitlementSection } from './EntitlementSection';
 import { InboxSection } from './InboxSection';
 
 function DevPanel({ device }: { device: DevDevice }): ReactNode {
@@ -9,6 +10,7 @@ function DevPanel({ device }: { device: DevDevice }): ReactNode {
     <>
       <h1>Development panel</h1>
       <DeviceSection device={device} />
+      <EntitlementSection services={device.services} />
       <InboxSection apiUrl={device.services.apiUrl} />
     </>
   );

@@ -3,7 +3,6 @@ import type { Services } from '@wildland/app/src/services/Services';
 import {
   entitlementSchema,
   getEntitlementStatus,
-  type Entitlement,
   type EntitlementStatus,
 } from '@wildland/core/model/entitlement';
 import { useEffect, useState, type ReactNode } from 'react';

@@ -1,6 +1,7 @@
 import type { Services } from '@wildland/app/src/services/Services';
 import { createDesktopServices } from '@wildland/desktop/src/desktopServices';
 import { DEMO_USERS, type DemoUser } from '../../demoIncident';
+import { createFakePurchases } from '../../fakePurchases';
 import { SimulatedLocationSource } from '../../SimulatedLocationSource';
 import { SwitchableNetwork } from '../../SwitchableNetwork';
 
@@ -35,6 +36,7 @@ export function createDevDevice(name: string): DevDevice {
 
   const services: Services = {
     ...desktopServices,
+    createPurchases: createFakePurchases,
     locationSource,
     network,
   };

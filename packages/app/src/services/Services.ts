@@ -1,6 +1,7 @@
 import type { FileStore } from '@wildland/core/files/FileStore';
 import type { PlaceSearch } from '@wildland/core/places/placeSearch';
 import type { ComponentType } from 'react';
+import type { ApiClient } from '../data/api/ApiClient';
 import type { DataServices } from '../data/dataLayer';
 import type { DateInputProps } from './DateInput';
 import type { FilePicker } from './FilePicker';
@@ -8,12 +9,14 @@ import type { LocationSource } from './LocationSource';
 import type { MapRendererProps } from './MapRenderer';
 import type { NativeStyles } from './NativeStyles';
 import type { Notifier } from './Notifier';
+import type { Purchases } from './Purchases';
 import type { ShareSheet } from './ShareSheet';
 
 /** Everything that differs between the phone, the desktop and tests. Each entry point builds one. */
 export interface Services extends DataServices {
   DateInput: ComponentType<DateInputProps>;
   MapRenderer: ComponentType<MapRendererProps>;
+  createPurchases: (api: ApiClient) => Purchases;
   filePicker: FilePicker;
   fileStore: FileStore;
   locationSource: LocationSource;

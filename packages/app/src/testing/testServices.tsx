@@ -1,6 +1,7 @@
 import { MemoryFileStore } from '@wildland/core/testing/MemoryFileStore';
 import { systemClock } from '@wildland/core/time/clock';
 import { TextInput } from 'react-native';
+import { createFakePurchases } from '../../../../dev/fakePurchases';
 import { SimulatedLocationSource } from '../../../../dev/SimulatedLocationSource';
 import { FakeFilePicker } from '../../../../test/FakeFilePicker';
 import { createFakePlaceSearch } from '../../../../test/fakePlaceSearch';
@@ -21,6 +22,7 @@ function DateInput({ label, value, onChange }: DateInputProps) {
 export function createTestServices() {
   return {
     ...createDataServices(server.url),
+    createPurchases: createFakePurchases,
     DateInput,
     filePicker: new FakeFilePicker(),
     fileStore: new MemoryFileStore(),
