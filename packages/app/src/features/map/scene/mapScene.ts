@@ -7,7 +7,7 @@ import type {
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 import type { Geometry } from '@wildland/core/model/geometry';
-import type { FeatureCollection } from 'geojson';
+import type { FeatureCollection, GeometryCollection } from 'geojson';
 import { FONT_FAMILIES } from '../../../ui/tokens';
 
 /** The `text-font` of every label, and the only font whose glyphs the phone bundles. */
@@ -63,7 +63,7 @@ export interface MapScene {
 }
 
 export interface SceneFeature {
-  geometry: Geometry;
+  geometry: Geometry | GeometryCollection;
   properties?: Record<string, string | number | boolean | null>;
 }
 
