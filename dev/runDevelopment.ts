@@ -63,7 +63,12 @@ async function runDevelopment(): Promise<void> {
       {
         stdio: 'inherit',
         cancelSignal: shutdown.signal,
-        env: { BROWSER: 'none', EXPO_PUBLIC_API_URL: apiUrl },
+        env: {
+          BROWSER: 'none',
+          EXPO_PUBLIC_API_URL: apiUrl,
+          // Otherwise Expo downloads its phone debugger and advertises itself on the LAN.
+          EXPO_UNSTABLE_HEADLESS: String(!flags.phone),
+        },
       },
     );
   } catch (error) {

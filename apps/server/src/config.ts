@@ -17,6 +17,7 @@ const configSchema = v.object({
   SMTP_URL: v.pipe(v.string(), v.regex(/^smtps?:\/\//, 'Expected an smtp:// or smtps:// URL')),
   MAIL_FROM: v.pipe(v.string(), v.includes('@', 'Expected an email address')),
   ...optionalStripeEntries,
+  METRICS_TOKEN: v.optional(v.pipe(v.string(), v.minLength(16, 'Expected at least 16 characters'))),
   LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error', 'silent']), 'info'),
   ...tileConfigSchema.entries,
 });

@@ -52,6 +52,7 @@ export function registerPublicEndpoint<Request, Response, ErrorCode extends stri
 ): void {
   context.server.post(endpoint.path, {
     bodyLimit: endpoint.maxRequestBytes ?? DEFAULT_MAX_REQUEST_BYTES,
+    config: { documentation: { endpoint, requiresSession: false } },
     handler: (_request, reply) => handleCall(context, endpoint, reply, handler),
   });
 }
@@ -66,6 +67,7 @@ export function registerEndpoint<Request, Response, ErrorCode extends string>(
 
   context.server.post(endpoint.path, {
     bodyLimit: endpoint.maxRequestBytes ?? DEFAULT_MAX_REQUEST_BYTES,
+    config: { documentation: { endpoint, requiresSession: true } },
     onRequest: async (request, reply) => {
       const session = await findRequestSession(context, request);
       if (!session) return reply.code(401).send({ code: 'unauthorized' });

@@ -1,0 +1,52 @@
+import fastifyCompress from '@fastify/compress';
+import fastifyCors from '@fastify/cors';
+import fastifyHelmet, { type FastifyHelmetOptions } from '@fastify/helmet';
+import fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
+import type { Config } from '../config';
+import { handleRequestError } from './errorHandler';
+
+const CORS_PREFLIGHT_MAX_AGE_S = 7200;
+
+const SECURITY_HEADERS: FastifyHelmetOptions = {
+  contentSecurityPolicy: {
+    directives: {
+      // The desktop app loads commercial tiles, and files to import, from other hosts.
+      connectSrc: ["'self'", 'https:', 'blob:', 'data:'],
+      imgSrc: ["'self'", 'https:', 'blob:', 'data:'],
+      // MapLibre's worker, the PDF that is printed, and the image decoders of pdf.js.
+      workerSrc: ["'self'", 'blob:'],
+      frameSrc: ['blob:'],
+      objectSrc: ['blob:'],
+      scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+      upgradeInsecureRequests: null,
+    },
+  },
+  // The app watches the payment window that it opens.
+  crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
+  // Tile providers restrict a key by the origin that uses it.
+  referrerPolicy: { policy: 'strict-origin' },
+};
+
+/** Logs the route's pattern, because a URL can hold a sign-in token or a map position. */
+function serializeRequest(request: FastifyRequest): { method: string; url: string | undefined } {
+  return { method: request.method, url: request.routeOptions.url };
+}
+
+/** A server with logging, error handling, security headers and compression, and no routes. */
+export async function createHttpServer(config: Config): Promise<FastifyInstance> {
+  const server = fastify({
+    logger: { level: config.LOG_LEVEL, serializers: { req: serializeRequest } },
+    trustProxy: (_address, hopIndex) => hopIndex < config.TRUSTED_PROXY_COUNT,
+    // Imported attributes can have these keys, and refusing the request would block the outbox.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
+  });
+  server.setErrorHandler(handleRequestError);
+  await server.register(fastifyHelmet, SECURITY_HEADERS);
+  await server.register(fastifyCors, {
+    origin: new URL(config.DESKTOP_APP_URL).origin,
+    maxAge: CORS_PREFLIGHT_MAX_AGE_S,
+  });
+  await server.register(fastifyCompress, { encodings: ['br', 'gzip'], requestEncodings: ['gzip'] });
+  return server;
+}
