@@ -6,7 +6,9 @@ import { getFeatureTitle } from '../model/featureNames';
 import type { Position } from '../model/geometry';
 import { hasWordPrefixes, splitSearchWords } from '../text/searchWords';
 
-export type FeatureOrder = 'newest' | 'nearest' | 'name';
+export const FEATURE_ORDERS = ['newest', 'nearest', 'name'] as const;
+
+export type FeatureOrder = (typeof FEATURE_ORDERS)[number];
 
 export interface FeatureFilter {
   text: string;

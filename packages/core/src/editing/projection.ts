@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { getDestination } from '../geo/sphere';
 import { convertMagneticToTrue, getDeclinationDeg } from '../location/declination';
 import type { Position } from '../model/geometry';
+import { buildDecimalSchema } from '../units/decimalSchema';
 import { METERS_PER_CHAIN, METERS_PER_FOOT, METERS_PER_MILE } from '../units/quantities';
 
 const METERS_PER_UNIT = {
@@ -14,17 +15,6 @@ const METERS_PER_UNIT = {
 const MAX_DISTANCE_M = 100 * METERS_PER_MILE;
 const BEARING_MESSAGE = 'Enter a bearing from 0 to 360.';
 const DISTANCE_MESSAGE = 'Enter a distance greater than 0.';
-
-/** A comma groups thousands in "1,200", and is the decimal key of a French keypad in "1,5". */
-function buildDecimalSchema(message: string): v.GenericSchema<string, number> {
-  return v.pipe(
-    v.string(),
-    v.trim(),
-    v.transform((text) => text.replace(',', /^[1-9]\d{0,2},\d{3}(\.|$)/.test(text) ? '' : '.')),
-    v.regex(/^(\d+\.?|\d*\.\d+)$/, message),
-    v.transform(Number),
-  );
-}
 
 /** The form that locates a point by its bearing and distance from a known position. */
 export const projectionSchema = v.pipe(

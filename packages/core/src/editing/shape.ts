@@ -103,3 +103,8 @@ export function convertToGeometry({ kind, paths }: Shape): Geometry | null {
       return buildPolygonGeometry(paths);
   }
 }
+
+/** Like `convertToGeometry`, but a polygon that has only two vertices is a line. */
+export function getPreviewGeometry(shape: Shape): Geometry | null {
+  return convertToGeometry(shape) ?? convertToGeometry({ ...shape, kind: 'line' });
+}

@@ -70,6 +70,20 @@ export function getCenterForOffset(
   return getPositionAtOffset({ ...camera, center: position }, { x: -offset.x, y: -offset.y });
 }
 
+export function getUncoveredCenter({ padding }: Viewport): ScreenOffset {
+  return { x: (padding.left - padding.right) / 2, y: (padding.top - padding.bottom) / 2 };
+}
+
+export function isUncovered({ width, height, padding }: Viewport, offset: ScreenOffset): boolean {
+  const [x, y] = [offset.x + width / 2, offset.y + height / 2];
+  return (
+    x >= padding.left &&
+    x <= width - padding.right &&
+    y >= padding.top &&
+    y <= height - padding.bottom
+  );
+}
+
 /** The north-up camera that centers `bounds` in the uncovered part of `viewport`. */
 export function fitCameraToBounds(bounds: Bounds, viewport: Viewport, maxZoom: number): Camera {
   const { top, right, bottom, left } = viewport.padding;

@@ -4,7 +4,7 @@ import { getBounds } from './bounds';
 import { containsPosition, getNearestPoint } from './nearestPoint';
 import { getDistanceM, METERS_PER_DEGREE, RADIANS_PER_DEGREE } from './sphere';
 
-// Smaller targets rank first; otherwise a point inside a perimeter could not be selected.
+// Smaller targets rank first, because a larger one can be pressed elsewhere.
 const RANK_BY_KIND: Record<FeatureKind, number> = { waypoint: 0, symbol: 0, line: 1, polygon: 2 };
 
 function isNearBounds(geometry: Geometry, [lon, lat]: Position, toleranceM: number): boolean {
@@ -19,22 +19,27 @@ function isNearBounds(geometry: Geometry, [lon, lat]: Position, toleranceM: numb
   );
 }
 
-/** The features that contain `position` or are within `toleranceM` of it, best match first. */
+/**
+ * The features within `toleranceM` of `position`, best match first. The inside of a polygon counts
+ * only where there are none, so that a symbol within a perimeter is not an ambiguous target.
+ */
 export function findFeaturesAt<Candidate extends NewFeature>(
-  features: Iterable<Candidate>,
+  features: Candidate[],
   position: Position,
   toleranceM: number,
 ): Candidate[] {
-  return [...features]
+  const candidates = features
     .filter((feature) => isNearBounds(feature.geometry, position, toleranceM))
     .map((feature) => ({
       feature,
       rank: RANK_BY_KIND[getFeatureKind(feature)],
       distanceM: getDistanceM(position, getNearestPoint(feature.geometry, position)),
     }))
-    .filter(
-      (hit) => hit.distanceM <= toleranceM || containsPosition(hit.feature.geometry, position),
-    )
-    .sort((a, b) => a.rank - b.rank || a.distanceM - b.distanceM)
-    .map((hit) => hit.feature);
+    .sort((a, b) => a.rank - b.rank || a.distanceM - b.distanceM);
+  const directHits = candidates.filter(({ distanceM }) => distanceM <= toleranceM);
+  const hits =
+    directHits.length > 0
+      ? directHits
+      : candidates.filter(({ feature }) => containsPosition(feature.geometry, position));
+  return hits.map(({ feature }) => feature);
 }

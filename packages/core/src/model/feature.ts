@@ -8,7 +8,7 @@ export const MAX_NOTES_LENGTH = 100_000;
 export const MAX_ATTRIBUTES_LENGTH = 200_000;
 export const MAX_VERTEX_COUNT = 500_000;
 
-const DEFAULT_FEATURE_COLOR = '#1F4D3A';
+export const DEFAULT_FEATURE_COLOR = '#1F4D3A';
 
 export const colorSchema = v.pipe(v.string(), v.regex(/^#[\dA-Fa-f]{6}$/));
 

@@ -1,3 +1,4 @@
+import { formatCount } from '../units/quantities';
 import type { NewFeature } from './feature';
 import { getFeatureCategory } from './featureCategory';
 
@@ -52,7 +53,25 @@ export function getNameAfterChange(
     : original.name;
 }
 
+/** The name of a second feature made from `original`: the next generated name, or else the same one. */
+export function getCopyName(
+  original: NewFeature & { name: string },
+  existingFeatures: { name: string }[],
+): string {
+  return hasGeneratedName(original)
+    ? generateFeatureName(original, existingFeatures)
+    : original.name;
+}
+
 /** The name or, for an unnamed feature, that of its category. */
 export function getFeatureTitle(feature: NewFeature): string {
   return feature.name || getFeatureCategory(feature).name;
+}
+
+/** The title of a single feature, or a count: "DP-20", "3 features". */
+export function formatFeatureSet(features: NewFeature[]): string {
+  const [firstFeature] = features;
+  return firstFeature && features.length === 1
+    ? getFeatureTitle(firstFeature)
+    : formatCount(features.length, 'feature');
 }

@@ -1,29 +1,29 @@
-import { getMetersPerPoint } from '@wildland/core/geo/camera';
 import { findFeaturesAt } from '@wildland/core/geo/hitTest';
-import { useMemo, type ReactNode } from 'react';
-import { TARGET_SIZE } from '../../ui/tokens';
-import { useThemeName } from '../../ui/useTheme';
-import { buildFeatureScene } from '../map/scene/featureScene';
-import { useFeatures } from '../map/useFeatures';
+import type { ReactNode } from 'react';
 import { useMap, useMapEvent, useMapScene } from '../map/useMap';
-import { useMapContent } from '../map/useMapContent';
+import { DrawingPanelOpener } from './drawing/DrawingPanelOpener';
+import { FeatureChoiceSheet } from './FeatureChoiceSheet';
 import { FeatureSheet } from './FeatureSheet';
+import { getPressToleranceM } from './pressTolerance';
+import { useFeatureScene } from './scene/useFeatureScene';
+import { useVisibleFeatures } from './useHiddenCategories';
 
-/** Draws the open map's features, and opens the one that is pressed. */
+/** Draws the open map's features and any drawing in progress, and opens the feature that is pressed. */
 export function FeatureLayers(): ReactNode {
   const map = useMap();
-  const features = useFeatures(useMapContent().incidentId);
-  const themeName = useThemeName();
-  useMapScene(
-    'features',
-    useMemo(() => buildFeatureScene(features ?? [], themeName), [features, themeName]),
-  );
+  const features = useVisibleFeatures();
+  useMapScene('features', useFeatureScene(features));
 
   useMapEvent('press', (position) => {
-    const toleranceM = (getMetersPerPoint(map.state.getState().camera) * TARGET_SIZE.minimum) / 2;
-    const [feature] = findFeaturesAt(features ?? [], position, toleranceM);
-    if (feature) map.openPanel(<FeatureSheet featureId={feature.id} />);
-    else map.closePanel();
+    const hits = findFeaturesAt(
+      features,
+      position,
+      getPressToleranceM(map.state.getState().camera),
+    );
+    const [bestHit] = hits;
+    if (!bestHit) map.closePanel();
+    else if (hits.length === 1) map.openPanel(<FeatureSheet featureId={bestHit.id} />);
+    else map.openPanel(<FeatureChoiceSheet features={hits} />);
   });
-  return null;
+  return <DrawingPanelOpener />;
 }

@@ -1,70 +1,75 @@
-import { formatCoordinates } from '@wildland/core/coordinates/formatCoordinates';
-import { getAreaM2, getLengthM } from '@wildland/core/geo/measurements';
-import { getFeatureKind, type Feature } from '@wildland/core/model/feature';
-import { getMemberName } from '@wildland/core/model/member';
-import {
-  getAreaQuantity,
-  getDistanceQuantity,
-  type UnitSystem,
-} from '@wildland/core/units/quantities';
-import { format } from 'date-fns/format';
-import { useEffect, type ReactNode } from 'react';
-import { useSetting } from '../../runtime/useSetting';
+import type { Feature } from '@wildland/core/model/feature';
+import { getFeatureCategory } from '@wildland/core/model/featureCategory';
+import { getFeatureTitle } from '@wildland/core/model/featureNames';
+import Lock from 'lucide-react-native/icons/lock';
+import { useMemo, type ReactNode } from 'react';
 import { joinDetails } from '../../ui/joinDetails';
 import { Row } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
-import { StatRow, type Stat } from '../../ui/StatRow';
 import { Text } from '../../ui/Text';
-import { useMembers } from '../incidents/useIncidents';
-import { useFeatures } from '../map/useFeatures';
-import { useMap } from '../map/useMap';
-import { useMapContent } from '../map/useMapContent';
-import { coordinateFormatSetting, unitSystemSetting } from '../settings/displaySettings';
+import { useMap, useMapScene } from '../map/useMap';
+import { READ_ONLY_MESSAGES, useMapContent } from '../map/useMapContent';
+import { FeatureIcon } from '../symbols/FeatureIcon';
 import { FeatureSyncBadge } from '../sync/FeatureSyncBadge';
+import { buildHighlightScene } from './scene/highlightScene';
+import { AlertBadge } from './sheet/AlertBadge';
+import { FeatureActions } from './sheet/FeatureActions';
+import { FeatureStats } from './sheet/FeatureStats';
+import { useKeepInView } from './sheet/useKeepInView';
+import { useAuthorName, useFeature, useFormatTime } from './useFeature';
+import { useClosePanelWhen } from './usePanelGuards';
 
-function buildStats(feature: Feature, unitSystem: UnitSystem): Stat[] {
-  const length = getDistanceQuantity(getLengthM(feature.geometry), unitSystem);
-  if (getFeatureKind(feature) !== 'polygon') return [{ label: 'Length', ...length }];
-  return [
-    { label: 'Area', ...getAreaQuantity(getAreaM2(feature.geometry), unitSystem) },
-    { label: 'Perimeter', ...length },
-  ];
+const MAX_NOTES_LINE_COUNT = 3;
+
+interface FeatureSheetProps {
+  featureId: string;
+  /** Fits the whole feature above the sheet, instead of moving the map as little as possible. */
+  isFramed?: boolean;
 }
 
-export function FeatureSheet({ featureId }: { featureId: string }): ReactNode {
+function FeatureSummary({ feature, isFramed }: { feature: Feature; isFramed: boolean }): ReactNode {
   const map = useMap();
-  const { incidentId } = useMapContent();
-  const features = useFeatures(incidentId);
-  const feature = features?.find(({ id }) => id === featureId);
-  const author = useMembers(incidentId).find(({ userId }) => userId === feature?.authorId);
-  const [unitSystem] = useSetting(unitSystemSetting);
-  const [coordinateFormat] = useSetting(coordinateFormatSetting);
+  const { readOnlyReason } = useMapContent();
+  const authorName = useAuthorName(feature);
+  const formatTime = useFormatTime();
+  useMapScene(
+    'zones',
+    useMemo(() => buildHighlightScene(feature.geometry), [feature.geometry]),
+  );
+  useKeepInView(feature.geometry, isFramed);
 
-  const isMissing = features !== undefined && !feature;
-  useEffect(() => {
-    if (isMissing) map.closePanel();
-  }, [map, isMissing]);
-
-  if (!feature) return null;
   return (
     <Sheet
-      title={feature.name}
+      title={getFeatureTitle(feature)}
       subtitle={joinDetails(
-        author && getMemberName(author),
-        format(feature.updatedAt, 'MMM d, HH:mm'),
+        getFeatureCategory(feature).shortName,
+        authorName,
+        formatTime(feature.updatedAt),
       )}
+      leading={<FeatureIcon feature={feature} />}
       onClose={map.closePanel}
+      footer={
+        <FeatureActions
+          feature={feature}
+          openFeature={(featureId) => map.openPanel(<FeatureSheet featureId={featureId} />)}
+        />
+      }
     >
-      {feature.geometry.type === 'Point' ? (
-        <Text variant="statValue">
-          {formatCoordinates(feature.geometry.coordinates, coordinateFormat)}
-        </Text>
-      ) : (
-        <StatRow stats={buildStats(feature, unitSystem)} />
-      )}
+      <FeatureStats feature={feature} />
+      {feature.notes !== '' && <Text numberOfLines={MAX_NOTES_LINE_COUNT}>{feature.notes}</Text>}
       <Row gap="sm" wrap>
         <FeatureSyncBadge feature={feature} />
+        <AlertBadge alertRadiusM={feature.alertRadiusM} />
       </Row>
+      {readOnlyReason && <Notice icon={Lock} message={READ_ONLY_MESSAGES[readOnlyReason]} />}
     </Sheet>
   );
+}
+
+/** The selected feature of the open map. It closes when the feature is deleted. */
+export function FeatureSheet({ featureId, isFramed = false }: FeatureSheetProps): ReactNode {
+  const feature = useFeature(featureId);
+  useClosePanelWhen(feature === null);
+  return feature && <FeatureSummary feature={feature} isFramed={isFramed} />;
 }

@@ -1,43 +1,46 @@
-import { isFixCurrent } from '@wildland/core/location/locationFix';
-import { getNextName } from '@wildland/core/model/featureNames';
+import type { Placement } from '@wildland/core/editing/draft';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
-import { useRuntime } from '../../runtime/useRuntime';
 import { useFeedback } from '../../ui/feedback/useFeedback';
-import { useOwnFix } from '../location/useOwnFix';
-import { useFeatures } from '../map/useFeatures';
 import { useMap } from '../map/useMap';
 import { useMapContent } from '../map/useMapContent';
+import { useCreateFeature } from './useCreateFeature';
+import { useGetGpsPlacement } from './useGetGpsPlacement';
+import { buildUpdates, useUndoSnackbar } from './useUndoSnackbar';
 
-/** Returns a function that saves a waypoint at the GPS position or, without one, the map's center. */
-export function useMarkWaypoint(): () => void {
-  const { features: repository, clock } = useRuntime();
-  const { runSave, showSnackbar } = useFeedback();
-  const { incidentId } = useMapContent();
-  const features = useFeatures(incidentId) ?? [];
+type NamedPlacement = Placement & { name?: string };
+
+/** Returns a function that saves a waypoint, by default at the GPS position or else the map's center. */
+export function useMarkWaypoint(): (placement?: NamedPlacement) => void {
   const map = useMap();
-  const fix = useOwnFix();
+  const { runSave } = useFeedback();
+  const { incidentId } = useMapContent();
+  const createFeature = useCreateFeature();
+  const getGpsPlacement = useGetGpsPlacement();
+  const showUndoSnackbar = useUndoSnackbar();
 
-  return () =>
-    runSave(async () => {
-      const hasCurrentFix = fix !== null && isFixCurrent(fix, clock.getTimeMs());
-      const waypoint = await repository.createFeature(incidentId, {
-        name: getNextName(
-          'Waypoint ',
-          features.map(({ name }) => name),
-        ),
-        geometry: {
-          type: 'Point',
-          coordinates: hasCurrentFix ? fix.position : map.state.getState().camera.center,
-        },
-        captureMethod: hasCurrentFix ? 'gps' : 'drawn',
-      });
-      showSnackbar({
-        icon: MapPinCheck,
-        message: `${waypoint.name} saved at ${hasCurrentFix ? 'your position' : 'the map center'}`,
-        action: {
-          label: 'Undo',
-          onPress: () => runSave(() => repository.updateFeature(waypoint, { deleted: true })),
-        },
-      });
+  async function saveWaypoint(
+    { position, ...fields }: NamedPlacement,
+    outcomeText: string,
+  ): Promise<void> {
+    const waypoint = await createFeature(incidentId, {
+      ...fields,
+      geometry: { type: 'Point', coordinates: position },
+    });
+    showUndoSnackbar({
+      icon: MapPinCheck,
+      message: `${waypoint.name} ${outcomeText}`,
+      undoEdits: buildUpdates([waypoint], { deleted: true }),
+    });
+  }
+
+  return (placement) =>
+    runSave(() => {
+      if (placement) return saveWaypoint(placement, 'saved');
+      const gpsPlacement = getGpsPlacement();
+      if (gpsPlacement) return saveWaypoint(gpsPlacement, 'saved at your position');
+      return saveWaypoint(
+        { position: map.state.getState().camera.center, captureMethod: 'drawn' },
+        'saved at the map center',
+      );
     });
 }

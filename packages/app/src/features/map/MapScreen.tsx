@@ -3,6 +3,7 @@ import { Column } from '../../ui/layout';
 import { ThemedStatusBar } from '../../ui/Screen';
 import { PositionReadout } from '../coordinates/PositionReadout';
 import { FeatureLayers } from '../editor/FeatureLayers';
+import { HiddenFeaturesBanner } from '../editor/HiddenFeaturesBanner';
 import { useCurrentIncident } from '../incidents/useIncidents';
 import { BaseMapLayers } from '../layers/BaseMapLayers';
 import { MapAttribution } from '../layers/MapAttribution';
@@ -35,6 +36,7 @@ export function MapScreen(): ReactNode {
           <>
             <OfflineBanner />
             <TileErrorBanner />
+            <HiddenFeaturesBanner />
           </>
         }
         captions={

@@ -1,5 +1,6 @@
 import type { IconComponent } from '../../ui/Icon';
 import type { ColorName } from '../../ui/themes';
+import { FEATURE_LIST_ACTION, useMeasureAction } from '../editor/useEditorActions';
 
 export interface MapAction {
   label: string;
@@ -11,5 +12,5 @@ export interface MapAction {
 
 /** The actions that the toolbar's More button reveals. */
 export function useMoreActions(): MapAction[] {
-  return [];
+  return [useMeasureAction(), FEATURE_LIST_ACTION];
 }

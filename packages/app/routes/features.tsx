@@ -1,0 +1,1 @@
+export { FeatureListScreen as default } from '../src/features/editor/list/FeatureListScreen';

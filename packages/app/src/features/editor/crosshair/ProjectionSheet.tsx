@@ -1,0 +1,117 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import type { Placement } from '@wildland/core/editing/draft';
+import { getProjectedPosition, projectionSchema } from '@wildland/core/editing/projection';
+import type { Position } from '@wildland/core/model/geometry';
+import { useState, type ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useRuntime } from '../../../runtime/useRuntime';
+import { useSetting } from '../../../runtime/useSetting';
+import { Button } from '../../../ui/Button';
+import { FormTextField } from '../../../ui/FormTextField';
+import { Column, Row } from '../../../ui/layout';
+import { ModalSheet } from '../../../ui/ModalSheet';
+import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { northReferenceSetting, unitSystemSetting } from '../../settings/displaySettings';
+import { LabeledControl } from '../LabeledControl';
+
+const SEGMENTS_WIDTH = 176;
+
+const NORTH_OPTIONS = [
+  { value: 'true', label: 'True' },
+  { value: 'magnetic', label: 'Mag' },
+] as const;
+
+const DISTANCE_UNITS = { us: ['ch', 'ft', 'mi'], metric: ['m', 'km'] } as const;
+
+export interface ProjectionOrigin {
+  label: string;
+  value: Position;
+}
+
+interface ProjectionSheetProps {
+  /** The first is the default. */
+  origins: ProjectionOrigin[];
+  onPlace: (placement: Placement) => void;
+  onClose: () => void;
+}
+
+export function ProjectionSheet({ origins, onPlace, onClose }: ProjectionSheetProps): ReactNode {
+  const { clock } = useRuntime();
+  const [unitSystem] = useSetting(unitSystemSetting);
+  const [northReference] = useSetting(northReferenceSetting);
+  const [origin, setOrigin] = useState(origins[0]?.value ?? null);
+  const { control, handleSubmit } = useForm({
+    resolver: valibotResolver(projectionSchema),
+    defaultValues: {
+      bearingDeg: '',
+      northReference,
+      distance: '',
+      distanceUnit: DISTANCE_UNITS[unitSystem][0],
+    },
+  });
+  const north = useController({ control, name: 'northReference' }).field;
+  const unit = useController({ control, name: 'distanceUnit' }).field;
+
+  const submitForm = handleSubmit((projection) => {
+    if (!origin) return;
+    onPlace({
+      position: getProjectedPosition(origin, projection, clock.getTimeMs()),
+      captureMethod: 'projected',
+    });
+  });
+
+  return (
+    <ModalSheet
+      title="Bearing and distance"
+      onClose={onClose}
+      footer={
+        <Button label="Use this position" variant="accent" onPress={() => void submitForm()} />
+      }
+    >
+      <LabeledControl label="From">
+        <SegmentedControl label="From" options={origins} value={origin} onChange={setOrigin} />
+      </LabeledControl>
+      <Row gap="sm" align="flex-start">
+        <Column grow>
+          <FormTextField
+            control={control}
+            name="bearingDeg"
+            label="Bearing"
+            placeholder="0–360°"
+            inputMode="decimal"
+            variant="statValue"
+            maxLength={6}
+          />
+        </Column>
+        <LabeledControl label="North" width={SEGMENTS_WIDTH}>
+          <SegmentedControl
+            label="North"
+            options={NORTH_OPTIONS}
+            value={north.value}
+            onChange={north.onChange}
+          />
+        </LabeledControl>
+      </Row>
+      <Row gap="sm" align="flex-start">
+        <Column grow>
+          <FormTextField
+            control={control}
+            name="distance"
+            label="Distance"
+            inputMode="decimal"
+            variant="statValue"
+            maxLength={9}
+          />
+        </Column>
+        <LabeledControl label="Unit" width={SEGMENTS_WIDTH}>
+          <SegmentedControl
+            label="Unit"
+            options={DISTANCE_UNITS[unitSystem].map((value) => ({ value, label: value }))}
+            value={unit.value}
+            onChange={unit.onChange}
+          />
+        </LabeledControl>
+      </Row>
+    </ModalSheet>
+  );
+}

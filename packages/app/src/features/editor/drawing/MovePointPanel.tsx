@@ -1,0 +1,50 @@
+import type { Placement } from '@wildland/core/editing/draft';
+import type { Feature } from '@wildland/core/model/feature';
+import { getFeatureTitle } from '@wildland/core/model/featureNames';
+import type { Position } from '@wildland/core/model/geometry';
+import Move from 'lucide-react-native/icons/move';
+import { useEffect, type ReactNode } from 'react';
+import { useRuntime } from '../../../runtime/useRuntime';
+import { useMap } from '../../map/useMap';
+import { FeatureIcon } from '../../symbols/FeatureIcon';
+import { useCrosshair } from '../crosshair/useCrosshair';
+import { buildUpdates, useUndoSnackbar } from '../useUndoSnackbar';
+import { PointPanel } from './PointPanel';
+
+interface MovePointPanelProps {
+  feature: Feature;
+  position: Position;
+  onClose: () => void;
+}
+
+export function MovePointPanel({ feature, position, onClose }: MovePointPanelProps): ReactNode {
+  const { features } = useRuntime();
+  const map = useMap();
+  const crosshair = useCrosshair();
+  const showUndoSnackbar = useUndoSnackbar();
+  useEffect(() => crosshair.aimAt(position), [crosshair, position]);
+
+  async function savePlacement(placement: Placement): Promise<void> {
+    const movedFeature = await features.updateFeature(feature, {
+      geometry: { type: 'Point', coordinates: placement.position },
+      captureMethod: placement.captureMethod,
+    });
+    const { geometry, captureMethod } = feature;
+    map.closePanel();
+    showUndoSnackbar({
+      icon: Move,
+      message: `${getFeatureTitle(feature)} moved`,
+      undoEdits: buildUpdates([movedFeature], { geometry, captureMethod }),
+    });
+  }
+
+  return (
+    <PointPanel
+      title={getFeatureTitle(feature)}
+      leading={<FeatureIcon feature={feature} />}
+      origin={position}
+      savePlacement={savePlacement}
+      onClose={onClose}
+    />
+  );
+}

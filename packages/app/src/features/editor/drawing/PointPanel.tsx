@@ -1,0 +1,78 @@
+import { formatCoordinates } from '@wildland/core/coordinates/formatCoordinates';
+import type { Placement } from '@wildland/core/editing/draft';
+import type { Position } from '@wildland/core/model/geometry';
+import ArrowDownToDot from 'lucide-react-native/icons/arrow-down-to-dot';
+import type { ReactNode } from 'react';
+import { useSetting } from '../../../runtime/useSetting';
+import { Button } from '../../../ui/Button';
+import { Sheet, type SheetProps } from '../../../ui/Sheet';
+import { Text } from '../../../ui/Text';
+import { useMapEvent, useMapState } from '../../map/useMap';
+import { coordinateFormatSetting } from '../../settings/displaySettings';
+import { Crosshair } from '../crosshair/Crosshair';
+import { ToolRow } from '../crosshair/ToolRow';
+import { getCrosshairPosition, useCrosshair } from '../crosshair/useCrosshair';
+import { usePlacementTools } from '../crosshair/usePlacementTools';
+import { useCloseWhenReadOnly } from '../usePanelGuards';
+import { useExclusiveSave } from '../useExclusiveSave';
+import { useGetGpsPlacement } from '../useGetGpsPlacement';
+import { useMeasurementFormat } from '../useMeasurementFormat';
+
+interface PointPanelProps extends Pick<SheetProps, 'title' | 'leading' | 'onClose'> {
+  /** The current position of a point that is being moved. */
+  origin?: Position;
+  savePlacement: (placement: Placement) => Promise<void>;
+}
+
+function CrosshairCoordinates(): ReactNode {
+  const [format] = useSetting(coordinateFormatSetting);
+  const text = useMapState((state) => formatCoordinates(getCrosshairPosition(state), format));
+  return <Text variant="statValue">{text}</Text>;
+}
+
+/** Asks for one position, and saves it at once. */
+export function PointPanel({ origin, savePlacement, ...sheetProps }: PointPanelProps): ReactNode {
+  const crosshair = useCrosshair();
+  const getGpsPlacement = useGetGpsPlacement();
+  const { formatSegment } = useMeasurementFormat();
+  const runSave = useExclusiveSave();
+  const placePoint = (placement: Placement): void => runSave(() => savePlacement(placement));
+  const placeByHand = (position: Position): void =>
+    placePoint({ position, captureMethod: 'drawn' });
+  const { placementTools, placementSheet } = usePlacementTools(placePoint, origin);
+  useMapEvent('press', placeByHand);
+  useMapEvent('longPress', placeByHand);
+  useCloseWhenReadOnly();
+
+  function formatLabel(position: Position): string | undefined {
+    if (origin) return formatSegment(origin, position);
+    const ownPosition = getGpsPlacement()?.position;
+    const segmentText = ownPosition && formatSegment(ownPosition, position);
+    return segmentText && `${segmentText} from you`;
+  }
+
+  const footer = (
+    <>
+      <ToolRow tools={placementTools} />
+      <Button
+        label="Place here"
+        icon={ArrowDownToDot}
+        variant="accent"
+        onPress={() => placeByHand(crosshair.getPosition())}
+      />
+    </>
+  );
+  return (
+    <>
+      <Crosshair
+        neighbors={origin && [origin]}
+        formatLabel={formatLabel}
+        onDrop={origin && placeByHand}
+      />
+      <Sheet {...sheetProps} subtitle="Move the map, or tap the spot" footer={footer}>
+        <CrosshairCoordinates />
+      </Sheet>
+      {placementSheet}
+    </>
+  );
+}

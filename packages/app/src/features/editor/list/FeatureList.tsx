@@ -1,0 +1,163 @@
+import { FlashList } from '@shopify/flash-list';
+import {
+  filterFeatures,
+  getFeatureDistanceM,
+  NO_FILTER,
+  sortFeatures,
+  type FeatureFilter,
+} from '@wildland/core/editing/featureQuery';
+import type { Feature } from '@wildland/core/model/feature';
+import { getFeatureCategory } from '@wildland/core/model/featureCategory';
+import { formatCount, formatQuantity } from '@wildland/core/units/quantities';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSetting } from '../../../runtime/useSetting';
+import { Chip } from '../../../ui/Chip';
+import { EmptyState } from '../../../ui/EmptyState';
+import { joinDetails } from '../../../ui/joinDetails';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { RADIUS, SPACING } from '../../../ui/tokens';
+import { createStyles } from '../../../ui/useTheme';
+import { useMap } from '../../map/useMap';
+import { featureOrderSetting } from '../editorSettings';
+import { FeatureRow } from '../FeatureRow';
+import { useFormatTime } from '../useFeature';
+import { useGetGpsPlacement } from '../useGetGpsPlacement';
+import { useHiddenCategories } from '../useHiddenCategories';
+import { useMeasurementFormat } from '../useMeasurementFormat';
+import { useShowFeature } from '../useShowFeature';
+import { FeatureTotals } from './FeatureTotals';
+import { FilterBar } from './FilterBar';
+import { OrderChip } from './OrderChip';
+
+interface FeatureListProps {
+  features: Feature[];
+  /** Null outside selection mode. */
+  selectedIds: Set<string> | null;
+  onSelectionChange: (selectedIds: Set<string>) => void;
+}
+
+export function FeatureList({
+  features,
+  selectedIds,
+  onSelectionChange,
+}: FeatureListProps): ReactNode {
+  const styles = useStyles();
+  const map = useMap();
+  const showFeature = useShowFeature();
+  const formatTime = useFormatTime();
+  const { getLength } = useMeasurementFormat();
+  const [hiddenCodes] = useHiddenCategories();
+  const [order] = useSetting(featureOrderSetting);
+  const [filter, setFilter] = useState<FeatureFilter>(NO_FILTER);
+  // The origin is fixed when the list opens, so that rows do not swap under a finger.
+  const [gpsPlacement] = useState(useGetGpsPlacement());
+  const [origin] = useState(gpsPlacement?.position ?? map.state.getState().camera.center);
+
+  const deferredFilter = useDeferredValue(filter);
+  const sortedFeatures = useMemo(
+    () => sortFeatures(features, order, origin),
+    [features, order, origin],
+  );
+  const matches = useMemo(
+    () => filterFeatures(sortedFeatures, deferredFilter),
+    [sortedFeatures, deferredFilter],
+  );
+
+  function toggleFeature({ id }: Feature): void {
+    const newIds = new Set(selectedIds);
+    if (!newIds.delete(id)) newIds.add(id);
+    onSelectionChange(newIds);
+  }
+
+  function renderRow({ item: feature, index }: { item: Feature; index: number }): ReactElement {
+    return (
+      <View
+        style={[
+          styles.row,
+          index === 0 && styles.firstRow,
+          index === matches.length - 1 && styles.lastRow,
+        ]}
+      >
+        <FeatureRow
+          feature={feature}
+          value={
+            order === 'nearest'
+              ? formatQuantity(getLength(getFeatureDistanceM(feature, origin)))
+              : formatTime(feature.updatedAt, { isShort: true })
+          }
+          isHidden={hiddenCodes.includes(getFeatureCategory(feature).code)}
+          isChecked={selectedIds?.has(feature.id)}
+          onPress={() => (selectedIds ? toggleFeature(feature) : showFeature(feature))}
+        />
+      </View>
+    );
+  }
+
+  const areAllSelected = matches.every(({ id }) => selectedIds?.has(id));
+  const header = (
+    <Column gap="sm" style={styles.header}>
+      <FeatureTotals features={matches} />
+      <Row gap="sm" justify="space-between">
+        <Text variant="sectionLabel" color="textMuted">
+          {joinDetails(
+            formatCount(matches.length, 'feature'),
+            order === 'nearest' && `from ${gpsPlacement ? 'you' : 'map center'}`,
+          )}
+        </Text>
+        {selectedIds ? (
+          <Chip
+            label={areAllSelected ? 'Select none' : 'Select all'}
+            onPress={() =>
+              onSelectionChange(new Set(areAllSelected ? [] : matches.map(({ id }) => id)))
+            }
+          />
+        ) : (
+          <OrderChip />
+        )}
+      </Row>
+    </Column>
+  );
+
+  return (
+    <>
+      <FilterBar features={features} filter={filter} onChange={setFilter} />
+      <FlashList
+        data={matches}
+        renderItem={renderRow}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={matches.length > 0 ? header : null}
+        ListEmptyComponent={
+          <EmptyState
+            isCompact
+            icon={SearchX}
+            title="No features match"
+            action={{ label: 'Show all features', onPress: () => setFilter(NO_FILTER) }}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  content: { paddingBottom: SPACING.lg },
+  header: { paddingBottom: SPACING.sm },
+  row: {
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+}));

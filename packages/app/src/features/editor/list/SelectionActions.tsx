@@ -1,0 +1,109 @@
+import { canEditFeature } from '@wildland/core/access/roles';
+import type { Feature } from '@wildland/core/model/feature';
+import { formatFeatureSet } from '@wildland/core/model/featureNames';
+import { formatNumber } from '@wildland/core/units/quantities';
+import Flame from 'lucide-react-native/icons/flame';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import type { FeatureEdit } from '../../../data/FeatureRepository';
+import { useRuntime } from '../../../runtime/useRuntime';
+import { Button } from '../../../ui/Button';
+import { Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { useIncidents } from '../../incidents/useIncidents';
+import { READ_ONLY_MESSAGES, useMapContent } from '../../map/useMapContent';
+import { ActionMenu } from '../sheet/ActionMenu';
+import { useDeleteFeatures } from '../useDeleteFeatures';
+import { useExclusiveSave } from '../useExclusiveSave';
+import { buildUpdates, useUndoSnackbar } from '../useUndoSnackbar';
+
+/** On a read-only map, features can be copied to another map but not moved. */
+export function SelectionActions({
+  features,
+  onFinish,
+}: {
+  features: Feature[];
+  onFinish: () => void;
+}): ReactNode {
+  const { features: repository } = useRuntime();
+  const { incidentId, readOnlyReason } = useMapContent();
+  const deleteFeatures = useDeleteFeatures();
+  const showUndoSnackbar = useUndoSnackbar();
+  const runSave = useExclusiveSave();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isReadOnly = readOnlyReason !== null;
+  const isEmpty = features.length === 0;
+  const transferLabel = isReadOnly ? 'Copy' : 'Move';
+
+  const destinations = [
+    ...(useIncidents() ?? [])
+      .filter(canEditFeature)
+      .map(({ id, name }) => ({ id, label: name, icon: Flame })),
+    { id: null, label: 'My map', icon: MapPinned },
+  ].filter(({ id }) => id !== incidentId);
+
+  // A feature's id is bound to its map, so a move creates a copy and deletes the original.
+  async function transferFeatures(
+    destinationId: string | null,
+    destinationName: string,
+  ): Promise<void> {
+    const creations = features.map((feature): FeatureEdit => ({
+      type: 'create',
+      incidentId: destinationId,
+      feature,
+    }));
+    const results = await repository.saveEdits([
+      ...creations,
+      ...buildUpdates(isReadOnly ? [] : features, { deleted: true }),
+    ]);
+    onFinish();
+    showUndoSnackbar({
+      icon: FolderInput,
+      message: `${formatFeatureSet(features)} ${isReadOnly ? 'copied' : 'moved'} to ${destinationName}`,
+      undoEdits: results.flatMap((feature) =>
+        buildUpdates([feature], { deleted: !feature.deleted }),
+      ),
+    });
+  }
+
+  return (
+    <>
+      <Text aria-live="polite" variant="label" color="textMuted" align="center">
+        {formatNumber(features.length)} selected
+        {readOnlyReason && `\n${READ_ONLY_MESSAGES[readOnlyReason]}`}
+      </Text>
+      <Row gap="sm" wrap>
+        <Button
+          label={transferLabel}
+          icon={FolderInput}
+          variant="secondary"
+          grow
+          disabled={isEmpty || destinations.length === 0}
+          onPress={() => setIsMenuOpen(true)}
+        />
+        <Button
+          label="Delete"
+          icon={Trash}
+          variant="dangerMuted"
+          grow
+          disabled={isEmpty || isReadOnly}
+          onPress={() => deleteFeatures(features, onFinish)}
+        />
+      </Row>
+      {isMenuOpen && (
+        <ActionMenu
+          title={`${transferLabel} to`}
+          subtitle={formatFeatureSet(features)}
+          actions={destinations.map(({ id, label, icon }) => ({
+            label,
+            icon,
+            onPress: () => runSave(() => transferFeatures(id, label)),
+          }))}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import { formatQuantity, getDistanceQuantity } from '@wildland/core/units/quantities';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactNode } from 'react';
+import { useSetting } from '../../../runtime/useSetting';
+import { Badge } from '../../../ui/Badge';
+import { unitSystemSetting } from '../../settings/displaySettings';
+
+export function AlertBadge({ alertRadiusM }: { alertRadiusM: number | null }): ReactNode {
+  const [unitSystem] = useSetting(unitSystemSetting);
+  if (alertRadiusM === null) return <Badge icon={BellOff} label="No alert" />;
+  const label =
+    alertRadiusM === 0
+      ? 'Alert on entry'
+      : `Alert at ${formatQuantity(getDistanceQuantity(alertRadiusM, unitSystem))}`;
+  return <Badge icon={Bell} tone="warning" label={label} />;
+}

@@ -1,0 +1,106 @@
+import { getFeatureKind, type Feature } from '@wildland/core/model/feature';
+import { getFeatureTitle } from '@wildland/core/model/featureNames';
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Info from 'lucide-react-native/icons/info';
+import Move from 'lucide-react-native/icons/move';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Scissors from 'lucide-react-native/icons/scissors';
+import SplinePointer from 'lucide-react-native/icons/spline-pointer';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../../ui/Button';
+import { IconButton } from '../../../ui/IconButton';
+import { Row } from '../../../ui/layout';
+import type { MapAction } from '../../map/moreActions';
+import { useMap } from '../../map/useMap';
+import { useMapContent } from '../../map/useMapContent';
+import { MovePointPanel } from '../drawing/MovePointPanel';
+import { useDrawingActions } from '../drawing/useDrawing';
+import { SplitPanel } from '../split/SplitPanel';
+import { useDeleteFeatures } from '../useDeleteFeatures';
+import { ActionMenu } from './ActionMenu';
+import { SymbolShortcuts } from './SymbolShortcuts';
+
+interface FeatureActionsProps {
+  feature: Feature;
+  /** Returns from a tool to the sheet of a feature. */
+  openFeature: (featureId: string) => void;
+}
+
+export function FeatureActions({ feature, openFeature }: FeatureActionsProps): ReactNode {
+  const { id, geometry } = feature;
+  const map = useMap();
+  const isReadOnly = useMapContent().readOnlyReason !== null;
+  const { startDrawing } = useDrawingActions();
+  const deleteFeatures = useDeleteFeatures();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  const openEditor = (): void => router.push(`/feature/${id}`);
+  const startSplit = (): void =>
+    map.openPanel(<SplitPanel featureId={id} openFeature={openFeature} />);
+
+  const geometryActions: MapAction[] = [
+    geometry.type === 'Point'
+      ? {
+          label: 'Move',
+          icon: Move,
+          onPress: () =>
+            map.openPanel(
+              <MovePointPanel
+                feature={feature}
+                position={geometry.coordinates}
+                onClose={() => openFeature(id)}
+              />,
+            ),
+        }
+      : {
+          label: 'Move or reshape',
+          icon: SplinePointer,
+          onPress: () =>
+            startDrawing({ purpose: 'reshape', original: feature }, feature.symbolCode),
+        },
+  ];
+  if (getFeatureKind(feature) === 'line')
+    geometryActions.push({ label: 'Split line', icon: Scissors, onPress: startSplit });
+
+  const menuActions: MapAction[] = [
+    ...geometryActions.map((action) => ({ ...action, disabled: isReadOnly })),
+    { label: 'Details', icon: Info, onPress: openEditor },
+    {
+      label: 'Delete',
+      icon: Trash,
+      color: 'danger',
+      disabled: isReadOnly,
+      onPress: () => deleteFeatures([feature]),
+    },
+  ];
+
+  return (
+    <>
+      {!isReadOnly && <SymbolShortcuts feature={feature} onSplit={startSplit} />}
+      <Row gap="sm">
+        <Button
+          label="Edit"
+          icon={Pencil}
+          variant="secondary"
+          disabled={isReadOnly}
+          onPress={openEditor}
+        />
+        <IconButton
+          label="More actions"
+          icon={Ellipsis}
+          variant="square"
+          onPress={() => setIsMenuOpen(true)}
+        />
+      </Row>
+      {isMenuOpen && (
+        <ActionMenu
+          title={getFeatureTitle(feature)}
+          actions={menuActions}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { formatCoordinates } from '@wildland/core/coordinates/formatCoordinates';
+import { getAreaM2, getLengthM } from '@wildland/core/geo/measurements';
+import { getDistanceM } from '@wildland/core/geo/sphere';
+import { isFixCurrent } from '@wildland/core/location/locationFix';
+import { getFeatureKind, type NewFeature } from '@wildland/core/model/feature';
+import type { Position } from '@wildland/core/model/geometry';
+import { SECOND_MS } from '@wildland/core/time/durations';
+import { formatNumber } from '@wildland/core/units/quantities';
+import type { ReactNode } from 'react';
+import { useNowMs } from '../../../runtime/useNowMs';
+import { useSetting } from '../../../runtime/useSetting';
+import { StatRow, type Stat } from '../../../ui/StatRow';
+import { Text } from '../../../ui/Text';
+import { useOwnFix } from '../../location/useOwnFix';
+import { coordinateFormatSetting } from '../../settings/displaySettings';
+import { SelfIntersectionNotice } from '../SelfIntersectionNotice';
+import { useMeasurementFormat } from '../useMeasurementFormat';
+
+function PointStats({ position }: { position: Position }): ReactNode {
+  const [coordinateFormat] = useSetting(coordinateFormatSetting);
+  const { getLength, getBearing } = useMeasurementFormat();
+  const fix = useOwnFix();
+  const nowMs = useNowMs(10 * SECOND_MS);
+
+  const stats: Stat[] = [];
+  if (fix && isFixCurrent(fix, nowMs)) {
+    const distanceM = getDistanceM(fix.position, position);
+    stats.push({ label: 'From you', ...getLength(distanceM) });
+    if (distanceM > fix.accuracyM)
+      stats.push({ label: 'Bearing', ...getBearing(fix.position, position) });
+  }
+  return (
+    <>
+      <Text variant="statValue" selectable>
+        {formatCoordinates(position, coordinateFormat)}
+      </Text>
+      {stats.length > 0 && <StatRow stats={stats} />}
+    </>
+  );
+}
+
+function LineStats({ feature: { geometry, symbolCode } }: { feature: NewFeature }): ReactNode {
+  const { getLength } = useMeasurementFormat();
+  return <StatRow stats={[{ label: 'Length', ...getLength(getLengthM(geometry), symbolCode) }]} />;
+}
+
+function PolygonStats({ feature: { geometry } }: { feature: NewFeature }): ReactNode {
+  const { getArea, getLength } = useMeasurementFormat();
+  return (
+    <>
+      <StatRow
+        stats={[
+          { label: 'Area', ...getArea(getAreaM2(geometry)) },
+          { label: 'Perimeter', ...getLength(getLengthM(geometry)) },
+        ]}
+      />
+      <SelfIntersectionNotice geometry={geometry} />
+    </>
+  );
+}
+
+/** The position of a point, the length of a line or the area of a polygon. */
+export function FeatureStats({ feature }: { feature: NewFeature }): ReactNode {
+  const { geometry } = feature;
+  if (geometry.type === 'Point') return <PointStats position={geometry.coordinates} />;
+  if (geometry.type === 'MultiPoint')
+    return (
+      <StatRow
+        stats={[{ label: 'Points', value: formatNumber(geometry.coordinates.length), unit: '' }]}
+      />
+    );
+  return getFeatureKind(feature) === 'line' ? (
+    <LineStats feature={feature} />
+  ) : (
+    <PolygonStats feature={feature} />
+  );
+}

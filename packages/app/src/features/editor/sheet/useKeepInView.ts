@@ -1,0 +1,45 @@
+import { getBounds } from '@wildland/core/geo/bounds';
+import {
+  getCenterForOffset,
+  getPositionAtOffset,
+  getScreenOffset,
+  getUncoveredCenter,
+  isUncovered,
+} from '@wildland/core/geo/camera';
+import { getNearestPoint } from '@wildland/core/geo/nearestPoint';
+import type { Geometry } from '@wildland/core/model/geometry';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import type { SheetInsets } from '../../../ui/Sheet';
+import { getUncoveredViewport } from '../../map/useCameraRequests';
+import { useMap, useMapEvent, useMapState } from '../../map/useMap';
+
+/** Keeps `geometry` clear of the sheet as its height changes, until the user moves the map. */
+export function useKeepInView(geometry: Geometry, isFramed: boolean): void {
+  const map = useMap();
+  const { left, bottom } = useMapState((state) => state.sheetInsets);
+  const hasUserMovedRef = useRef(false);
+  useMapEvent('gesture', () => {
+    hasUserMovedRef.current = true;
+  });
+
+  const revealGeometry = useEffectEvent((sheetInsets: SheetInsets) => {
+    const { camera, size } = map.state.getState();
+    if (!size || hasUserMovedRef.current) return;
+    if (isFramed) {
+      map.showBounds(getBounds(geometry));
+      return;
+    }
+    const viewport = getUncoveredViewport(size, sheetInsets);
+    const center = getUncoveredCenter(viewport);
+    const position = getNearestPoint(geometry, getPositionAtOffset(camera, center));
+    const offset = getScreenOffset(camera, position);
+    // The edge of a polygon that was pressed on the inside can be miles off the screen.
+    const isOnScreen = Math.abs(offset.x) < size.width / 2 && Math.abs(offset.y) < size.height / 2;
+    if (isOnScreen && !isUncovered(viewport, offset))
+      map.moveCamera({ center: getCenterForOffset(camera, position, center) });
+  });
+
+  useEffect(() => {
+    if (left + bottom > 0) revealGeometry({ left, bottom });
+  }, [left, bottom]);
+}

@@ -1,0 +1,42 @@
+import type { Page } from '@playwright/test';
+import { fillField, pressControl } from './actions';
+
+type PagePoint = [x: number, y: number];
+
+export async function tapMap(page: Page, ...points: PagePoint[]) {
+  for (const point of points) await page.mouse.click(...point);
+}
+
+/** Pauses before the release, so that a dragged map does not glide on. */
+export async function dragMouse(page: Page, from: PagePoint, to: PagePoint) {
+  await page.mouse.move(...from);
+  await page.mouse.down();
+  await page.mouse.move(...to, { steps: 2 });
+  await page.waitForTimeout(200);
+  await page.mouse.up();
+}
+
+/** Selects a feature on the map, through the feature list. */
+export async function openFeature(page: Page, name: string) {
+  await pressControl(page, 'More');
+  await pressControl(page, 'Features');
+  await fillField(page, 'Search names and notes', name);
+  await page.getByRole('button', { name }).first().click();
+}
+
+async function getMapPoint(page: Page, xFraction: number, yFraction: number): Promise<PagePoint> {
+  const box = await page.getByTestId('map-canvas').boundingBox();
+  if (!box) throw new Error('The map is not visible');
+  return [box.x + box.width * xFraction, box.y + box.height * yFraction];
+}
+
+/** Drags the map by `x` and `y` points, from a spot that no sheet covers. */
+export async function panMap(page: Page, x: number, y: number) {
+  const from = await getMapPoint(page, 0.7, 0.2);
+  await dragMouse(page, from, [from[0] + x, from[1] + y]);
+}
+
+/** Taps the center of the area that the controls leave uncovered, where a map frames its features. */
+export async function tapFramedPoint(page: Page) {
+  await tapMap(page, await getMapPoint(page, 0.5, 0.435));
+}
