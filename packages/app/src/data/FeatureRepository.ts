@@ -1,17 +1,8 @@
-import {
-  buildFeatureFields,
-  featureFieldsSchema,
-  type Feature,
-  type FeatureFields,
-  type NewFeature,
-} from '@wildland/core/model/feature';
+import type { Feature, FeatureFields, NewFeature } from '@wildland/core/model/feature';
 import { getChangedFields } from '@wildland/core/sync/merge';
-import * as v from 'valibot';
 import { featureCollection } from './collections';
-import type { WriteBatch } from './database/WriteBatch';
-import { buildChangeHeader, type RepositoryContext } from './repositoryContext';
-
-const partialFieldsSchema = v.partial(featureFieldsSchema);
+import { addCreation, addUpdate } from './featureWrites';
+import type { RepositoryContext } from './repositoryContext';
 
 interface FeatureCreation {
   type: 'create';
@@ -34,7 +25,7 @@ export class FeatureRepository {
 
   createFeature(incidentId: string | null, feature: NewFeature): Promise<Feature> {
     return this.context.documents.writeBatch((batch) =>
-      this.addCreation(batch, { type: 'create', incidentId, feature }),
+      addCreation(this.context, batch, { incidentId, feature }),
     );
   }
 
@@ -51,64 +42,15 @@ export class FeatureRepository {
     return documents.writeBatch(async (batch) => {
       const featuresById = await documents.readDocumentsById(featureCollection, updatedIds);
       return edits.map((edit) => {
-        if (edit.type === 'create') return this.addCreation(batch, edit);
-        const feature = this.addUpdate(batch, edit, featuresById.get(edit.original.id));
+        if (edit.type === 'create') return addCreation(this.context, batch, edit);
+        const { original } = edit;
+        const current = featuresById.get(original.id) ?? original;
+        const fields = getChangedFields<FeatureFields>(original, edit.fields);
+        if (Object.keys(fields).length === 0) return current;
+        const feature = addUpdate(this.context, batch, { original, current, fields });
         featuresById.set(feature.id, feature);
         return feature;
       });
     });
-  }
-
-  private addCreation(batch: WriteBatch, creation: FeatureCreation): Feature {
-    const { outbox, session, generateId } = this.context;
-    const { incidentId } = creation;
-    const header = buildChangeHeader(this.context);
-    const fields = v.parse(
-      featureFieldsSchema,
-      buildFeatureFields(creation.feature, header.updatedAt),
-    );
-    const feature: Feature = {
-      ...fields,
-      id: generateId(),
-      incidentId,
-      authorId: session.state.getState().account?.userId ?? null,
-      version: 0,
-      updatedAt: header.updatedAt,
-      localChangeIds: [header.changeId],
-    };
-    batch.putDocument(featureCollection, feature);
-    outbox.appendChange(batch, {
-      type: 'feature',
-      ...header,
-      featureId: feature.id,
-      incidentId,
-      fields,
-    });
-    return feature;
-  }
-
-  private addUpdate(batch: WriteBatch, update: FeatureUpdate, current = update.original): Feature {
-    const changedFields = getChangedFields<FeatureFields>(update.original, update.fields);
-    if (Object.keys(changedFields).length === 0) return current;
-
-    // Every edit writes `deleted`, so the per-field merge also decides an edit against a delete.
-    const fields = { deleted: false, ...v.parse(partialFieldsSchema, changedFields) };
-    const header = buildChangeHeader(this.context, update.original);
-    const feature: Feature = {
-      ...current,
-      ...fields,
-      updatedAt: header.updatedAt,
-      localChangeIds: [...current.localChangeIds, header.changeId],
-    };
-    const { id: featureId, incidentId } = feature;
-    batch.putDocument(featureCollection, feature);
-    this.context.outbox.appendChange(batch, {
-      type: 'feature',
-      ...header,
-      featureId,
-      incidentId,
-      fields,
-    });
-    return feature;
   }
 }

@@ -19,8 +19,12 @@ export const incidentCollection: Collection<Incident> = {
   getId: (incident) => incident.id,
 };
 
+export function getMemberId(member: Pick<Member, 'incidentId' | 'userId'>): string {
+  return `${member.incidentId}/${member.userId}`;
+}
+
 export const memberCollection: Collection<Member> = {
   name: 'members',
-  getId: (member) => `${member.incidentId}/${member.userId}`,
+  getId: getMemberId,
   getPartition: (member) => member.incidentId,
 };

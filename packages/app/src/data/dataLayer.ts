@@ -12,7 +12,9 @@ import type { RepositoryContext } from './repositoryContext';
 import { SessionStore } from './SessionStore';
 import { SettingsStore } from './SettingsStore';
 import { Outbox } from './sync/Outbox';
+import { ReviewRepository } from './sync/ReviewRepository';
 import { SyncController } from './sync/SyncController';
+import { TransferRepository } from './sync/TransferRepository';
 
 export interface DataServices {
   /** The backend's address, without a trailing slash. */
@@ -33,6 +35,8 @@ export interface DataLayer extends RepositoryContext {
   sync: SyncController;
   features: FeatureRepository;
   incidents: IncidentRepository;
+  reviews: ReviewRepository;
+  transfers: TransferRepository;
 }
 
 /** Opens the database. No request is made until `sync` is asked to run. */
@@ -57,5 +61,7 @@ export async function openDataLayer(services: DataServices): Promise<DataLayer> 
     sync: new SyncController({ ...context, api, realtime, network }),
     features: new FeatureRepository(context),
     incidents: new IncidentRepository(context),
+    reviews: new ReviewRepository(context),
+    transfers: new TransferRepository(context),
   };
 }

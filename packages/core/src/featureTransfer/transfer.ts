@@ -14,11 +14,6 @@ const transferItemSchema = v.pipe(
       (change) => change.featureId === feature.id && change.incidentId === feature.incidentId,
     ),
   ),
-  // Only an acknowledgement turns a pending row into a synced one, so it needs a change to send.
-  v.check(
-    ({ feature, changes }) =>
-      changes.length > 0 || (feature.version > 0 && feature.localChangeIds.length === 0),
-  ),
 );
 
 export type TransferItem = v.InferOutput<typeof transferItemSchema>;

@@ -7,6 +7,14 @@ import type { TransferItem } from './transfer';
  */
 export type SharedTransferAction = 'add' | 'replace' | 'relay' | 'none';
 
+/** Whether a later sync would make the receiver's row for `item` equal to the server's. */
+export function canReconcileItem(item: TransferItem, localFeature: Feature | undefined): boolean {
+  const { incidentId, version, localChangeIds } = item.feature;
+  if (localFeature && localFeature.incidentId !== incidentId) return false;
+  // Only an acknowledgement turns a pending row into a synced one, so it needs a change to send.
+  return item.changes.length > 0 || (version > 0 && localChangeIds.length === 0);
+}
+
 function containsAllChanges(feature: Feature, other: Feature): boolean {
   return (
     feature.version >= other.version &&

@@ -1,55 +1,38 @@
-import type { Feature } from '@wildland/core/model/feature';
 import { takePage } from '@wildland/core/sync/paging';
 import {
   getRecordId,
-  INITIAL_CURSOR,
   type Change,
-  type RejectionReason,
-  type ServerChange,
   type SyncCursor,
   type SyncResponse,
 } from '@wildland/core/sync/protocol';
 import type { SyncStore } from '@wildland/core/sync/syncEngine';
-import { featureCollection, incidentCollection, memberCollection } from '../collections';
-import type { Collection } from '../database/collection';
-import type { WriteBatch } from '../database/WriteBatch';
+import { incidentCollection } from '../collections';
 import type { RepositoryContext } from '../repositoryContext';
+import { applyRejections } from './applyRejections';
+import { applyServerChanges } from './applyServerChanges';
+import { purgeIncident } from './purgeIncident';
+import { finishRecovery, startRecovery } from './restoreRecovery';
+import { syncProgressCollection, type SyncProgress } from './syncCollections';
+import { readSyncProgress } from './syncProgress';
 
-interface RejectedEdit {
-  change: Change;
-  reason: RejectionReason;
-  /** The feature as this device held it, before the server's record replaced it. */
-  feature: Feature | undefined;
-}
-
-const cursorCollection: Collection<SyncCursor> = { name: 'cursor', getId: () => 'current' };
-
-const rejectedEditCollection: Collection<RejectedEdit> = {
-  name: 'rejectedEdits',
-  getId: (edit) => edit.change.changeId,
-};
-
-function putServerChange(
-  batch: WriteBatch,
-  change: ServerChange,
-  pendingRecordIds: Set<string>,
-): void {
-  if (change.type === 'member') {
-    batch.putDocument(memberCollection, change.record);
-  } else if (change.type === 'feature' && !pendingRecordIds.has(change.record.id)) {
-    batch.putDocument(featureCollection, { ...change.record, localChangeIds: [] });
-  } else if (change.type === 'incident' && !pendingRecordIds.has(change.record.id)) {
-    batch.putDocument(incidentCollection, { ...change.record, localChangeIds: [] });
-  }
+function isLastPage({ status, hasMore }: SyncResponse): boolean {
+  return status === 'ok' && !hasMore;
 }
 
 /** The sync engine's view of the device's database. */
 export class DeviceSyncStore implements SyncStore {
   constructor(private readonly context: RepositoryContext) {}
 
+  /** Names every incident that the device holds, since the server sends removals only for those. */
   async readCursor(): Promise<SyncCursor> {
-    const [cursor = INITIAL_CURSOR] = await this.context.documents.readDocuments(cursorCollection);
-    return cursor;
+    const { documents, outbox } = this.context;
+    const { cursor } = await readSyncProgress(documents);
+    const sequences = { ...cursor.sequences };
+    for (const { id } of await documents.readDocuments(incidentCollection)) sequences[id] ??= 0;
+    for (const { incidentId } of outbox.getChanges()) {
+      if (incidentId !== null) sequences[incidentId] ??= 0;
+    }
+    return { ...cursor, sequences };
   }
 
   readOutboxPage(): Promise<Change[]> {
@@ -59,26 +42,38 @@ export class DeviceSyncStore implements SyncStore {
   }
 
   async applyResponse(sentChanges: Change[], response: SyncResponse): Promise<void> {
-    const { documents, outbox, session } = this.context;
-    const reasonsById = new Map(
-      response.rejected.map(({ changeId, reason }) => [changeId, reason]),
-    );
-    const settledChanges = new Set(sentChanges.slice(0, response.processedCount));
+    await this.context.session.updateAccount(response.account);
+    if (response.status === 'reset') return startRecovery(this.context, response.cursor);
 
-    await session.updateAccount(response.account);
-    await documents.writeBatch(async (batch) => {
-      for (const change of settledChanges) {
-        outbox.removeChange(batch, change.changeId);
-        const reason = reasonsById.get(change.changeId);
-        if (!reason) continue;
-        const feature = await documents.readDocument(featureCollection, getRecordId(change));
-        batch.putDocument(rejectedEditCollection, { change, reason, feature });
+    const { isRecovering } = await this.applyPage(sentChanges, response);
+    // These steps have batches of their own. If one is interrupted, the next response repeats it.
+    for (const { type, record } of response.serverChanges) {
+      if (type === 'removal' && record.userId === response.account.userId) {
+        await purgeIncident(this.context, record);
       }
+    }
+    if (isRecovering && isLastPage(response)) await finishRecovery(this.context);
+  }
 
-      const pendingChanges = outbox.getChanges().filter((change) => !settledChanges.has(change));
+  private applyPage(sentChanges: Change[], response: SyncResponse): Promise<SyncProgress> {
+    const { documents, outbox, clock } = this.context;
+    const { rejected, serverChanges, cursor } = response;
+    const settledChanges = sentChanges.slice(0, response.processedCount);
+    const settledIds = new Set(settledChanges.map(({ changeId }) => changeId));
+
+    return documents.writeBatch(async (batch) => {
+      for (const changeId of settledIds) outbox.removeChange(batch, changeId);
+      const pendingChanges = outbox
+        .getChanges()
+        .filter(({ changeId }) => !settledIds.has(changeId));
       const pendingRecordIds = new Set(pendingChanges.map(getRecordId));
-      for (const change of response.serverChanges) putServerChange(batch, change, pendingRecordIds);
-      batch.putDocument(cursorCollection, response.cursor);
+      await applyRejections(this.context, batch, { settledChanges, rejected, pendingRecordIds });
+      await applyServerChanges(documents, batch, serverChanges, pendingRecordIds);
+
+      const progress = { ...(await readSyncProgress(documents)), cursor };
+      if (isLastPage(response)) progress.syncedAt = clock.getTimeMs();
+      batch.putDocument(syncProgressCollection, progress);
+      return progress;
     });
   }
 }

@@ -41,6 +41,13 @@ export class Outbox {
     batch.putDocument(outboxCollection, { sequence: this.lastSequence, change });
   }
 
+  /** Makes each entry concurrent with all of its record's history, apart from its `baseChangeIds`. */
+  resetBaseVersions(batch: WriteBatch): void {
+    for (const { sequence, change } of this.entries.getDocuments()) {
+      batch.putDocument(outboxCollection, { sequence, change: { ...change, baseVersion: 0 } });
+    }
+  }
+
   removeChange(batch: WriteBatch, changeId: string): void {
     batch.removeDocument(outboxCollection, changeId);
   }

@@ -22,8 +22,6 @@ interface SyncDependencies extends RepositoryContext {
 
 interface ConnectionState {
   status: SyncStatus;
-  /** Null until a sync has completed since the app started. */
-  lastSyncedAt: number | null;
   isOnline: boolean;
 }
 
@@ -31,7 +29,6 @@ interface ConnectionState {
 export class SyncController {
   readonly state = createStore<ConnectionState>(() => ({
     status: { phase: 'idle' },
-    lastSyncedAt: null,
     isOnline: true,
   }));
   private readonly engine: SyncEngine;
@@ -41,12 +38,7 @@ export class SyncController {
     this.engine = new SyncEngine({
       store: new DeviceSyncStore(dependencies),
       clock,
-      sendRequest: async (request, signal) => {
-        const result = await api.callEndpoint(syncEndpoint, request, signal);
-        if (result.ok && !result.value.hasMore)
-          this.state.setState({ lastSyncedAt: clock.getTimeMs() });
-        return result;
-      },
+      sendRequest: (request, signal) => api.callEndpoint(syncEndpoint, request, signal),
       onStatusChange: (status) => this.state.setState({ status }),
     });
   }

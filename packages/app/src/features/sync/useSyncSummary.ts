@@ -8,6 +8,8 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useStore } from 'zustand';
+import { syncProgressCollection } from '../../data/sync/syncCollections';
+import { useDocuments } from '../../runtime/useDocuments';
 import { useNowMs } from '../../runtime/useNowMs';
 import { useRuntime } from '../../runtime/useRuntime';
 import { useCapabilities, useSession } from '../../runtime/useSession';
@@ -33,7 +35,8 @@ export function formatPendingCount(pendingCount: number): string {
 
 /** The sync state of one map, in a few words. */
 export function useSyncSummary(incidentId: string | null): SyncSummary {
-  const { status, lastSyncedAt } = useStore(useRuntime().sync.state);
+  const { status } = useStore(useRuntime().sync.state);
+  const lastSyncedAt = useDocuments(syncProgressCollection)?.[0]?.syncedAt ?? null;
   const { account, token } = useSession();
   const { canSync } = useCapabilities();
   const pendingCount = usePendingCount(incidentId);
