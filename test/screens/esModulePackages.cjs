@@ -1,5 +1,6 @@
 /** Packages that ship only ES modules or source, which Babel must compile for Jest. */
 module.exports = [
+  '@openspacelabs',
   '@rnmapbox',
   '@shopify/flash-list',
   '@exodus/bytes',

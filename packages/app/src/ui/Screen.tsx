@@ -8,11 +8,13 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { navigateBack } from './navigation';
 import { Text } from './Text';
-import { MAX_CONTENT_WIDTH, SPACING } from './tokens';
+import { MAX_CONTENT_WIDTH, SPACING, type TextVariant } from './tokens';
 import { createStyles, useThemeName } from './useTheme';
 
 interface ScreenProps {
   title: string;
+  /** For a screen whose content has a larger title of its own. */
+  titleVariant?: TextVariant;
   subtitle?: string;
   /** A tab's first screen: a large title, no Back button, and the tab bar below. */
   isTab?: boolean;
@@ -43,6 +45,7 @@ export function Screen({
   title,
   subtitle,
   isTab = false,
+  titleVariant = isTab ? 'screenTitle' : 'sheetTitle',
   headerActions,
   footer,
   isScrollable = true,
@@ -68,11 +71,11 @@ export function Screen({
             <IconButton label="Back" icon={ChevronLeft} variant="plain" onPress={navigateBack} />
           )}
           <Column grow>
-            <Text role="heading" variant={isTab ? 'screenTitle' : 'sheetTitle'} numberOfLines={2}>
+            <Text role="heading" variant={titleVariant} numberOfLines={2}>
               {title}
             </Text>
             {subtitle !== undefined && (
-              <Text variant="secondary" color="textMuted" numberOfLines={2}>
+              <Text variant="secondary" color="textMuted" numberOfLines={isTab ? undefined : 2}>
                 {subtitle}
               </Text>
             )}

@@ -13,8 +13,10 @@ export const FLOATING_SHADOW = '0 2px 10px rgba(0, 0, 0, 0.18)';
 
 export const FONT_FAMILIES = {
   regular: 'Barlow_400Regular',
+  italic: 'Barlow_400Regular_Italic',
   medium: 'Barlow_500Medium',
   semiBold: 'Barlow_600SemiBold',
+  semiBoldItalic: 'Barlow_600SemiBold_Italic',
   condensedSemiBold: 'BarlowSemiCondensed_600SemiBold',
   condensedBold: 'BarlowSemiCondensed_700Bold',
 } as const;

@@ -30,6 +30,10 @@ test('ranks a title above a text that repeats the words', () => {
   expect(searchIds('safety zone')).toEqual(['zones', 'escape']);
 });
 
+test('opens a title match at its top, so that no first step is skipped', () => {
+  expect(search('safety zone').map(({ blockIndex }) => blockIndex)).toEqual([0, undefined]);
+});
+
 test('ranks a keyword above a mention in the text', () => {
   expect(searchIds('lz')).toEqual(['landing', 'burns']);
 });

@@ -8,7 +8,7 @@ export interface GuideSearchResult {
   section: GuideSection;
   /** The section's own terms that matched, after completion and typo correction. */
   terms: string[];
-  /** Set for a page query: the first block on that page. */
+  /** Where to open, if not at the best match: the start of a cited page, or 0 for a title match. */
   blockIndex?: number;
 }
 
@@ -33,15 +33,18 @@ export class GuideSearch {
 
     const index = this.loadIndex();
     const { titleQuery, textQuery } = buildQueries(index, text);
+    const titleMatches = index.search(titleQuery, { fields: ['title'] });
     const matches = [
-      ...index.search(titleQuery, { fields: ['title'] }),
+      ...titleMatches,
       ...index.search(titleQuery, { fields: ['title', 'keywords'] }),
       ...index.search(textQuery),
     ];
     // A Map keeps each section's first rank and its last, most complete, list of terms.
-    const termsBySection = new Map(
-      matches.map((match) => [sections[Number(match.id)], match.terms]),
-    );
-    return [...termsBySection].flatMap(([section, terms]) => (section ? { section, terms } : []));
+    const termsById = new Map(matches.map(({ id, terms }) => [Number(id), terms]));
+    return [...termsById].flatMap(([id, terms], rank) => {
+      const section = sections[id];
+      const blockIndex = rank < titleMatches.length ? 0 : undefined;
+      return section ? { section, terms, blockIndex } : [];
+    });
   }
 }

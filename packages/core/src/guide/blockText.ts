@@ -20,6 +20,24 @@ export function listColumnGroups({ columns }: TableBlock): ColumnGroup[] {
   return groups;
 }
 
+/** Pairs each cell of a row with its column's group and title. */
+export function listLabeledCells(
+  table: TableBlock,
+  cells: TextRun[][],
+): { label: string; runs: TextRun[] }[] {
+  return table.columns.map(({ group = '', title }, index) => ({
+    label: `${group} ${title}`.trim(),
+    runs: cells[index] ?? [],
+  }));
+}
+
+/** A row as a screen reader says it. */
+export function describeRow(table: TableBlock, cells: TextRun[][]): string {
+  return listLabeledCells(table, cells)
+    .map(({ label, runs }) => (label === '' ? '' : `${label}: `) + getRunsText(runs))
+    .join('; ');
+}
+
 export function getBlockText(block: GuideBlock): string {
   switch (block.type) {
     case 'figure':

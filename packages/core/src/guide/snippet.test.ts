@@ -18,7 +18,17 @@ test('quotes the first block that has the most terms', () => {
 test('starts at a word shortly before a late match', () => {
   const section = buildSectionWithText(`${'filler '.repeat(20)}chimney`);
 
-  expect(buildSnippet({ section, terms: ['chimney'] }).text).toBe(`…${'filler '.repeat(5)}chimney`);
+  expect(buildSnippet({ section, terms: ['chimney'] }).text).toBe(
+    `…${'filler '.repeat(12)}chimney`,
+  );
+});
+
+test('starts at the sentence of the match', () => {
+  const section = buildSectionWithText('Cool it. Do not soak the person, and do not use any ice.');
+
+  expect(buildSnippet({ section, terms: ['ice'] }).text).toBe(
+    '…Do not soak the person, and do not use any ice.',
+  );
 });
 
 test('quotes the opening block when only the title matched', () => {

@@ -3,7 +3,7 @@ import type { GuideSearchResult } from './GuideSearch';
 import type { GuideBlock } from './model';
 import { extractTerms, findTermRanges } from './terms';
 
-const LEADING_CONTEXT_LENGTH = 32;
+const MAX_LEADING_LENGTH = 80;
 const MAX_SNIPPET_LENGTH = 200;
 
 export interface Snippet {
@@ -24,13 +24,21 @@ function findBestBlockIndex(blocks: GuideBlock[], terms: string[]): number {
   return best.blockIndex;
 }
 
+/** Prefers the start of the sentence, so that an opening "Do not" is not cut off. */
+function findExcerptStart(text: string, matchStart: number): number {
+  const sentenceStart =
+    /^.*(?:[.!?] (?=[A-Z])|· )/.exec(text.slice(0, matchStart + 1))?.[0].length ?? 0;
+  return Math.max(sentenceStart, text.lastIndexOf(' ', matchStart - MAX_LEADING_LENGTH) + 1);
+}
+
 /** Separate from the search, so that only the results on screen pay for a snippet. */
 export function buildSnippet({ section, terms, ...result }: GuideSearchResult): Snippet {
   const blockIndex = result.blockIndex ?? findBestBlockIndex(section.blocks, terms);
-  const block = section.blocks[blockIndex];
-  const text = block ? getBlockText(block).replaceAll('\n', ' ') : '';
+  const blockCount = section.blocks[blockIndex]?.type === 'heading' ? 2 : 1;
+  const blocks = section.blocks.slice(blockIndex, blockIndex + blockCount);
+  const text = blocks.map(getBlockText).join(' · ').replaceAll('\n', ' ');
   const matchStart = findTermRanges(text, new Set(terms))[0]?.start ?? 0;
-  const start = text.lastIndexOf(' ', matchStart - LEADING_CONTEXT_LENGTH) + 1;
+  const start = findExcerptStart(text, matchStart);
   const excerpt = text.slice(start, start + MAX_SNIPPET_LENGTH);
   const isTruncated = start + excerpt.length < text.length;
   return { blockIndex, text: `${start > 0 ? '…' : ''}${excerpt}${isTruncated ? '…' : ''}` };

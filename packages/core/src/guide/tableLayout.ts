@@ -6,6 +6,7 @@ export const HEADER_FONT_RATIO = 0.85;
 
 /** A value this short, such as "> 20%", is never wrapped. */
 const MAX_UNBROKEN_LENGTH = 7;
+const MAX_VALUE_LENGTH = 12;
 const MIN_PROSE_LENGTH = 40;
 const MIN_PROSE_WIDTH_EM = 8.5;
 const MAX_FROZEN_WIDTH_RATIO = 0.6;
@@ -31,6 +32,15 @@ function sumValues(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
+function listColumnTexts({ rows }: TableBlock, columnIndex: number): string[] {
+  return rows.map((cells) => getRunsText(cells[columnIndex] ?? []));
+}
+
+/** Whether the column holds only short values, which read best centered. */
+export function isValueColumn(table: TableBlock, columnIndex: number): boolean {
+  return listColumnTexts(table, columnIndex).every((text) => text.length <= MAX_VALUE_LENGTH);
+}
+
 /** `fontSize` is the size on screen, after the system's font scale. */
 export function computeTableLayout(
   table: TableBlock,
@@ -38,7 +48,7 @@ export function computeTableLayout(
   fontSize: number,
 ): TableLayout {
   const columns = table.columns.map(({ title }, index) => {
-    const cells = table.rows.map((row) => getRunsText(row[index] ?? []));
+    const cells = listColumnTexts(table, index);
     const isProse = cells.some((text) => text.length >= MIN_PROSE_LENGTH);
     const minWidthEm = Math.max(
       estimateLongestWordEm(title) * HEADER_FONT_RATIO,

@@ -4,12 +4,12 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { FeedbackProvider } from '../../ui/feedback/FeedbackProvider';
 import { COLORS_BY_THEME } from '../../ui/themes';
 import { ThemeContext } from '../../ui/useTheme';
-import { useAppThemeName } from '../settings/displaySettings';
+import { useRouteThemeName } from '../guide/useRouteThemeName';
 import { useAutomaticSync } from '../sync/useAutomaticSync';
 
 /** The theme, the navigation stack, and everything that runs whichever screen is open. */
 export function AppShell(): ReactNode {
-  const themeName = useAppThemeName();
+  const themeName = useRouteThemeName();
   const { background } = COLORS_BY_THEME[themeName];
   // The navigator's and the window's own backgrounds show during transitions and rotation.
   const navigationTheme = useMemo(() => {

@@ -1,3 +1,4 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Flame from 'lucide-react-native/icons/flame';
 import MapIcon from 'lucide-react-native/icons/map';
 import Settings from 'lucide-react-native/icons/settings';
@@ -10,5 +11,6 @@ export const TAB_BAR_HEIGHT = 64;
 export const TABS = [
   { routeName: MAP_ROUTE_NAME, label: 'Map', icon: MapIcon },
   { routeName: 'incidents', label: 'Incidents', icon: Flame },
+  { routeName: 'guide', label: 'Guide', icon: BookOpen },
   { routeName: 'settings', label: 'Settings', icon: Settings },
 ];

@@ -1,0 +1,1 @@
+export { AboutGuideScreen as default } from '../../src/features/guide/AboutGuideScreen';

@@ -1,0 +1,45 @@
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import Moon from 'lucide-react-native/icons/moon';
+import { useState, type ReactNode } from 'react';
+import { useSetting } from '../../runtime/useSetting';
+import { IconButton } from '../../ui/IconButton';
+import { ModalSheet } from '../../ui/ModalSheet';
+import { Notice } from '../../ui/Notice';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useAppThemeName } from '../settings/displaySettings';
+import { FontStepControl } from './FontStepControl';
+import { schemeSetting } from './guideSettings';
+
+const SCHEME_OPTIONS = [
+  { value: 'app', label: 'Auto' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+  { value: 'nightRed', label: 'Night red' },
+] as const;
+
+function SchemeControl(): ReactNode {
+  const [scheme, setScheme] = useSetting(schemeSetting);
+  if (useAppThemeName() === 'nightRed') {
+    return (
+      <Notice icon={Moon} message="Night red is on for the whole app. Change it in Settings." />
+    );
+  }
+  return (
+    <SegmentedControl label="Colors" options={SCHEME_OPTIONS} value={scheme} onChange={setScheme} />
+  );
+}
+
+export function AppearanceButton(): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton label="Text size and colors" icon={ALargeSmall} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <ModalSheet title="Text size and colors" onClose={() => setIsOpen(false)}>
+          <FontStepControl />
+          <SchemeControl />
+        </ModalSheet>
+      )}
+    </>
+  );
+}

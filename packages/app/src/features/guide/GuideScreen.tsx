@@ -1,0 +1,43 @@
+import { MAX_QUERY_LENGTH } from '@wildland/core/guide/searchQuery';
+import { router } from 'expo-router';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { IconButton } from '../../ui/IconButton';
+import { Screen } from '../../ui/Screen';
+import { SearchField } from '../../ui/SearchField';
+import { AppearanceButton } from './AppearanceButton';
+import { GUIDE_SOURCE_LABEL, guideSearch } from './bundledGuide';
+import { GuideContents } from './GuideContents';
+import { SearchResults } from './SearchResults';
+
+export function GuideScreen(): ReactNode {
+  const [text, setText] = useState('');
+  const query = useDeferredValue(text.trim());
+  return (
+    <Screen
+      title="Pocket guide"
+      subtitle={GUIDE_SOURCE_LABEL}
+      isTab
+      isScrollable={false}
+      headerActions={
+        <>
+          <IconButton
+            label="Bookmarks"
+            icon={Bookmark}
+            onPress={() => router.push('/guide/bookmarks')}
+          />
+          <AppearanceButton />
+        </>
+      }
+    >
+      <SearchField
+        placeholder="Search the guide"
+        value={text}
+        maxLength={MAX_QUERY_LENGTH}
+        onChangeText={setText}
+        onFocus={() => guideSearch.loadIndex()}
+      />
+      {query === '' ? <GuideContents /> : <SearchResults query={query} />}
+    </Screen>
+  );
+}

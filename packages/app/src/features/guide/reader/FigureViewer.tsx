@@ -1,0 +1,81 @@
+import { ReactNativeZoomableView } from '@openspacelabs/react-native-zoomable-view';
+import type { FigureBlock } from '@wildland/core/guide/model';
+import { formatPage } from '@wildland/core/guide/pages';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useRef, useState, type ReactNode } from 'react';
+import { Button } from '../../../ui/Button';
+import { Column, Row } from '../../../ui/layout';
+import { ModalSheet } from '../../../ui/ModalSheet';
+import { FigureImage } from './FigureImage';
+
+const MIN_ZOOM = 1;
+const MAX_ZOOM = 4;
+
+interface FigureViewerProps {
+  figure: FigureBlock;
+  onClose: () => void;
+}
+
+/** Zooms by pinch, by double tap and, for gloved hands, by buttons. */
+export function FigureViewer({ figure, onClose }: FigureViewerProps): ReactNode {
+  const viewRef = useRef<ReactNativeZoomableView>(null);
+  const [zoom, setZoom] = useState(MIN_ZOOM);
+  const [width, setWidth] = useState(0);
+
+  function changeZoom(difference: number): void {
+    const newZoom = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom + difference));
+    viewRef.current?.zoomTo(newZoom);
+    setZoom(newZoom);
+  }
+
+  return (
+    <ModalSheet
+      title={formatPage(figure.page)}
+      subtitle={`${Math.round(zoom * 100)}% · Drag to move`}
+      isScrollable={false}
+      onClose={onClose}
+      footer={
+        <Row gap="sm">
+          <Button
+            label="Zoom out"
+            icon={ZoomOut}
+            variant="secondary"
+            grow
+            disabled={zoom <= MIN_ZOOM}
+            onPress={() => changeZoom(-1)}
+          />
+          <Button
+            label="Zoom in"
+            icon={ZoomIn}
+            variant="secondary"
+            grow
+            disabled={zoom >= MAX_ZOOM}
+            onPress={() => changeZoom(1)}
+          />
+        </Row>
+      }
+    >
+      <Column
+        grow
+        onLayout={({ nativeEvent: { layout } }) =>
+          setWidth(Math.min(layout.width, layout.height * figure.aspectRatio))
+        }
+      >
+        <ReactNativeZoomableView
+          ref={viewRef}
+          minZoom={MIN_ZOOM}
+          maxZoom={MAX_ZOOM}
+          zoomStep={1}
+          contentWidth={width}
+          contentHeight={width / figure.aspectRatio}
+          visualTouchFeedbackEnabled={false}
+          onZoomEnd={(_event, _gesture, { zoomLevel }) => setZoom(zoomLevel)}
+          onDoubleTapAfter={(_event, { zoomLevel }) => setZoom(zoomLevel)}
+        >
+          <FigureImage figure={figure} width={width} />
+        </ReactNativeZoomableView>
+      </Column>
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,121 @@
+import { describeRow, listColumnGroups } from '@wildland/core/guide/blockText';
+import type { TableBlock, TextRun } from '@wildland/core/guide/model';
+import { CELL_PADDING, isValueColumn } from '@wildland/core/guide/tableLayout';
+import type { ReactNode } from 'react';
+import { Animated, View } from 'react-native';
+import { createStyles } from '../../../ui/useTheme';
+import { ReaderText } from './ReaderText';
+
+export interface TableGridProps {
+  table: TableBlock;
+  columnWidths: number[];
+  /** The offset of a grid that scrolls. The first column moves with it, and so stays in view. */
+  scrollX?: Animated.Value;
+}
+
+export function TableGrid({ table, columnWidths, scrollX }: TableGridProps): ReactNode {
+  const styles = useStyles();
+  const groups = listColumnGroups(table).slice(1);
+  const frozenStyle = scrollX && { transform: [{ translateX: scrollX }] };
+  const cellStyles = columnWidths.map((width, index) => [
+    styles.cell,
+    { width },
+    index > 0 && isValueColumn(table, index) && styles.centered,
+    groups.slice(1).some(({ startIndex }) => startIndex === index) && styles.groupStart,
+  ]);
+
+  function renderFirstCell(runs: TextRun[], isHeader: boolean): ReactNode {
+    return (
+      <Animated.View
+        style={[cellStyles[0], scrollX && styles.frozen, isHeader && styles.header, frozenStyle]}
+      >
+        <ReaderText variant={isHeader ? 'columnHeader' : 'rowHeader'}>{runs}</ReaderText>
+      </Animated.View>
+    );
+  }
+
+  function renderCells([firstCell = [], ...otherCells]: TextRun[][], isHeader: boolean): ReactNode {
+    return (
+      <>
+        {renderFirstCell(firstCell, isHeader)}
+        {otherCells.map((runs, index) => (
+          <ReaderText
+            key={index}
+            variant={isHeader ? 'columnHeader' : 'cell'}
+            style={cellStyles[index + 1]}
+          >
+            {runs}
+          </ReaderText>
+        ))}
+      </>
+    );
+  }
+
+  return (
+    <View>
+      {groups.length > 0 && (
+        <View style={[styles.row, styles.header]}>
+          <Animated.View
+            style={[
+              { width: columnWidths[0] },
+              scrollX && styles.frozen,
+              styles.header,
+              frozenStyle,
+            ]}
+          />
+          {groups.map(({ title, startIndex, columnCount }, index) => {
+            const width = columnWidths
+              .slice(startIndex, startIndex + columnCount)
+              .reduce((sum, columnWidth) => sum + columnWidth);
+            // A single group titles every column, so its title stays in view too.
+            const isOnlyGroup = groups.length === 1;
+            return (
+              <View key={title} style={[styles.group, { width }, index > 0 && styles.groupStart]}>
+                <Animated.View style={isOnlyGroup && [styles.onlyGroupTitle, frozenStyle]}>
+                  <ReaderText variant="columnHeader" align="center">
+                    {title}
+                  </ReaderText>
+                </Animated.View>
+              </View>
+            );
+          })}
+        </View>
+      )}
+      {table.columns.some(({ title }) => title !== '') && (
+        <View aria-hidden style={[styles.row, styles.header]}>
+          {renderCells(
+            table.columns.map(({ title }) => [{ text: title }]),
+            true,
+          )}
+        </View>
+      )}
+      {table.rows.map((cells, index) => (
+        <View
+          key={index}
+          accessible
+          aria-label={describeRow(table, cells)}
+          style={[styles.row, index > 0 && styles.dividedRow]}
+        >
+          {renderCells(cells, false)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { flexDirection: 'row' },
+  dividedRow: { borderTopWidth: 1, borderColor: colors.border },
+  header: { backgroundColor: colors.surfaceMuted },
+  cell: { paddingHorizontal: CELL_PADDING, paddingVertical: 10 },
+  centered: { textAlign: 'center', fontVariant: ['tabular-nums'] },
+  frozen: {
+    zIndex: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  group: { paddingHorizontal: 2, paddingTop: CELL_PADDING },
+  groupStart: { borderLeftWidth: 1, borderColor: colors.border },
+  onlyGroupTitle: { alignSelf: 'flex-start', paddingLeft: CELL_PADDING },
+}));
