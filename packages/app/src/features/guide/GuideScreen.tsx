@@ -3,9 +3,8 @@ import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { IconButton } from '../../ui/IconButton';
-import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
-import { AppearanceButton } from './AppearanceButton';
+import { ScreenWithAppearance } from './ScreenWithAppearance';
 import { GUIDE_SOURCE_LABEL, guideSearch } from './bundledGuide';
 import { GuideContents } from './GuideContents';
 import { SearchResults } from './SearchResults';
@@ -14,20 +13,17 @@ export function GuideScreen(): ReactNode {
   const [text, setText] = useState('');
   const query = useDeferredValue(text.trim());
   return (
-    <Screen
+    <ScreenWithAppearance
       title="Pocket guide"
       subtitle={GUIDE_SOURCE_LABEL}
       isTab
       isScrollable={false}
       headerActions={
-        <>
-          <IconButton
-            label="Bookmarks"
-            icon={Bookmark}
-            onPress={() => router.push('/guide/bookmarks')}
-          />
-          <AppearanceButton />
-        </>
+        <IconButton
+          label="Bookmarks"
+          icon={Bookmark}
+          onPress={() => router.push('/guide/bookmarks')}
+        />
       }
     >
       <SearchField
@@ -38,6 +34,6 @@ export function GuideScreen(): ReactNode {
         onFocus={() => guideSearch.loadIndex()}
       />
       {query === '' ? <GuideContents /> : <SearchResults query={query} />}
-    </Screen>
+    </ScreenWithAppearance>
   );
 }

@@ -1,15 +1,14 @@
 import type { GuideSection } from '@wildland/core/guide/model';
 import { formatPageRange } from '@wildland/core/guide/pages';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { joinDetails } from '../../../ui/joinDetails';
 import { Column } from '../../../ui/layout';
-import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
-import { useThemeName } from '../../../ui/useTheme';
+import { createStyles, useThemeName } from '../../../ui/useTheme';
 import { NotFoundScreen } from '../../shell/NotFoundScreen';
-import { AppearanceButton } from '../AppearanceButton';
+import { ScreenWithAppearance } from '../ScreenWithAppearance';
 import { findChapter, findSection, guide, GUIDE_SOURCE_LABEL } from '../bundledGuide';
 import { AdjacentSections } from './AdjacentSections';
 import { BookmarkButton } from './BookmarkButton';
@@ -31,21 +30,17 @@ function SectionReader({
 }): ReactNode {
   const { scrollViewRef, handleBlockLayout, handleScroll, restorePosition, isAtTop } =
     useReadingPosition(section.id, blockIndex);
+  const styles = useStyles();
   const isNightRed = useThemeName() === 'nightRed';
   const chapterTitle = findChapter(section.chapterId)?.title ?? '';
   useRecentSection(section.id);
 
   return (
-    <Screen
+    <ScreenWithAppearance
       title={isAtTop ? chapterTitle : section.title}
       titleVariant="rowTitle"
       isScrollable={false}
-      headerActions={
-        <>
-          <BookmarkButton sectionId={section.id} />
-          <AppearanceButton />
-        </>
-      }
+      headerActions={<BookmarkButton sectionId={section.id} />}
     >
       <ScrollView
         ref={scrollViewRef}
@@ -55,7 +50,7 @@ function SectionReader({
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         // The system draws the indicator in gray.
         showsVerticalScrollIndicator={!isNightRed}
-        style={styles.scrollView}
+        style={[styles.scrollView, !isAtTop && styles.scrolled]}
         contentContainerStyle={styles.content}
       >
         <Column gap="xs" style={styles.titleBlock}>
@@ -78,7 +73,7 @@ function SectionReader({
         </Column>
       </ScrollView>
       <ChecklistProgress section={section} />
-    </Screen>
+    </ScreenWithAppearance>
   );
 }
 
@@ -102,10 +97,11 @@ export function SectionScreen({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   // Reaches into the screen's margins, so that the scroll indicator does not cover the text.
-  scrollView: { marginHorizontal: -SPACING.lg },
+  scrollView: { marginHorizontal: -SPACING.lg, borderTopWidth: 1, borderColor: colors.background },
+  scrolled: { borderColor: colors.border },
   content: { paddingHorizontal: SPACING.lg },
   titleBlock: { marginBottom: SPACING.sm },
   footer: { marginVertical: SPACING.xl },
-});
+}));

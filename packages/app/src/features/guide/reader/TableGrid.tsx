@@ -17,18 +17,17 @@ export function TableGrid({ table, columnWidths, scrollX }: TableGridProps): Rea
   const styles = useStyles();
   const groups = listColumnGroups(table).slice(1);
   const frozenStyle = scrollX && { transform: [{ translateX: scrollX }] };
+  const firstColumnStyle = [{ width: columnWidths[0] }, scrollX && styles.frozen, frozenStyle];
   const cellStyles = columnWidths.map((width, index) => [
     styles.cell,
     { width },
-    index > 0 && isValueColumn(table, index) && styles.centered,
+    isValueColumn(table, index) && styles.centered,
     groups.slice(1).some(({ startIndex }) => startIndex === index) && styles.groupStart,
   ]);
 
   function renderFirstCell(runs: TextRun[], isHeader: boolean): ReactNode {
     return (
-      <Animated.View
-        style={[cellStyles[0], scrollX && styles.frozen, isHeader && styles.header, frozenStyle]}
-      >
+      <Animated.View style={[styles.cell, firstColumnStyle, isHeader && styles.header]}>
         <ReaderText variant={isHeader ? 'columnHeader' : 'rowHeader'}>{runs}</ReaderText>
       </Animated.View>
     );
@@ -55,14 +54,7 @@ export function TableGrid({ table, columnWidths, scrollX }: TableGridProps): Rea
     <View>
       {groups.length > 0 && (
         <View style={[styles.row, styles.header]}>
-          <Animated.View
-            style={[
-              { width: columnWidths[0] },
-              scrollX && styles.frozen,
-              styles.header,
-              frozenStyle,
-            ]}
-          />
+          <Animated.View style={[firstColumnStyle, styles.header]} />
           {groups.map(({ title, startIndex, columnCount }, index) => {
             const width = columnWidths
               .slice(startIndex, startIndex + columnCount)

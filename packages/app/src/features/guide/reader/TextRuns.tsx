@@ -63,9 +63,5 @@ const useStyles = createStyles((colors) => ({
     color: colors.primary,
     textDecorationLine: 'underline',
   },
-  highlighted: {
-    fontFamily: FONT_FAMILIES.semiBold,
-    color: colors.onAccent,
-    backgroundColor: colors.accent,
-  },
+  highlighted: { color: colors.onAccent, backgroundColor: colors.accent },
 }));

@@ -37,13 +37,16 @@ export function useReadingPosition(sectionId: string, requestedIndex?: number): 
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const maxOffset = nativeEvent.contentOffset.y + ROUNDING_TOLERANCE;
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const maxOffset = contentOffset.y + ROUNDING_TOLERANCE;
     const index = Math.max(
       0,
       scrollOffsetsRef.current.findLastIndex((y) => y <= maxOffset),
     );
     setTopIndex(index);
-    if (index !== storedIndex) storeIndex(index);
+    // A section that was read to its end opens at its top next time.
+    const indexToStore = maxOffset + layoutMeasurement.height >= contentSize.height ? 0 : index;
+    if (indexToStore !== storedIndex) storeIndex(indexToStore);
   }
 
   return {

@@ -1,11 +1,12 @@
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Moon from 'lucide-react-native/icons/moon';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useSetting } from '../../runtime/useSetting';
 import { IconButton } from '../../ui/IconButton';
-import { ModalSheet } from '../../ui/ModalSheet';
 import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Sheet } from '../../ui/Sheet';
 import { useAppThemeName } from '../settings/displaySettings';
 import { FontStepControl } from './FontStepControl';
 import { schemeSetting } from './guideSettings';
@@ -29,16 +30,32 @@ function SchemeControl(): ReactNode {
   );
 }
 
-export function AppearanceButton(): ReactNode {
+/** Adds the text size and color sheet. It is not modal, so that the screen is its preview. */
+export function ScreenWithAppearance({
+  headerActions,
+  ...props
+}: ComponentProps<typeof Screen>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton label="Text size and colors" icon={ALargeSmall} onPress={() => setIsOpen(true)} />
+      <Screen
+        {...props}
+        headerActions={
+          <>
+            {headerActions}
+            <IconButton
+              label="Text size and colors"
+              icon={ALargeSmall}
+              onPress={() => setIsOpen(!isOpen)}
+            />
+          </>
+        }
+      />
       {isOpen && (
-        <ModalSheet title="Text size and colors" onClose={() => setIsOpen(false)}>
+        <Sheet title="Text size and colors" onClose={() => setIsOpen(false)}>
           <FontStepControl />
           <SchemeControl />
-        </ModalSheet>
+        </Sheet>
       )}
     </>
   );
