@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { StatusBar } from 'react-native';
 import { fillField, pressControl, renderApp } from '../../testing/renderApp';
 import { createTestServices } from '../../testing/testServices';
@@ -24,7 +24,7 @@ test('acceptance 1: offline search, font step 5 and night red, kept after a rest
   services.network.setIsOnline(false);
   const { restartApp } = await renderApp({ url: '/guide', services });
   await fillField('Search the guide', 'safety zone');
-  await pressControl('Safety Zones');
+  fireEvent.press((await screen.findAllByRole('button', { name: /^Page/ }))[0]);
   expect(await screen.findByText(/^A safety zone is/)).toHaveStyle({ fontSize: 18 });
 
   await pressControl('Text size and colors');
