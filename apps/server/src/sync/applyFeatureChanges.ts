@@ -1,5 +1,11 @@
 import { getReadOnlyReason } from '@wildland/core/access/roles';
-import type { FeatureChange, Rejection, RejectionReason } from '@wildland/core/sync/protocol';
+import type {
+  CreationReceipt,
+  FeatureChange,
+  Rejection,
+  RejectionReason,
+  SyncResponse,
+} from '@wildland/core/sync/protocol';
 import type { Database } from '../db/database';
 import { findIncidentRecord } from '../incidents/incidentRecords';
 import { getRoomName, publishEvent } from '../realtime/events';
@@ -22,6 +28,8 @@ export interface FeatureBatch {
   incidentId: string | null;
   changes: FeatureChange[];
 }
+
+export type PushResult = Pick<SyncResponse, 'created' | 'rejected'>;
 
 interface MergedBatch {
   rowsById: Map<string, FeatureRow>;
@@ -80,12 +88,18 @@ async function mergeBatch(
   return batch;
 }
 
-/** Applies a batch in order inside `transaction`, and returns the changes that were rejected. */
+function listCreationReceipts({ accepted }: MergedBatch): CreationReceipt[] {
+  return accepted
+    .filter(({ version, fields }) => version === 1 && !fields.deleted)
+    .map(({ changeId, authorId, updatedAt }) => ({ changeId, authorId, updatedAt }));
+}
+
+/** Applies a batch in order inside `transaction`. */
 export async function applyFeatureChanges(
   transaction: Database,
   sender: Sender,
   { incidentId, changes }: FeatureBatch,
-): Promise<Rejection[]> {
+): Promise<PushResult> {
   const { userId } = sender;
   const scopeId = incidentId ?? userId;
   await lockScope(transaction, scopeId);
@@ -93,11 +107,14 @@ export async function applyFeatureChanges(
   const newChanges = changes.filter(({ changeId }) => !appliedChangeIds.has(changeId));
 
   const accessError = await findAccessError(transaction, incidentId, userId);
-  if (accessError) return newChanges.map(({ changeId }) => ({ changeId, reason: accessError }));
+  if (accessError) {
+    const rejected = newChanges.map(({ changeId }) => ({ changeId, reason: accessError }));
+    return { created: [], rejected };
+  }
 
   const batch = await mergeBatch(transaction, sender, scopeId, newChanges);
   const lastChange = batch.accepted.at(-1);
-  if (!lastChange) return batch.rejected;
+  if (!lastChange) return { created: [], rejected: batch.rejected };
 
   await writeFeatureRows(transaction, scopeId, [...batch.rowsById.values()]);
   await appendHistory(transaction, scopeId, userId, batch.accepted);
@@ -112,5 +129,5 @@ export async function applyFeatureChanges(
       version: lastChange.version,
     },
   });
-  return batch.rejected;
+  return { created: listCreationReceipts(batch), rejected: batch.rejected };
 }

@@ -1,11 +1,10 @@
-import { featureFieldsSchema, type FeatureFields } from '@wildland/core/model/feature';
+import type { FeatureFields } from '@wildland/core/model/feature';
 import { createFailure, createSuccess, type Result } from '@wildland/core/result';
 import { getOpenConflicts, toConflict } from '@wildland/core/sync/conflicts';
+import { hasAllFields } from '@wildland/core/sync/featureContent';
 import { mergeChange, type EditPair, type HistoryEntry } from '@wildland/core/sync/merge';
 import type { FeatureChange, RejectionReason } from '@wildland/core/sync/protocol';
 import type { FeatureRow } from './featureRows';
-
-const FIELD_NAMES = Object.keys(featureFieldsSchema.entries);
 
 interface MergeInput {
   scopeId: string;
@@ -14,10 +13,6 @@ interface MergeInput {
   change: FeatureChange & { authorId: string };
   history: HistoryEntry<FeatureFields>[];
   receivedAtMs: number;
-}
-
-function hasAllFields(fields: Partial<FeatureFields>): fields is FeatureFields {
-  return FIELD_NAMES.every((name) => name in fields);
 }
 
 /** Version 0 of the feature that `change` creates; undefined when `change` is only an edit. */

@@ -36,30 +36,36 @@ export async function writeFeatureRows(
   rows: FeatureRow[],
 ): Promise<void> {
   const firstSequence = await reserveSequences(transaction, scopeId, rows.length);
+  // The JSON columns are sent as text, because `json_to_recordset` refuses NUL in a nested value.
   const values = rows.map((row, index) => ({
-    ...row,
+    feature_id: row.featureId,
+    author_id: row.authorId,
     fields: JSON.stringify(row.fields),
     conflicts: row.conflicts?.length ? JSON.stringify(row.conflicts) : null,
+    version: row.version,
     sequence: firstSequence + index,
+    updated_at: row.updatedAt,
+    deleted_at: row.deletedAt,
   }));
-  const { numInsertedOrUpdatedRows } = await transaction
-    .insertInto('features')
-    .values(values)
-    .onConflict((conflict) =>
-      conflict
-        .column('featureId')
-        .doUpdateSet((expression) => ({
-          fields: expression.ref('excluded.fields'),
-          conflicts: expression.ref('excluded.conflicts'),
-          version: expression.ref('excluded.version'),
-          sequence: expression.ref('excluded.sequence'),
-          updatedAt: expression.ref('excluded.updatedAt'),
-          deletedAt: expression.ref('excluded.deletedAt'),
-        }))
-        .where('features.scopeId', '=', scopeId),
+  const { numAffectedRows } = await sql`
+    INSERT INTO features
+      (scope_id, feature_id, author_id, fields, conflicts, version, sequence, updated_at, deleted_at)
+    SELECT ${scopeId}, feature_id, author_id, fields::json, conflicts::json,
+      version, sequence, updated_at, deleted_at
+    FROM json_to_recordset(${JSON.stringify(values)}) AS input (
+      feature_id uuid, author_id uuid, fields text, conflicts text,
+      version integer, sequence integer, updated_at timestamptz, deleted_at timestamptz
     )
-    .executeTakeFirst();
-  if (Number(numInsertedOrUpdatedRows) !== rows.length) {
+    ON CONFLICT (feature_id) DO UPDATE SET
+      fields = excluded.fields,
+      conflicts = excluded.conflicts,
+      version = excluded.version,
+      sequence = excluded.sequence,
+      updated_at = excluded.updated_at,
+      deleted_at = excluded.deleted_at
+    WHERE features.scope_id = excluded.scope_id
+  `.execute(transaction);
+  if (Number(numAffectedRows) !== rows.length) {
     throw new Error(`A feature id for scope ${scopeId} was concurrently created in another scope`);
   }
 }
@@ -68,7 +74,6 @@ export async function writeFeatureRows(
 export function toServerChange(row: FeatureRow, userId: string): ServerChange {
   if (!row.fields) return { type: 'tombstone', record: { id: row.featureId } };
   const record = {
-    ...row.fields,
     id: row.featureId,
     incidentId: row.scopeId === userId ? null : row.scopeId,
     authorId: row.authorId,
@@ -76,6 +81,7 @@ export function toServerChange(row: FeatureRow, userId: string): ServerChange {
     updatedAt: row.updatedAt.getTime(),
     conflicts: row.conflicts ?? undefined,
     deletedAt: row.deletedAt?.getTime(),
+    ...row.fields,
   };
   return { type: 'feature', record };
 }

@@ -49,7 +49,7 @@ export async function handleSync(
   const { userId, receivedAtMs } = sender;
   const { since } = request;
   const account = await readAccount(db, userId);
-  const emptyPush = { account, processedCount: 0, rejected: [] };
+  const emptyPush = { account, processedCount: 0, created: [], rejected: [] };
 
   if (!getCapabilities(account.entitlement, receivedAtMs).canSync) {
     const serverChanges = await readOwnRemovals(db, userId, request);
@@ -64,12 +64,13 @@ export async function handleSync(
 
   const inputs = await limitByRowSize(db, request.changes);
   const { changes, invalid } = parseChanges({ ...request, changes: inputs }, receivedAtMs);
-  const rejected = await pushChanges(db, sender, changes);
-  const page = await pullChanges(db, userId, since, getPushedIds(inputs));
+  const { created, rejected } = await pushChanges(db, sender, changes);
+  const page = await pullChanges(db, userId, since, getPushedIds(inputs, created));
   return {
     status: 'ok',
     account,
     processedCount: inputs.length,
+    created,
     rejected: [...invalid, ...rejected],
     serverChanges: [...page.serverChanges, ...(await readOwnRemovals(db, userId, request))],
     cursor: { epoch, sequences: page.sequences },

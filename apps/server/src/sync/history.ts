@@ -56,13 +56,26 @@ export async function appendHistory(
   senderId: string,
   changes: AcceptedChange[],
 ): Promise<void> {
-  const rows = changes.map((change) => ({
-    ...change,
-    scopeId,
-    relayId: senderId === change.authorId ? null : senderId,
+  const values = changes.map((change) => ({
+    change_id: change.changeId,
+    record_id: change.recordId,
+    author_id: change.authorId,
     fields: JSON.stringify(change.fields),
-    fieldNames: Object.keys(change.fields),
-    updatedAt: new Date(change.updatedAt),
+    field_names: Object.keys(change.fields),
+    lost_field_names: change.lostFieldNames,
+    version: change.version,
+    updated_at: new Date(change.updatedAt),
   }));
-  await db.insertInto('history').values(rows).execute();
+  await sql`
+    INSERT INTO history (
+      scope_id, change_id, record_id, author_id, relay_id,
+      fields, field_names, lost_field_names, version, updated_at
+    )
+    SELECT ${scopeId}, change_id, record_id, author_id, nullif(${senderId}::uuid, author_id),
+      fields::json, field_names, lost_field_names, version, updated_at
+    FROM json_to_recordset(${JSON.stringify(values)}) AS input (
+      change_id uuid, record_id uuid, author_id uuid,
+      fields text, field_names text[], lost_field_names text[], version integer, updated_at timestamptz
+    )
+  `.execute(db);
 }

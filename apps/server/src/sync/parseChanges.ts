@@ -2,6 +2,7 @@ import { idSchema } from '@wildland/core/model/primitives';
 import {
   changeSchema,
   type Change,
+  type CreationReceipt,
   type Rejection,
   type SyncRequest,
 } from '@wildland/core/sync/protocol';
@@ -9,7 +10,10 @@ import * as v from 'valibot';
 
 /** The records that a request's changes name, whether or not those changes are valid. */
 export interface PushedIds {
+  /** The features whose rows the response must carry. */
   featureIds: string[];
+  /** The features for which a receipt stands in for version 1. */
+  createdFeatureIds: Set<string>;
   incidentIds: Set<string>;
 }
 
@@ -17,9 +21,19 @@ function isId(value: unknown): value is string {
   return v.is(idSchema, value);
 }
 
-export function getPushedIds(inputs: SyncRequest['changes']): PushedIds {
+function getFeatureIds(inputs: SyncRequest['changes']): string[] {
+  return inputs.map((input) => input.featureId).filter(isId);
+}
+
+export function getPushedIds(
+  inputs: SyncRequest['changes'],
+  created: CreationReceipt[] = [],
+): PushedIds {
+  const receiptIds = new Set(created.map(({ changeId }) => changeId));
+  const creations = inputs.filter(({ changeId }) => receiptIds.has(changeId));
   return {
-    featureIds: inputs.map((input) => input.featureId).filter(isId),
+    featureIds: getFeatureIds(inputs.filter(({ changeId }) => !receiptIds.has(changeId))),
+    createdFeatureIds: new Set(getFeatureIds(creations)),
     incidentIds: new Set(inputs.map((input) => input.incidentId).filter(isId)),
   };
 }

@@ -13,6 +13,7 @@ import { listScopes, type SequenceRange } from './scopes';
 interface ChangedRow {
   /** Null for a notice. */
   featureId: string | null;
+  version: number;
   scopeId: string;
   sequence: number;
   byteCount: number;
@@ -33,9 +34,13 @@ function listChangedRows(
   const columns = ['scopeId', 'sequence', 'byteCount'] as const;
   const rows = db
     .selectFrom('notices')
-    .select([sql<string | null>`null::uuid`.as('featureId'), ...columns])
+    .select([
+      sql<string | null>`null::uuid`.as('featureId'),
+      sql<number>`0`.as('version'),
+      ...columns,
+    ])
     .where('userId', '=', userId)
-    .unionAll(db.selectFrom('features').select(['featureId', ...columns]));
+    .unionAll(db.selectFrom('features').select(['featureId', 'version', ...columns]));
   return db
     .selectFrom(rows.as('rows'))
     .selectAll()
@@ -84,14 +89,16 @@ export async function pullChanges(
     changedRows.push(...(await listChangedRows(db, userId, range)));
   }
 
-  const page = takePage(changedRows, (row) => row.byteCount);
+  const hasReceipt = ({ featureId, version }: ChangedRow): boolean =>
+    featureId !== null && version === 1 && pushedIds.createdFeatureIds.has(featureId);
+  const page = takePage(changedRows, (row) => (hasReceipt(row) ? 0 : row.byteCount));
   const deferredRows = changedRows.slice(page.length);
   for (const { scopeId, sequence } of deferredRows) {
     sequences[scopeId] = Math.min(sequences[scopeId] ?? 0, sequence - 1);
   }
 
-  const featureIds = [...page.flatMap((row) => row.featureId ?? []), ...pushedIds.featureIds];
-  for (const row of await readFeatureRows(db, featureIds)) {
+  const pulledIds = page.filter((row) => !hasReceipt(row)).flatMap((row) => row.featureId ?? []);
+  for (const row of await readFeatureRows(db, [...pulledIds, ...pushedIds.featureIds])) {
     // A pushed id can name a feature in a scope that this user cannot read.
     if (row.scopeId in sequences) serverChanges.push(toServerChange(row, userId));
   }

@@ -1,6 +1,6 @@
-import type { Change, IncidentChange, Rejection } from '@wildland/core/sync/protocol';
+import type { Change, IncidentChange } from '@wildland/core/sync/protocol';
 import type { Database } from '../db/database';
-import { applyFeatureChanges, type FeatureBatch } from './applyFeatureChanges';
+import { applyFeatureChanges, type FeatureBatch, type PushResult } from './applyFeatureChanges';
 import { applyIncidentChange } from './applyIncidentChange';
 import type { Sender } from './sender';
 
@@ -20,24 +20,24 @@ function groupConsecutiveChanges(changes: Change[]): (IncidentChange | FeatureBa
 }
 
 /**
- * Applies `changes` in order and returns those that were rejected. Each transaction locks one scope,
- * so requests cannot deadlock; a request that fails part way is safe to resend.
+ * Applies `changes` in order. Each transaction locks one scope, so requests cannot deadlock;
+ * a request that fails part way is safe to resend.
  */
 export async function pushChanges(
   db: Database,
   sender: Sender,
   changes: Change[],
-): Promise<Rejection[]> {
-  const rejected: Rejection[] = [];
+): Promise<PushResult> {
+  const results: PushResult[] = [];
   for (const group of groupConsecutiveChanges(changes)) {
-    const groupRejections = await db
-      .transaction()
-      .execute((transaction) =>
-        group.type === 'incident'
-          ? applyIncidentChange(transaction, sender, group)
-          : applyFeatureChanges(transaction, sender, group),
-      );
-    rejected.push(...groupRejections);
+    const result = await db.transaction().execute(async (transaction) => {
+      if (group.type === 'feature-batch') return applyFeatureChanges(transaction, sender, group);
+      return { created: [], rejected: await applyIncidentChange(transaction, sender, group) };
+    });
+    results.push(result);
   }
-  return rejected;
+  return {
+    created: results.flatMap((result) => result.created),
+    rejected: results.flatMap((result) => result.rejected),
+  };
 }

@@ -88,6 +88,11 @@ const rejectionSchema = v.object({
 export type Rejection = v.InferOutput<typeof rejectionSchema>;
 export type RejectionReason = Rejection['reason'];
 
+/** Stands for version 1 of a feature, whose fields the device knows from the change that it sent. */
+const creationReceiptSchema = v.omit(featureEditSchema, ['fields']);
+
+export type CreationReceipt = v.InferOutput<typeof creationReceiptSchema>;
+
 const syncRequestSchema = v.object({
   since: cursorSchema,
   // The server applies `changeSchema` to each item, so that an invalid one is rejected alone.
@@ -102,8 +107,9 @@ const syncResponseSchema = v.object({
   status: v.picklist(['ok', 'paused', 'reset']),
   /** How many of the request's changes, from the first, were acknowledged or rejected. */
   processedCount: counterSchema,
-  /** One page of pulled rows, plus the current row for each processed change. */
+  /** One page of pulled rows, plus the current row for each processed change not in `created`. */
   serverChanges: v.array(serverChangeSchema),
+  created: v.array(creationReceiptSchema),
   /** Every processed change that is not listed here is acknowledged. */
   rejected: v.array(rejectionSchema),
   cursor: cursorSchema,

@@ -46,6 +46,7 @@ export function buildSyncResponse(overrides: Partial<SyncResponse> = {}): SyncRe
     status: 'ok',
     processedCount: 0,
     serverChanges: [],
+    created: [],
     rejected: [],
     cursor: INITIAL_CURSOR,
     hasMore: false,

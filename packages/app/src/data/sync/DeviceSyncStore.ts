@@ -1,3 +1,4 @@
+import { expandReceipts } from '@wildland/core/sync/creationReceipts';
 import { takePage } from '@wildland/core/sync/paging';
 import {
   getRecordId,
@@ -57,7 +58,8 @@ export class DeviceSyncStore implements SyncStore {
 
   private applyPage(sentChanges: Change[], response: SyncResponse): Promise<SyncProgress> {
     const { documents, outbox, clock } = this.context;
-    const { rejected, serverChanges, cursor } = response;
+    const { created, rejected, cursor } = response;
+    const serverChanges = [...expandReceipts(created, sentChanges), ...response.serverChanges];
     const settledChanges = sentChanges.slice(0, response.processedCount);
     const settledIds = new Set(settledChanges.map(({ changeId }) => changeId));
 

@@ -19,10 +19,10 @@ function applyRecord(batch: WriteBatch, change: ServerChange, pendingRecordIds: 
   if ('id' in change.record && pendingRecordIds.has(change.record.id)) return;
   switch (change.type) {
     case 'feature':
-      batch.putDocument(featureCollection, { ...change.record, localChangeIds: [] });
+      batch.putDocument(featureCollection, { localChangeIds: [], ...change.record });
       break;
     case 'incident':
-      batch.putDocument(incidentCollection, { ...change.record, localChangeIds: [] });
+      batch.putDocument(incidentCollection, { localChangeIds: [], ...change.record });
       break;
     case 'member':
       batch.putDocument(memberCollection, change.record);
