@@ -13,9 +13,9 @@ export const notifier: Notifier = {
     await Notification.requestPermission();
   },
 
-  showNotification({ title, body, path }) {
-    // A focused page shows the alert itself.
-    if (!document.hasFocus()) {
+  showNotification({ kind, title, body, path }) {
+    // A focused page shows and sounds its alerts itself.
+    if (!document.hasFocus() || kind === 'status') {
       new Notification(title, { body }).addEventListener('click', () => {
         window.focus();
         for (const listener of pressListeners) listener(path);

@@ -10,12 +10,14 @@ const players: Partial<Record<AlertSound, AudioPlayer>> = {};
 
 // Without a handler, a notification that is posted in the foreground is discarded.
 Notifications.setNotificationHandler({
-  handleNotification() {
-    const isBackground = AppState.currentState === 'background';
+  handleNotification({ request }) {
+    // In the foreground, the app shows and sounds its alerts itself.
+    const isPresented =
+      AppState.currentState === 'background' || request.content.data?.kind === 'status';
     return Promise.resolve({
       shouldShowList: true,
-      shouldShowBanner: isBackground,
-      shouldPlaySound: isBackground,
+      shouldShowBanner: isPresented,
+      shouldPlaySound: isPresented,
       shouldSetBadge: false,
     });
   },
@@ -38,7 +40,7 @@ export const notifier: Notifier = {
       content: {
         title,
         body,
-        data: { path },
+        data: { kind, path },
         sound: kind === 'status' ? true : NOTIFICATION_CHANNELS[kind].sound,
         interruptionLevel: 'timeSensitive',
       },

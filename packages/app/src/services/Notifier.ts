@@ -14,7 +14,7 @@ export interface SystemNotification {
 export interface Notifier {
   getPermission: () => Promise<PermissionState>;
   requestPermission: () => Promise<void>;
-  /** Sounds and vibrates in the background. In the foreground it is listed silently. */
+  /** Sounds and vibrates in the background. In the foreground, only `status` does. */
   showNotification: (notification: SystemNotification) => Promise<void>;
   /** Sounds and vibrates in the foreground, also in silent mode and without the permission. */
   playSound: (sound: AlertSound) => Promise<void>;

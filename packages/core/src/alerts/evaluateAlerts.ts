@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { getBounds } from '../geo/bounds';
 import type { Segment } from '../geo/segmentCrossing';
 import { isFixGap, type LocationFix } from '../location/locationFix';
+import { getFeatureTitle } from '../model/featureNames';
 import { idSchema, timestampSchema } from '../model/primitives';
 import { MINUTE_MS } from '../time/durations';
 import type { AlertZone } from './alertZones';
@@ -11,12 +12,14 @@ import { doesSegmentPassNear, isPositionNear } from './proximity';
 const DEBOUNCE_MS = 5 * MINUTE_MS;
 const MIN_EXIT_MARGIN_M = 20;
 /** Cell-tower and approximate-only fixes are less accurate than this, and would alert falsely. */
-export const MAX_ALERT_ACCURACY_M = 200;
+const MAX_ALERT_ACCURACY_M = 200;
 const MAX_LOG_LENGTH = 200;
 
 /** One visit to an alert zone. */
 export const alertEventSchema = v.object({
   featureId: idSchema,
+  /** A copy, so that the log stays readable after the feature is deleted. */
+  featureName: v.string(),
   enteredAt: timestampSchema,
   exitedAt: v.nullable(timestampSchema),
   /** True when the entry raised no alert, because the zone had raised one in the last 5 minutes. */
@@ -90,6 +93,7 @@ export function evaluateAlerts(input: AlertInput): AlertOutput {
   );
   const newEvents = enteredZones.map((zone) => ({
     featureId: zone.id,
+    featureName: getFeatureTitle(zone),
     enteredAt: fix.timeMs,
     exitedAt: null,
     isDebounced: !triggeredZones.includes(zone),

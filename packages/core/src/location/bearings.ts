@@ -1,5 +1,11 @@
-import { normalizeBearingDeg } from '../geo/sphere';
-import type { Quantity } from '../units/quantities';
+import { getBearingDeg, getDistanceM, normalizeBearingDeg } from '../geo/sphere';
+import type { Position } from '../model/geometry';
+import {
+  formatQuantity,
+  getDistanceQuantity,
+  type Quantity,
+  type UnitSystem,
+} from '../units/quantities';
 
 export type NorthReference = 'true' | 'magnetic';
 
@@ -23,4 +29,14 @@ export function formatBearing(bearingDeg: number, reference: NorthReference): st
 export function formatCompassPoint(bearingDeg: number): string {
   // Bearings from 337.5° round to index 8, which is north again.
   return COMPASS_POINTS[Math.round(normalizeBearingDeg(bearingDeg) / 45)] ?? 'N';
+}
+
+/** Where `to` is as seen from `from`: "2.4 mi NE". */
+export function formatDistanceAndDirection(
+  from: Position,
+  to: Position,
+  unitSystem: UnitSystem,
+): string {
+  const distance = getDistanceQuantity(getDistanceM(from, to), unitSystem);
+  return `${formatQuantity(distance)} ${formatCompassPoint(getBearingDeg(from, to))}`;
 }

@@ -1,6 +1,11 @@
 import { expect, test } from 'vitest';
 import { buildFix } from '../testing/locationFactories';
-import { isFixCurrent, parseLocationFix, type PlatformLocation } from './locationFix';
+import {
+  isFixCurrent,
+  parseLocationFix,
+  selectNewFixes,
+  type PlatformLocation,
+} from './locationFix';
 
 function buildPlatformLocation(coords: Partial<PlatformLocation['coords']> = {}): PlatformLocation {
   return {
@@ -34,4 +39,18 @@ test('treats a fix as current for 30 s', () => {
   const fix = buildFix({ timeMs: 0 });
 
   expect([isFixCurrent(fix, 30_000), isFixCurrent(fix, 30_001)]).toEqual([true, false]);
+});
+
+test('orders a batch and drops the fixes that were already handled', () => {
+  const batch = [4000, 1000, 3000, 2000].map((timeMs) => buildFix({ timeMs }));
+
+  const fixes = selectNewFixes(batch, buildFix({ timeMs: 2000 }), 5000);
+
+  expect(fixes.map(({ timeMs }) => timeMs)).toEqual([3000, 4000]);
+});
+
+test('accepts new fixes after the clock is set back', () => {
+  const batch = [buildFix({ timeMs: 1000 })];
+
+  expect(selectNewFixes(batch, buildFix({ timeMs: 3_600_000 }), 1000)).toEqual(batch);
 });

@@ -1,4 +1,6 @@
-import type { Position } from '../model/geometry';
+import { dequal as isEqual } from 'dequal/lite';
+import * as v from 'valibot';
+import { positionSchema } from '../model/geometry';
 import { SECOND_MS } from '../time/durations';
 
 /** Below this speed the reported course is GPS noise, and Android reports 0 for an unknown one. */
@@ -7,15 +9,17 @@ const MAX_CURRENT_FIX_AGE_MS = 30 * SECOND_MS;
 const MAX_CONTINUOUS_INTERVAL_MS = 60 * SECOND_MS;
 
 /** One reading of the device's own location. */
-export interface LocationFix {
-  position: Position;
+export const locationFixSchema = v.object({
+  position: positionSchema,
   /** The radius of horizontal uncertainty. */
-  accuracyM: number;
+  accuracyM: v.number(),
   /** The direction of travel, clockwise from true north; null while stationary. */
-  courseDeg: number | null;
+  courseDeg: v.nullable(v.number()),
   /** When the GPS took the reading, which can be minutes before it is delivered. */
-  timeMs: number;
-}
+  timeMs: v.number(),
+});
+
+export type LocationFix = v.InferOutput<typeof locationFixSchema>;
 
 /** The fields that expo-location and the Geolocation API have in common. */
 export interface PlatformLocation {
@@ -54,4 +58,23 @@ export function isFixGap(
   to: Pick<LocationFix, 'timeMs'>,
 ): boolean {
   return Math.abs(to.timeMs - from.timeMs) > MAX_CONTINUOUS_INTERVAL_MS;
+}
+
+/**
+ * The fixes of `batch` that follow `previousFix`, oldest first. The foreground subscription and the
+ * background task deliver the same fixes.
+ */
+export function selectNewFixes(
+  batch: LocationFix[],
+  previousFix: LocationFix | null,
+  nowMs: number,
+): LocationFix[] {
+  // After the clock is set back, `previousFix` is in the future and must not block new fixes.
+  const minTimeMs =
+    previousFix && previousFix.timeMs <= nowMs + MAX_CURRENT_FIX_AGE_MS
+      ? previousFix.timeMs
+      : -Infinity;
+  return batch
+    .filter((fix) => fix.timeMs >= minTimeMs && !isEqual(fix, previousFix))
+    .sort((a, b) => a.timeMs - b.timeMs);
 }

@@ -1,3 +1,4 @@
+import { buildLineGeometry, convertToGeometry } from '../editing/shape';
 import { getDistanceM } from '../geo/sphere';
 import type { Geometry, Position } from '../model/geometry';
 import { SECOND_MS } from '../time/durations';
@@ -49,16 +50,10 @@ export function buildTrackPaths(points: TrackPoint[]): Position[][] {
 
 /** Null when nothing was walked. */
 export function buildTrackLine(paths: Position[][]): Geometry | null {
-  const [firstPath] = paths;
-  if (!firstPath) return null;
-  return paths.length === 1
-    ? { type: 'LineString', coordinates: firstPath }
-    : { type: 'MultiLineString', coordinates: paths };
+  return paths.length > 0 ? buildLineGeometry(paths) : null;
 }
 
-/** Joins the paths, and the end to the start, with straight edges. Null below 3 vertices. */
+/** Joins the paths in the order walked, and the end to the start. Null below 3 vertices. */
 export function buildTrackPolygon(paths: Position[][]): Geometry | null {
-  const vertices = paths.flat();
-  if (vertices.length < 3) return null;
-  return { type: 'Polygon', coordinates: [[...vertices, ...vertices.slice(0, 1)]] };
+  return convertToGeometry({ kind: 'polygon', paths: [{ vertices: paths.flat(), isHole: false }] });
 }

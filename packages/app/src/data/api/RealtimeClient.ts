@@ -19,6 +19,7 @@ const messageTextSchema = v.pipe(v.string(), v.parseJson(), serverMessageSchema)
 export class RealtimeClient {
   private readonly listeners = new Set<(message: ServerMessage) => void>();
   private socket: WebSocket | null = null;
+  private isSubscribed = false;
   private failureCount = 0;
   private cancelTimer: (() => void) | null = null;
 
@@ -32,6 +33,12 @@ export class RealtimeClient {
     return () => void this.listeners.delete(listener);
   }
 
+  /** Returns false, and drops `message`, unless the socket is in its rooms. */
+  sendMessage(message: ClientMessage): boolean {
+    if (this.isSubscribed) this.socket?.send(JSON.stringify(message));
+    return this.isSubscribed;
+  }
+
   /** Replaces the socket at once, with the backoff reset. */
   restartConnection(): void {
     this.failureCount = 0;
@@ -42,6 +49,7 @@ export class RealtimeClient {
     this.cancelTimer?.();
     const { socket } = this;
     this.socket = null;
+    this.isSubscribed = false;
     if (!socket) return;
     socket.onmessage = null;
     socket.onclose = null;
@@ -61,6 +69,7 @@ export class RealtimeClient {
       socket.send(JSON.stringify({ type: 'authenticate', token } satisfies ClientMessage));
     socket.onmessage = (event) => this.handleMessage(event.data);
     socket.onclose = ({ code }) => {
+      this.closeConnection();
       if (code === CLOSE_CODES.unauthorized) void this.session.expireToken(token);
       else this.scheduleReconnect();
     };
@@ -72,6 +81,7 @@ export class RealtimeClient {
     // A newer server may send message types that this version does not know.
     const message = v.safeParse(messageTextSchema, data);
     if (!message.success) return;
+    if (message.output.type === 'subscribed') this.isSubscribed = true;
     for (const listener of this.listeners) listener(message.output);
   }
 

@@ -1,38 +1,42 @@
+import Locate from 'lucide-react-native/icons/locate';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
+import Navigation2 from 'lucide-react-native/icons/navigation-2';
 import type { ReactNode } from 'react';
-import { useRuntime } from '../../runtime/useRuntime';
 import { useFeedback } from '../../ui/feedback/useFeedback';
+import type { IconComponent } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
-import { useMap } from '../map/useMap';
-import { getLocationStore, useOwnFix } from './useOwnFix';
+import { useEnsureLocation } from './useEnsureLocation';
+import { useFollowMode, type FollowMode } from './useFollowMode';
+import { useLocationState } from './useOwnFix';
+
+const STATES: Record<FollowMode, { icon: IconComponent; label: string; nextMode: FollowMode }> = {
+  off: { icon: Locate, label: 'Locate me', nextMode: 'northUp' },
+  northUp: { icon: LocateFixed, label: 'Turn the map with me', nextMode: 'headingUp' },
+  headingUp: { icon: Navigation2, label: 'Keep north up', nextMode: 'northUp' },
+};
 
 export function LocateButton(): ReactNode {
-  const runtime = useRuntime();
-  const map = useMap();
-  const fix = useOwnFix();
+  const hasFix = useLocationState(({ fix }) => fix !== null);
+  const ensureLocation = useEnsureLocation();
   const { showSnackbar } = useFeedback();
+  const [mode, setMode] = useFollowMode();
+  const { icon, label, nextMode } = STATES[mode];
 
-  async function requestAccess(): Promise<void> {
-    const { locationSource } = runtime.services;
-    await locationSource.requestPermission();
-    const access = await locationSource.getAccess();
-    getLocationStore(runtime).setState({ access });
-    showSnackbar({
-      message:
-        access.foreground === 'granted'
-          ? 'Waiting for a GPS fix.'
-          : 'Location is off for this app. Turn it on in your settings.',
-    });
+  async function advanceMode(): Promise<void> {
+    if (!(await ensureLocation())) return;
+    setMode(hasFix ? nextMode : 'northUp');
+    if (!hasFix) showSnackbar({ icon: Locate, message: 'Waiting for a GPS fix.' });
   }
 
   return (
     <IconButton
-      label="Locate me"
+      label={label}
       variant="floating"
-      icon={fix ? LocateFixed : LocateOff}
-      color={fix ? 'ownLocation' : 'textMuted'}
-      onPress={() => (fix ? map.showPosition(fix.position) : void requestAccess())}
+      icon={hasFix ? icon : LocateOff}
+      color={hasFix ? 'ownLocation' : 'textMuted'}
+      isSelected={mode !== 'off'}
+      onPress={() => void advanceMode()}
     />
   );
 }

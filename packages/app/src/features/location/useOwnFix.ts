@@ -1,20 +1,13 @@
 import type { LocationFix } from '@wildland/core/location/locationFix';
 import { useStore } from 'zustand';
-import { createStore } from 'zustand/vanilla';
-import { memoizePerRuntime } from '../../runtime/runtime';
 import { useRuntime } from '../../runtime/useRuntime';
-import type { LocationAccess } from '../../services/LocationSource';
+import { getLocationStore, type LocationState } from './locationStore';
 
-interface LocationState {
-  access: LocationAccess | null;
-  fix: LocationFix | null;
+export function useLocationState<Value>(selectValue: (state: LocationState) => Value): Value {
+  return useStore(getLocationStore(useRuntime()), selectValue);
 }
-
-export const getLocationStore = memoizePerRuntime(() =>
-  createStore<LocationState>(() => ({ access: null, fix: null })),
-);
 
 /** The latest fix, however old; null before the first. */
 export function useOwnFix(): LocationFix | null {
-  return useStore(getLocationStore(useRuntime()), (state) => state.fix);
+  return useLocationState((state) => state.fix);
 }

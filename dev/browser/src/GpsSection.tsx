@@ -1,0 +1,114 @@
+import { getLocationController } from '@wildland/app/src/features/location/LocationController';
+import { getLocationStore } from '@wildland/app/src/features/location/locationStore';
+import { getMapController } from '@wildland/app/src/features/map/MapController';
+import { getRuntime } from '@wildland/app/src/runtime/runtime';
+import type { LocationAccess } from '@wildland/app/src/services/LocationSource';
+import type { Position } from '@wildland/core/model/geometry';
+import { useState, type ReactNode } from 'react';
+import { findDemoRoute } from '../../server/seed/demoRoutes';
+import type { DevDevice } from './devDevice';
+
+const ROUTES = [
+  { label: 'Walk to the snag', route: findDemoRoute('Burning snag') },
+  { label: 'Walk the escape route', route: findDemoRoute('Div A escape route') },
+  { label: 'Walk the perimeter', route: findDemoRoute('Granite Creek perimeter') },
+];
+
+const SPEEDS = [
+  { label: 'Hiking', speedMps: 1.4 },
+  { label: 'UTV', speedMps: 8 },
+  { label: 'Helicopter', speedMps: 40 },
+];
+
+const FULL_ACCESS: LocationAccess = {
+  isServiceEnabled: true,
+  foreground: 'granted',
+  background: 'granted',
+  isPrecise: true,
+};
+
+const ACCESS_PRESETS: Record<string, Partial<LocationAccess>> = {
+  'While using': { background: 'prompt' },
+  Always: {},
+  'Always denied': { background: 'denied' },
+  'Approximate only': { isPrecise: false },
+  'Not asked yet': { foreground: 'prompt', background: 'prompt' },
+  Denied: { foreground: 'denied', background: 'denied' },
+  'Location services off': { isServiceEnabled: false },
+};
+
+export function GpsSection({
+  device: { services, locationSource },
+}: {
+  device: DevDevice;
+}): ReactNode {
+  const [speedMps, setSpeedMps] = useState(8);
+
+  async function readMapCenter(): Promise<Position> {
+    return getMapController(await getRuntime(services)).state.getState().camera.center;
+  }
+
+  function walkAlong(route: Position[]): void {
+    const { lastFix } = locationSource;
+    if (lastFix) locationSource.walkRoute([lastFix.position, ...route], speedMps);
+  }
+
+  async function applyAccess(presetName: string): Promise<void> {
+    locationSource.access = { ...FULL_ACCESS, ...ACCESS_PRESETS[presetName] };
+    await getLocationController(await getRuntime(services)).refreshPermissions();
+  }
+
+  async function setIsLocked(isLocked: boolean): Promise<void> {
+    getLocationStore(await getRuntime(services)).setState({ isForeground: !isLocked });
+  }
+
+  return (
+    <section>
+      <h2>GPS simulator</h2>
+      <button
+        onClick={() => void readMapCenter().then((center) => locationSource.walkRoute([center]))}
+      >
+        Jump to map center
+      </button>
+      <button onClick={() => void readMapCenter().then((center) => walkAlong([center]))}>
+        Walk there
+      </button>
+      {ROUTES.map(({ label, route }) => (
+        <button key={label} onClick={() => walkAlong(route)}>
+          {label}
+        </button>
+      ))}
+      <button onClick={() => walkAlong([])}>Stand still</button>
+      <button onClick={() => locationSource.stopFixes()}>Lose GPS</button>
+      <button
+        onClick={() =>
+          locationSource.setCompassReading({ magneticHeadingDeg: 0, needsCalibration: true })
+        }
+      >
+        Disturb compass
+      </button>
+      <label>
+        Speed
+        <select value={speedMps} onChange={({ target }) => setSpeedMps(Number(target.value))}>
+          {SPEEDS.map((speed) => (
+            <option key={speed.label} value={speed.speedMps}>
+              {speed.label}
+            </option>
+          ))}
+        </select>
+      </label>
+      <label>
+        Permission
+        <select onChange={({ target }) => void applyAccess(target.value)}>
+          {Object.keys(ACCESS_PRESETS).map((name) => (
+            <option key={name}>{name}</option>
+          ))}
+        </select>
+      </label>
+      <label>
+        <input type="checkbox" onChange={({ target }) => void setIsLocked(target.checked)} />
+        Run location as on a locked phone
+      </label>
+    </section>
+  );
+}

@@ -1,0 +1,1 @@
+export { GuideMeScreen as default } from '../src/features/guideMe/GuideMeScreen';

@@ -1,0 +1,1 @@
+export { BackgroundLocationScreen as default } from '../../src/features/location/BackgroundLocationScreen';

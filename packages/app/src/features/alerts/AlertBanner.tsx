@@ -1,0 +1,86 @@
+import { getFeatureTitle } from '@wildland/core/model/featureNames';
+import { format } from 'date-fns/format';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useSetting } from '../../runtime/useSetting';
+import { Icon } from '../../ui/Icon';
+import { joinDetails } from '../../ui/joinDetails';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { FLOATING_SHADOW, RADIUS, SPACING, TARGET_SIZE } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { createStyles } from '../../ui/useTheme';
+import { useLocationController } from '../location/useLocationController';
+import { unitSystemSetting } from '../settings/displaySettings';
+import { formatAlertRange } from './alertText';
+import { useOpenZone } from './useOpenZone';
+
+/** Shows the newest alert until it is opened or dismissed. */
+export function AlertBanner(): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const { alerts } = useLocationController();
+  const [alert, ...olderAlerts] = useStore(alerts.state, (state) => state.raisedAlerts);
+  const [unitSystem] = useSetting(unitSystemSetting);
+  const openZone = useOpenZone();
+  if (!alert) return null;
+
+  const { zone, timeMs } = alert;
+  return (
+    <View style={[styles.container, { top }]}>
+      <Row role="alert" align="stretch" style={styles.banner}>
+        <Touchable
+          aria-label={`Proximity alert: ${getFeatureTitle(zone)}`}
+          onPress={() => openZone(zone)}
+          style={styles.content}
+        >
+          <Icon icon={TriangleAlert} color="onDanger" size={32} />
+          <Column grow>
+            <Text variant="sheetTitle" color="onDanger" numberOfLines={2}>
+              {getFeatureTitle(zone)}
+            </Text>
+            <Text variant="label" color="onDanger">
+              {joinDetails(
+                formatAlertRange(zone, unitSystem),
+                format(timeMs, 'HH:mm'),
+                olderAlerts.length > 0 && `${olderAlerts.length} more`,
+              )}
+            </Text>
+          </Column>
+        </Touchable>
+        <Touchable
+          aria-label="Dismiss alert"
+          onPress={() => alerts.dismissAlert(zone.id)}
+          style={styles.dismiss}
+        >
+          <Icon icon={X} color="onDanger" />
+        </Touchable>
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  container: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 480,
+    padding: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  banner: { borderRadius: RADIUS.card, backgroundColor: colors.danger, boxShadow: FLOATING_SHADOW },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingLeft: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  dismiss: { width: TARGET_SIZE.primary, alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,0 +1,50 @@
+import { SECOND_MS } from '@wildland/core/time/durations';
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
+import { useRuntime } from '../../runtime/useRuntime';
+import { AlertBanner } from '../alerts/AlertBanner';
+import { getMemberPositions } from '../sharing/MemberPositions';
+import { getLocationController } from './LocationController';
+import { getLocationStore } from './locationStore';
+
+/** Neither system reports a change of permission or of the device's location switch. */
+const PERMISSION_POLL_INTERVAL_MS = 5 * SECOND_MS;
+
+/** Connects the location controller to the app's lifecycle, and shows alerts above every screen. */
+export function LocationHost(): ReactNode {
+  const runtime = useRuntime();
+
+  useEffect(() => {
+    const controller = getLocationController(runtime);
+    const store = getLocationStore(runtime);
+    // It must listen from the start: the server sends the stored positions only on connecting.
+    getMemberPositions(runtime);
+
+    function refreshPermissions(): void {
+      if (store.getState().isForeground) void controller.refreshPermissions();
+    }
+
+    // On iOS, `inactive` only means that a dialog or the control center covers the app.
+    function handleAppState(appState: AppStateStatus): void {
+      store.setState({ isForeground: appState !== 'background' });
+      refreshPermissions();
+    }
+
+    handleAppState(AppState.currentState);
+    const subscription = AppState.addEventListener('change', handleAppState);
+    const timer = setInterval(refreshPermissions, PERMISSION_POLL_INTERVAL_MS);
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+      store.setState({ isForeground: false });
+    };
+  }, [runtime]);
+
+  useEffect(
+    () => runtime.services.notifier.watchPresses((path) => router.navigate(path)),
+    [runtime],
+  );
+
+  return <AlertBanner />;
+}

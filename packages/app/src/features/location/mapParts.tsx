@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { AlertZoneLayer } from '../alerts/AlertZoneLayer';
+import { GuideBanner } from '../guideMe/GuideBanner';
+import { MemberMarkers } from '../sharing/MemberMarkers';
+import { ShareButton } from '../sharing/ShareButton';
+import { TrackBanner } from '../tracks/TrackBanner';
+import { LocateButton } from './LocateButton';
+import { LocationProblemBanner } from './LocationProblemBanner';
+import { MapCompass } from './MapCompass';
+import { OwnLocationPuck } from './OwnLocationPuck';
+
+export function LocationLayers(): ReactNode {
+  return (
+    <>
+      <AlertZoneLayer />
+      <MemberMarkers />
+      <OwnLocationPuck />
+    </>
+  );
+}
+
+export function LocationBanners(): ReactNode {
+  return (
+    <>
+      <LocationProblemBanner />
+      <GuideBanner />
+      <TrackBanner />
+      <MapCompass />
+    </>
+  );
+}
+
+export function LocationButtons(): ReactNode {
+  return (
+    <>
+      <ShareButton />
+      <LocateButton />
+    </>
+  );
+}

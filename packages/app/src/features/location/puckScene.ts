@@ -1,0 +1,82 @@
+import { getMetersPerPoint } from '@wildland/core/geo/camera';
+import type { LocationFix } from '@wildland/core/location/locationFix';
+import markerImages from '../../../generated/markerImages.json';
+import {
+  buildGeoJsonSource,
+  MAX_MAP_ZOOM,
+  type MapScene,
+  type SceneLayer,
+} from '../map/scene/mapScene';
+
+const SOURCE_ID = 'puck';
+
+// Everything that varies is a feature property, so a fix updates one source and no layer.
+const PUCK_LAYERS: SceneLayer[] = [
+  {
+    id: 'puck-accuracy',
+    type: 'circle',
+    source: SOURCE_ID,
+    paint: {
+      'circle-color': ['get', 'color'],
+      'circle-opacity': 0.18,
+      'circle-radius': [
+        'interpolate',
+        ['exponential', 2],
+        ['zoom'],
+        0,
+        ['get', 'radiusAtZoom0'],
+        MAX_MAP_ZOOM,
+        ['*', ['get', 'radiusAtZoom0'], 2 ** MAX_MAP_ZOOM],
+      ],
+    },
+  },
+  {
+    id: 'puck-heading',
+    type: 'symbol',
+    source: SOURCE_ID,
+    filter: ['has', 'headingDeg'],
+    layout: {
+      'icon-image': ['get', 'headingImage'],
+      'icon-anchor': 'bottom',
+      'icon-rotate': ['get', 'headingDeg'],
+      'icon-rotation-alignment': 'map',
+      'icon-allow-overlap': true,
+      'icon-ignore-placement': true,
+    },
+  },
+  {
+    id: 'puck-dot',
+    type: 'circle',
+    source: SOURCE_ID,
+    paint: {
+      'circle-color': ['get', 'color'],
+      'circle-radius': 8,
+      'circle-stroke-color': '#FFFFFF',
+      'circle-stroke-width': 3,
+    },
+  },
+];
+
+interface PuckStyle {
+  color: string;
+  /** Undefined hides the heading cone. */
+  headingDeg: number | undefined;
+  isNightRed: boolean;
+}
+
+export function buildPuckScene(
+  fix: LocationFix,
+  { color, headingDeg, isNightRed }: PuckStyle,
+): MapScene {
+  const properties = {
+    color,
+    radiusAtZoom0:
+      fix.accuracyM / getMetersPerPoint({ center: fix.position, zoom: 0, bearingDeg: 0 }),
+    headingImage: isNightRed ? 'heading-night' : 'heading-day',
+    ...(headingDeg !== undefined && { headingDeg }),
+  };
+  const source = buildGeoJsonSource([
+    { geometry: { type: 'Point', coordinates: fix.position }, properties },
+  ]);
+  return { sources: { [SOURCE_ID]: source }, layers: PUCK_LAYERS, images: markerImages };
+}

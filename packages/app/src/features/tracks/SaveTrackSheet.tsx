@@ -1,0 +1,159 @@
+import { getBounds } from '@wildland/core/geo/bounds';
+import { canEditFeature } from '@wildland/core/access/roles';
+import { getLengthM } from '@wildland/core/geo/measurements';
+import { buildTrackLine, buildTrackPolygon } from '@wildland/core/location/track';
+import { buildFeatureFields } from '@wildland/core/model/feature';
+import { getFeatureCategory } from '@wildland/core/model/featureCategory';
+import { generateFeatureName } from '@wildland/core/model/featureNames';
+import { formatCount, formatQuantity, getDistanceQuantity } from '@wildland/core/units/quantities';
+import Check from 'lucide-react-native/icons/check';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useSetting } from '../../runtime/useSetting';
+import { Button } from '../../ui/Button';
+import { useFeedback } from '../../ui/feedback/useFeedback';
+import { IconButton } from '../../ui/IconButton';
+import { Row } from '../../ui/layout';
+import { ListGroup } from '../../ui/ListGroup';
+import { ListRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Sheet } from '../../ui/Sheet';
+import { StatRow } from '../../ui/StatRow';
+import { useIncident } from '../incidents/useIncidents';
+import { useLocationController } from '../location/useLocationController';
+import { useFeatures } from '../map/useFeatures';
+import { useMap, useMapState } from '../map/useMap';
+import { unitSystemSetting } from '../settings/displaySettings';
+import { FeatureIcon } from '../symbols/FeatureIcon';
+import { SymbolPicker } from '../symbols/SymbolPicker';
+import { buildTrackStats } from './trackStats';
+import { useTrackPaths } from './useTrack';
+
+const KIND_OPTIONS = [
+  { value: 'line', label: 'Line' },
+  { value: 'polygon', label: 'Close into polygon' },
+] as const;
+
+export function SaveTrackSheet({ incidentId }: { incidentId: string | null }): ReactNode {
+  const map = useMap();
+  const { recorder } = useLocationController();
+  const { runSave, confirmAction, showSnackbar } = useFeedback();
+  const [unitSystem] = useSetting(unitSystemSetting);
+  const [kind, setKind] = useState<'line' | 'polygon'>('line');
+  const [symbolCode, setSymbolCode] = useState<string | null>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  // A track from a map that the user cannot edit, or no longer has, goes to the personal map.
+  const sourceIncident = useIncident(incidentId) ?? null;
+  const incident = canEditFeature(sourceIncident) ? sourceIncident : null;
+  const mapName = incident?.name ?? 'My map';
+  const existingFeatures = useFeatures(incident?.id ?? null) ?? [];
+
+  const paths = useTrackPaths();
+  const line = useMemo(() => buildTrackLine(paths), [paths]);
+  const polygon = useMemo(() => buildTrackPolygon(paths), [paths]);
+  const geometry = kind === 'line' ? line : polygon;
+  const feature = geometry && { geometry, symbolCode };
+
+  const sheetInsets = useMapState((state) => state.sheetInsets);
+  useEffect(() => {
+    if (line) map.showBounds(getBounds(line), 17);
+  }, [map, line, sheetInsets]);
+
+  function selectSymbol(code: string | null): void {
+    setSymbolCode(code);
+    setIsPickerOpen(false);
+  }
+
+  async function saveTrack(): Promise<void> {
+    if (!feature) return;
+    // Closing first keeps a second press from saving a duplicate. A failed save keeps the recording.
+    map.closePanel();
+    const name = generateFeatureName(feature, existingFeatures);
+    await recorder.saveTrack(incident?.id ?? null, { ...feature, name });
+    showSnackbar({ icon: Check, message: `${name} saved to ${mapName}` });
+  }
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Discard this track?',
+      message: 'It hasn’t been saved, and this can’t be undone.',
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    map.closePanel();
+    runSave(() => recorder.discardRecording());
+  }
+
+  function findNotice(): string | null {
+    if (!line) return 'You haven’t moved far enough, with good GPS, to make a line.';
+    if (kind === 'polygon' && polygon) {
+      const unwalked = getDistanceQuantity(getLengthM(polygon) - getLengthM(line), unitSystem);
+      return `${formatQuantity(unwalked)} of the edge wasn’t recorded, and is drawn straight.`;
+    }
+    if (paths.length === 1) return null;
+    return `The line has ${formatCount(paths.length - 1, 'gap')}, where you paused or lost GPS.`;
+  }
+  const notice = findNotice();
+
+  return (
+    <Sheet
+      title="Save track"
+      subtitle={`To ${mapName}`}
+      onClose={map.closePanel}
+      footer={
+        <Row gap="sm">
+          <IconButton
+            label="Discard track"
+            icon={Trash2}
+            variant="square"
+            color="danger"
+            onPress={() => void confirmDiscard()}
+          />
+          <Button
+            label="Save"
+            icon={Check}
+            grow
+            disabled={!feature}
+            onPress={() => runSave(saveTrack)}
+          />
+        </Row>
+      }
+    >
+      {polygon && (
+        <SegmentedControl
+          label="Shape"
+          options={KIND_OPTIONS}
+          value={kind}
+          onChange={(newKind) => {
+            setKind(newKind);
+            setSymbolCode(null);
+          }}
+        />
+      )}
+      <StatRow stats={buildTrackStats(geometry, unitSystem)} />
+      {notice && <Notice message={notice} />}
+      {feature && (
+        <ListGroup>
+          <ListRow
+            leading={<FeatureIcon feature={buildFeatureFields(feature, 0)} />}
+            title={getFeatureCategory(feature).name}
+            subtitle="Change type"
+            onPress={() => setIsPickerOpen(true)}
+          />
+        </ListGroup>
+      )}
+      {isPickerOpen && (
+        <SymbolPicker
+          kind={kind}
+          selectedCode={symbolCode}
+          onSelect={({ code }) => selectSymbol(code)}
+          onClear={() => selectSymbol(null)}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Sheet>
+  );
+}
