@@ -1,3 +1,4 @@
+import { defineLocationTask } from '@wildland/app/src/features/location/defineLocationTask';
 import { DesktopApp } from '@wildland/desktop/src/DesktopApp';
 import { registerRootComponent } from 'expo';
 import { signInDemoUser } from '../signInDemoUser';
@@ -8,6 +9,7 @@ async function startDevice(): Promise<void> {
   const device = createDevDevice(
     new URLSearchParams(parent.location.search).get('device') ?? 'division',
   );
+  defineLocationTask(device.services);
   mountDevPanel(device);
   if (device.user) await signInDemoUser(device.services, device.user);
   registerRootComponent(() => (

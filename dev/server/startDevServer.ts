@@ -3,6 +3,7 @@ import { buildDevServer, type DevServerOptions } from './buildDevServer';
 import { loadEnvironment } from './environment';
 import { ensureDatabase, getDevDatabaseName } from './localPostgres';
 import { seedDemoIncident } from './seed/seedDemoIncident';
+import { simulateDemoMembers } from './seed/simulateDemoMembers';
 
 /** Creates, migrates and seeds the development database, and starts the server on it. */
 export async function startDevServer(options: DevServerOptions): Promise<ServerContext> {
@@ -16,6 +17,7 @@ export async function startDevServer(options: DevServerOptions): Promise<ServerC
     },
   });
   await seedDemoIncident(context);
+  await simulateDemoMembers(context);
   await context.server.listen({ host: context.config.HOST, port: context.config.PORT });
   return context;
 }

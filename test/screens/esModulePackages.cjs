@@ -5,6 +5,7 @@ module.exports = [
   '@shopify/flash-list',
   '@exodus/bytes',
   'betterknown',
+  'clipper2-ts',
   'dom-serializer',
   'domelementtype',
   'domhandler',

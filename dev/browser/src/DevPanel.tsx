@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 import type { DevDevice } from './devDevice';
 import { DeviceSection } from './DeviceSection';
 import { EntitlementSection } from './EntitlementSection';
+import { GpsSection } from './GpsSection';
 import { InboxSection } from './InboxSection';
 
 function DevPanel({ device }: { device: DevDevice }): ReactNode {
@@ -10,6 +11,7 @@ function DevPanel({ device }: { device: DevDevice }): ReactNode {
     <>
       <h1>Development panel</h1>
       <DeviceSection device={device} />
+      <GpsSection device={device} />
       <EntitlementSection services={device.services} />
       <InboxSection apiUrl={device.services.apiUrl} />
     </>

@@ -27,6 +27,7 @@ import { useMap } from '../map/useMap';
 import { useMapContent } from '../map/useMapContent';
 import { coordinateFormatSetting } from '../settings/displaySettings';
 import { useMarkedMembers } from '../sharing/useReportedMembers';
+import { FeatureIcon } from '../symbols/FeatureIcon';
 import { listDestinations, type DestinationItem } from './destinations';
 import type { GuideTarget } from './guideTarget';
 import { useGuideMe } from './useGuideMe';

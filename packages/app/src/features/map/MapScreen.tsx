@@ -8,8 +8,7 @@ import { useCurrentIncident } from '../incidents/useIncidents';
 import { BaseMapLayers } from '../layers/BaseMapLayers';
 import { MapAttribution } from '../layers/MapAttribution';
 import { TileErrorBanner } from '../layers/TileErrorBanner';
-import { LocateButton } from '../location/LocateButton';
-import { OwnLocationPuck } from '../location/OwnLocationPuck';
+import { LocationBanners, LocationButtons, LocationLayers } from '../location/mapParts';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { CameraMemory } from './CameraMemory';
 import { IncidentHeader } from './IncidentHeader';
@@ -29,7 +28,7 @@ export function MapScreen(): ReactNode {
       <CameraMemory key={incident?.id} incidentId={incident?.id ?? null} />
       <BaseMapLayers />
       <FeatureLayers />
-      <OwnLocationPuck />
+      <LocationLayers />
       <MapLayout
         header={<IncidentHeader />}
         banners={
@@ -37,6 +36,7 @@ export function MapScreen(): ReactNode {
             <OfflineBanner />
             <TileErrorBanner />
             <HiddenFeaturesBanner />
+            <LocationBanners />
           </>
         }
         captions={
@@ -46,7 +46,7 @@ export function MapScreen(): ReactNode {
           </>
         }
         readout={<PositionReadout />}
-        edgeButtons={<LocateButton />}
+        edgeButtons={<LocationButtons />}
         toolbar={<MapToolbar />}
       />
     </Column>

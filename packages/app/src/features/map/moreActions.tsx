@@ -1,6 +1,8 @@
 import type { IconComponent } from '../../ui/Icon';
 import type { ColorName } from '../../ui/themes';
 import { FEATURE_LIST_ACTION, useMeasureAction } from '../editor/useEditorActions';
+import { useGuideMeAction } from '../guideMe/useGuideMeAction';
+import { useRecordTrackAction } from '../tracks/useRecordTrackAction';
 
 export interface MapAction {
   label: string;
@@ -12,5 +14,5 @@ export interface MapAction {
 
 /** The actions that the toolbar's More button reveals. */
 export function useMoreActions(): MapAction[] {
-  return [useMeasureAction(), FEATURE_LIST_ACTION];
+  return [useMeasureAction(), useGuideMeAction(), useRecordTrackAction(), FEATURE_LIST_ACTION];
 }

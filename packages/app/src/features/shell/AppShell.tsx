@@ -5,6 +5,7 @@ import { FeedbackProvider } from '../../ui/feedback/FeedbackProvider';
 import { COLORS_BY_THEME } from '../../ui/themes';
 import { ThemeContext } from '../../ui/useTheme';
 import { useRouteThemeName } from '../guide/useRouteThemeName';
+import { LocationHost } from '../location/LocationHost';
 import { useAutomaticSync } from '../sync/useAutomaticSync';
 
 /** The theme, the navigation stack, and everything that runs whichever screen is open. */
@@ -24,6 +25,7 @@ export function AppShell(): ReactNode {
       <ThemeProvider value={navigationTheme}>
         <FeedbackProvider>
           <Stack screenOptions={{ headerShown: false }} />
+          <LocationHost />
         </FeedbackProvider>
       </ThemeProvider>
     </ThemeContext>

@@ -1,0 +1,86 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import * as Notifications from 'expo-notifications';
+import { AppState, Platform, Vibration } from 'react-native';
+import appConfig from '../../app.json';
+import { NOTIFICATION_CHANNELS } from './notificationChannels';
+import { notifier } from './notifier';
+
+jest.mock('expo-notifications');
+jest.mock('expo-audio', () => ({
+  createAudioPlayer: jest.fn(() => ({ seekTo: jest.fn(), play: jest.fn() })),
+  setAudioModeAsync: jest.fn(),
+}));
+
+const notifications = jest.mocked(Notifications);
+const ALERT = {
+  kind: 'proximity',
+  title: 'Snag',
+  body: 'Within 328 ft',
+  path: '/alerts/1',
+} as const;
+
+function buildNotification(data: object) {
+  return { request: { content: { data } } } as Notifications.Notification;
+}
+
+test('posts an alert at once, with its sound, through Focus modes', async () => {
+  await notifier.showNotification(ALERT);
+
+  expect(notifications.scheduleNotificationAsync.mock.lastCall?.[0]).toMatchObject({
+    content: { title: 'Snag', sound: 'proximity.wav', interruptionLevel: 'timeSensitive' },
+    trigger: Platform.OS === 'android' ? { channelId: 'proximity' } : null,
+  });
+});
+
+test('creates channels before asking for the permission, on Android only', async () => {
+  notifications.setNotificationChannelAsync.mockClear();
+
+  await notifier.requestPermission();
+
+  const channelIds = notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id);
+  expect(channelIds).toEqual(Platform.OS === 'android' ? ['proximity', 'arrival', 'status'] : []);
+});
+
+test.each(['proximity', 'arrival'] as const)('the app config bundles the %s sound', (kind) => {
+  expect(appConfig.expo.plugins).toContainEqual([
+    'expo-notifications',
+    expect.objectContaining({
+      sounds: expect.arrayContaining([expect.stringContaining(NOTIFICATION_CHANNELS[kind].sound)]),
+    }),
+  ]);
+});
+
+test.each([
+  ['active', 'proximity', false],
+  ['active', 'status', true],
+  ['background', 'proximity', true],
+] as const)('while %s, a %s notification sounds: %s', async (appState, kind, expected) => {
+  AppState.currentState = appState;
+  const handler = notifications.setNotificationHandler.mock.lastCall?.[0];
+
+  const behavior = await handler?.handleNotification(buildNotification({ kind }));
+
+  expect(behavior?.shouldPlaySound).toBe(expected);
+});
+
+test('vibrates and plays a sound with the silent switch on', async () => {
+  const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation();
+
+  await notifier.playSound('arrival');
+
+  expect(vibrate).toHaveBeenCalled();
+  expect(setAudioModeAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ playsInSilentMode: true }),
+  );
+  expect(jest.mocked(createAudioPlayer).mock.results[0]?.value.play).toHaveBeenCalled();
+});
+
+test('reports the notification that launched the app', () => {
+  const notification = buildNotification({ path: '/alerts/1' });
+  notifications.getLastNotificationResponse.mockReturnValue({ notification, actionIdentifier: '' });
+  const listener = jest.fn();
+
+  notifier.watchPresses(listener);
+
+  expect(listener).toHaveBeenCalledWith('/alerts/1');
+});
