@@ -8,8 +8,7 @@ import { getMemberPositions } from '../sharing/MemberPositions';
 import { getLocationController } from './LocationController';
 import { getLocationStore } from './locationStore';
 
-/** Neither system reports a change of permission or of the device's location switch. */
-const PERMISSION_POLL_INTERVAL_MS = 5 * SECOND_MS;
+const PERIODIC_WORK_INTERVAL_MS = 5 * SECOND_MS;
 
 /** Connects the location controller to the app's lifecycle, and shows alerts above every screen. */
 export function LocationHost(): ReactNode {
@@ -18,26 +17,28 @@ export function LocationHost(): ReactNode {
   useEffect(() => {
     const controller = getLocationController(runtime);
     const store = getLocationStore(runtime);
-    // It must listen from the start: the server sends the stored positions only on connecting.
-    getMemberPositions(runtime);
+    const memberPositions = getMemberPositions(runtime);
 
-    function refreshPermissions(): void {
+    function runPeriodicWork(): void {
+      memberPositions.savePositions();
+      // Neither system reports a change of permission or of the device's location switch.
       if (store.getState().isForeground) void controller.refreshPermissions();
     }
 
     // On iOS, `inactive` only means that a dialog or the control center covers the app.
     function handleAppState(appState: AppStateStatus): void {
       store.setState({ isForeground: appState !== 'background' });
-      refreshPermissions();
+      runPeriodicWork();
     }
 
     handleAppState(AppState.currentState);
     const subscription = AppState.addEventListener('change', handleAppState);
-    const timer = setInterval(refreshPermissions, PERMISSION_POLL_INTERVAL_MS);
+    const timer = setInterval(runPeriodicWork, PERIODIC_WORK_INTERVAL_MS);
     return () => {
       clearInterval(timer);
       subscription.remove();
-      store.setState({ isForeground: false });
+      // Android destroys the React tree, but not the process, when the app is swiped away.
+      handleAppState('background');
     };
   }, [runtime]);
 

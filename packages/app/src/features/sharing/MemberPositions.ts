@@ -1,12 +1,9 @@
 import type { ServerMessage } from '@wildland/core/api/realtimeMessages';
 import { livePositionSchema, type LivePosition } from '@wildland/core/location/livePosition';
-import { SECOND_MS } from '@wildland/core/time/durations';
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { defineSetting } from '../../data/SettingsStore';
 import { memoizePerRuntime, type Runtime } from '../../runtime/runtime';
-
-const MIN_SAVE_INTERVAL_MS = 10 * SECOND_MS;
 
 const savedPositionsSetting = defineSetting('memberPositions', v.array(livePositionSchema), []);
 
@@ -29,7 +26,6 @@ function applyMessage(positions: LivePosition[], message: ServerMessage): LivePo
 class MemberPositions {
   readonly state: StoreApi<{ positions: LivePosition[] }>;
   private savedPositions: LivePosition[];
-  private savedAtMs = -Infinity;
 
   constructor(private readonly runtime: Runtime) {
     this.savedPositions = runtime.settings.getValue(savedPositionsSetting);
@@ -40,21 +36,20 @@ class MemberPositions {
     });
   }
 
-  private handleMessage(message: ServerMessage): void {
-    const { clock, settings } = this.runtime;
-    const positions = applyMessage(this.state.getState().positions, message);
-    this.state.setState({ positions });
-
-    // Batches come twice a second. Those that are not saved here are saved by the next heartbeat.
-    const nowMs = clock.getTimeMs();
-    const isThrottled =
-      message.type === 'position' && nowMs - this.savedAtMs < MIN_SAVE_INTERVAL_MS;
-    if (positions === this.savedPositions || isThrottled) return;
+  /** Does nothing when no position has changed since the last save. */
+  savePositions(): void {
+    const { positions } = this.state.getState();
+    if (positions === this.savedPositions) return;
     this.savedPositions = positions;
-    this.savedAtMs = nowMs;
-    settings.setValue(savedPositionsSetting, positions).catch((error: unknown) => {
+    this.runtime.settings.setValue(savedPositionsSetting, positions).catch((error: unknown) => {
       console.warn('Saving member positions failed', error);
     });
+  }
+
+  private handleMessage(message: ServerMessage): void {
+    this.state.setState(({ positions }) => ({ positions: applyMessage(positions, message) }));
+    // Batches come twice a second, which is too often to write.
+    if (message.type !== 'position') this.savePositions();
   }
 }
 
