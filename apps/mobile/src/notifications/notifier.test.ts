@@ -5,7 +5,18 @@ import appConfig from '../../app.json';
 import { NOTIFICATION_CHANNELS } from './notificationChannels';
 import { notifier } from './notifier';
 
-jest.mock('expo-notifications');
+// The Android preset lacks this library's native modules, so it cannot be mocked automatically.
+jest.mock('expo-notifications', () => ({
+  AndroidAudioUsage: { ALARM: 4 },
+  AndroidImportance: { HIGH: 6, MAX: 7 },
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 jest.mock('expo-audio', () => ({
   createAudioPlayer: jest.fn(() => ({ seekTo: jest.fn(), play: jest.fn() })),
   setAudioModeAsync: jest.fn(),
