@@ -11,3 +11,8 @@ export function getFileName(url: string): string {
   );
   return decodedPath?.match(/[^/:]+/g)?.pop() ?? url;
 }
+
+/** Keeps expo-router from treating a file's URI as a route. `FilePicker` reports the file. */
+export function redirectSystemPath({ path }: { path: string }): string {
+  return isFileUri(path) ? '/import' : path;
+}

@@ -29,6 +29,6 @@ export function createMalformedError(fileKind: string): ImportError {
 export function createUnsupportedFormatError(): ImportError {
   return new ImportError(
     'unsupported-format',
-    "It isn't a GPX, KML, KMZ, GeoJSON, CSV or PDF file, or a zipped shapefile.",
+    'It isn’t a GPX, KML, KMZ, GeoJSON, CSV or PDF file, or a zipped shapefile.',
   );
 }

@@ -8,7 +8,7 @@ function requireCrs(definition: string): Crs {
   if (result.ok) return result.value;
   throw new ImportError(
     'unsupported-crs',
-    `The coordinate system “${result.error.crsName.slice(0, 80)}” isn't supported. Ask for the file in WGS 84.`,
+    `The coordinate system “${result.error.crsName.slice(0, 80)}” isn’t supported. Ask for the file in WGS 84.`,
   );
 }
 

@@ -60,7 +60,7 @@ export function* readCsv(
   if (!hasCoordinateColumns(columns)) {
     throw new CsvColumnsError(
       csvLayout,
-      "It isn't clear which columns hold the coordinates (latitude and longitude).",
+      'It isn’t clear which columns hold the coordinates (latitude and longitude).',
     );
   }
 

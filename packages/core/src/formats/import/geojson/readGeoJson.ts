@@ -21,7 +21,7 @@ function listFeatures(root: JsonObject): JsonObject[] {
   if (root.features) return toArray(root.features).map(toObject);
   if (root.type === 'Feature') return [root];
   if (root.coordinates ?? root.geometries) return [{ geometry: root }];
-  throw new ImportError('unsupported-format', "This is a JSON file, but it isn't GeoJSON.");
+  throw new ImportError('unsupported-format', 'This is a JSON file, but it isn’t GeoJSON.');
 }
 
 /** CalTopo exports its folders as features without geometry. They hold no data to report. */

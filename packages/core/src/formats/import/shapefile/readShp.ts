@@ -35,7 +35,7 @@ function readShape(record: DataView): GeometryParts {
   if (shapeType === SHAPE_TYPES.multiPatch) {
     throw new ImportError(
       'unsupported-format',
-      "The shapefile holds 3D models, which a map can't show.",
+      'The shapefile holds 3D models, which a map can’t show.',
     );
   }
   // The variants with Z and M values add 10 and 20 to the type, and append those values.

@@ -1,0 +1,53 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Column, Row } from '../../ui/layout';
+import { Screen } from '../../ui/Screen';
+import { useImportController, type ImportFailure } from './ImportController';
+import { usePickFile } from './usePickFile';
+
+function LinkActions({ url }: { url: string }): ReactNode {
+  const controller = useImportController();
+  return (
+    <Column gap="sm">
+      <Row gap="sm" wrap>
+        <Button label="Start over" variant="secondary" grow onPress={controller.resetImport} />
+        <Button
+          label="Open in browser"
+          variant="secondary"
+          grow
+          onPress={() => void Linking.openURL(url)}
+        />
+      </Row>
+      <Button label="Try again" onPress={() => controller.openLink(url)} />
+    </Column>
+  );
+}
+
+export function FailureStep({
+  fileName,
+  failure,
+}: {
+  fileName: string;
+  failure: ImportFailure;
+}): ReactNode {
+  const pickFile = usePickFile();
+  return (
+    <Screen
+      title="Import"
+      subtitle={fileName}
+      footer={
+        failure.url ? (
+          <LinkActions url={failure.url} />
+        ) : (
+          <Button label="Choose another file" icon={FolderOpen} onPress={pickFile} />
+        )
+      }
+    >
+      <EmptyState icon={FileX} title={failure.title} message={failure.message} />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import type { NewFeature } from '@wildland/core/model/feature';
+import { getFireAreaM2 } from '@wildland/core/model/fireArea';
+import { getSymbolKind } from '@wildland/core/symbols/symbolCatalog';
+import {
+  formatCount,
+  formatNumber,
+  formatQuantity,
+  getAreaQuantity,
+  type UnitSystem,
+} from '@wildland/core/units/quantities';
+import Flame from 'lucide-react-native/icons/flame';
+import { memo, type ReactNode } from 'react';
+import { useSetting } from '../../runtime/useSetting';
+import { Badge } from '../../ui/Badge';
+import { Card } from '../../ui/Card';
+import { Column, Row } from '../../ui/layout';
+import { StatRow } from '../../ui/StatRow';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/tokens';
+import { MapPreview } from '../map/MapPreview';
+import { unitSystemSetting } from '../settings/displaySettings';
+
+const KIND_LABELS = { point: 'Points', line: 'Lines', polygon: 'Polygons' };
+
+/** Null when `features` include no fire perimeter. */
+export function formatFireArea(features: NewFeature[], unitSystem: UnitSystem): string | null {
+  const areaM2 = getFireAreaM2(features);
+  return areaM2 === null ? null : formatQuantity(getAreaQuantity(areaM2, unitSystem));
+}
+
+interface FeatureSummaryCardProps {
+  /** Must be memoized. */
+  features: NewFeature[];
+  mapHeight: number;
+}
+
+/** A map of `features` with their counts by kind. Memoized, since progress renders its parent. */
+export const FeatureSummaryCard = memo(function FeatureSummaryCard({
+  features,
+  mapHeight,
+}: FeatureSummaryCardProps): ReactNode {
+  const [unitSystem] = useSetting(unitSystemSetting);
+  const fireArea = formatFireArea(features, unitSystem);
+  const stats = Object.entries(KIND_LABELS).map(([kind, label]) => ({
+    label,
+    value: formatNumber(features.filter(({ geometry }) => getSymbolKind(geometry) === kind).length),
+    unit: '',
+  }));
+  return (
+    <Card variant="flush">
+      <MapPreview features={features} height={mapHeight} />
+      <Column gap="md" style={{ padding: SPACING.lg }}>
+        <Row justify="space-between" gap="sm" wrap>
+          <Text variant="sheetTitle">{formatCount(features.length, 'feature')}</Text>
+          {fireArea !== null && <Badge icon={Flame} label={fireArea} />}
+        </Row>
+        <StatRow stats={stats} />
+      </Column>
+    </Card>
+  );
+});

@@ -1,0 +1,29 @@
+import { useEffect, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { CsvColumnsStep } from './CsvColumnsStep';
+import { FailureStep } from './FailureStep';
+import { useImportController } from './ImportController';
+import { PreviewStep } from './PreviewStep';
+import { DownloadingStep, ReadingStep } from './ProgressSteps';
+import { SourceStep } from './SourceStep';
+
+export function ImportScreen(): ReactNode {
+  const controller = useImportController();
+  const state = useStore(controller.state);
+  useEffect(() => controller.resetImport, [controller]);
+
+  switch (state.step) {
+    case 'source':
+      return <SourceStep />;
+    case 'downloading':
+      return <DownloadingStep {...state} />;
+    case 'reading':
+      return <ReadingStep {...state} />;
+    case 'failed':
+      return <FailureStep {...state} />;
+    case 'columns':
+      return <CsvColumnsStep file={state} layout={state.layout} message={state.message} />;
+    case 'preview':
+      return <PreviewStep file={state} imported={state.imported} />;
+  }
+}

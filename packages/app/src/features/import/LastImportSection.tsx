@@ -1,0 +1,55 @@
+import { canEditFeature } from '@wildland/core/access/roles';
+import { formatCount } from '@wildland/core/units/quantities';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../runtime/useRuntime';
+import { Button } from '../../ui/Button';
+import { useFeedback } from '../../ui/feedback/useFeedback';
+import { ListGroup } from '../../ui/ListGroup';
+import { ListRow } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
+import { getMapName } from '../incidents/incidentText';
+import { useIncident } from '../incidents/useIncidents';
+import { useFeatures } from '../map/useFeatures';
+import { getLastImportStore, useUndoImport, type CompletedImport } from './useSaveImport';
+
+function UndoableImport({ fileName, incidentId, features }: CompletedImport): ReactNode {
+  const incident = useIncident(incidentId) ?? null;
+  const undoImport = useUndoImport();
+  const { confirmAction } = useFeedback();
+  const importedIds = new Set(features.map(({ id }) => id));
+  const remainingFeatures = useFeatures(incidentId)?.filter(({ id }) => importedIds.has(id)) ?? [];
+  if (remainingFeatures.length === 0 || !canEditFeature(incident)) return null;
+
+  const summary = `${formatCount(remainingFeatures.length, 'feature')} on ${getMapName(incident)}`;
+
+  async function confirmUndo(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Undo this import?',
+      message: `This deletes ${summary}, including any changes made since.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) undoImport(remainingFeatures);
+  }
+
+  return (
+    <Section title="Last import">
+      <ListGroup>
+        <ListRow
+          title={fileName}
+          subtitle={summary}
+          trailing={
+            <Button label="Undo import" variant="link" onPress={() => void confirmUndo()} />
+          }
+        />
+      </ListGroup>
+    </Section>
+  );
+}
+
+/** Keeps Undo available after its snackbar has gone. */
+export function LastImportSection(): ReactNode {
+  const { lastImport } = useStore(getLastImportStore(useRuntime()));
+  return lastImport && <UndoableImport {...lastImport} />;
+}

@@ -1,0 +1,111 @@
+import { canEditFeature } from '@wildland/core/access/roles';
+import type { ImportedFeatures } from '@wildland/core/formats/import/importFeatures';
+import { formatWarning } from '@wildland/core/formats/import/ImportWarnings';
+import { formatCount } from '@wildland/core/units/quantities';
+import Lock from 'lucide-react-native/icons/lock';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useSetting } from '../../runtime/useSetting';
+import { Button } from '../../ui/Button';
+import { useFeedback } from '../../ui/feedback/useFeedback';
+import { ListGroup } from '../../ui/ListGroup';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { currentIncidentIdSetting, useIncident } from '../incidents/useIncidents';
+import { CsvOptions } from './CsvOptions';
+import { FeatureChoiceRow } from './FeatureChoiceRow';
+import { FeatureSummaryCard } from './FeatureSummaryCard';
+import type { LoadedFile } from './ImportController';
+import { MapChoiceRow } from './MapChoiceRow';
+import { TaskProgress } from './TaskProgress';
+import { useCancelableTask } from './useCancelableTask';
+import { useImportSelection, type SkipReason } from './useImportSelection';
+import { useSaveImport } from './useSaveImport';
+
+const SKIP_TEXTS: Record<SkipReason, { noun: string; explanation: string }> = {
+  duplicate: { noun: 'duplicate', explanation: 'Already on this map' },
+  superseded: { noun: 'older version', explanation: 'Since replaced or removed' },
+  'flagged-deleted': { noun: 'deleted feature', explanation: 'Flagged “Delete This” in the file' },
+};
+
+export function PreviewStep({
+  file,
+  imported,
+}: {
+  file: LoadedFile;
+  imported: ImportedFeatures;
+}): ReactNode {
+  const [currentIncidentId] = useSetting(currentIncidentIdSetting);
+  const [chosenIncidentId, setChosenIncidentId] = useState(currentIncidentId);
+  const chosenIncident = useIncident(chosenIncidentId);
+  const incident = chosenIncident && canEditFeature(chosenIncident) ? chosenIncident : null;
+  const incidentId = incident?.id ?? null;
+  const { isReady, features, selectedFeatures, skipGroups, setSelected } = useImportSelection(
+    imported.candidates,
+    incidentId,
+  );
+  const { progress, startTask, cancelTask } = useCancelableTask();
+  const saveImport = useSaveImport();
+  const { showSaveError } = useFeedback();
+
+  const request = { fileName: file.fileName, incidentId, features: selectedFeatures };
+  const footer =
+    progress === null ? (
+      <Button
+        label={
+          selectedFeatures.length > 0
+            ? `Add ${formatCount(selectedFeatures.length, 'feature')}`
+            : 'Nothing to add'
+        }
+        icon={selectedFeatures.length > 0 ? Plus : undefined}
+        disabled={!isReady || chosenIncident === undefined || selectedFeatures.length === 0}
+        onPress={() => startTask((options) => saveImport(request, options), showSaveError)}
+      />
+    ) : (
+      <TaskProgress label="Adding" progress={progress} onCancel={cancelTask} />
+    );
+
+  return (
+    <Screen title="Import" subtitle={file.fileName} footer={footer}>
+      <FeatureSummaryCard
+        features={selectedFeatures.length > 0 ? selectedFeatures : features}
+        mapHeight={220}
+      />
+      {imported.warnings.length > 0 && (
+        <Notice tone="warning" message={imported.warnings.map(formatWarning).join('\n')} />
+      )}
+      {chosenIncident && !incident && (
+        <Notice
+          icon={Lock}
+          message={`${chosenIncident.name} is read-only, so this goes to your own map.`}
+        />
+      )}
+      <ListGroup>
+        <MapChoiceRow
+          label="Add to"
+          incident={incident}
+          isEditAccessRequired
+          onChange={setChosenIncidentId}
+        />
+        {features.length > 1 && (
+          <FeatureChoiceRow
+            features={features}
+            selectedFeatures={selectedFeatures}
+            onChange={setSelected}
+          />
+        )}
+        {skipGroups.map((group) => (
+          <SwitchRow
+            key={group.reason}
+            title={`Skip ${formatCount(group.features.length, SKIP_TEXTS[group.reason].noun)}`}
+            subtitle={SKIP_TEXTS[group.reason].explanation}
+            isOn={group.isSkipped}
+            onChange={(isSkipped) => setSelected(group.features, !isSkipped)}
+          />
+        ))}
+      </ListGroup>
+      {imported.csvLayout && <CsvOptions file={file} layout={imported.csvLayout} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { formatByteCount } from '@wildland/core/units/quantities';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import FileSearch from 'lucide-react-native/icons/file-search';
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+import { useImportController } from './ImportController';
+import { TaskProgress } from './TaskProgress';
+
+interface DownloadingStepProps {
+  fileName: string;
+  receivedBytes: number;
+  totalBytes: number;
+}
+
+export function DownloadingStep({
+  fileName,
+  receivedBytes,
+  totalBytes,
+}: DownloadingStepProps): ReactNode {
+  const { resetImport } = useImportController();
+  // The declared size of a compressed response is smaller than its content.
+  const isTotalKnown = totalBytes > 0 && receivedBytes <= totalBytes;
+  const sizes = isTotalKnown ? [receivedBytes, totalBytes] : [receivedBytes];
+  return (
+    <Screen
+      title="Import"
+      footer={
+        <TaskProgress
+          label="Downloading"
+          progress={isTotalKnown ? receivedBytes / totalBytes : 0}
+          detail={sizes.map((sizeBytes) => formatByteCount(sizeBytes)).join(' of ')}
+          onCancel={resetImport}
+        />
+      }
+    >
+      <EmptyState
+        icon={CloudDownload}
+        title={fileName}
+        message="Stay in signal until it finishes."
+      />
+    </Screen>
+  );
+}
+
+export function ReadingStep({
+  fileName,
+  progress,
+}: {
+  fileName: string;
+  progress: number;
+}): ReactNode {
+  const { resetImport } = useImportController();
+  return (
+    <Screen
+      title="Import"
+      footer={<TaskProgress label="Reading" progress={progress} onCancel={resetImport} />}
+    >
+      <EmptyState
+        icon={FileSearch}
+        title={fileName}
+        message="Nothing is added until you confirm."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import FileDown from 'lucide-react-native/icons/file-down';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Link from 'lucide-react-native/icons/link';
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Column, Row } from '../../ui/layout';
+import { Screen } from '../../ui/Screen';
+import { LastImportSection } from './LastImportSection';
+import { LinkSheet } from './LinkSheet';
+import { usePickFile } from './usePickFile';
+
+export function SourceStep(): ReactNode {
+  const pickFile = usePickFile();
+  const [openSheet, setOpenSheet] = useState<'link' | 'scan' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  return (
+    <Screen
+      title="Import"
+      footer={
+        <Column gap="sm">
+          <Row gap="sm" wrap>
+            <Button
+              label="From a link"
+              icon={Link}
+              variant="secondary"
+              grow
+              onPress={() => setOpenSheet('link')}
+            />
+          </Row>
+          <Button label="Choose a file" icon={FolderOpen} onPress={pickFile} />
+        </Column>
+      }
+    >
+      <EmptyState
+        icon={FileDown}
+        title="Put a file on your map"
+        message="GPX, KML, KMZ, GeoJSON, CSV, a zipped shapefile or a georeferenced PDF, up to 50 MB. You’ll see a preview first."
+      />
+      <LastImportSection />
+      {openSheet === 'link' && <LinkSheet onClose={closeSheet} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,258 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  buildLine,
+  buildPoint,
+  buildPolygon,
+  buildSquareRing,
+} from '@wildland/core/testing/factories';
+import { buildSourceFile } from '../../../../../test/FakeFilePicker';
+import {
+  buildGeoJson,
+  buildWaypointsGpx,
+  PERIMETER_AREA_TEXT,
+  PERIMETER_CENTER,
+  PERIMETER_GEOJSON,
+} from '../../../../../test/support/importSamples';
+import { featureCollection, getMapPartition } from '../../data/collections';
+import { fillField, pressControl, renderApp, renderIncidentApp } from '../../testing/renderApp';
+
+type App = Awaited<ReturnType<typeof renderApp>>;
+
+const FEATURES = [
+  { name: '</name> & DP-3', geometry: buildPoint() },
+  { name: '=1+1', geometry: buildLine([-119.5, 37.7], [-119.4, 37.8]) },
+  { name: 'Cañón spot', geometry: buildPolygon(buildSquareRing([-119.5, 37.5], 0.25)) },
+];
+
+async function chooseFile({ services }: App, content: string | Uint8Array) {
+  services.filePicker.nextFile = buildSourceFile('briefing.dat', content);
+  await pressControl('Choose a file');
+}
+
+async function renderImport(content: string) {
+  const app = await renderApp({ url: '/import' });
+  await chooseFile(app, content);
+  return app;
+}
+
+async function confirmImport(buttonLabel: string) {
+  await pressControl(buttonLabel);
+  await screen.findByText(/^Added /);
+}
+
+async function readFeatures({ runtime }: App, incidentId: string | null = null) {
+  const features = await runtime.documents.readDocuments(
+    featureCollection,
+    getMapPartition(incidentId),
+  );
+  return features.filter(({ deleted }) => !deleted).sort((a, b) => (a.name < b.name ? -1 : 1));
+}
+
+async function exportFile({ services }: App, formatLabel: string) {
+  await pressControl(formatLabel, 'radio');
+  await pressControl(`Export ${formatLabel}`);
+  await waitFor(() => expect(services.shareSheet.sharedFiles).toHaveLength(1));
+  return services.shareSheet.sharedFiles[0];
+}
+
+describe('import', () => {
+  test('frames an imported perimeter on the map, where it shows its acres', async () => {
+    const app = await renderIncidentApp();
+    await pressControl('More');
+    await pressControl('Import');
+    await chooseFile(app, PERIMETER_GEOJSON);
+
+    await confirmImport('Add 1 feature');
+
+    await waitFor(() => expect(app.map.camera.center[0]).toBeCloseTo(PERIMETER_CENTER[0]));
+    app.map.pressAt(PERIMETER_CENTER);
+    expect(await screen.findByLabelText(`Area ${PERIMETER_AREA_TEXT}`)).toBeOnTheScreen();
+  });
+
+  test('acceptance 8: a GPX file with 12 waypoints previews 12 and adds 12', async () => {
+    const { map } = await renderImport(buildWaypointsGpx(12));
+    expect(await screen.findByText('12 features')).toBeOnTheScreen();
+
+    await confirmImport('Add 12 features');
+
+    await waitFor(() => expect(map.getFeatures()).toHaveLength(12));
+  });
+
+  test('Undo removes the imported features', async () => {
+    const app = await renderImport(buildWaypointsGpx(2));
+    await confirmImport('Add 2 features');
+
+    await pressControl('Undo');
+
+    await waitFor(async () => expect(await readFeatures(app)).toEqual([]));
+  });
+
+  test('the last import can be undone later from the Import screen', async () => {
+    const app = await renderImport(buildWaypointsGpx(2));
+    await confirmImport('Add 2 features');
+    await pressControl('More');
+    await pressControl('Import');
+
+    await pressControl('Undo import');
+    await pressControl('Delete');
+
+    await waitFor(async () => expect(await readFeatures(app)).toEqual([]));
+  });
+
+  test('keeps the preview when the save fails', async () => {
+    const { runtime } = await renderImport(buildWaypointsGpx(2));
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    jest.spyOn(runtime.features, 'saveEdits').mockRejectedValue(new Error('disk full'));
+
+    await pressControl('Add 2 features');
+
+    expect(await screen.findByText(/^Couldn’t save/)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Add 2 features' })).toBeEnabled();
+  });
+
+  test('names the cause of an unreadable file', async () => {
+    await renderImport('<gpx><wpt lat="37');
+
+    expect(await screen.findByText("Couldn't read this file")).toBeOnTheScreen();
+    expect(screen.getByText(/damaged or incomplete/)).toBeOnTheScreen();
+  });
+
+  test('refuses a file over 50 MB without reading it', async () => {
+    const { services } = await renderApp();
+    const readBytes = jest.fn();
+
+    services.filePicker.emitIncomingFiles({ name: 'all.gpx', sizeBytes: 60e6, readBytes });
+
+    expect(await screen.findByText(/larger than the 50 MB limit/)).toBeOnTheScreen();
+    expect(readBytes).not.toHaveBeenCalled();
+  });
+
+  test('Cancel stops reading and returns to the choice of file', async () => {
+    const { services } = await renderApp();
+    services.filePicker.emitIncomingFiles({
+      name: 'slow.gpx',
+      sizeBytes: 1,
+      readBytes: () => new Promise(() => undefined),
+    });
+
+    await pressControl('Cancel');
+
+    expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
+  });
+
+  test('downloads a link', async () => {
+    const { services } = await renderApp({ url: '/import' });
+    const { Response } = jest.requireActual('undici');
+    const fetchMock = jest
+      .spyOn(services.network, 'fetch')
+      .mockImplementation(async () => new Response(buildWaypointsGpx(2)));
+
+    await pressControl('From a link');
+    await fillField('Link', 'example.com/spots.gpx');
+    await pressControl('Download');
+
+    expect(await screen.findByText('2 features')).toBeOnTheScreen();
+    expect(fetchMock).toHaveBeenCalledWith('https://example.com/spots.gpx', expect.anything());
+  });
+});
+
+describe('preview', () => {
+  test('says what was skipped and why', async () => {
+    await renderImport('Name,Lat,Lon\nH-1,37.7,-119.5\nH-2,,');
+
+    expect(await screen.findByText('Skipped 1 item with no coordinates: Row 3.')).toBeOnTheScreen();
+  });
+
+  test('leaves out rows flagged for deletion and superseded versions', async () => {
+    const app = await renderImport(
+      buildGeoJson(
+        [buildPoint(), { Label: 'Current' }],
+        [buildPoint(), { Label: 'Mistake', DeleteThis: 'Yes - Editing Mistake' }],
+        [buildPoint(), { Label: 'Old', GDB_TO_DATE: 1_786_000_000_000 }],
+      ),
+    );
+
+    await confirmImport('Add 1 feature');
+
+    expect(await readFeatures(app)).toMatchObject([{ name: 'Current' }]);
+  });
+
+  test('offers to skip features that the incident already has', async () => {
+    const features = [{ name: 'Spot 1', geometry: buildPoint([-119.5, 37.7]) }];
+    await chooseFile(await renderIncidentApp({ url: '/import', features }), buildWaypointsGpx(3));
+    expect(await screen.findByText('Add 2 features')).toBeOnTheScreen();
+
+    await pressControl('Skip 1 duplicate', 'switch');
+
+    expect(await screen.findByText('Add 3 features')).toBeOnTheScreen();
+  });
+
+  test("sends a viewer's import to the personal map", async () => {
+    const app = await renderIncidentApp({ url: '/import', role: 'viewer' });
+    await chooseFile(app, buildWaypointsGpx(1));
+
+    await confirmImport('Add 1 feature');
+
+    expect(await readFeatures(app)).toHaveLength(1);
+  });
+
+  test('asks which columns hold the coordinates', async () => {
+    const app = await renderImport('Site,A,B\nH-1,-119.5,37.7');
+
+    await pressControl(/^Latitude/);
+    await pressControl('B', 'radio');
+    await pressControl(/^Longitude/);
+    await pressControl('A', 'radio');
+    await pressControl('Preview');
+    await confirmImport('Add 1 feature');
+
+    expect(await readFeatures(app)).toMatchObject([
+      { name: 'H-1', geometry: buildPoint([-119.5, 37.7]) },
+    ]);
+  });
+
+  test('reads longitudes without a sign as west on request', async () => {
+    const app = await renderImport('Lat,Lon\n37.7,119.5');
+
+    await pressControl('Longitudes are west', 'switch');
+    await screen.findByText(/as west/);
+    await confirmImport('Add 1 feature');
+
+    expect(await readFeatures(app)).toMatchObject([{ geometry: buildPoint([-119.5, 37.7]) }]);
+  });
+});
+
+describe('export', () => {
+  test('acceptance 9: an incident exported as KML imports with the same geometry and names', async () => {
+    const app = await renderIncidentApp({ url: '/export', features: FEATURES });
+    const { name, bytes } = await exportFile(app, 'KML');
+
+    app.services.filePicker.emitIncomingFiles(buildSourceFile(name, bytes));
+    await pressControl(/^Add to/);
+    await pressControl('My map', 'radio');
+    await confirmImport('Add 3 features');
+
+    expect(await readFeatures(app)).toMatchObject(FEATURES);
+  });
+
+  test('leaves out deselected features', async () => {
+    const app = await renderIncidentApp({ url: '/export', features: FEATURES });
+    await pressControl(/^Features/);
+    await pressControl('Clear all');
+    await fillField('Search by name or type', 'canon');
+    await pressControl('Select these');
+    await pressControl('Done');
+
+    const { bytes } = await exportFile(app, 'GeoJSON');
+
+    expect(JSON.parse(Buffer.from(bytes).toString()).features).toMatchObject([
+      { properties: { Label: 'Cañón spot' } },
+    ]);
+  });
+
+  test('says so when the map is empty', async () => {
+    await renderApp({ url: '/export' });
+
+    expect(await screen.findByText('Nothing to export yet')).toBeOnTheScreen();
+  });
+});

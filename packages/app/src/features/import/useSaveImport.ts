@@ -1,0 +1,74 @@
+import { getCombinedBounds } from '@wildland/core/geo/bounds';
+import type { Feature, NewFeature } from '@wildland/core/model/feature';
+import type { TaskOptions } from '@wildland/core/time/task';
+import { formatCount } from '@wildland/core/units/quantities';
+import { impactAsync } from 'expo-haptics';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import { createStore } from 'zustand';
+import { memoizePerRuntime } from '../../runtime/runtime';
+import { useRuntime } from '../../runtime/useRuntime';
+import { useSetting } from '../../runtime/useSetting';
+import { useFeedback } from '../../ui/feedback/useFeedback';
+import { joinDetails } from '../../ui/joinDetails';
+import { useOpenMap } from '../incidents/useIncidents';
+import { useMap } from '../map/useMap';
+import { unitSystemSetting } from '../settings/displaySettings';
+import { formatFireArea } from './FeatureSummaryCard';
+
+interface ImportRequest {
+  fileName: string;
+  incidentId: string | null;
+  features: NewFeature[];
+}
+
+export interface CompletedImport extends ImportRequest {
+  features: Feature[];
+}
+
+export const getLastImportStore = memoizePerRuntime(() =>
+  createStore<{ lastImport?: CompletedImport }>(() => ({})),
+);
+
+/** Returns a function that deletes imported features in one batch. */
+export function useUndoImport(): (features: Feature[]) => void {
+  const { features: repository } = useRuntime();
+  const { runSave, showToast } = useFeedback();
+  return (features) =>
+    runSave(async () => {
+      await repository.saveEdits(
+        features.map((original) => ({ type: 'update', original, fields: { deleted: true } })),
+      );
+      showToast(`Removed ${formatCount(features.length, 'feature')}`);
+    });
+}
+
+/** Returns a function that saves all features or none, then shows them on the map with Undo. */
+export function useSaveImport(): (request: ImportRequest, options: TaskOptions) => Promise<void> {
+  const runtime = useRuntime();
+  const map = useMap();
+  const openMap = useOpenMap();
+  const undoImport = useUndoImport();
+  const { showSnackbar } = useFeedback();
+  const [unitSystem] = useSetting(unitSystemSetting);
+
+  return async (request, options) => {
+    const { incidentId } = request;
+    const features = await runtime.features.saveEdits(
+      request.features.map((feature) => ({ type: 'create', incidentId, feature })),
+      options,
+    );
+    getLastImportStore(runtime).setState({ lastImport: { ...request, features } });
+    const bounds = getCombinedBounds(features);
+    if (bounds) map.showBounds(bounds);
+    openMap(incidentId);
+    showSnackbar({
+      icon: FileCheck,
+      message: joinDetails(
+        `Added ${formatCount(features.length, 'feature')}`,
+        formatFireArea(features, unitSystem),
+      ),
+      action: { label: 'Undo', onPress: () => undoImport(features) },
+    });
+    void impactAsync();
+  };
+}
