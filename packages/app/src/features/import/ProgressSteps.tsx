@@ -1,4 +1,5 @@
-import { formatByteCount } from '@wildland/core/units/quantities';
+import { BYTES_PER_MEGABYTE } from '@wildland/core/formats/import/limits';
+import { formatNumber } from '@wildland/core/units/quantities';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import type { ReactNode } from 'react';
@@ -29,7 +30,7 @@ export function DownloadingStep({
         <TaskProgress
           label="Downloading"
           progress={isTotalKnown ? receivedBytes / totalBytes : 0}
-          detail={sizes.map((sizeBytes) => formatByteCount(sizeBytes)).join(' of ')}
+          detail={`${sizes.map((size) => formatNumber(size / BYTES_PER_MEGABYTE, 1)).join(' of ')} MB`}
           onCancel={resetImport}
         />
       }

@@ -1,6 +1,7 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Link from 'lucide-react-native/icons/link';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -8,6 +9,7 @@ import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { LastImportSection } from './LastImportSection';
 import { LinkSheet } from './LinkSheet';
+import { ScanSheet } from './ScanSheet';
 import { usePickFile } from './usePickFile';
 
 export function SourceStep(): ReactNode {
@@ -21,6 +23,13 @@ export function SourceStep(): ReactNode {
       footer={
         <Column gap="sm">
           <Row gap="sm" wrap>
+            <Button
+              label="Scan QR code"
+              icon={ScanQrCode}
+              variant="secondary"
+              grow
+              onPress={() => setOpenSheet('scan')}
+            />
             <Button
               label="From a link"
               icon={Link}
@@ -40,6 +49,7 @@ export function SourceStep(): ReactNode {
       />
       <LastImportSection />
       {openSheet === 'link' && <LinkSheet onClose={closeSheet} />}
+      {openSheet === 'scan' && <ScanSheet onClose={closeSheet} />}
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildLine,
   buildPoint,
   buildPolygon,
   buildSquareRing,
 } from '@wildland/core/testing/factories';
+import { Response } from 'undici';
 import { buildSourceFile } from '../../../../../test/FakeFilePicker';
 import {
   buildGeoJson,
@@ -15,6 +16,14 @@ import {
 } from '../../../../../test/support/importSamples';
 import { featureCollection, getMapPartition } from '../../data/collections';
 import { fillField, pressControl, renderApp, renderIncidentApp } from '../../testing/renderApp';
+
+jest.mock('expo-camera', () => {
+  const { View } = jest.requireActual('react-native');
+  return {
+    useCameraPermissions: () => [{ granted: true }],
+    CameraView: (props: object) => <View testID="camera" {...props} />,
+  };
+});
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
@@ -33,6 +42,15 @@ async function renderImport(content: string) {
   const app = await renderApp({ url: '/import' });
   await chooseFile(app, content);
   return app;
+}
+
+async function renderImportWithLink(url: string, content: string) {
+  const { services } = await renderApp({ url: '/import' });
+  jest
+    .spyOn(services.network, 'fetch')
+    .mockImplementation(
+      async (requestUrl) => new Response(content, { status: requestUrl === url ? 200 : 404 }),
+    );
 }
 
 async function confirmImport(buttonLabel: string) {
@@ -140,19 +158,24 @@ describe('import', () => {
     expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
   });
 
-  test('downloads a link', async () => {
-    const { services } = await renderApp({ url: '/import' });
-    const { Response } = jest.requireActual('undici');
-    const fetchMock = jest
-      .spyOn(services.network, 'fetch')
-      .mockImplementation(async () => new Response(buildWaypointsGpx(2)));
+  test('downloads a typed link', async () => {
+    await renderImportWithLink('https://example.com/spots.gpx', buildWaypointsGpx(2));
 
     await pressControl('From a link');
     await fillField('Link', 'example.com/spots.gpx');
     await pressControl('Download');
 
     expect(await screen.findByText('2 features')).toBeOnTheScreen();
-    expect(fetchMock).toHaveBeenCalledWith('https://example.com/spots.gpx', expect.anything());
+  });
+
+  test('downloads the link in a QR code', async () => {
+    const url = 'https://example.com/spots.gpx';
+    await renderImportWithLink(url, buildWaypointsGpx(2));
+
+    await pressControl('Scan QR code');
+    fireEvent(await screen.findByTestId('camera'), 'barcodeScanned', { data: url });
+
+    expect(await screen.findByText('2 features')).toBeOnTheScreen();
   });
 });
 

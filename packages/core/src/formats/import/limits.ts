@@ -1,6 +1,6 @@
 import { ImportError } from './ImportError';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_FILE_SIZE_MB = 50;
 const MAX_EXPANDED_SIZE_MB = 100;
 
