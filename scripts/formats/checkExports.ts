@@ -9,7 +9,6 @@ import {
 } from '@wildland/core/formats/export/exportDocument';
 import { exportFeatures } from '@wildland/core/formats/export/exportFeatures';
 import { orientGeometry } from '@wildland/core/formats/ringOrientation';
-import { buildFeatureFields } from '@wildland/core/model/feature';
 import { getPaths, getPolygons, type Geometry } from '@wildland/core/model/geometry';
 import { systemClock } from '@wildland/core/time/clock';
 import { importFile } from './importFile';
@@ -103,7 +102,7 @@ for (const path of paths) {
   const outcome = await importFile(path);
   if (outcome.type !== 'features') throw new Error(`${path} has no features to export.`);
   const features = outcome.candidates.map(({ feature }) => ({
-    ...buildFeatureFields(feature, 0),
+    ...feature,
     updatedAt: 0,
   }));
   for (const format of EXPORT_FORMATS) {

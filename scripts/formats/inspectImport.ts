@@ -1,11 +1,11 @@
 import { resolve } from 'node:path';
 import { formatWarning } from '@wildland/core/formats/import/ImportWarnings';
-import { buildFeatureFields, getFeatureKind, type NewFeature } from '@wildland/core/model/feature';
+import { getFeatureKind, type FeatureFields } from '@wildland/core/model/feature';
 import { inspectPdfMap } from '@wildland/core/pdf/inspectPdfMap';
 import { importFile, type ImportOutcome } from './importFile';
 
-function toGeoJsonFeature(feature: NewFeature): object {
-  const { geometry, name, notes, symbolCode, color } = buildFeatureFields(feature, 0);
+function toGeoJsonFeature(feature: FeatureFields): object {
+  const { geometry, name, notes, symbolCode, color } = feature;
   const properties = { name, notes, kind: getFeatureKind(feature), symbolCode, color };
   return { type: 'Feature', geometry, properties };
 }

@@ -1,10 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import {
-  buildFeatureFields,
-  featureFieldsSchema,
-  type NewFeature,
-} from '@wildland/core/model/feature';
+import { featureFieldsSchema, type FeatureFields } from '@wildland/core/model/feature';
 import * as v from 'valibot';
 import { comparePdfMap, type ExpectedPdfMap } from './comparePdfMap';
 import { summarizeGeometries, type GeometrySummary } from './geometrySummary';
@@ -27,7 +23,7 @@ interface ExpectedFeatures extends GeometrySummary {
 
 type ExpectedEntry = ExpectedFeatures | ExpectedPdfMap | { refusal: string };
 
-function compareFeatures(features: NewFeature[], expected: ExpectedFeatures): string[] {
+function compareFeatures(features: FeatureFields[], expected: ExpectedFeatures): string[] {
   const actual = summarizeGeometries(features);
   const failures = RELATIVE_TOLERANCES.filter(
     ([key, tolerance]) => !(Math.abs(actual[key] - expected[key]) <= expected[key] * tolerance),
@@ -43,7 +39,7 @@ function compareFeatures(features: NewFeature[], expected: ExpectedFeatures): st
     if (!features.some((feature) => feature.name === name))
       failures.push(`no feature is named "${name}"`);
   }
-  if (!features.every((feature) => v.is(featureFieldsSchema, buildFeatureFields(feature, 0)))) {
+  if (!features.every((feature) => v.is(featureFieldsSchema, feature))) {
     failures.push('a feature does not satisfy featureFieldsSchema');
   }
   return failures;

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { NewFeature } from '@wildland/core/model/feature';
+import type { FeatureFields } from '@wildland/core/model/feature';
 import { getFeatureCategory } from '@wildland/core/model/featureCategory';
 import { getFeatureTitle } from '@wildland/core/model/featureNames';
 import { hasWordPrefixes, splitSearchWords } from '@wildland/core/text/searchWords';
@@ -23,7 +23,7 @@ interface FeatureChoiceProps<Item> {
   onChange: (features: Item[], isSelected: boolean) => void;
 }
 
-function FeatureChecklistSheet<Item extends NewFeature>({
+function FeatureChecklistSheet<Item extends FeatureFields>({
   features,
   selectedFeatures,
   onChange,
@@ -94,7 +94,7 @@ function FeatureChecklistSheet<Item extends NewFeature>({
 }
 
 /** Shows how many of `features` are selected, and opens a checklist of them. */
-export function FeatureChoiceRow<Item extends NewFeature>(
+export function FeatureChoiceRow<Item extends FeatureFields>(
   props: FeatureChoiceProps<Item>,
 ): ReactNode {
   const [isOpen, setIsOpen] = useState(false);

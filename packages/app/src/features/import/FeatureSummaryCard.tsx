@@ -1,4 +1,4 @@
-import type { NewFeature } from '@wildland/core/model/feature';
+import type { FeatureFields } from '@wildland/core/model/feature';
 import { getFireAreaM2 } from '@wildland/core/model/fireArea';
 import { getSymbolKind } from '@wildland/core/symbols/symbolCatalog';
 import {
@@ -23,14 +23,14 @@ import { unitSystemSetting } from '../settings/displaySettings';
 const KIND_LABELS = { point: 'Points', line: 'Lines', polygon: 'Polygons' };
 
 /** Null when `features` include no fire perimeter. */
-export function formatFireArea(features: NewFeature[], unitSystem: UnitSystem): string | null {
+export function formatFireArea(features: FeatureFields[], unitSystem: UnitSystem): string | null {
   const areaM2 = getFireAreaM2(features);
   return areaM2 === null ? null : formatQuantity(getAreaQuantity(areaM2, unitSystem));
 }
 
 interface FeatureSummaryCardProps {
   /** Must be memoized. */
-  features: NewFeature[];
+  features: FeatureFields[];
   mapHeight: number;
 }
 

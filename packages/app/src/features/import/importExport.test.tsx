@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   buildLine,
   buildPoint,
@@ -15,15 +15,10 @@ import {
   PERIMETER_GEOJSON,
 } from '../../../../../test/support/importSamples';
 import { featureCollection, getMapPartition } from '../../data/collections';
+import { scanQrCode } from '../../testing/fakeCamera';
 import { fillField, pressControl, renderApp, renderIncidentApp } from '../../testing/renderApp';
 
-jest.mock('expo-camera', () => {
-  const { View } = jest.requireActual('react-native');
-  return {
-    useCameraPermissions: () => [{ granted: true }],
-    CameraView: (props: object) => <View testID="camera" {...props} />,
-  };
-});
+jest.mock('expo-camera', () => jest.requireActual('../../testing/fakeCamera'));
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
@@ -173,7 +168,7 @@ describe('import', () => {
     await renderImportWithLink(url, buildWaypointsGpx(2));
 
     await pressControl('Scan QR code');
-    fireEvent(await screen.findByTestId('camera'), 'barcodeScanned', { data: url });
+    await scanQrCode(url);
 
     expect(await screen.findByText('2 features')).toBeOnTheScreen();
   });

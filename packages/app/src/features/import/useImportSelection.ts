@@ -4,7 +4,7 @@ import type {
   ObsoleteReason,
 } from '@wildland/core/formats/import/buildCandidates';
 import { findDuplicates } from '@wildland/core/formats/import/findDuplicates';
-import type { NewFeature } from '@wildland/core/model/feature';
+import type { FeatureFields } from '@wildland/core/model/feature';
 import { runTask } from '@wildland/core/time/task';
 import { useId, useMemo, useState } from 'react';
 import { useRuntime } from '../../runtime/useRuntime';
@@ -15,25 +15,25 @@ export type SkipReason = ObsoleteReason | 'duplicate';
 /** Features that start deselected for the same reason. */
 interface SkipGroup {
   reason: SkipReason;
-  features: NewFeature[];
+  features: FeatureFields[];
   isSkipped: boolean;
 }
 
 interface ImportSelection {
   /** False while the features are being compared with those on the destination map. */
   isReady: boolean;
-  features: NewFeature[];
-  selectedFeatures: NewFeature[];
+  features: FeatureFields[];
+  selectedFeatures: FeatureFields[];
   skipGroups: SkipGroup[];
-  setSelected: (features: NewFeature[], isSelected: boolean) => void;
+  setSelected: (features: FeatureFields[], isSelected: boolean) => void;
 }
 
 function applyChoices(
   candidates: ImportCandidate[],
-  duplicates: Set<NewFeature> | undefined,
-  choices: Map<NewFeature, boolean>,
+  duplicates: Set<FeatureFields> | undefined,
+  choices: Map<FeatureFields, boolean>,
 ): Pick<ImportSelection, 'selectedFeatures' | 'skipGroups'> {
-  const selectedFeatures: NewFeature[] = [];
+  const selectedFeatures: FeatureFields[] = [];
   const groupsByReason = new Map<SkipReason, SkipGroup>();
   for (const { feature, obsoleteReason } of candidates) {
     const reason = obsoleteReason ?? (duplicates?.has(feature) ? 'duplicate' : null);
@@ -56,7 +56,7 @@ export function useImportSelection(
 ): ImportSelection {
   const { clock } = useRuntime();
   const existingFeatures = useFeatures(incidentId);
-  const [choices, setChoices] = useState(() => new Map<NewFeature, boolean>());
+  const [choices, setChoices] = useState(() => new Map<FeatureFields, boolean>());
   const features = useMemo(() => candidates.map(({ feature }) => feature), [candidates]);
   const { data: duplicates } = useQuery({
     queryKey: ['importDuplicates', useId(), incidentId],

@@ -1,5 +1,5 @@
 import { getCombinedBounds } from '@wildland/core/geo/bounds';
-import type { Feature, NewFeature } from '@wildland/core/model/feature';
+import type { Feature, FeatureFields } from '@wildland/core/model/feature';
 import type { TaskOptions } from '@wildland/core/time/task';
 import { formatCount } from '@wildland/core/units/quantities';
 import { impactAsync } from 'expo-haptics';
@@ -18,7 +18,7 @@ import { formatFireArea } from './FeatureSummaryCard';
 interface ImportRequest {
   fileName: string;
   incidentId: string | null;
-  features: NewFeature[];
+  features: FeatureFields[];
 }
 
 export interface CompletedImport extends ImportRequest {

@@ -3,6 +3,8 @@ import type { ColorName } from '../../ui/themes';
 import { FEATURE_LIST_ACTION, useMeasureAction } from '../editor/useEditorActions';
 import { useGuideMeAction } from '../guideMe/useGuideMeAction';
 import { useRecordTrackAction } from '../tracks/useRecordTrackAction';
+import { EXPORT_ACTION } from '../export/useOpenExport';
+import { IMPORT_ACTION } from '../import/importAction';
 
 export interface MapAction {
   label: string;
@@ -14,5 +16,5 @@ export interface MapAction {
 
 /** The actions that the toolbar's More button reveals. */
 export function useMoreActions(): MapAction[] {
-  return [useMeasureAction(), useGuideMeAction(), useRecordTrackAction(), FEATURE_LIST_ACTION];
+  return [useMeasureAction(), useGuideMeAction(), useRecordTrackAction(), FEATURE_LIST_ACTION, IMPORT_ACTION, EXPORT_ACTION];
 }

@@ -6,6 +6,7 @@ import { COLORS_BY_THEME } from '../../ui/themes';
 import { ThemeContext } from '../../ui/useTheme';
 import { useRouteThemeName } from '../guide/useRouteThemeName';
 import { LocationHost } from '../location/LocationHost';
+import { IncomingFileListener } from '../import/IncomingFileListener';
 import { useAutomaticSync } from '../sync/useAutomaticSync';
 
 /** The theme, the navigation stack, and everything that runs whichever screen is open. */
@@ -26,6 +27,7 @@ export function AppShell(): ReactNode {
         <FeedbackProvider>
           <Stack screenOptions={{ headerShown: false }} />
           <LocationHost />
+          <IncomingFileListener />
         </FeedbackProvider>
       </ThemeProvider>
     </ThemeContext>

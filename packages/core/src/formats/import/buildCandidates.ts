@@ -1,4 +1,4 @@
-import type { NewFeature } from '../../model/feature';
+import { buildFeatureFields, type FeatureFields } from '../../model/feature';
 import type { Task } from '../../time/task';
 import { AttributeReader } from './AttributeReader';
 import { buildGeometries } from './buildGeometries';
@@ -13,7 +13,7 @@ const OPEN_END_DATE_PATTERN = /\b9999\b|^2534\d{11}$/;
 export type ObsoleteReason = 'flagged-deleted' | 'superseded';
 
 export interface ImportCandidate {
-  feature: NewFeature;
+  feature: FeatureFields;
   obsoleteReason: ObsoleteReason | null;
 }
 
@@ -27,6 +27,7 @@ function getObsoleteReason(attributes: AttributeReader): ObsoleteReason | null {
 export function* buildCandidates(
   records: SourceRecord[],
   warnings: ImportWarnings,
+  nowMs: number,
 ): Task<ImportCandidate[]> {
   const candidates: ImportCandidate[] = [];
   const normalizedKeyCache = new Map<string, string>();
@@ -37,7 +38,7 @@ export function* buildCandidates(
     const obsoleteReason = getObsoleteReason(attributes);
     for (const geometry of buildGeometries(record.parts, addWarning)) {
       const feature = buildImportedFeature(geometry, record, attributes, addWarning);
-      candidates.push({ feature, obsoleteReason });
+      candidates.push({ feature: buildFeatureFields(feature, nowMs), obsoleteReason });
       yield index / records.length;
     }
   }

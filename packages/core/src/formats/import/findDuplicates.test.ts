@@ -1,14 +1,14 @@
 import { expect, test } from 'vitest';
-import type { NewFeature } from '../../model/feature';
-import { buildPolygon, buildSquareRing } from '../../testing/factories';
+import type { FeatureFields } from '../../model/feature';
+import { buildFeature, buildPolygon, buildSquareRing } from '../../testing/factories';
 import { FakeClock } from '../../testing/FakeClock';
 import { runTask } from '../../time/task';
 import { findDuplicates } from './findDuplicates';
 
 const RING = buildSquareRing([-119, 37], 1);
-const EXISTING_FEATURE = { name: 'Spot 1', geometry: buildPolygon(RING) };
+const EXISTING_FEATURE = buildFeature({ name: 'Spot 1', geometry: buildPolygon(RING) });
 
-async function isDuplicate(overrides: Partial<NewFeature>) {
+async function isDuplicate(overrides: Partial<FeatureFields>) {
   const task = findDuplicates([{ ...EXISTING_FEATURE, ...overrides }], [EXISTING_FEATURE]);
   return (await runTask(task, { clock: new FakeClock() })).size === 1;
 }

@@ -1,4 +1,4 @@
-import type { NewFeature } from '../../model/feature';
+import type { FeatureFields } from '../../model/feature';
 import { getPaths, type Position } from '../../model/geometry';
 import { mapItems, runSubtask, type Task } from '../../time/task';
 import { orientGeometry } from '../ringOrientation';
@@ -11,16 +11,16 @@ function getPathKey(path: Position[]): string {
 }
 
 /** Ignores precision and ring direction, in which the formats of one map differ. */
-function getContentKey({ geometry, name = '', notes = '', symbolCode }: NewFeature): string {
+function getContentKey({ geometry, name, notes, symbolCode }: FeatureFields): string {
   const pathKeys = getPaths(orientGeometry(geometry)).map(getPathKey);
   return [geometry.type, pathKeys.join(';'), symbolCode, name, notes.trim()].join('\n');
 }
 
 /** The `features` that have the geometry, symbol, name and notes of one of `existingFeatures`. */
 export function* findDuplicates(
-  features: readonly NewFeature[],
-  existingFeatures: readonly NewFeature[],
-): Task<Set<NewFeature>> {
+  features: readonly FeatureFields[],
+  existingFeatures: readonly FeatureFields[],
+): Task<Set<FeatureFields>> {
   if (existingFeatures.length === 0) return new Set();
   const existingKeys = new Set(
     yield* runSubtask(mapItems(existingFeatures, getContentKey), 0, 0.5),

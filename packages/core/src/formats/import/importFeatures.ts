@@ -90,7 +90,11 @@ export async function importFeatures(
     const warnings = new ImportWarnings();
     const { records, csvLayout } = await readRecords(bytes, warnings, options);
     const { buildCandidates } = await import('./buildCandidates');
-    const buildTask = runSubtask(buildCandidates(records, warnings), READ_PROGRESS_SHARE, 1);
+    const buildTask = runSubtask(
+      buildCandidates(records, warnings, options.clock.getTimeMs()),
+      READ_PROGRESS_SHARE,
+      1,
+    );
     const candidates = await runTask(buildTask, options);
     if (candidates.length === 0) return createFailure(createEmptyResultError(warnings));
     return createSuccess({ candidates, warnings: warnings.toArray(), csvLayout });

@@ -58,13 +58,13 @@ test('resolves the color through a style map that follows the placemark', async 
   );
 });
 
-test('gives no color for a style map that refers to itself', async () => {
+test('ignores a style map that refers to itself', async () => {
   const styles =
     '<StyleMap id="map"><Pair><key>normal</key><styleUrl>#map</styleUrl></Pair></StyleMap>';
 
-  expect(await importPlacemark(`<styleUrl>#map</styleUrl>${LINE}`, styles)).toMatchObject({
-    color: undefined,
-  });
+  expect(await importPlacemark(`<styleUrl>#map</styleUrl>${LINE}`, styles)).toEqual(
+    await importPlacemark(LINE),
+  );
 });
 
 test.each([
