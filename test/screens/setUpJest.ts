@@ -11,4 +11,10 @@ jest.mock('@shopify/flash-list', () => {
   return { FlashList: (props) => createElement(FlatList, { initialNumToRender: 100, ...props }) };
 });
 
+// @exodus/bytes selects its decoders on load by whether `Buffer` exists. A phone has none.
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+jest.requireActual('@exodus/bytes/encoding-lite.js');
+globalThis.Buffer = nodeBuffer;
+
 configure({ asyncUtilTimeout: 15_000 });

@@ -33,7 +33,7 @@ async function chooseFile({ services }: App, content: string | Uint8Array) {
   await pressControl('Choose a file');
 }
 
-async function renderImport(content: string) {
+async function renderImport(content: string | Uint8Array) {
   const app = await renderApp({ url: '/import' });
   await chooseFile(app, content);
   return app;
@@ -89,6 +89,17 @@ describe('import', () => {
     await confirmImport('Add 12 features');
 
     await waitFor(() => expect(map.getFeatures()).toHaveLength(12));
+  });
+
+  test.each([
+    ['Windows-1252', Buffer.from('Name,Lat,Lon\nCañón,37,-119', 'latin1')],
+    ['UTF-16', Buffer.from('\ufeffName,Lat,Lon\nCañón,37,-119', 'utf16le')],
+  ])("reads %s, which the phone's TextDecoder lacks", async (_encoding, bytes) => {
+    const app = await renderImport(bytes);
+
+    await confirmImport('Add 1 feature');
+
+    expect(await readFeatures(app)).toMatchObject([{ name: 'Cañón' }]);
   });
 
   test('Undo removes the imported features', async () => {
