@@ -1,5 +1,6 @@
 import type { Feature, FeatureFields, NewFeature } from '@wildland/core/model/feature';
 import { getChangedFields } from '@wildland/core/sync/merge';
+import { mapItems, runTask, type TaskOptions } from '@wildland/core/time/task';
 import { featureCollection } from './collections';
 import { addCreation, addUpdate } from './featureWrites';
 import type { RepositoryContext } from './repositoryContext';
@@ -35,13 +36,16 @@ export class FeatureRepository {
     return feature;
   }
 
-  /** Saves all of `edits` or none, and returns the resulting features in the same order. */
-  saveEdits(edits: FeatureEdit[]): Promise<Feature[]> {
+  /**
+   * Saves all of `edits` or none, and returns the resulting features in the same order. With
+   * `taskOptions` the batch is built in time slices, and can be aborted until it commits.
+   */
+  saveEdits(edits: FeatureEdit[], taskOptions?: TaskOptions): Promise<Feature[]> {
     const { documents } = this.context;
     const updatedIds = edits.flatMap((edit) => (edit.type === 'update' ? edit.original.id : []));
     return documents.writeBatch(async (batch) => {
       const featuresById = await documents.readDocumentsById(featureCollection, updatedIds);
-      return edits.map((edit) => {
+      const addEdit = (edit: FeatureEdit): Feature => {
         if (edit.type === 'create') return addCreation(this.context, batch, edit);
         const { original } = edit;
         const current = featuresById.get(original.id) ?? original;
@@ -50,7 +54,8 @@ export class FeatureRepository {
         const feature = addUpdate(this.context, batch, { original, current, fields });
         featuresById.set(feature.id, feature);
         return feature;
-      });
+      };
+      return taskOptions ? runTask(mapItems(edits, addEdit), taskOptions) : edits.map(addEdit);
     });
   }
 }

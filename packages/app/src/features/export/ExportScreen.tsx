@@ -89,7 +89,7 @@ function ExportForm({ incident, features, initialIds, mapChoiceRow }: ExportForm
   return (
     <Screen
       title="Export"
-      subtitle={getExportFileName(exportDocument, format, nowMs)}
+
       footer={footer}
     >
       <FeatureSummaryCard features={selectedFeatures} mapHeight={200} />
@@ -111,6 +111,9 @@ function ExportForm({ incident, features, initialIds, mapChoiceRow }: ExportForm
         <Text variant="secondary" color="textMuted">
           {FORMAT_DETAILS[format].description}
         </Text>
+      </Section>
+      <Section title="File name">
+        <Text variant="secondary">{getExportFileName(exportDocument, format, nowMs)}</Text>
       </Section>
     </Screen>
   );

@@ -11,7 +11,7 @@ export const FORMAT_DETAILS: Record<
   kmz: {
     label: 'KMZ',
     mimeType: 'application/vnd.google-earth.kmz',
-    description: 'For Avenza Maps, ATAK and Google Earth, with symbol icons.',
+    description: 'For Avenza, ATAK and Google Earth, with symbols.',
   },
   kml: {
     label: 'KML',
@@ -26,7 +26,7 @@ export const FORMAT_DETAILS: Record<
   geojson: {
     label: 'GeoJSON',
     mimeType: 'application/geo+json',
-    description: 'For your GIS specialist and CalTopo, with NWCG Event attributes.',
+    description: 'For GIS and CalTopo, with NWCG Event attributes.',
   },
   csv: {
     label: 'CSV',

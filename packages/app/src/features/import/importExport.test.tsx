@@ -123,6 +123,19 @@ describe('import', () => {
     await waitFor(async () => expect(await readFeatures(app)).toEqual([]));
   });
 
+  test('Cancel during the save adds nothing', async () => {
+    const app = await renderImport(buildWaypointsGpx(2));
+    await screen.findByRole('button', { name: 'Add 2 features', disabled: false });
+    // The save waits behind this write, which lasts until Cancel has been pressed.
+    const earlierWrite = app.runtime.documents.writeBatch(() => pressControl('Cancel'));
+
+    await pressControl('Add 2 features');
+    await earlierWrite;
+
+    await screen.findByRole('button', { name: 'Add 2 features' });
+    expect(await readFeatures(app)).toEqual([]);
+  });
+
   test('keeps the preview when the save fails', async () => {
     const { runtime } = await renderImport(buildWaypointsGpx(2));
     jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
@@ -189,7 +202,9 @@ describe('preview', () => {
   test('says what was skipped and why', async () => {
     await renderImport('Name,Lat,Lon\nH-1,37.7,-119.5\nH-2,,');
 
-    expect(await screen.findByText('Skipped 1 item with no coordinates: Row 3.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Skipped 1 item with no coordinates: Row 3 (H-2).'),
+    ).toBeOnTheScreen();
   });
 
   test('leaves out rows flagged for deletion and superseded versions', async () => {

@@ -31,12 +31,13 @@ export const getLastImportStore = memoizePerRuntime(() =>
 
 /** Returns a function that deletes imported features in one batch. */
 export function useUndoImport(): (features: Feature[]) => void {
-  const { features: repository } = useRuntime();
+  const { features: repository, clock } = useRuntime();
   const { runSave, showToast } = useFeedback();
   return (features) =>
     runSave(async () => {
       await repository.saveEdits(
         features.map((original) => ({ type: 'update', original, fields: { deleted: true } })),
+        { clock },
       );
       showToast(`Removed ${formatCount(features.length, 'feature')}`);
     });

@@ -1,5 +1,6 @@
 import { buildFeatureFields, type FeatureFields } from '../../model/feature';
 import type { Task } from '../../time/task';
+import { NAME_KEYS } from './attributeKeys';
 import { AttributeReader } from './AttributeReader';
 import { buildGeometries } from './buildGeometries';
 import { buildImportedFeature } from './buildImportedFeature';
@@ -33,8 +34,11 @@ export function* buildCandidates(
   const normalizedKeyCache = new Map<string, string>();
   for (const [index, record] of records.entries()) {
     const { name = '', label } = record;
-    const addWarning = (kind: WarningKind): void => warnings.add(kind, name || label);
     const attributes = new AttributeReader(record.attributes, normalizedKeyCache);
+    const addWarning = (kind: WarningKind): void => {
+      const recordName = name || attributes.getText(NAME_KEYS);
+      warnings.add(kind, recordName ? `${label} (${recordName})` : label);
+    };
     const obsoleteReason = getObsoleteReason(attributes);
     for (const geometry of buildGeometries(record.parts, addWarning)) {
       const feature = buildImportedFeature(geometry, record, attributes, addWarning);

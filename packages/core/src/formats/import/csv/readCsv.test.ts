@@ -45,8 +45,8 @@ test('reads quoted line breaks throughout a file of several chunks', async () =>
 });
 
 test.each([
-  ['B,,,', 'Skipped 1 item with no coordinates: Row 3.'],
-  ['B,unknown,-119,', 'Skipped 1 item with unreadable or out-of-range coordinates: Row 3.'],
+  ['B,,,', 'Skipped 1 item with no coordinates: Row 3 (B).'],
+  ['B,unknown,-119,', 'Skipped 1 item with unreadable or out-of-range coordinates: Row 3 (B).'],
   ['B,37,2,-119,3', 'Skipped 1 row with more values than the table has columns: Row 3.'],
   ['B,37,-119,NAD27', 'Skipped 1 row on a datum other than WGS 84 or NAD 83: Row 3.'],
 ])('skips the row %j and reports it', async (row, expectedWarning) => {

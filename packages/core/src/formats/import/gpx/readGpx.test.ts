@@ -54,7 +54,9 @@ test('reports a waypoint with a blank coordinate instead of placing it at zero',
     `<wpt lat="" lon="-119"><name>H-1</name></wpt><trk>${SEGMENT}</trk>`,
   );
 
-  expect(warnings).toEqual(['Skipped 1 item with unreadable or out-of-range coordinates: H-1.']);
+  expect(warnings).toEqual([
+    'Skipped 1 item with unreadable or out-of-range coordinates: Waypoint 1 (H-1).',
+  ]);
 });
 
 test('does not expand entities that a DTD defines', async () => {

@@ -20,7 +20,7 @@ export function* parseXml(
   let depth = 0;
   const parser = new Parser()
     .on('openTag', (qualifiedName, getAttributes) => {
-      if (++depth > MAX_DEPTH) throw createMalformedError('XML in the file');
+      if (++depth > MAX_DEPTH) throw createMalformedError('file');
       const name = qualifiedName.slice(qualifiedName.indexOf(':') + 1);
       current = { name, attributes: getAttributes(), text: '', children: [], parent: current };
     })
@@ -37,7 +37,7 @@ export function* parseXml(
       current.text += cdataText;
     })
     .on('error', () => {
-      throw createMalformedError('XML in the file');
+      throw createMalformedError('file');
     });
 
   let offset = 0;
