@@ -1,10 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import {
-  buildLine,
-  buildPoint,
-  buildPolygon,
-  buildSquareRing,
-} from '@wildland/core/testing/factories';
+import { buildPoint } from '@wildland/core/testing/factories';
 import { Response } from 'undici';
 import { buildSourceFile } from '../../../../../test/FakeFilePicker';
 import {
@@ -14,19 +9,11 @@ import {
   PERIMETER_CENTER,
   PERIMETER_GEOJSON,
 } from '../../../../../test/support/importSamples';
-import { featureCollection, getMapPartition } from '../../data/collections';
 import { scanQrCode } from '../../testing/fakeCamera';
 import { fillField, pressControl, renderApp, renderIncidentApp } from '../../testing/renderApp';
+import { confirmImport, readFeatures, type App } from './testing/importActions';
 
 jest.mock('expo-camera', () => jest.requireActual('../../testing/fakeCamera'));
-
-type App = Awaited<ReturnType<typeof renderApp>>;
-
-const FEATURES = [
-  { name: '</name> & DP-3', geometry: buildPoint() },
-  { name: '=1+1', geometry: buildLine([-119.5, 37.7], [-119.4, 37.8]) },
-  { name: 'Cañón spot', geometry: buildPolygon(buildSquareRing([-119.5, 37.5], 0.25)) },
-];
 
 async function chooseFile({ services }: App, content: string | Uint8Array) {
   services.filePicker.nextFile = buildSourceFile('briefing.dat', content);
@@ -46,26 +33,6 @@ async function renderImportWithLink(url: string, content: string) {
     .mockImplementation(
       async (requestUrl) => new Response(content, { status: requestUrl === url ? 200 : 404 }),
     );
-}
-
-async function confirmImport(buttonLabel: string) {
-  await pressControl(buttonLabel);
-  await screen.findByText(/^Added /);
-}
-
-async function readFeatures({ runtime }: App, incidentId: string | null = null) {
-  const features = await runtime.documents.readDocuments(
-    featureCollection,
-    getMapPartition(incidentId),
-  );
-  return features.filter(({ deleted }) => !deleted).sort((a, b) => (a.name < b.name ? -1 : 1));
-}
-
-async function exportFile({ services }: App, formatLabel: string) {
-  await pressControl(formatLabel, 'radio');
-  await pressControl(`Export ${formatLabel}`);
-  await waitFor(() => expect(services.shareSheet.sharedFiles).toHaveLength(1));
-  return services.shareSheet.sharedFiles[0];
 }
 
 describe('import', () => {
@@ -263,40 +230,5 @@ describe('preview', () => {
     await confirmImport('Add 1 feature');
 
     expect(await readFeatures(app)).toMatchObject([{ geometry: buildPoint([-119.5, 37.7]) }]);
-  });
-});
-
-describe('export', () => {
-  test('acceptance 9: an incident exported as KML imports with the same geometry and names', async () => {
-    const app = await renderIncidentApp({ url: '/export', features: FEATURES });
-    const { name, bytes } = await exportFile(app, 'KML');
-
-    app.services.filePicker.emitIncomingFiles(buildSourceFile(name, bytes));
-    await pressControl(/^Add to/);
-    await pressControl('My map', 'radio');
-    await confirmImport('Add 3 features');
-
-    expect(await readFeatures(app)).toMatchObject(FEATURES);
-  });
-
-  test('leaves out deselected features', async () => {
-    const app = await renderIncidentApp({ url: '/export', features: FEATURES });
-    await pressControl(/^Features/);
-    await pressControl('Clear all');
-    await fillField('Search by name or type', 'canon');
-    await pressControl('Select these');
-    await pressControl('Done');
-
-    const { bytes } = await exportFile(app, 'GeoJSON');
-
-    expect(JSON.parse(Buffer.from(bytes).toString()).features).toMatchObject([
-      { properties: { Label: 'Cañón spot' } },
-    ]);
-  });
-
-  test('says so when the map is empty', async () => {
-    await renderApp({ url: '/export' });
-
-    expect(await screen.findByText('Nothing to export yet')).toBeOnTheScreen();
   });
 });
