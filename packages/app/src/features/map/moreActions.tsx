@@ -16,5 +16,12 @@ export interface MapAction {
 
 /** The actions that the toolbar's More button reveals. */
 export function useMoreActions(): MapAction[] {
-  return [useMeasureAction(), useGuideMeAction(), useRecordTrackAction(), FEATURE_LIST_ACTION, IMPORT_ACTION, EXPORT_ACTION];
+  return [
+    useMeasureAction(),
+    useGuideMeAction(),
+    useRecordTrackAction(),
+    FEATURE_LIST_ACTION,
+    IMPORT_ACTION,
+    EXPORT_ACTION,
+  ];
 }
