@@ -1,0 +1,82 @@
+import { expect } from '@playwright/test';
+import { getDestination } from '@wildland/core/geo/sphere';
+import { DEMO_USERS } from '../../dev/demoIncident';
+import { findDemoRoute } from '../../dev/server/seed/demoRoutes';
+import { captureScreen, pressControl } from '../browser/actions';
+import { test } from '../browser/fixtures';
+import { moveDevice } from '../browser/moveDevice';
+import { DEMO_DEVICE } from './demoDevice';
+
+test('sharing and heading-up mode', async ({ openDevice }) => {
+  const page = await openDevice(DEMO_DEVICE);
+  await moveDevice(page, DEMO_DEVICE.position, 30);
+  await captureScreen(page, 'location-members');
+  await pressControl(page, 'Share location');
+  await pressControl(page, 'Share my location', 'switch');
+  await expect(page.getByText(/^Sent/)).toBeVisible();
+  await captureScreen(page, 'location-sharing');
+  await pressControl(page, 'Share my location', 'switch');
+  for (const name of ['Close', 'Locate me', 'Turn the map with me']) await pressControl(page, name);
+  await captureScreen(page, 'location-heading-up');
+  await page.goto('/location');
+  await captureScreen(page, 'location-settings');
+  await page.goto('/location/background');
+  await captureScreen(page, 'location-background');
+});
+
+test('guide me', async ({ openDevice }) => {
+  const page = await openDevice(DEMO_DEVICE);
+  await pressControl(page, 'More');
+  await pressControl(page, 'Guide me');
+  await captureScreen(page, 'guide-me-destinations');
+  await pressControl(page, /^Meadow/);
+  await moveDevice(page, DEMO_DEVICE.position, 302);
+  await captureScreen(page, 'guide-me');
+  await pressControl(page, 'Show map');
+  await captureScreen(page, 'guide-me-map');
+  await pressControl(page, /^Meadow/);
+  await moveDevice(page, getDestination(findDemoRoute('Meadow')[0], 150, 6), 330);
+  await captureScreen(page, 'guide-me-arrived');
+});
+
+test('guide me to a member without the permission', async ({ openDevice }) => {
+  const page = await openDevice({ ...DEMO_DEVICE, user: DEMO_USERS.medic, position: undefined });
+  await captureScreen(page, 'location-no-permission');
+  for (const name of ['More', 'Guide me', /^LOOKOUT 1/]) await pressControl(page, name);
+  await captureScreen(page, 'guide-me-no-permission');
+});
+
+test('proximity alerts', async ({ openDevice }) => {
+  const page = await openDevice(DEMO_DEVICE);
+  await moveDevice(page, getDestination(findDemoRoute('Burning snag')[0], 200, 55), 20);
+  await pressControl(page, 'Locate me');
+  await captureScreen(page, 'alert-banner');
+  await page.goto('/alerts');
+  await captureScreen(page, 'alert-zones');
+  await pressControl(page, 'Log', 'radio');
+  await captureScreen(page, 'alert-log');
+});
+
+test('track recording', async ({ openDevice }) => {
+  const page = await openDevice(DEMO_DEVICE);
+  await pressControl(page, 'More');
+  await pressControl(page, 'Record track');
+  await expect(page.getByRole('heading', { name: 'Recording track' })).toBeVisible();
+  for (let bearingDeg = 0; bearingDeg < 330; bearingDeg += 15) {
+    const radiusM = 160 + 25 * Math.sin(bearingDeg / 19);
+    await moveDevice(
+      page,
+      getDestination(DEMO_DEVICE.position, bearingDeg, radiusM),
+      (bearingDeg + 90) % 360,
+    );
+    await page.waitForTimeout(150);
+  }
+  await captureScreen(page, 'track-recording');
+  await pressControl(page, 'Close');
+  await captureScreen(page, 'track-banner');
+  await pressControl(page, /^Recording/);
+  await pressControl(page, 'Finish');
+  await captureScreen(page, 'track-save-line');
+  await pressControl(page, 'Close into polygon', 'radio');
+  await captureScreen(page, 'track-save-polygon');
+});
