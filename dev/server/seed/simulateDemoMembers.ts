@@ -50,13 +50,9 @@ export async function simulateDemoMembers({ db, clock, server }: ServerContext):
     await savePositions(db, positions);
   }
 
-  let currentStep = reportPositions();
+  await reportPositions();
   const timer = setInterval(() => {
-    currentStep = reportPositions().catch((error: unknown) => server.log.warn(error));
+    reportPositions().catch((error: unknown) => server.log.warn(error));
   }, REPORT_INTERVAL_MS);
-  server.addHook('preClose', async () => {
-    clearInterval(timer);
-    await currentStep;
-  });
-  await currentStep;
+  server.server.once('close', () => clearInterval(timer));
 }
