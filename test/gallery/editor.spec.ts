@@ -9,7 +9,7 @@ test('drawing a line', async ({ openDevice }) => {
   await waitForMaps(page);
   await pressControl(page, 'Line');
   await pressControl(page, 'Symbol');
-  await pressControl(page, 'Completed Hand Line');
+  await page.getByRole('button', { name: 'Completed Hand Line' }).first().click();
   for (const [x, y] of [
     [-25, 50],
     [-10, 50],
@@ -52,7 +52,7 @@ test('measuring and placing a point', async ({ openDevice }) => {
   await captureScreen(page, 'editor-measure-crossing');
   await pressControl(page, 'Close');
   await pressControl(page, 'Symbol');
-  await pressControl(page, 'Spot Fire');
+  await page.getByRole('button', { name: 'Spot Fire' }).first().click();
   await captureScreen(page, 'editor-place-point');
   await pressControl(page, 'Coords');
   await fillField(page, 'Coordinates', '37 44.212 119 30.871');

@@ -2,7 +2,11 @@ import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import { buildFeature, buildPolygon, buildSquareRing } from '../testing/factories';
 import type { UnitSystem } from '../units/quantities';
-import { buildFeatureFormSchema, getFeatureFormValues } from './featureForm';
+import {
+  buildFeatureFormSchema,
+  getFeatureFormValues,
+  type FeatureFormOutput,
+} from './featureForm';
 
 function parseRadius(alertRadius: string, unitSystem: UnitSystem, feature = buildFeature()) {
   return v.safeParse(buildFeatureFormSchema(feature, unitSystem), {
@@ -36,4 +40,10 @@ test.each([10, 77, 100, 4999])('a radius of %d m survives being shown in feet', 
   const { alertRadius } = getFeatureFormValues(buildFeature({ alertRadiusM }), 'us');
 
   expect(parseRadius(alertRadius, 'us').output).toMatchObject({ alertRadiusM });
+});
+
+test.each(['100', '300', '1000'])('a radius typed as %s ft is shown that way again', (text) => {
+  const feature = buildFeature(parseRadius(text, 'us').output as FeatureFormOutput);
+
+  expect(getFeatureFormValues(feature, 'us').alertRadius).toBe(text);
 });

@@ -8,6 +8,8 @@ import {
 import { buildDecimalSchema } from '../units/decimalSchema';
 import { METERS_PER_FOOT, type UnitSystem } from '../units/quantities';
 
+export const ALERT_RADIUS_UNITS: Record<UnitSystem, string> = { us: 'ft', metric: 'm' };
+
 const METERS_PER_UNIT: Record<UnitSystem, number> = { us: METERS_PER_FOOT, metric: 1 };
 const RADIUS_MESSAGES: Record<UnitSystem, string> = {
   us: 'Enter a radius from 33 to 16,404 ft.',
@@ -23,12 +25,21 @@ export interface FeatureFormValues extends DescriptiveFields {
 
 export type FeatureFormOutput = DescriptiveFields & Pick<FeatureFields, 'alertRadiusM'>;
 
+/** A radius is stored in whole meters. This is the roundest value that gives them: 100 ft, not 98. */
+export function convertAlertRadius(radiusM: number, unitSystem: UnitSystem): number {
+  const metersPerUnit = METERS_PER_UNIT[unitSystem];
+  const roundRadius = Math.round(radiusM / metersPerUnit / 5) * 5;
+  return Math.round(roundRadius * metersPerUnit) === radiusM
+    ? roundRadius
+    : Math.round(radiusM / metersPerUnit);
+}
+
 export function getFeatureFormValues(
   { name, notes, color, symbolCode, alertRadiusM }: Feature,
   unitSystem: UnitSystem,
 ): FeatureFormValues {
   const alertRadius =
-    alertRadiusM === null ? '' : String(Math.round(alertRadiusM / METERS_PER_UNIT[unitSystem]));
+    alertRadiusM === null ? '' : String(convertAlertRadius(alertRadiusM, unitSystem));
   return { name, notes, color, symbolCode, alertRadius };
 }
 

@@ -62,7 +62,7 @@ export function filterFeatures(
 }
 
 /** The distance to the nearest point of `feature`; 0 inside a polygon. */
-export function getFeatureDistanceM({ geometry }: Feature, origin: Position): number {
+function getFeatureDistanceM({ geometry }: Feature, origin: Position): number {
   return containsPosition(geometry, origin)
     ? 0
     : getDistanceM(origin, getNearestPoint(geometry, origin));

@@ -90,20 +90,20 @@ function buildBranch(left: SegmentTree, right: SegmentTree): Branch {
   };
 }
 
-/** Positive when `position` is to the left of `segment`, and 0 when they are collinear. */
-function getCrossProduct({ from, to }: Segment, position: Position): number {
+/** Positive when `position` is left of the line from `from` to `to`, and 0 when they are collinear. */
+export function getCrossProduct(from: Position, to: Position, position: Position): number {
   return (to[0] - from[0]) * (position[1] - from[1]) - (to[1] - from[1]) * (position[0] - from[0]);
 }
 
 function recordCrossing(a: Segment, b: Segment, crossings: RingCrossings): void {
   if (isSamePosition(a.from, b.from)) crossings.isConclusive = false;
 
-  const aEndSide = getCrossProduct(b, a.to);
-  const bEndSide = getCrossProduct(a, b.to);
+  const aEndSide = getCrossProduct(b.from, b.to, a.to);
+  const bEndSide = getCrossProduct(a.from, a.to, b.to);
   // A segment's end belongs to the next segment, so that consecutive segments never meet.
   if (aEndSide === 0 || bEndSide === 0) return;
-  const aStartSide = getCrossProduct(b, a.from);
-  const bStartSide = getCrossProduct(a, b.from);
+  const aStartSide = getCrossProduct(b.from, b.to, a.from);
+  const bStartSide = getCrossProduct(a.from, a.to, b.from);
   if (aStartSide * aEndSide > 0 || bStartSide * bEndSide > 0) return;
 
   if (aStartSide === 0 || bStartSide === 0) {

@@ -140,6 +140,16 @@ test('a generated name follows the chosen symbol', async () => {
   await expectFeatures(app, [{ name: 'H-1', symbolCode: 'helispot' }]);
 });
 
+test('Move in the form saves what was typed before it returns to the map', async () => {
+  const app = await openEditor();
+  await fillField('Name', 'Turnout');
+
+  await pressControl('Move');
+
+  expect(await screen.findByRole('button', { name: 'Place here' })).toBeOnTheScreen();
+  await expectFeatures(app, [{ name: 'Turnout' }]);
+});
+
 test('rejects an alert radius beyond the limit', async () => {
   await openEditor();
   await fillField('Alert radius', '20000');

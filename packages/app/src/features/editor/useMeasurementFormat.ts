@@ -9,6 +9,7 @@ import {
   getAreaQuantity,
   getChainsQuantity,
   getDistanceQuantity,
+  getShortDistanceQuantity,
   type Quantity,
   type UnitSystem,
 } from '@wildland/core/units/quantities';
@@ -28,6 +29,7 @@ const MIN_SEGMENT_LENGTH_M = 0.5;
 export interface MeasurementFormat {
   unitSystem: UnitSystem;
   getArea: (areaM2: number) => Quantity;
+  getHeight: (heightM: number) => Quantity;
   /** Chains, in US units. */
   getFirelineLength: (lengthM: number) => Quantity;
   /** A distance or, for the symbols of control line and fire edge, a fireline length. */
@@ -67,6 +69,7 @@ export function useMeasurementFormat(): MeasurementFormat {
     getFirelineLength,
     getLength,
     getArea: (areaM2) => getAreaQuantity(areaM2, unitSystem),
+    getHeight: (heightM) => getShortDistanceQuantity(heightM, unitSystem),
     getBearing: (from, to) => getBearingQuantity(getDisplayedBearingDeg(from, to), northReference),
     formatSegment(from, to, symbolCode) {
       const lengthM = getDistanceM(from, to);

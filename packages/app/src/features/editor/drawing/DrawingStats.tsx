@@ -5,6 +5,7 @@ import type { Geometry } from '@wildland/core/model/geometry';
 import { formatNumber, getChainsQuantity } from '@wildland/core/units/quantities';
 import type { ReactNode } from 'react';
 import { StatRow, type Stat } from '../../../ui/StatRow';
+import { useElevationProfile } from '../../terrain/useTerrain';
 import { SelfIntersectionNotice } from '../SelfIntersectionNotice';
 import { useMeasurementFormat, type MeasurementFormat } from '../useMeasurementFormat';
 
@@ -35,19 +36,21 @@ export function DrawingStats({
 }): ReactNode {
   const format = useMeasurementFormat();
   const { shape } = drawing.draft;
+  const isMeasuring = drawing.subject.purpose === 'measure';
+  const profile = useElevationProfile(shape.kind === 'line' && !isMeasuring ? geometry : null);
   const lengthM = geometry ? getLengthM(geometry) : 0;
 
   const stats: Stat[] = [];
-  if (shape.kind === 'line')
+  if (shape.kind === 'line') {
     stats.push({ label: 'Length', ...format.getLength(lengthM, drawing.symbolCode) });
-  if (shape.kind === 'polygon') {
+  } else if (shape.kind === 'polygon') {
     stats.push(
       { label: 'Area', ...format.getArea(geometry ? getAreaM2(geometry) : 0) },
       { label: 'Perimeter', ...format.getLength(lengthM) },
     );
   }
-  if (drawing.subject.purpose === 'measure')
-    stats.push(...buildMeasureStats(drawing, lengthM, format));
+  if (profile) stats.push({ label: 'Climb', ...format.getHeight(profile.climbM) });
+  if (isMeasuring) stats.push(...buildMeasureStats(drawing, lengthM, format));
   else stats.push({ label: 'Points', value: formatNumber(countShapeVertices(shape)), unit: '' });
 
   return (

@@ -8,21 +8,23 @@ import { useRuntime } from '../../../runtime/useRuntime';
 import { useMap } from '../../map/useMap';
 import { FeatureIcon } from '../../symbols/FeatureIcon';
 import { useCrosshair } from '../crosshair/useCrosshair';
+import { useFeature } from '../useFeature';
+import { useClosePanelWhen } from '../usePanelGuards';
 import { buildUpdates, useUndoSnackbar } from '../useUndoSnackbar';
 import { PointPanel } from './PointPanel';
 
 interface MovePointPanelProps {
   feature: Feature;
   position: Position;
-  onClose: () => void;
 }
 
-export function MovePointPanel({ feature, position, onClose }: MovePointPanelProps): ReactNode {
+export function MovePointPanel({ feature, position }: MovePointPanelProps): ReactNode {
   const { features } = useRuntime();
   const map = useMap();
   const crosshair = useCrosshair();
   const showUndoSnackbar = useUndoSnackbar();
   useEffect(() => crosshair.aimAt(position), [crosshair, position]);
+  useClosePanelWhen(useFeature(feature.id) === null);
 
   async function savePlacement(placement: Placement): Promise<void> {
     const movedFeature = await features.updateFeature(feature, {
@@ -44,7 +46,7 @@ export function MovePointPanel({ feature, position, onClose }: MovePointPanelPro
       leading={<FeatureIcon feature={feature} />}
       origin={position}
       savePlacement={savePlacement}
-      onClose={onClose}
+      onClose={map.closePanel}
     />
   );
 }

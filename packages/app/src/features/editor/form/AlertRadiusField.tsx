@@ -1,4 +1,8 @@
-import type { FeatureFormOutput, FeatureFormValues } from '@wildland/core/editing/featureForm';
+import {
+  ALERT_RADIUS_UNITS,
+  type FeatureFormOutput,
+  type FeatureFormValues,
+} from '@wildland/core/editing/featureForm';
 import { formatNumber, type UnitSystem } from '@wildland/core/units/quantities';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
@@ -8,10 +12,7 @@ import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
 
-const PRESETS: Record<UnitSystem, { unit: string; radii: number[] }> = {
-  us: { unit: 'ft', radii: [100, 300, 1000] },
-  metric: { unit: 'm', radii: [30, 100, 300] },
-};
+const PRESET_RADII: Record<UnitSystem, number[]> = { us: [100, 300, 1000], metric: [30, 100, 300] };
 
 interface AlertRadiusFieldProps {
   control: Control<FeatureFormValues, unknown, FeatureFormOutput>;
@@ -27,11 +28,14 @@ export function AlertRadiusField({
   disabled,
 }: AlertRadiusFieldProps): ReactNode {
   const { field } = useController({ control, name: 'alertRadius' });
-  const { unit, radii } = PRESETS[unitSystem];
+  const unit = ALERT_RADIUS_UNITS[unitSystem];
   const presets = [
     { label: 'Off', text: '' },
     ...(isPolygon ? [{ label: 'On entry', text: '0' }] : []),
-    ...radii.map((radius) => ({ label: `${formatNumber(radius)} ${unit}`, text: String(radius) })),
+    ...PRESET_RADII[unitSystem].map((radius) => ({
+      label: `${formatNumber(radius)} ${unit}`,
+      text: String(radius),
+    })),
   ];
   return (
     <Column gap="sm">

@@ -14,7 +14,7 @@ import { Card } from '../../../ui/Card';
 import { useDiscardGuard } from '../../../ui/feedback/useDiscardGuard';
 import { useFeedback } from '../../../ui/feedback/useFeedback';
 import { FormTextField } from '../../../ui/FormTextField';
-import { navigateBack } from '../../../ui/navigation';
+import { navigateBack, navigateToMap } from '../../../ui/navigation';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { useFeatures } from '../../map/useFeatures';
@@ -23,6 +23,7 @@ import { unitSystemSetting } from '../../settings/displaySettings';
 import { FeatureSyncBadge } from '../../sync/FeatureSyncBadge';
 import { FeatureStats } from '../sheet/FeatureStats';
 import { useDeleteFeatures } from '../useDeleteFeatures';
+import { getGeometryEditorButton, useGeometryEditor } from '../useGeometryEditor';
 import { AlertRadiusField } from './AlertRadiusField';
 import { ColorField } from './ColorField';
 import { FeatureRecord } from './FeatureRecord';
@@ -41,6 +42,7 @@ export function FeatureForm({ original, current }: FeatureFormProps): ReactNode 
   const [unitSystem] = useSetting(unitSystemSetting);
   const mapFeatures = useFeatures(original.incidentId) ?? [];
   const deleteFeatures = useDeleteFeatures();
+  const editGeometry = useGeometryEditor();
   const isReadOnly = readOnlyReason !== null;
 
   const { control, formState, handleSubmit, getValues, setValue } = useForm({
@@ -72,6 +74,12 @@ export function FeatureForm({ original, current }: FeatureFormProps): ReactNode 
     closeForm();
   });
 
+  const submitAndEditGeometry = handleSubmit(async (fields) => {
+    editGeometry(await repository.updateFeature(original, fields));
+    allowClose();
+    navigateToMap();
+  });
+
   return (
     <Screen
       title={getFeatureTitle(original)}
@@ -95,6 +103,12 @@ export function FeatureForm({ original, current }: FeatureFormProps): ReactNode 
       )}
       <Card>
         <FeatureStats feature={preview} />
+        <Button
+          {...getGeometryEditorButton(preview)}
+          variant="secondary"
+          disabled={isReadOnly || !current}
+          onPress={() => runSave(submitAndEditGeometry)}
+        />
       </Card>
       <FormTextField
         control={control}

@@ -27,7 +27,7 @@ export function SymbolField({ feature, disabled, onChange }: SymbolFieldProps): 
       <ListGroup>
         <ListRow
           title={symbol?.name ?? 'No symbol'}
-          subtitle={symbol ? 'Standard symbols have a fixed color' : 'Drawn in the color below'}
+          subtitle={symbol ? 'Drawn in its standard color' : 'Drawn in the color below'}
           leading={<FeatureIcon feature={feature} />}
           onPress={disabled ? undefined : () => setIsPickerOpen(true)}
         />

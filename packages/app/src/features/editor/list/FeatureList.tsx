@@ -1,14 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import {
   filterFeatures,
-  getFeatureDistanceM,
   NO_FILTER,
   sortFeatures,
   type FeatureFilter,
 } from '@wildland/core/editing/featureQuery';
+import { containsPosition, getNearestPoint } from '@wildland/core/geo/nearestPoint';
 import type { Feature } from '@wildland/core/model/feature';
 import { getFeatureCategory } from '@wildland/core/model/featureCategory';
-import { formatCount, formatQuantity } from '@wildland/core/units/quantities';
+import { formatCount } from '@wildland/core/units/quantities';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -20,13 +20,11 @@ import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { RADIUS, SPACING } from '../../../ui/tokens';
 import { createStyles } from '../../../ui/useTheme';
-import { useMap } from '../../map/useMap';
+import { useDistanceOrigin, type DistanceOrigin } from '../../coordinates/useDistanceOrigin';
 import { featureOrderSetting } from '../editorSettings';
 import { FeatureRow } from '../FeatureRow';
 import { useFormatTime } from '../useFeature';
-import { useGetGpsPlacement } from '../useGetGpsPlacement';
 import { useHiddenCategories } from '../useHiddenCategories';
-import { useMeasurementFormat } from '../useMeasurementFormat';
 import { useShowFeature } from '../useShowFeature';
 import { FeatureTotals } from './FeatureTotals';
 import { FilterBar } from './FilterBar';
@@ -39,26 +37,29 @@ interface FeatureListProps {
   onSelectionChange: (selectedIds: Set<string>) => void;
 }
 
+function formatDistance({ geometry }: Feature, { position, formatOffset }: DistanceOrigin): string {
+  return containsPosition(geometry, position)
+    ? 'Inside'
+    : formatOffset(getNearestPoint(geometry, position));
+}
+
 export function FeatureList({
   features,
   selectedIds,
   onSelectionChange,
 }: FeatureListProps): ReactNode {
   const styles = useStyles();
-  const map = useMap();
   const showFeature = useShowFeature();
   const formatTime = useFormatTime();
-  const { getLength } = useMeasurementFormat();
   const [hiddenCodes] = useHiddenCategories();
   const [order] = useSetting(featureOrderSetting);
   const [filter, setFilter] = useState<FeatureFilter>(NO_FILTER);
   // The origin is fixed when the list opens, so that rows do not swap under a finger.
-  const [gpsPlacement] = useState(useGetGpsPlacement());
-  const [origin] = useState(gpsPlacement?.position ?? map.state.getState().camera.center);
+  const [origin] = useState(useDistanceOrigin());
 
   const deferredFilter = useDeferredValue(filter);
   const sortedFeatures = useMemo(
-    () => sortFeatures(features, order, origin),
+    () => sortFeatures(features, order, origin.position),
     [features, order, origin],
   );
   const matches = useMemo(
@@ -85,7 +86,7 @@ export function FeatureList({
           feature={feature}
           value={
             order === 'nearest'
-              ? formatQuantity(getLength(getFeatureDistanceM(feature, origin)))
+              ? formatDistance(feature, origin)
               : formatTime(feature.updatedAt, { isShort: true })
           }
           isHidden={hiddenCodes.includes(getFeatureCategory(feature).code)}
@@ -104,7 +105,7 @@ export function FeatureList({
         <Text variant="sectionLabel" color="textMuted">
           {joinDetails(
             formatCount(matches.length, 'feature'),
-            order === 'nearest' && `from ${gpsPlacement ? 'you' : 'map center'}`,
+            order === 'nearest' && `from ${origin.name}`,
           )}
         </Text>
         {selectedIds ? (

@@ -1,3 +1,4 @@
+import { splitIntoSimpleLoops } from '@wildland/core/geo/simpleLoops';
 import type { Geometry, Position } from '@wildland/core/model/geometry';
 import { getSymbolKind } from '@wildland/core/symbols/symbolCatalog';
 import { COLORS_BY_THEME } from '../../../ui/themes';
@@ -75,7 +76,11 @@ export interface Handle {
 export function buildOutlineScene(geometry: Geometry | null): MapScene {
   const isPolygon = geometry !== null && getSymbolKind(geometry) === 'polygon';
   return {
-    sources: { [OUTLINE_SOURCE_ID]: buildGeoJsonSource(geometry ? [{ geometry }] : []) },
+    sources: {
+      [OUTLINE_SOURCE_ID]: buildGeoJsonSource(
+        geometry ? [{ geometry: splitIntoSimpleLoops(geometry) }] : [],
+      ),
+    },
     layers: isPolygon ? [FILL_LAYER, ...OUTLINE_LAYERS] : OUTLINE_LAYERS,
   };
 }

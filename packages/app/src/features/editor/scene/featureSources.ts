@@ -1,3 +1,4 @@
+import { splitIntoSimpleLoops } from '@wildland/core/geo/simpleLoops';
 import type { Feature } from '@wildland/core/model/feature';
 import { getPaths } from '@wildland/core/model/geometry';
 import { dequal as isEqual } from 'dequal/lite';
@@ -23,10 +24,10 @@ export interface FeatureSources {
 
 function buildSource(features: Feature[]): GeoJsonSource {
   return buildGeoJsonSource(
-    features.map((feature) => {
-      const { geometry, properties } = buildSceneFeature(feature);
-      return { geometry, properties: { ...properties, id: feature.id } };
-    }),
+    features.map((feature) => ({
+      geometry: splitIntoSimpleLoops(feature.geometry),
+      properties: { ...buildSceneFeature(feature).properties, id: feature.id },
+    })),
   );
 }
 

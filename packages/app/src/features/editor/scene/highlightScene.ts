@@ -1,3 +1,4 @@
+import { splitIntoSimpleLoops } from '@wildland/core/geo/simpleLoops';
 import type { Geometry } from '@wildland/core/model/geometry';
 import { getSymbolKind } from '@wildland/core/symbols/symbolCatalog';
 import { COLORS_BY_THEME } from '../../../ui/themes';
@@ -34,7 +35,7 @@ const LINE_LAYER: SceneLayer = {
 /** A halo for the selected feature, to be drawn beneath it. */
 export function buildHighlightScene(geometry: Geometry): MapScene {
   return {
-    sources: { [SOURCE_ID]: buildGeoJsonSource([{ geometry }]) },
+    sources: { [SOURCE_ID]: buildGeoJsonSource([{ geometry: splitIntoSimpleLoops(geometry) }]) },
     layers: [getSymbolKind(geometry) === 'point' ? POINT_LAYER : LINE_LAYER],
   };
 }

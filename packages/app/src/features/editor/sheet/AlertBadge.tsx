@@ -1,4 +1,5 @@
-import { formatQuantity, getDistanceQuantity } from '@wildland/core/units/quantities';
+import { ALERT_RADIUS_UNITS, convertAlertRadius } from '@wildland/core/editing/featureForm';
+import { formatNumber } from '@wildland/core/units/quantities';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
@@ -12,6 +13,6 @@ export function AlertBadge({ alertRadiusM }: { alertRadiusM: number | null }): R
   const label =
     alertRadiusM === 0
       ? 'Alert on entry'
-      : `Alert at ${formatQuantity(getDistanceQuantity(alertRadiusM, unitSystem))}`;
+      : `Alert at ${formatNumber(convertAlertRadius(alertRadiusM, unitSystem))} ${ALERT_RADIUS_UNITS[unitSystem]}`;
   return <Badge icon={Bell} tone="warning" label={label} />;
 }

@@ -3,10 +3,8 @@ import { getFeatureTitle } from '@wildland/core/model/featureNames';
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Info from 'lucide-react-native/icons/info';
-import Move from 'lucide-react-native/icons/move';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Scissors from 'lucide-react-native/icons/scissors';
-import SplinePointer from 'lucide-react-native/icons/spline-pointer';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../ui/Button';
@@ -15,10 +13,9 @@ import { Row } from '../../../ui/layout';
 import type { MapAction } from '../../map/moreActions';
 import { useMap } from '../../map/useMap';
 import { useMapContent } from '../../map/useMapContent';
-import { MovePointPanel } from '../drawing/MovePointPanel';
-import { useDrawingActions } from '../drawing/useDrawing';
 import { SplitPanel } from '../split/SplitPanel';
 import { useDeleteFeatures } from '../useDeleteFeatures';
+import { getGeometryEditorButton, useGeometryEditor } from '../useGeometryEditor';
 import { ActionMenu } from './ActionMenu';
 import { SymbolShortcuts } from './SymbolShortcuts';
 
@@ -29,10 +26,10 @@ interface FeatureActionsProps {
 }
 
 export function FeatureActions({ feature, openFeature }: FeatureActionsProps): ReactNode {
-  const { id, geometry } = feature;
+  const { id } = feature;
   const map = useMap();
   const isReadOnly = useMapContent().readOnlyReason !== null;
-  const { startDrawing } = useDrawingActions();
+  const editGeometry = useGeometryEditor();
   const deleteFeatures = useDeleteFeatures();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
@@ -41,25 +38,7 @@ export function FeatureActions({ feature, openFeature }: FeatureActionsProps): R
     map.openPanel(<SplitPanel featureId={id} openFeature={openFeature} />);
 
   const geometryActions: MapAction[] = [
-    geometry.type === 'Point'
-      ? {
-          label: 'Move',
-          icon: Move,
-          onPress: () =>
-            map.openPanel(
-              <MovePointPanel
-                feature={feature}
-                position={geometry.coordinates}
-                onClose={() => openFeature(id)}
-              />,
-            ),
-        }
-      : {
-          label: 'Move or reshape',
-          icon: SplinePointer,
-          onPress: () =>
-            startDrawing({ purpose: 'reshape', original: feature }, feature.symbolCode),
-        },
+    { ...getGeometryEditorButton(feature), onPress: () => editGeometry(feature) },
   ];
   if (getFeatureKind(feature) === 'line')
     geometryActions.push({ label: 'Split line', icon: Scissors, onPress: startSplit });

@@ -13,12 +13,15 @@ import { StatRow, type Stat } from '../../../ui/StatRow';
 import { Text } from '../../../ui/Text';
 import { useOwnFix } from '../../location/useOwnFix';
 import { coordinateFormatSetting } from '../../settings/displaySettings';
+import { ProfileChart } from '../../terrain/ProfileChart';
+import { useElevationProfile, usePointTerrain } from '../../terrain/useTerrain';
 import { SelfIntersectionNotice } from '../SelfIntersectionNotice';
 import { useMeasurementFormat } from '../useMeasurementFormat';
 
 function PointStats({ position }: { position: Position }): ReactNode {
   const [coordinateFormat] = useSetting(coordinateFormatSetting);
-  const { getLength, getBearing } = useMeasurementFormat();
+  const { getLength, getBearing, getHeight } = useMeasurementFormat();
+  const terrain = usePointTerrain(position);
   const fix = useOwnFix();
   const nowMs = useNowMs(10 * SECOND_MS);
 
@@ -29,6 +32,7 @@ function PointStats({ position }: { position: Position }): ReactNode {
     if (distanceM > fix.accuracyM)
       stats.push({ label: 'Bearing', ...getBearing(fix.position, position) });
   }
+  if (terrain) stats.push({ label: 'Elevation', ...getHeight(terrain.elevationM) });
   return (
     <>
       <Text variant="statValue" selectable>
@@ -40,8 +44,22 @@ function PointStats({ position }: { position: Position }): ReactNode {
 }
 
 function LineStats({ feature: { geometry, symbolCode } }: { feature: NewFeature }): ReactNode {
-  const { getLength } = useMeasurementFormat();
-  return <StatRow stats={[{ label: 'Length', ...getLength(getLengthM(geometry), symbolCode) }]} />;
+  const { getLength, getHeight } = useMeasurementFormat();
+  const profile = useElevationProfile(geometry);
+
+  const stats: Stat[] = [{ label: 'Length', ...getLength(getLengthM(geometry), symbolCode) }];
+  if (profile) {
+    stats.push(
+      { label: 'Climb', ...getHeight(profile.climbM) },
+      { label: 'Descent', ...getHeight(profile.descentM) },
+    );
+  }
+  return (
+    <>
+      <StatRow stats={stats} />
+      <ProfileChart profile={profile} />
+    </>
+  );
 }
 
 function PolygonStats({ feature: { geometry } }: { feature: NewFeature }): ReactNode {

@@ -1,7 +1,7 @@
 import { splitLine } from '@wildland/core/editing/splitLine';
 import { getLengthM } from '@wildland/core/geo/measurements';
 import type { Feature } from '@wildland/core/model/feature';
-import { getCopyName, getFeatureTitle } from '@wildland/core/model/featureNames';
+import { getCopyName } from '@wildland/core/model/featureNames';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { useMemo, type ReactNode } from 'react';
 import { useRuntime } from '../../../runtime/useRuntime';
@@ -76,7 +76,7 @@ function LineSplitter({
     <>
       <Crosshair neighbors={preview ? [preview.position] : []} />
       <Sheet
-        title={`Split ${getFeatureTitle(line)}`}
+        title="Split line"
         subtitle="Move the map, or tap the line"
         leading={<FeatureIcon feature={line} />}
         onClose={() => openFeature(line.id)}

@@ -88,7 +88,7 @@ export function SplitResultSheet({
 
   return (
     <Sheet
-      title="Line split"
+      title="Split in two"
       subtitle={
         plannedSymbol?.completedCode ? 'Check the part that is completed' : 'Open a part to edit it'
       }
