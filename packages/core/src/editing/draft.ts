@@ -18,10 +18,19 @@ export interface Placement {
   captureMethod: CaptureMethod;
 }
 
+/** Inserts one vertex after another at `address`. */
+export interface AddMode {
+  type: 'add';
+  address: VertexAddress;
+  /** Each vertex precedes the one added before it. */
+  isBackward: boolean;
+  /** When a ring is being extended, the index of the first added vertex. */
+  startIndex?: number;
+}
+
 /** Decides what the next placement does. */
 export type DraftMode =
-  /** Inserts one vertex after another at `address`. Backward, each precedes the one before. */
-  | { type: 'add'; address: VertexAddress; isBackward: boolean }
+  | AddMode
   | { type: 'select' }
   /** Moves the vertex at `address`, or inserts one there. `origin` is where it was picked up. */
   | { type: 'moveVertex' | 'insertVertex'; address: VertexAddress; origin: Position }
@@ -69,16 +78,21 @@ export function createDraft(initialShape: Shape): Draft {
 
 function getModeAfterStep({ mode, edit }: DraftStep): DraftMode {
   if (mode.type !== 'add') return SELECT_MODE;
-  if (edit.type !== 'insertVertex' || mode.isBackward) return mode;
-  return { ...mode, address: { ...mode.address, vertexIndex: mode.address.vertexIndex + 1 } };
+  if (edit.type === 'closeLine' || edit.type === 'openPolygon') return mode;
+  if (edit.type !== 'insertVertex') return SELECT_MODE;
+  const vertexIndex = mode.address.vertexIndex + (mode.isBackward ? 0 : 1);
+  return { ...mode, address: { ...mode.address, vertexIndex } };
 }
 
 function applyStep(draft: Draft, step: DraftStep, undoneSteps: DraftStep[]): Draft {
   const shape = applyShapeEdit(draft.shape, step.edit);
-  const areAddressesKept =
-    step.edit.type !== 'reverse' && shape.paths.length === draft.shape.paths.length;
-  const mode = areAddressesKept ? getModeAfterStep(step) : SELECT_MODE;
-  return { ...draft, shape, mode, appliedSteps: [...draft.appliedSteps, step], undoneSteps };
+  return {
+    ...draft,
+    shape,
+    mode: getModeAfterStep(step),
+    appliedSteps: [...draft.appliedSteps, step],
+    undoneSteps,
+  };
 }
 
 export function applyEdit(draft: Draft, edit: ShapeEdit, captureMethod?: CaptureMethod): Draft {

@@ -29,10 +29,12 @@ export function getExtendMode(shape: Shape, target: Position): DraftMode {
   if (shape.kind === 'polygon') {
     const { pathIndex, vertexIndex } = getNearestLocation(getOutlines(shape), target);
     const vertexCount = shape.paths[pathIndex]?.vertices.length ?? 0;
+    const startIndex = vertexIndex || vertexCount;
     return {
       type: 'add',
-      address: { pathIndex, vertexIndex: vertexIndex || vertexCount },
+      address: { pathIndex, vertexIndex: startIndex },
       isBackward: false,
+      startIndex,
     };
   }
 

@@ -105,3 +105,22 @@ test('closing separate loops gives a part for each', () => {
     [secondRing],
   ]);
 });
+
+test.each([
+  ['ahead of', [5, 2], '4 2, 4 4, 0 4, 0 0, 1 -1, 3 -2, 4 2'],
+  ['behind', [-1, 2], '4 0, 4 4, 0 4, 0 2, 3 -2, 1 -1, 4 0'],
+] as const)(
+  'rejoining a ring %s the start of a run drops the shorter stretch',
+  (_name, [lon, lat], expected) => {
+    const extendedSquare = buildPolygon(parsePath('0 0, 1 -1, 3 -2, 4 0, 4 4, 0 4, 0 0'));
+    const edit: ShapeEdit = {
+      type: 'rejoin',
+      pathIndex: 0,
+      startIndex: 1,
+      endIndex: 3,
+      target: [lon, lat],
+    };
+
+    expect(editGeometry(extendedSquare, edit)).toEqual(buildPolygon(parsePath(expected)));
+  },
+);

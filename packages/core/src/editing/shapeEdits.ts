@@ -1,6 +1,24 @@
+import { getLengthM } from '../geo/measurements';
 import { getBearingDeg, getDestination, getDistanceM } from '../geo/sphere';
-import { isClosedRing, type Position } from '../model/geometry';
-import { MIN_VERTEX_COUNTS, type Shape, type ShapePath, type VertexAddress } from './shape';
+import { getPaths, isClosedRing, type Position } from '../model/geometry';
+import {
+  buildLineGeometry,
+  MIN_VERTEX_COUNTS,
+  type Shape,
+  type ShapePath,
+  type VertexAddress,
+} from './shape';
+import { splitLine } from './splitLine';
+
+/** Joins a run of new vertices to the ring near `target`, in place of the stretch that it bypasses. */
+interface RejoinEdit {
+  type: 'rejoin';
+  pathIndex: number;
+  startIndex: number;
+  /** Exclusive. */
+  endIndex: number;
+  target: Position;
+}
 
 /** One undoable step. Edits are plain data, so that a draft can be stored as a list of them. */
 export type ShapeEdit =
@@ -8,23 +26,33 @@ export type ShapeEdit =
   | { type: 'moveVertex'; address: VertexAddress; position: Position }
   | { type: 'deleteVertex'; address: VertexAddress }
   | { type: 'translate'; from: Position; to: Position }
+  | RejoinEdit
   | { type: 'reverse' }
   | { type: 'closeLine' }
   | { type: 'openPolygon' };
 
+function updateVertices(
+  shape: Shape,
+  pathIndex: number,
+  getNewVertices: (vertices: Position[]) => Position[],
+): Shape {
+  const paths = shape.paths.map((path, index) =>
+    index === pathIndex ? { ...path, vertices: getNewVertices(path.vertices) } : path,
+  );
+  return { ...shape, paths };
+}
+
 function spliceVertices(
   shape: Shape,
-  address: VertexAddress,
+  { pathIndex, vertexIndex }: VertexAddress,
   deleteCount: number,
   insertedVertices: Position[],
 ): Shape {
-  const paths = shape.paths.map((path, pathIndex) => {
-    if (pathIndex !== address.pathIndex) return path;
-    const vertices = path.vertices.slice();
-    vertices.splice(address.vertexIndex, deleteCount, ...insertedVertices);
-    return { ...path, vertices };
-  });
-  return { ...shape, paths };
+  return updateVertices(shape, pathIndex, (vertices) =>
+    vertices
+      .slice(0, vertexIndex)
+      .concat(insertedVertices, vertices.slice(vertexIndex + deleteCount)),
+  );
 }
 
 /** The paths that remain without the one at `pathIndex` and its holes. */
@@ -54,6 +82,19 @@ function translateShape(shape: Shape, from: Position, to: Position): Shape {
     ),
   }));
   return { ...shape, paths };
+}
+
+/** Of the two stretches between the ends of the run, the longer one stays. */
+function rejoinRing(shape: Shape, { pathIndex, startIndex, endIndex, target }: RejoinEdit): Shape {
+  return updateVertices(shape, pathIndex, (vertices) => {
+    const run = vertices.slice(startIndex, endIndex);
+    const outline = vertices.slice(endIndex).concat(vertices.slice(0, startIndex));
+    const split = splitLine(buildLineGeometry([outline]), target);
+    if (!split) return vertices;
+    return getLengthM(split.head) > getLengthM(split.tail)
+      ? getPaths(split.head).flat().concat(run.reverse())
+      : getPaths(split.tail).flat().concat(run);
+  });
 }
 
 function reverseLine(shape: Shape): Shape {
@@ -91,6 +132,8 @@ export function applyShapeEdit(shape: Shape, edit: ShapeEdit): Shape {
       return deleteVertex(shape, edit.address);
     case 'translate':
       return translateShape(shape, edit.from, edit.to);
+    case 'rejoin':
+      return rejoinRing(shape, edit);
     case 'reverse':
       return reverseLine(shape);
     case 'closeLine':

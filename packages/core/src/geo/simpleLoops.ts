@@ -1,14 +1,15 @@
 import type { Geometry, Position } from '../model/geometry';
 import { isSelfIntersecting } from './measurements';
 import { getCrossProduct } from './ringCrossings';
+import { doSegmentsCross } from './segmentCrossing';
 
 /** Covers hand-drawn polygons. The search takes quadratic time. */
 const MAX_VERTEX_COUNT = 50;
 
 function findCrossing(a: Position, b: Position, c: Position, d: Position): Position | undefined {
+  if (!doSegmentsCross([a, b], [c, d])) return undefined;
   const [aSide, bSide] = [getCrossProduct(c, d, a), getCrossProduct(c, d, b)];
-  if (aSide * bSide >= 0 || getCrossProduct(a, b, c) * getCrossProduct(a, b, d) >= 0)
-    return undefined;
+
   const fraction = aSide / (aSide - bSide);
   return [a[0] + fraction * (b[0] - a[0]), a[1] + fraction * (b[1] - a[1])];
 }

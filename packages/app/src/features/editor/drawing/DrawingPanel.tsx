@@ -3,24 +3,16 @@ import {
   getAnchor,
   getPendingNeighbors,
   undoEdit,
-  type DraftMode,
   type Placement,
 } from '@wildland/core/editing/draft';
 import { applyMapPress, getVertexMode } from '@wildland/core/editing/draftSelection';
-import { getDrawingSymbolCode, type Drawing } from '@wildland/core/editing/drawing';
+import type { Drawing } from '@wildland/core/editing/drawing';
 import { getPreviewGeometry } from '@wildland/core/editing/shape';
-import { PLAIN_CATEGORIES } from '@wildland/core/model/featureCategory';
-import { getFeatureTitle } from '@wildland/core/model/featureNames';
 import type { Position } from '@wildland/core/model/geometry';
-import { findSymbol } from '@wildland/core/symbols/symbolCatalog';
-import ArrowDownToDot from 'lucide-react-native/icons/arrow-down-to-dot';
 import Check from 'lucide-react-native/icons/check';
-import Move from 'lucide-react-native/icons/move';
-import Plus from 'lucide-react-native/icons/plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Button } from '../../../ui/Button';
-import type { IconComponent } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/layout';
 import { Sheet } from '../../../ui/Sheet';
@@ -34,32 +26,10 @@ import { useMeasurementFormat } from '../useMeasurementFormat';
 import { DraftLayers } from './DraftLayers';
 import { DrawingStats } from './DrawingStats';
 import { DrawingIcon, DrawingSymbolPicker } from './DrawingSymbol';
+import { getDrawingTitle, getPrompt } from './drawingText';
 import { useDrawingActions } from './useDrawing';
 import { useDrawingTools } from './useDrawingTools';
 import { useFinishDrawing } from './useFinishDrawing';
-
-const MOVE_HINT = 'Move the map, or drag the point';
-
-const PROMPTS: Record<DraftMode['type'], { hint: string; label: string; icon: IconComponent }> = {
-  add: { hint: 'Move the map, then add a point', label: 'Add point', icon: Plus },
-  select: { hint: 'Aim at a point or an edge, or tap it', label: 'Move point', icon: Move },
-  moveVertex: { hint: MOVE_HINT, label: 'Place here', icon: ArrowDownToDot },
-  insertVertex: { hint: MOVE_HINT, label: 'Place here', icon: ArrowDownToDot },
-  translate: {
-    hint: 'The whole shape follows this point',
-    label: 'Place here',
-    icon: ArrowDownToDot,
-  },
-};
-const INSERT_PROMPT = { ...PROMPTS.select, label: 'Insert point', icon: Plus };
-
-function getTitle(drawing: Drawing): string {
-  const { subject, draft } = drawing;
-  if (subject.purpose === 'reshape') return getFeatureTitle(subject.original);
-  if (subject.purpose === 'measure') return 'Measure';
-  return (findSymbol(getDrawingSymbolCode(drawing)) ?? PLAIN_CATEGORIES[draft.shape.kind])
-    .shortName;
-}
 
 /** Draws a new line or polygon, reshapes a feature, or measures. */
 export function DrawingPanel({ drawing }: { drawing: Drawing }): ReactNode {
@@ -103,8 +73,7 @@ export function DrawingPanel({ drawing }: { drawing: Drawing }): ReactNode {
   useMapEvent('press', handleMapPress);
   useMapEvent('longPress', handleMapPress);
 
-  const { hint, ...primaryButton } =
-    target?.type === 'insertVertex' ? INSERT_PROMPT : PROMPTS[mode.type];
+  const { hint, ...primaryButton } = getPrompt(mode, target?.type === 'insertVertex');
   const footer = (
     <>
       <ToolRow tools={tools} />
@@ -148,7 +117,7 @@ export function DrawingPanel({ drawing }: { drawing: Drawing }): ReactNode {
         onDrop={origin && placeByHand}
       />
       <Sheet
-        title={getTitle(drawing)}
+        title={getDrawingTitle(drawing)}
         subtitle={hint}
         leading={<DrawingIcon drawing={drawing} onPress={openPicker} />}
         onClose={discardDrawing}

@@ -1,7 +1,6 @@
 import { formatCoordinates } from '@wildland/core/coordinates/formatCoordinates';
 import type { Placement } from '@wildland/core/editing/draft';
 import type { Position } from '@wildland/core/model/geometry';
-import ArrowDownToDot from 'lucide-react-native/icons/arrow-down-to-dot';
 import type { ReactNode } from 'react';
 import { useSetting } from '../../../runtime/useSetting';
 import { Button } from '../../../ui/Button';
@@ -13,10 +12,11 @@ import { Crosshair } from '../crosshair/Crosshair';
 import { ToolRow } from '../crosshair/ToolRow';
 import { getCrosshairPosition, useCrosshair } from '../crosshair/useCrosshair';
 import { usePlacementTools } from '../crosshair/usePlacementTools';
-import { useCloseWhenReadOnly } from '../usePanelGuards';
 import { useExclusiveSave } from '../useExclusiveSave';
 import { useGetGpsPlacement } from '../useGetGpsPlacement';
 import { useMeasurementFormat } from '../useMeasurementFormat';
+import { useCloseWhenReadOnly } from '../usePanelGuards';
+import { PLACE_BUTTON } from './drawingText';
 
 interface PointPanelProps extends Pick<SheetProps, 'title' | 'leading' | 'onClose'> {
   /** The current position of a point that is being moved. */
@@ -55,8 +55,7 @@ export function PointPanel({ origin, savePlacement, ...sheetProps }: PointPanelP
     <>
       <ToolRow tools={placementTools} />
       <Button
-        label="Place here"
-        icon={ArrowDownToDot}
+        {...PLACE_BUTTON}
         variant="accent"
         onPress={() => placeByHand(crosshair.getPosition())}
       />

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { buildLine, buildPolygon } from '@wildland/core/testing/factories';
 import { pressControl } from '../../../testing/renderApp';
 import {
   addPoints,
@@ -8,12 +9,14 @@ import {
   selectFeature,
 } from '../testing/editorActions';
 import {
+  buildPosition,
   EAST,
   matchLine,
   NORTH,
   NORTHEAST,
   ORIGIN,
   plannedLine,
+  TEN_CHAINS_M,
   TRIANGLE,
 } from '../testing/editorFixtures';
 
@@ -102,6 +105,25 @@ test('closes a fire edge into a perimeter', async () => {
       geometry: { type: 'Polygon' },
     },
   ]);
+});
+
+test('replaces a stretch of a perimeter with a new edge', async () => {
+  const app = await selectFeature([
+    { geometry: buildPolygon([ORIGIN, EAST, NORTHEAST, NORTH, ORIGIN]) },
+  ]);
+  await pressControls('More actions', 'Move or reshape');
+  aimAt(app, buildPosition(TEN_CHAINS_M / 2, 0));
+  await pressControl('Extend');
+  await addPoints(app, [
+    buildPosition(2 * TEN_CHAINS_M, 0),
+    buildPosition(2 * TEN_CHAINS_M, TEN_CHAINS_M),
+  ]);
+  aimAt(app, buildPosition(0.8 * TEN_CHAINS_M, TEN_CHAINS_M));
+
+  await pressControl('Join');
+
+  expect(await screen.findByLabelText('Area 20 ac')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Points 5')).toBeOnTheScreen();
 });
 
 async function splitPlannedLine() {

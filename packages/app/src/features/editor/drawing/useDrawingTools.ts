@@ -1,13 +1,20 @@
-import { applyEdit, redoEdit, SELECT_MODE, type DraftMode } from '@wildland/core/editing/draft';
+import {
+  applyEdit,
+  redoEdit,
+  SELECT_MODE,
+  type AddMode,
+  type DraftMode,
+} from '@wildland/core/editing/draft';
 import { getExtendMode, getVertexMode } from '@wildland/core/editing/draftSelection';
 import type { Drawing } from '@wildland/core/editing/drawing';
 import { countShapeVertices, MIN_VERTEX_COUNTS } from '@wildland/core/editing/shape';
 import type { ShapeEdit } from '@wildland/core/editing/shapeEdits';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import GitMerge from 'lucide-react-native/icons/git-merge';
 import Move from 'lucide-react-native/icons/move';
-import Pentagon from 'lucide-react-native/icons/pentagon';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import Pentagon from 'lucide-react-native/icons/pentagon';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Spline from 'lucide-react-native/icons/spline';
@@ -46,6 +53,24 @@ export function useDrawingTools(
       : { label: 'Length', icon: Spline, onPress: () => editShape({ type: 'openPolygon' }) };
   }
 
+  function getJoinTool({ address, startIndex }: AddMode): MapAction | undefined {
+    if (startIndex === undefined) return undefined;
+    const { pathIndex, vertexIndex: endIndex } = address;
+    return {
+      label: 'Join',
+      icon: GitMerge,
+      disabled: endIndex === startIndex,
+      onPress: () =>
+        editShape({
+          type: 'rejoin',
+          pathIndex,
+          startIndex,
+          endIndex,
+          target: crosshair.getPosition(),
+        }),
+    };
+  }
+
   function getShapeTools(): MapAction[] {
     const moveTool = {
       label: 'Move all',
@@ -81,7 +106,7 @@ export function useDrawingTools(
       return [
         redoTool,
         ...placementTools,
-        getTypeTool(),
+        getJoinTool(mode) ?? getTypeTool(),
         {
           label: 'Adjust',
           icon: SplinePointer,
