@@ -1,9 +1,19 @@
+import { getTileHeaders } from '@wildland/app/src/features/layers/tileHeaders';
 import { MAP_BACKGROUND_LAYER, MAX_MAP_ZOOM } from '@wildland/app/src/features/map/scene/mapScene';
 import type { MapRendererProps } from '@wildland/app/src/services/MapRenderer';
 import { normalizeBearingDeg } from '@wildland/core/geo/sphere';
-import { Map as MapLibreMap, type MapMouseEvent, type MapTouchEvent } from 'maplibre-gl';
+import {
+  addProtocol,
+  Map as MapLibreMap,
+  type MapMouseEvent,
+  type MapTouchEvent,
+} from 'maplibre-gl';
+import { loadStoredFile, STORED_FILE_PROTOCOL } from '../fileStore';
+import { retryFailedTiles } from './retryFailedTiles';
 
 const LONG_PRESS_DURATION_MS = 500;
+
+addProtocol(STORED_FILE_PROTOCOL, loadStoredFile);
 
 type GetProps = () => MapRendererProps;
 
@@ -56,11 +66,7 @@ export function createMap(container: HTMLElement, getProps: GetProps): MapLibreM
     maxPitch: 0,
     interactive: isInteractive,
     attributionControl: false,
-    transformRequest(url) {
-      const { authorization } = getProps();
-      if (!authorization || !url.startsWith(authorization.urlPrefix)) return { url };
-      return { url, headers: { authorization: `Bearer ${authorization.token}` } };
-    },
+    transformRequest: (url) => ({ url, headers: getTileHeaders(url, getProps().authorization) }),
   });
 
   map.on('move', ({ originalEvent }) => {
@@ -71,13 +77,10 @@ export function createMap(container: HTMLElement, getProps: GetProps): MapLibreM
     };
     getProps().onCameraChange?.(camera, originalEvent !== undefined);
   });
-  map.on('error', (event) => {
-    if ('tile' in event) getProps().onTileError?.();
-    else console.error(event.error);
-  });
   for (const type of ['dataloading', 'movestart', 'idle'] as const) {
     map.on(type, () => container.setAttribute('aria-busy', String(type !== 'idle')));
   }
   listenForPresses(map, getProps);
+  retryFailedTiles(map);
   return map;
 }

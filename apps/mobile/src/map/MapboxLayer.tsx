@@ -7,6 +7,7 @@ import {
   SymbolLayer,
 } from '@rnmapbox/maps';
 import type { SceneLayer } from '@wildland/app/src/features/map/scene/mapScene';
+import { dequal as isEqual } from 'dequal/lite';
 import { memo, type ComponentProps, type JSXElementConstructor, type ReactNode } from 'react';
 
 type LayerProps = Omit<ComponentProps<typeof LineLayer>, 'style'> & {
@@ -22,10 +23,10 @@ const COMPONENTS_BY_TYPE: Record<SceneLayer['type'], JSXElementConstructor<Layer
   symbol: SymbolLayer,
 };
 
-export interface OrderedLayer {
+interface MapboxLayerProps {
   layer: SceneLayer;
-  /** The id of the layer directly below. */
-  aboveLayerId: string;
+  anchorId?: string;
+  fontStack: string[];
 }
 
 /** The components take layout and paint properties as one object, with names in camel case. */
@@ -40,8 +41,9 @@ function buildLayerStyle({ layout, paint }: SceneLayer): Record<string, unknown>
 
 export const MapboxLayer = memo(function MapboxLayer({
   layer,
-  aboveLayerId,
-}: OrderedLayer): ReactNode {
+  anchorId,
+  fontStack,
+}: MapboxLayerProps): ReactNode {
   const Layer = COMPONENTS_BY_TYPE[layer.type];
   const sourceProps = layer.type !== 'background' && {
     sourceID: layer.source,
@@ -51,11 +53,11 @@ export const MapboxLayer = memo(function MapboxLayer({
   return (
     <Layer
       id={layer.id}
-      aboveLayerID={aboveLayerId}
+      belowLayerID={anchorId}
       minZoomLevel={layer.minzoom}
       maxZoomLevel={layer.maxzoom}
-      style={buildLayerStyle(layer)}
+      style={{ ...buildLayerStyle(layer), ...(layer.type === 'symbol' && { textFont: fontStack }) }}
       {...sourceProps}
     />
   );
-});
+}, isEqual);

@@ -36,7 +36,6 @@ export function MapboxRenderer({
   onCameraChange,
   onPress,
   onLongPress,
-  onTileError,
 }: MapRendererProps): ReactNode {
   const cameraRef = useRef<Camera>(null);
   const insets = useSafeAreaInsets();
@@ -70,6 +69,7 @@ export function MapboxRenderer({
   return (
     <MapView
       style={StyleSheet.absoluteFill}
+      styleURL={scene.nativeStyleUrl}
       styleJSON={styleJson}
       projection="mercator"
       // Android cannot clip a SurfaceView or blend the night filter with one.
@@ -89,7 +89,6 @@ export function MapboxRenderer({
       }
       onPress={({ geometry }) => onPress?.(parsePosition(geometry.coordinates))}
       onLongPress={({ geometry }) => onLongPress?.(parsePosition(geometry.coordinates))}
-      onMapLoadingError={onTileError}
     >
       <Camera
         ref={cameraRef}

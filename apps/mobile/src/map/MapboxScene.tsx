@@ -1,51 +1,37 @@
-import { Images, RasterSource, ShapeSource } from '@rnmapbox/maps';
+import { Images, RasterSource, ShapeSource, VectorSource } from '@rnmapbox/maps';
 import {
-  MAP_BACKGROUND_LAYER,
+  isAnchorLayer,
+  MAP_FONT_STACK,
   type MapScene,
   type SceneSource,
 } from '@wildland/app/src/features/map/scene/mapScene';
 import { dequal as isEqual } from 'dequal/lite';
-import { memo, type ReactElement, type ReactNode } from 'react';
-import { MapboxLayer, type OrderedLayer } from './MapboxLayer';
+import { memo, type ReactNode } from 'react';
+import { getSourceKey, placeLayers } from './layerPlacement';
+import { MapboxLayer } from './MapboxLayer';
 
-interface SourceProps {
-  id: string;
-  source: SceneSource;
-  layers: OrderedLayer[];
-}
-
-function renderLayers(layers: OrderedLayer[]): ReactElement[] {
-  return layers.map((orderedLayer) => (
-    <MapboxLayer key={orderedLayer.layer.id} {...orderedLayer} />
-  ));
-}
+/** A Mapbox style replaces the bundled glyphs with its own, which its offline pack includes. */
+const MAPBOX_STYLE_FONT_STACK = ['DIN Pro Bold', 'Arial Unicode MS Bold'];
 
 // `ShapeSource` serializes its whole shape on every render.
-const MapboxSource = memo(
-  function MapboxSource({ id, source, layers }: SourceProps): ReactNode {
-    if (source.type === 'geojson') {
-      return (
-        <ShapeSource id={id} shape={source.data}>
-          {renderLayers(layers)}
-        </ShapeSource>
-      );
-    }
-    // A native tile source ignores changed properties, so the key replaces it.
-    return (
-      <RasterSource
-        key={JSON.stringify(source)}
-        id={id}
-        tileUrlTemplates={source.tiles}
-        tileSize={source.tileSize}
-        minZoomLevel={source.minzoom}
-        maxZoomLevel={source.maxzoom}
-      >
-        {renderLayers(layers)}
-      </RasterSource>
-    );
-  },
-  (previous, next) => previous.source === next.source && isEqual(previous.layers, next.layers),
-);
+const MapboxSource = memo(function MapboxSource({
+  id,
+  source,
+}: {
+  id: string;
+  source: SceneSource;
+}): ReactNode {
+  if (source.type === 'geojson') return <ShapeSource id={id} shape={source.data} />;
+
+  const props = {
+    id,
+    tileUrlTemplates: source.tiles,
+    minZoomLevel: source.minzoom,
+    maxZoomLevel: source.maxzoom,
+  };
+  if (source.type === 'vector') return <VectorSource {...props} />;
+  return <RasterSource {...props} tileSize={source.tileSize} sourceBounds={source.bounds} />;
+});
 
 const MapboxImages = memo(function MapboxImages({
   images = {},
@@ -56,24 +42,21 @@ const MapboxImages = memo(function MapboxImages({
   return <Images images={Object.fromEntries(entries)} />;
 }, isEqual);
 
-/** Translates `scene` into source and layer components. */
+/** Translates `scene` into components, each after those that it refers to. */
 export function MapboxScene({ scene }: { scene: MapScene }): ReactNode {
-  const orderedLayers = scene.layers.map((layer, index) => ({
-    layer,
-    aboveLayerId: (scene.layers[index - 1] ?? MAP_BACKGROUND_LAYER).id,
-  }));
-  const getLayers = (sourceId: string | null): OrderedLayer[] =>
-    orderedLayers.filter(
-      ({ layer }) => (layer.type === 'background' ? null : layer.source) === sourceId,
-    );
-
+  const fontStack = scene.nativeStyleUrl ? MAPBOX_STYLE_FONT_STACK : MAP_FONT_STACK;
   return (
     <>
       <MapboxImages images={scene.images} />
       {Object.entries(scene.sources).map(([id, source]) => (
-        <MapboxSource key={id} id={id} source={source} layers={getLayers(id)} />
+        <MapboxSource key={getSourceKey(id, source)} id={id} source={source} />
       ))}
-      {renderLayers(getLayers(null))}
+      {scene.layers.filter(isAnchorLayer).map((layer) => (
+        <MapboxLayer key={layer.id} layer={layer} fontStack={fontStack} />
+      ))}
+      {placeLayers(scene).map(({ key, layer, anchorId }) => (
+        <MapboxLayer key={key} layer={layer} anchorId={anchorId} fontStack={fontStack} />
+      ))}
     </>
   );
 }

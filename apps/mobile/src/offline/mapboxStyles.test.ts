@@ -1,3 +1,4 @@
+import '@rnmapbox/maps/setup-jest';
 import { buildRegion } from '@wildland/core/testing/offlineFactories';
 import { MINUTE_MS } from '@wildland/core/time/durations';
 import { DeviceEventEmitter, NativeModules } from 'react-native';

@@ -1,3 +1,4 @@
+import { extname } from 'node:path';
 import { createSuccess } from '@wildland/core/result';
 import { formatTilePath, type Tile } from '@wildland/core/tiles/tileCoordinates';
 import type { TileLayerId } from '@wildland/core/tiles/tileLayers';
@@ -10,7 +11,8 @@ import { createWorkerPool } from './render/workerPool';
 import type { TileCache } from './TileCache';
 import type { TileResult, TileUpstream } from './upstream/TileUpstream';
 
-const RENDER_WORKER_URL = new URL('./render/renderWorker.ts', import.meta.url).href;
+// The worker is TypeScript in development, and JavaScript in the production bundle.
+const RENDER_WORKER_URL = new URL(`./render/renderWorker${extname(import.meta.url)}`, import.meta.url).href;
 
 /** Produces each layer's tiles, by proxying a provider or by rendering on a worker thread. */
 export class TileService {

@@ -23,5 +23,4 @@ export interface MapRendererProps {
   onCameraChange?: (camera: Camera, isGesture: boolean) => void;
   onPress?: (position: Position) => void;
   onLongPress?: (position: Position) => void;
-  onTileError?: () => void;
 }

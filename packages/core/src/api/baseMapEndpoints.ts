@@ -2,12 +2,14 @@ import * as v from 'valibot';
 import { defineEndpoint, emptyBodySchema } from './endpoint';
 
 // IDs are plain strings, so that a base map added later does not break older apps.
+export const baseMapListSchema = v.object({ baseMapIds: v.array(v.string()) });
+export const baseMapUrlsSchema = v.object({ urlTemplates: v.record(v.string(), v.string()) });
 
 /** The base maps that this server offers. One whose key is not configured is left out. */
 export const listBaseMapsEndpoint = defineEndpoint({
   path: '/base-maps/list',
   requestSchema: emptyBodySchema,
-  responseSchema: v.object({ baseMapIds: v.array(v.string()) }),
+  responseSchema: baseMapListSchema,
   errorStatuses: {},
 });
 
@@ -15,6 +17,6 @@ export const listBaseMapsEndpoint = defineEndpoint({
 export const getBaseMapUrlsEndpoint = defineEndpoint({
   path: '/base-maps/urls',
   requestSchema: emptyBodySchema,
-  responseSchema: v.object({ urlTemplates: v.record(v.string(), v.string()) }),
+  responseSchema: baseMapUrlsSchema,
   errorStatuses: { subscription_required: 402 },
 });

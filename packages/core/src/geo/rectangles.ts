@@ -1,4 +1,4 @@
-import type { Bounds } from '../model/geometry';
+import type { Bounds, Geometry, Position } from '../model/geometry';
 import { getBoundsCenter } from './bounds';
 import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from './sphere';
 
@@ -12,10 +12,23 @@ export function intersectBounds(a: Bounds, b: Bounds): Bounds | null {
   return west <= east && south <= north ? [west, south, east, north] : null;
 }
 
-export function containsBounds(outer: Bounds, inner: Bounds): boolean {
-  return (
-    outer[0] <= inner[0] && outer[1] <= inner[1] && outer[2] >= inner[2] && outer[3] >= inner[3]
-  );
+export function containsPoint([west, south, east, north]: Bounds, [lon, lat]: Position): boolean {
+  return lon >= west && lon <= east && lat >= south && lat <= north;
+}
+
+export function buildBoundsPolygon([west, south, east, north]: Bounds): Geometry {
+  return {
+    type: 'Polygon',
+    coordinates: [
+      [
+        [west, south],
+        [east, south],
+        [east, north],
+        [west, north],
+        [west, south],
+      ],
+    ],
+  };
 }
 
 function subtractOneBounds(bounds: Bounds, cover: Bounds): Bounds[] {

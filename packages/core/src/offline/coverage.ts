@@ -1,6 +1,6 @@
 import { getBounds, getCombinedBounds } from '../geo/bounds';
 import { expandBounds, getBoundsSizeM, intersectBounds, subtractBounds } from '../geo/rectangles';
-import type { Bounds, Geometry } from '../model/geometry';
+import type { Bounds, Geometry, Position } from '../model/geometry';
 import { REGION_MAX_ZOOMS, type OfflineRegion, type RegionContent } from './offlineRegion';
 import { estimateRegionBytes } from './regionTiles';
 
@@ -10,14 +10,17 @@ const PROPOSAL_MARGIN_SHARE = 0.15;
 /** A proposal gives up detail to stay under this size, which a camp's connection can deliver. */
 const MAX_PROPOSAL_BYTES = 500e6;
 
+const EDGE_OFFSET_M = 0.01;
+
 type Shapes = readonly { geometry: Geometry }[];
 
 export type OfflineReadiness =
-  | { status: 'no_features' | 'ready' }
+  | { status: 'no_features' }
+  | { status: 'ready' }
   /** Finishing `regions` makes the incident ready. */
   | { status: 'unfinished'; regions: OfflineRegion[] }
   /** `bounds` is an area to download. `regions` are unfinished ones that are needed too. */
-  | { status: 'missing'; bounds: Bounds; featureCount: number; regions: OfflineRegion[] };
+  | { status: 'missing'; bounds: Bounds; regions: OfflineRegion[] };
 
 /** The area to download around `features`; null when there are none. */
 export function proposeBounds(features: Shapes): Bounds | null {
@@ -59,7 +62,24 @@ export function getOfflineReadiness(
     (feature) => listUncoveredParts([feature], keptRegions).length > 0,
   );
   const bounds = proposeBounds(uncoveredFeatures);
-  return bounds
-    ? { status: 'missing', bounds, featureCount: uncoveredFeatures.length, regions }
-    : { status: 'unfinished', regions };
+  return bounds ? { status: 'missing', bounds, regions } : { status: 'unfinished', regions };
+}
+
+/** The outline of the union of `covers`, as straight segments. */
+export function traceCoverageEdges(covers: Bounds[]): Position[][] {
+  // Each side is traced just outside its rectangle, so that sides that two of them share drop out.
+  const sides = covers
+    .map((cover) => expandBounds(cover, EDGE_OFFSET_M))
+    .flatMap(([west, south, east, north]): Bounds[] => [
+      [west, south, west, north],
+      [east, south, east, north],
+      [west, south, east, south],
+      [west, north, east, north],
+    ]);
+  return sides
+    .flatMap((side) => subtractBounds(side, covers))
+    .map(([west, south, east, north]) => [
+      [west, south],
+      [east, north],
+    ]);
 }

@@ -1,5 +1,5 @@
 import { containsPosition } from '../geo/nearestPoint';
-import { containsBounds } from '../geo/rectangles';
+import { containsPoint } from '../geo/rectangles';
 import type { Bounds, Geometry, Position } from '../model/geometry';
 
 /** The colors in which the Bureau of Land Management draws each surface management agency. */
@@ -42,9 +42,9 @@ const HAWAII: Bounds = [-161, 18.5, -154.5, 22.5];
 const PUERTO_RICO: Bounds = [-68, 17.6, -64.7, 18.6];
 
 /** Follows the land borders to about 30 km, which is enough to explain an empty overlay. */
-export function isInUnitedStates([lon, lat]: Position): boolean {
+export function isInUnitedStates(position: Position): boolean {
   return (
-    containsPosition(MAINLAND, [lon, lat]) ||
-    [HAWAII, PUERTO_RICO].some((bounds) => containsBounds(bounds, [lon, lat, lon, lat]))
+    containsPosition(MAINLAND, position) ||
+    [HAWAII, PUERTO_RICO].some((bounds) => containsPoint(bounds, position))
   );
 }

@@ -27,6 +27,8 @@ export type HostedBaseMapId = (typeof HOSTED_BASE_MAP_IDS)[number];
 
 export type BaseMapId = (typeof BASE_MAP_IDS)[number];
 
+export type TileSetId = TileLayerId | HostedBaseMapId;
+
 export const FREE_BASE_MAP_ID = 'national-map';
 
 export const BASE_MAP_NAMES: Record<BaseMapId, { name: string; publisher: string }> = {
@@ -64,13 +66,17 @@ const HOSTED_TILE_SETS: Record<HostedBaseMapId, TileSet> = {
   'maptiler-topo': buildCommercialTileSet('© MapTiler', 512),
 };
 
-export const TILE_SETS: Record<TileLayerId | BaseMapId, TileSet> = {
+export const TILE_SETS: Record<TileSetId, TileSet> = {
   ...TILE_LAYERS,
   ...HOSTED_TILE_SETS,
 };
 
-export function isHostedBaseMap(id: TileLayerId | BaseMapId): id is HostedBaseMapId {
+export function isHostedBaseMap(id: TileSetId): id is HostedBaseMapId {
   return id in HOSTED_TILE_SETS;
+}
+
+export function isImageryBaseMap(id: BaseMapId): boolean {
+  return id === 'usgs-imagery' || id === 'usgs-imagery-topo' || id === 'mapbox-satellite';
 }
 
 export function canUseBaseMap(baseMapId: BaseMapId, capabilities: Capabilities): boolean {

@@ -11,6 +11,10 @@ export function formatTilePath({ z, x, y }: Tile): string {
   return `${z}/${x}/${y}`;
 }
 
+export function fillTileTemplate(template: string, { z, x, y }: Tile): string {
+  return template.replace('{z}', String(z)).replace('{x}', String(x)).replace('{y}', String(y));
+}
+
 export function isValidTile({ z, x, y }: Tile): boolean {
   return (
     [z, x, y].every((value) => Number.isInteger(value) && value >= 0) && Math.max(x, y) < 2 ** z

@@ -94,6 +94,21 @@ export const TILE_LAYERS: Record<TileLayerId, TileLayer> = {
   'private-land': LAND_OVERLAY,
 };
 
+/** Both map libraries round the zoom for raster tiles, and truncate it for vector tiles. */
+function getIdealTileZoom({ type, tileSizePt }: TileSet, mapZoom: number): number {
+  const zoom = mapZoom + Math.log2(512 / tileSizePt);
+  return type === 'raster' ? Math.round(zoom) : Math.floor(zoom);
+}
+
+/** The zoom of the tiles that a map at `mapZoom` requests. */
+export function getTileZoom(tileSet: TileSet, mapZoom: number): number {
+  return Math.max(tileSet.minZoom, Math.min(tileSet.maxZoom, getIdealTileZoom(tileSet, mapZoom)));
+}
+
+export function isTileSetVisible(tileSet: TileSet, mapZoom: number): boolean {
+  return getIdealTileZoom(tileSet, mapZoom) >= tileSet.minZoom;
+}
+
 export function canUseTileLayer(layerId: TileLayerId, capabilities: Capabilities): boolean {
   const { requiredCapability } = TILE_LAYERS[layerId];
   return requiredCapability === null || capabilities[requiredCapability];

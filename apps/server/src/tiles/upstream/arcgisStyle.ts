@@ -1,4 +1,8 @@
-import { migrate, type StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+import {
+  migrate,
+  validateStyleMin,
+  type StyleSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
 import { vectorStyleLayerSchema, type VectorStyle } from '@wildland/core/tiles/vectorStyle';
 import sharp from 'sharp';
 import * as v from 'valibot';
@@ -36,8 +40,11 @@ export interface ArcgisStyleFiles {
 
 function convertLayers(styleJson: string): VectorStyle['layers'] {
   // ArcGIS writes the filter and function syntax that preceded expressions.
-  const { layers } = migrate(v.parse(styleSchema, styleJson) as StyleSpecification);
-  return layers.flatMap((layer) => {
+  const style = migrate(v.parse(styleSchema, styleJson) as StyleSpecification);
+  return style.layers.flatMap((layer) => {
+    // The phone's map library throws for a property that it does not know.
+    const errors = validateStyleMin({ ...style, layers: [layer] });
+    if (errors.some(({ message }) => message.startsWith('layers'))) return [];
     const result = v.safeParse(vectorStyleLayerSchema, layer);
     return result.success && result.output.layout.visibility !== 'none' ? [result.output] : [];
   });

@@ -101,17 +101,19 @@ const serveForestServiceStyle: ProviderHandler = (url) => {
   const layer = { type: 'symbol', source: 'esri', 'source-layer': 'Sites' };
   return {
     version: 8,
+    glyphs: '../fonts/{fontstack}/{range}.pbf',
     sprite: '../sprites/sprite',
     sources: { esri: { type: 'vector', url: '../../' } },
     layers: [
       { id: 'background', type: 'background' },
+      { ...layer, id: 'invalid', layout: { 'text-sparkle': true } },
       { ...layer, id: 'hidden', layout: { visibility: 'none' } },
       { ...layer, id: 'sites', filter: ['==', '_symbol', 3], layout: { 'text-field': '{_name}' } },
     ],
   };
 };
 
-test('converts the visible layers of the Forest Service style to expressions', async () => {
+test('converts the valid, visible layers of the Forest Service style to expressions', async () => {
   const { upstream } = await startLocalProvider(serveForestServiceStyle);
 
   const style = await upstream.fetchForestServiceStyle();

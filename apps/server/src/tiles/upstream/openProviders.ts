@@ -1,5 +1,5 @@
 import { getMetersPerMercatorUnit } from '@wildland/core/geo/mercator';
-import type { Tile } from '@wildland/core/tiles/tileCoordinates';
+import { fillTileTemplate, type Tile } from '@wildland/core/tiles/tileCoordinates';
 
 const USGS_URL = 'https://basemap.nationalmap.gov/arcgis/rest/services';
 const BLM_URL = 'https://gis.blm.gov/arcgis/rest/services/lands';
@@ -35,9 +35,5 @@ function formatBoundingBox({ z, x, y }: Tile): string {
 }
 
 export function expandUrlTemplate(urlTemplate: string, tile: Tile): string {
-  return urlTemplate
-    .replace('{z}', String(tile.z))
-    .replace('{x}', String(tile.x))
-    .replace('{y}', String(tile.y))
-    .replace('{bbox}', formatBoundingBox(tile));
+  return fillTileTemplate(urlTemplate, tile).replace('{bbox}', formatBoundingBox(tile));
 }

@@ -1,18 +1,33 @@
+import { listReadyRegionsAtCenter } from '@wildland/core/offline/sourcePlan';
 import { SECOND_MS } from '@wildland/core/time/durations';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useRuntime } from '../../runtime/useRuntime';
 import { Banner } from '../../ui/Banner';
-import { useMapEvent } from '../map/useMap';
+import { useMapContent } from '../map/useMapContent';
+import { useRegions } from '../offline/useRegions';
+import { useFailingTileSets } from './useFailingTileSets';
+import { useLayers } from './useLayers';
+import { useMapView } from './useMapView';
 
-const DISPLAY_DURATION_MS = 6 * SECOND_MS;
+const DISPLAY_DURATION_MS = 8 * SECOND_MS;
 
-export function TileErrorBanner(): ReactNode {
-  const [isVisible, setIsVisible] = useState(false);
-  useMapEvent('tileError', () => setIsVisible(true));
-  useEffect(() => {
-    if (!isVisible) return;
-    const timer = setTimeout(() => setIsVisible(false), DISPLAY_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [isVisible]);
+/** Leaves after a while, because a crew can be out of coverage for days. */
+function TimedBanner(): ReactNode {
+  const { clock } = useRuntime();
+  const [isVisible, setIsVisible] = useState(true);
+  useEffect(() => clock.setTimer(() => setIsVisible(false), DISPLAY_DURATION_MS), [clock]);
   return isVisible && <Banner icon={ImageOff} message="Map tiles unavailable" />;
+}
+
+/** Appears when a layer fails and no downloaded region makes up for it. */
+export function TileErrorBanner(): ReactNode {
+  const { incidentId } = useMapContent();
+  const { baseMapId } = useLayers(incidentId);
+  const view = useMapView();
+  const coveredIds = listReadyRegionsAtCenter({ view, regions: useRegions() }).flatMap(
+    ({ overlayLayerIds }) => [baseMapId, ...overlayLayerIds],
+  );
+  const missingIds = useFailingTileSets(incidentId, view).filter((id) => !coveredIds.includes(id));
+  return missingIds.length > 0 && <TimedBanner key={missingIds.join()} />;
 }

@@ -4,9 +4,9 @@ import { useServices } from '../../runtime/useRuntime';
 import type { MapHandle } from '../../services/MapRenderer';
 import { NightFilter } from '../../ui/NightFilter';
 import { useThemeName } from '../../ui/useTheme';
-import { useTileAuthorization } from '../layers/useBaseMap';
+import { useTileAuthorization } from '../layers/useTileAuthorization';
 import { SCENE_SLOTS, type MapState } from './MapController';
-import { mergeScenes, type MapScene } from './scene/mapScene';
+import { buildAnchorScene, mergeScenes, type MapScene } from './scene/mapScene';
 import { SHADE_SCENES } from './scene/shadeScene';
 import { useCameraRequests } from './useCameraRequests';
 import { useMap, useMapScene, useMapState } from './useMap';
@@ -14,9 +14,10 @@ import { useMap, useMapScene, useMapState } from './useMap';
 function buildMapScene(scenesById: MapState['scenesById']): MapScene {
   const entries = Object.values(scenesById);
   return mergeScenes(
-    SCENE_SLOTS.flatMap((slot) => entries.filter((entry) => entry.slot === slot)).map(
-      ({ scene }) => scene,
-    ),
+    SCENE_SLOTS.flatMap((slot) => [
+      ...entries.filter((entry) => entry.slot === slot).map(({ scene }) => scene),
+      buildAnchorScene(slot),
+    ]),
   );
 }
 
@@ -57,7 +58,6 @@ export function MapCanvas(): ReactNode {
         }}
         onPress={(position) => map.emitEvent('press', position)}
         onLongPress={(position) => map.emitEvent('longPress', position)}
-        onTileError={() => map.emitEvent('tileError', null)}
       />
     </NightFilter>
   );

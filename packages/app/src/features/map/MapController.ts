@@ -45,7 +45,6 @@ export interface MapEvents {
   longPress: Position;
   /** The user moved the map. */
   gesture: Camera;
-  tileError: null;
 }
 
 type HandlerLists = { [Name in keyof MapEvents]: ((value: MapEvents[Name]) => void)[] };
@@ -57,7 +56,6 @@ export class MapController {
     press: [],
     longPress: [],
     gesture: [],
-    tileError: [],
   };
   private panelCount = 0;
 

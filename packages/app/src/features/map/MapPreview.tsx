@@ -1,5 +1,6 @@
 import { getCombinedBounds } from '@wildland/core/geo/bounds';
-import { fitCameraToBounds, type Camera } from '@wildland/core/geo/camera';
+import { fitCameraToBounds } from '@wildland/core/geo/camera';
+import { getViewportBounds, type MapView } from '@wildland/core/geo/mapView';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,25 +11,29 @@ import { NightFilter } from '../../ui/NightFilter';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 import { createStyles, useThemeName } from '../../ui/useTheme';
-import { useBaseMap, useTileAuthorization } from '../layers/useBaseMap';
+import { useTileAuthorization } from '../layers/useTileAuthorization';
+import { useTilePlan } from '../layers/useTilePlan';
+import { useTileScenes } from '../layers/useTileScenes';
 import { buildFeatureScene, type DrawableFeature } from './scene/featureScene';
 import { mergeScenes } from './scene/mapScene';
 import { SHADE_SCENES } from './scene/shadeScene';
 
 const MAX_ZOOM = 14;
 const PADDING = { top: SPACING.lg, right: SPACING.xl, bottom: SPACING.xl, left: SPACING.xl };
+const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
-function StaticMap({
-  features,
-  camera,
-}: {
+interface StaticMapProps {
   features: DrawableFeature[];
-  camera: Camera;
-}): ReactNode {
+  view: MapView;
+  incidentId: string | null;
+}
+
+function StaticMap({ features, view, incidentId }: StaticMapProps): ReactNode {
   const { MapRenderer } = useServices();
   const handleRef = useRef<MapHandle>(null);
   const themeName = useThemeName();
-  const baseScene = useBaseMap().scene;
+  const { camera } = view;
+  const { baseScene } = useTileScenes(useTilePlan(incidentId, view));
   const authorization = useTileAuthorization();
   const scene = useMemo(
     () => mergeScenes([baseScene, SHADE_SCENES[themeName], buildFeatureScene(features, themeName)]),
@@ -52,15 +57,19 @@ interface MapPreviewProps {
   /** Must be memoized; undefined while loading. */
   features: DrawableFeature[] | undefined;
   height: number;
+  /** The incident whose base map to use; by default, that of the personal map. */
+  incidentId?: string | null;
 }
 
 /** A picture of `features` on the base map. */
-export function MapPreview({ features, height }: MapPreviewProps): ReactNode {
+export function MapPreview({ features, height, incidentId = null }: MapPreviewProps): ReactNode {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
-  const camera = useMemo(() => {
+  const view = useMemo((): MapView | null => {
     const bounds = width > 0 && getCombinedBounds(features ?? []);
-    return bounds && fitCameraToBounds(bounds, { width, height, padding: PADDING }, MAX_ZOOM);
+    if (!bounds) return null;
+    const camera = fitCameraToBounds(bounds, { width, height, padding: PADDING }, MAX_ZOOM);
+    return { camera, bounds: getViewportBounds(camera, { width, height, padding: NO_PADDING }) };
   }, [features, width, height]);
 
   return (
@@ -68,7 +77,7 @@ export function MapPreview({ features, height }: MapPreviewProps): ReactNode {
       style={[styles.preview, { height }]}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
-      {features && camera && <StaticMap features={features} camera={camera} />}
+      {features && view && <StaticMap features={features} view={view} incidentId={incidentId} />}
       {features?.length === 0 && (
         <>
           <Icon icon={MapIcon} color="primary" size={32} />

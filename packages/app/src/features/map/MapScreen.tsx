@@ -5,9 +5,10 @@ import { PositionReadout } from '../coordinates/PositionReadout';
 import { FeatureLayers } from '../editor/FeatureLayers';
 import { HiddenFeaturesBanner } from '../editor/HiddenFeaturesBanner';
 import { useCurrentIncident } from '../incidents/useIncidents';
-import { BaseMapLayers } from '../layers/BaseMapLayers';
+import { LayerBanners } from '../layers/LayerBanners';
+import { LayersButton } from '../layers/LayersButton';
 import { MapAttribution } from '../layers/MapAttribution';
-import { TileErrorBanner } from '../layers/TileErrorBanner';
+import { MapLayers } from '../layers/MapLayers';
 import { LocationBanners, LocationButtons, LocationLayers } from '../location/mapParts';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { CameraMemory } from './CameraMemory';
@@ -26,7 +27,7 @@ export function MapScreen(): ReactNode {
       <ThemedStatusBar />
       <MapCanvas />
       <CameraMemory key={incident?.id} incidentId={incident?.id ?? null} />
-      <BaseMapLayers />
+      <MapLayers />
       <FeatureLayers />
       <LocationLayers />
       <MapLayout
@@ -34,9 +35,9 @@ export function MapScreen(): ReactNode {
         banners={
           <>
             <OfflineBanner />
-            <TileErrorBanner />
             <HiddenFeaturesBanner />
             <LocationBanners />
+            <LayerBanners />
           </>
         }
         captions={
@@ -46,7 +47,12 @@ export function MapScreen(): ReactNode {
           </>
         }
         readout={<PositionReadout />}
-        edgeButtons={<LocationButtons />}
+        edgeButtons={
+          <>
+            <LayersButton />
+            <LocationButtons />
+          </>
+        }
         toolbar={<MapToolbar />}
       />
     </Column>

@@ -5,6 +5,7 @@ import { formatTilePath } from '@wildland/core/tiles/tileCoordinates';
 import { detectTileContentType } from '@wildland/core/tiles/tileFormat';
 import { getTileUrlPrefix, TILE_LAYERS } from '@wildland/core/tiles/tileLayers';
 import type { Clock } from '@wildland/core/time/clock';
+import { runWithTimeout } from '@wildland/core/time/runWithTimeout';
 import * as v from 'valibot';
 
 const BACKEND_ERRORS: TileFetchError[] = ['not_found', 'unauthorized', 'subscription_required'];
@@ -41,19 +42,8 @@ export function createTileFetcher({
     return detectTileContentType(bytes, type) ? createSuccess(bytes) : createFailure('unreachable');
   };
 
-  return async (layerId, tile, signal) => {
-    const controller = new AbortController();
-    const abortRequest = (): void => controller.abort();
-    const cancelTimeout = clock.setTimer(abortRequest, timeoutMs);
-    signal?.addEventListener('abort', abortRequest);
-    if (signal?.aborted) abortRequest();
-    try {
-      return await requestTile(layerId, tile, controller.signal);
-    } catch {
-      return createFailure('unreachable');
-    } finally {
-      cancelTimeout();
-      signal?.removeEventListener('abort', abortRequest);
-    }
-  };
+  return (layerId, tile, signal) =>
+    runWithTimeout({ clock, timeoutMs, signal }, (requestSignal) =>
+      requestTile(layerId, tile, requestSignal),
+    ).catch(() => createFailure('unreachable'));
 }

@@ -6,6 +6,7 @@ import { COLORS_BY_THEME } from '../../ui/themes';
 import { ThemeContext } from '../../ui/useTheme';
 import { useRouteThemeName } from '../guide/useRouteThemeName';
 import { LocationHost } from '../location/LocationHost';
+import { OfflineMapsHost } from '../offline/OfflineMapsHost';
 import { IncomingFileListener } from '../import/IncomingFileListener';
 import { useAutomaticSync } from '../sync/useAutomaticSync';
 
@@ -27,6 +28,7 @@ export function AppShell(): ReactNode {
         <FeedbackProvider>
           <Stack screenOptions={{ headerShown: false }} />
           <LocationHost />
+          <OfflineMapsHost />
           <IncomingFileListener />
         </FeedbackProvider>
       </ThemeProvider>

@@ -6,7 +6,7 @@ import type {
   RasterLayerSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import type { Geometry } from '@wildland/core/model/geometry';
+import type { Bounds, Geometry } from '@wildland/core/model/geometry';
 import type { FeatureCollection, GeometryCollection } from 'geojson';
 import { FONT_FAMILIES } from '../../../ui/tokens';
 
@@ -27,15 +27,18 @@ export interface GeoJsonSource {
   data: FeatureCollection;
 }
 
-interface RasterSource {
-  type: 'raster';
+interface TileSource {
   tiles: string[];
-  tileSize: number;
   minzoom: number;
   maxzoom: number;
+  /** The phone applies them to raster sources only. */
+  bounds?: Bounds;
 }
 
-export type SceneSource = GeoJsonSource | RasterSource;
+export type SceneSource =
+  | GeoJsonSource
+  | (TileSource & { type: 'raster'; tileSize: number })
+  | (TileSource & { type: 'vector' });
 
 export type SceneLayer =
   | BackgroundLayerSpecification
@@ -60,6 +63,8 @@ export interface MapScene {
   /** From the bottom up. */
   layers: SceneLayer[];
   images?: Record<string, SceneImage>;
+  /** One of `Services.nativeStyles`, to be drawn beneath the layers. */
+  nativeStyleUrl?: string;
 }
 
 export interface SceneFeature {
@@ -81,6 +86,18 @@ export function buildGeoJsonSource(features: SceneFeature[]): GeoJsonSource {
   };
 }
 
+const ANCHOR_ID_PREFIX = 'anchor-';
+
+/** An invisible layer that never leaves the map, so that other layers can be placed against it. */
+export function buildAnchorScene(name: string): MapScene {
+  const id = ANCHOR_ID_PREFIX + name;
+  return { sources: {}, layers: [{ id, type: 'background', layout: { visibility: 'none' } }] };
+}
+
+export function isAnchorLayer({ id }: SceneLayer): boolean {
+  return id.startsWith(ANCHOR_ID_PREFIX);
+}
+
 /** Stacks `scenes` from the bottom up. */
 export function mergeScenes(scenes: MapScene[]): MapScene {
   return scenes.reduce(
@@ -88,6 +105,7 @@ export function mergeScenes(scenes: MapScene[]): MapScene {
       sources: { ...lower.sources, ...upper.sources },
       layers: [...lower.layers, ...upper.layers],
       images: { ...lower.images, ...upper.images },
+      nativeStyleUrl: lower.nativeStyleUrl ?? upper.nativeStyleUrl,
     }),
     { sources: {}, layers: [] },
   );

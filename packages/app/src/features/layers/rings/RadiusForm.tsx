@@ -1,0 +1,63 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import {
+  RADIUS_UNITS,
+  radiusFormSchema,
+  type RingRadius,
+} from '@wildland/core/overlays/ringRadius';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useSetting } from '../../../runtime/useSetting';
+import { Chip } from '../../../ui/Chip';
+import { FormTextField } from '../../../ui/FormTextField';
+import { IconButton } from '../../../ui/IconButton';
+import { Row } from '../../../ui/layout';
+import { unitSystemSetting } from '../../settings/displaySettings';
+
+export function RadiusForm({ onAdd }: { onAdd: (radius: RingRadius) => void }): ReactNode {
+  const [unitSystem] = useSetting(unitSystemSetting);
+  const units = RADIUS_UNITS[unitSystem];
+  const { control, handleSubmit, resetField } = useForm({
+    resolver: valibotResolver(radiusFormSchema),
+    defaultValues: { amount: '', unit: units[0] },
+  });
+  const { field: unitField } = useController({ control, name: 'unit' });
+
+  function submitForm(): void {
+    void handleSubmit((radius) => {
+      onAdd(radius);
+      resetField('amount');
+    })();
+  }
+
+  return (
+    <FormTextField
+      control={control}
+      name="amount"
+      label="New ring"
+      placeholder="Distance"
+      inputMode="decimal"
+      enterKeyHint="done"
+      onSubmitEditing={submitForm}
+      trailing={
+        <Row gap="xs">
+          {units.map((unit) => (
+            <Chip
+              key={unit}
+              label={unit}
+              isSelected={unit === unitField.value}
+              onPress={() => unitField.onChange(unit)}
+            />
+          ))}
+          <IconButton
+            label="Add ring"
+            icon={Plus}
+            variant="plain"
+            color="primary"
+            onPress={submitForm}
+          />
+        </Row>
+      }
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useCapabilities } from '../../../runtime/useSession';
+import { Button } from '../../../ui/Button';
+import { ListGroup } from '../../../ui/ListGroup';
+import { Notice } from '../../../ui/Notice';
+import { Section } from '../../../ui/Section';
+import { Sheet } from '../../../ui/Sheet';
+import { useMap } from '../../map/useMap';
+import { useMapContent } from '../../map/useMapContent';
+import { DownloadSheet } from '../../offline/DownloadSheet';
+import { OfflineMapsRow } from '../../offline/OfflineMapsRow';
+import { ReadinessRow } from '../../offline/ReadinessRow';
+import { useOfflineReadiness } from '../../offline/useOfflineReadiness';
+import { BaseMapSection } from './BaseMapSection';
+import { OverlaySection } from './OverlaySection';
+
+export function LayersSheet(): ReactNode {
+  const map = useMap();
+  const { incident, incidentId } = useMapContent();
+  const { canUseOverlays } = useCapabilities();
+  const readiness = useOfflineReadiness(incidentId);
+
+  return (
+    <Sheet
+      title="Layers"
+      onClose={map.closePanel}
+      footer={
+        <Button
+          label="Download this area"
+          icon={Download}
+          variant="secondary"
+          onPress={() => map.openPanel(<DownloadSheet />)}
+        />
+      }
+    >
+      <BaseMapSection />
+      <OverlaySection />
+      {!canUseOverlays && (
+        <Notice
+          icon={Lock}
+          message="A subscription unlocks overlays and more base maps."
+          action={{ label: 'See plans', onPress: () => router.push('/subscription') }}
+        />
+      )}
+      <Section title="Without signal">
+        <ListGroup>
+          {readiness.status !== 'no_features' && (
+            <ReadinessRow incident={incident} readiness={readiness} />
+          )}
+          <OfflineMapsRow />
+        </ListGroup>
+      </Section>
+    </Sheet>
+  );
+}

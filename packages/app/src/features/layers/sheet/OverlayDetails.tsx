@@ -1,0 +1,86 @@
+import { COORDINATE_FORMAT_NAMES } from '@wildland/core/coordinates/formatCoordinates';
+import {
+  isInUnitedStates,
+  PRIVATE_LAND_CLASS,
+  PUBLIC_LAND_CLASSES,
+} from '@wildland/core/overlays/landOwnership';
+import { formatRadius } from '@wildland/core/overlays/ringRadius';
+import { getContourInterval } from '@wildland/core/terrain/contourIntervals';
+import { isTileSetVisible, TILE_LAYERS } from '@wildland/core/tiles/tileLayers';
+import { formatNumber } from '@wildland/core/units/quantities';
+import type { ReactNode } from 'react';
+import { useSetting } from '../../../runtime/useSetting';
+import { joinDetails } from '../../../ui/joinDetails';
+import { ListGroup } from '../../../ui/ListGroup';
+import { ListRow } from '../../../ui/ListRow';
+import { Notice } from '../../../ui/Notice';
+import { Text } from '../../../ui/Text';
+import { useMap, useMapState } from '../../map/useMap';
+import { coordinateFormatSetting, unitSystemSetting } from '../../settings/displaySettings';
+import { useGrid } from '../GridLayer';
+import { Legend, SlopeLegend } from '../legends';
+import type { OverlayId } from '../overlays';
+import { RingsSheet } from '../rings/RingsSheet';
+import { useRings } from '../rings/useRings';
+
+function ContourDetails(): ReactNode {
+  const [unitSystem] = useSetting(unitSystemSetting);
+  const zoom = useMapState(({ camera }) => Math.floor(camera.zoom));
+  const interval = `${formatNumber(getContourInterval(zoom, unitSystem))} ${unitSystem === 'us' ? 'ft' : 'm'}`;
+  const isVisible = isTileSetVisible(TILE_LAYERS[`contours-${unitSystem}`], zoom);
+  return (
+    <Text variant="caption" color="textMuted">
+      {isVisible ? `Contours every ${interval}` : 'Zoom in to see contours'}
+    </Text>
+  );
+}
+
+function GridDetails(): ReactNode {
+  const [format] = useSetting(coordinateFormatSetting);
+  const { spacingLabel } = useGrid();
+  return (
+    <Text variant="caption" color="textMuted">
+      {joinDetails(COORDINATE_FORMAT_NAMES[format], spacingLabel && `Lines every ${spacingLabel}`)}
+    </Text>
+  );
+}
+
+function RingDetails(): ReactNode {
+  const map = useMap();
+  const { center, radii } = useRings();
+  return (
+    <ListGroup>
+      <ListRow
+        title={center.description}
+        subtitle={joinDetails(...radii.map(formatRadius))}
+        onPress={() => map.openPanel(<RingsSheet />)}
+      />
+    </ListGroup>
+  );
+}
+
+function LandDetails({ entries }: { entries: typeof PUBLIC_LAND_CLASSES }): ReactNode {
+  const isCovered = useMapState(({ camera }) => isInUnitedStates(camera.center));
+  if (!isCovered) return <Notice message="Land ownership covers the United States only." />;
+  return <Legend entries={entries} />;
+}
+
+/** The legend or the settings of an overlay that is on. */
+export function OverlayDetails({ overlayId }: { overlayId: OverlayId }): ReactNode {
+  switch (overlayId) {
+    case 'hillshade':
+      return null;
+    case 'contours':
+      return <ContourDetails />;
+    case 'slope':
+      return <SlopeLegend />;
+    case 'grid':
+      return <GridDetails />;
+    case 'rings':
+      return <RingDetails />;
+    case 'public-land':
+      return <LandDetails entries={PUBLIC_LAND_CLASSES} />;
+    case 'private-land':
+      return <LandDetails entries={[PRIVATE_LAND_CLASS]} />;
+  }
+}
