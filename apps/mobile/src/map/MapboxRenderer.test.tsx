@@ -20,7 +20,9 @@ const FEATURES: MapScene = {
   layers: [{ id: 'labels', type: 'symbol', source: 'features', layout: { 'text-size': 14 } }],
 };
 
+// The library's mock of its native module lacks these members.
 beforeEach(() => {
+  NativeModules.RNMBXModule.EventTypes.CameraChanged = 'camerachanged';
   Object.assign(NativeModules.RNMBXModule, {
     addCustomHeaderWithOptions: jest.fn(),
     removeCustomHeader: jest.fn(),

@@ -68,14 +68,16 @@ export function getOfflineReadiness(
 /** The outline of the union of `covers`, as straight segments. */
 export function traceCoverageEdges(covers: Bounds[]): Position[][] {
   // Each side is traced just outside its rectangle, so that sides that two of them share drop out.
-  const sides = covers
-    .map((cover) => expandBounds(cover, EDGE_OFFSET_M))
-    .flatMap(([west, south, east, north]): Bounds[] => [
-      [west, south, west, north],
-      [east, south, east, north],
-      [west, south, east, south],
-      [west, north, east, north],
-    ]);
+  const sides = covers.flatMap((cover): Bounds[] => {
+    const [west, south, east, north] = cover;
+    const [outerWest, outerSouth, outerEast, outerNorth] = expandBounds(cover, EDGE_OFFSET_M);
+    return [
+      [outerWest, south, outerWest, north],
+      [outerEast, south, outerEast, north],
+      [west, outerSouth, east, outerSouth],
+      [west, outerNorth, east, outerNorth],
+    ];
+  });
   return sides
     .flatMap((side) => subtractBounds(side, covers))
     .map(([west, south, east, north]) => [

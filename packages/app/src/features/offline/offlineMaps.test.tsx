@@ -1,0 +1,171 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { RegionStore } from '@wildland/core/offline/RegionStore';
+import { MemoryFileStore } from '@wildland/core/testing/MemoryFileStore';
+import { buildRegion } from '@wildland/core/testing/offlineFactories';
+import { fillField, pressControl, renderApp } from '../../testing/renderApp';
+import {
+  buildErrorResponse,
+  createTileNetwork,
+  DROP_POINT,
+  listLabels,
+  listTileUrls,
+  renderDropPointMap,
+} from '../layers/testing/layerTesting';
+import { getRegionManager } from './offlineRuntime';
+
+const POSITION = DROP_POINT.geometry.coordinates;
+
+async function renderOfflineMaps(regionOverrides = {}) {
+  const fileStore = new MemoryFileStore();
+  await new RegionStore(fileStore).addRegion(buildRegion(regionOverrides));
+  const { network, fetchBaseMapTile } = createTileNetwork();
+  const app = await renderApp({ url: '/offline-maps', services: { fileStore, network } });
+  return { ...app, fetchBaseMapTile };
+}
+
+async function openDownloadSheet(services = {}) {
+  const app = await renderDropPointMap(services);
+  await pressControl('Layers');
+  await pressControl('Download this area');
+  await screen.findByLabelText('Area 3.7 × 3.7 mi');
+  return app;
+}
+
+async function makeIncidentReady() {
+  const app = await renderDropPointMap();
+  await pressControl('Layers');
+  await pressControl('Download');
+  await screen.findByText('Ready offline');
+  return app;
+}
+
+async function waitForReadyRegion(runtime) {
+  const { getRegions } = getRegionManager(runtime).store;
+  await waitFor(() => expect(getRegions()[0]?.state).toBe('ready'));
+  return getRegions()[0];
+}
+
+test('one tap stores the map and elevation under an incident’s features', async () => {
+  const { services } = await makeIncidentReady();
+
+  expect(services.fileStore.listPaths('tiles')).toEqual(
+    expect.arrayContaining(['tiles/national-map/16/11011/25341', 'tiles/elevation/14/2752/6335']),
+  );
+});
+
+test('after an offline restart the map draws stored tiles and marks where they end', async () => {
+  const { services, restartApp } = await makeIncidentReady();
+  services.network.setIsOnline(false);
+
+  const { map } = await restartApp();
+  map.panTo(POSITION, 11);
+
+  await waitFor(() => expect(listLabels(map, 'coverage-edges')).toContain('Offline map ends'));
+  expect(listTileUrls(map)).toContain('file:///documents/tiles/national-map');
+  expect(screen.queryByText('Map tiles unavailable')).toBeNull();
+});
+
+test('downloads the framed area with the chosen detail', async () => {
+  const { map, runtime } = await openDownloadSheet();
+  map.panTo([-119.52, 37.74], 15);
+
+  await pressControl('Basic', 'radio');
+  await pressControl('Download');
+
+  const { bounds, maxZoom } = await waitForReadyRegion(runtime);
+  expect(maxZoom).toBe(14);
+  expect((bounds[0] + bounds[2]) / 2).toBeCloseTo(-119.52, 5);
+});
+
+test('refuses an area over 2 GB', async () => {
+  const { map } = await openDownloadSheet();
+
+  map.panTo(POSITION, 5);
+
+  expect(await screen.findByText(/^Over the 2 GB limit/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Download' })).toBeDisabled();
+});
+
+test('refuses an area that does not fit on the device', async () => {
+  await openDownloadSheet({
+    fileStore: Object.assign(new MemoryFileStore(), { freeBytes: 205e6 }),
+  });
+
+  expect(await screen.findByText(/^Not enough free space/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Download' })).toBeDisabled();
+});
+
+async function downloadBaseMap(name: string, services = {}) {
+  const { runtime } = await renderDropPointMap(services);
+  await pressControl('Layers');
+  await pressControl('See all 12');
+  await pressControl(name, 'radio');
+  await pressControl('Download');
+  return waitForReadyRegion(runtime);
+}
+
+test('stores the National Map in place of a base map that is online only', async () => {
+  const region = await downloadBaseMap('Topo, MapTiler');
+
+  expect(region.baseMapId).toBe('national-map');
+});
+
+test('a phone stores a Mapbox style through the map library', async () => {
+  const downloadStyle = jest.fn(async () => ({ ok: true, value: 0 }));
+  const nativeStyles = { styleUrls: { 'mapbox-outdoors': 'mapbox://outdoors' }, downloadStyle };
+
+  await downloadBaseMap('Outdoors, Mapbox', { nativeStyles });
+
+  expect(downloadStyle.mock.lastCall[0].baseMapId).toBe('mapbox-outdoors');
+});
+
+test('a download waits for signal and then finishes by itself', async () => {
+  const { services } = await renderOfflineMaps({ state: 'paused', progress: 0.2 });
+  services.network.setIsOnline(false);
+  await pressControl('Resume');
+  await screen.findByText(/^Waiting for signal/);
+
+  services.network.setIsOnline(true);
+
+  expect(await screen.findByText('Ready offline')).toBeOnTheScreen();
+});
+
+test('pauses a download', async () => {
+  const { fetchBaseMapTile } = await renderOfflineMaps({ state: 'paused', progress: 0.2 });
+  fetchBaseMapTile.mockImplementation(async () => buildErrorResponse(502, 'unavailable'));
+  await pressControl('Resume');
+
+  await pressControl('Pause');
+
+  expect(await screen.findByText('Paused')).toBeOnTheScreen();
+});
+
+test('a failed download gives its reason and can be retried', async () => {
+  await renderOfflineMaps({ state: 'failed', error: 'no_space', progress: 0.2 });
+  await screen.findByText(/^Not enough free space/);
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText('Ready offline')).toBeOnTheScreen();
+});
+
+test('a new name survives a restart', async () => {
+  const { restartApp } = await renderOfflineMaps();
+  await pressControl('Rename Ridge 4');
+  await fillField('Name', 'Division A');
+  await pressControl('Save');
+  await screen.findByText('Division A');
+
+  await restartApp('/offline-maps');
+
+  expect(await screen.findByText('Division A')).toBeOnTheScreen();
+});
+
+test('deletes a region after confirmation', async () => {
+  await renderOfflineMaps();
+
+  await pressControl('Delete Ridge 4');
+  await pressControl('Delete');
+
+  expect(await screen.findByText('No offline maps yet')).toBeOnTheScreen();
+});

@@ -1,0 +1,68 @@
+import { expect } from '@playwright/test';
+import { captureScreen, pressControl } from '../browser/actions';
+import { test } from '../browser/fixtures';
+import { DEMO_DEVICE } from './demoDevice';
+
+test('layers and overlays', async ({ openDevice }) => {
+  const page = await openDevice(DEMO_DEVICE);
+
+  async function toggleOverlays(...names: string[]) {
+    await pressControl(page, 'Layers');
+    for (const name of names) await pressControl(page, name, 'switch');
+  }
+
+  await toggleOverlays('Elevation', 'Slope');
+  await captureScreen(page, 'layers');
+  await pressControl(page, 'Close');
+  await captureScreen(page, 'layers-slope');
+  await toggleOverlays('Elevation', 'Slope', 'Grid', 'Private', 'Public land');
+  await captureScreen(page, 'layers-legends');
+  await pressControl(page, 'Close');
+  await captureScreen(page, 'layers-land');
+  await toggleOverlays('Grid', 'Private', 'Public land', 'Rings');
+  await pressControl(page, /^Around you/);
+  await captureScreen(page, 'layers-rings');
+  await pressControl(page, 'Feature', 'radio');
+  await captureScreen(page, 'layers-rings-center');
+});
+
+test('base maps', async ({ openDevice }) => {
+  const page = await openDevice(DEMO_DEVICE);
+  await pressControl(page, 'Layers');
+  await pressControl(page, 'Hillshade', 'switch');
+  await pressControl(page, 'See all 12');
+  await pressControl(page, 'Forest Service, USFS', 'radio');
+  await captureScreen(page, 'layers-base-maps');
+  await pressControl(page, 'Close');
+  await captureScreen(page, 'layers-forest-service');
+});
+
+test('layers without a subscription', async ({ openDevice }) => {
+  const page = await openDevice();
+  await pressControl(page, 'Map', 'tab');
+  await pressControl(page, 'Layers');
+  await captureScreen(page, 'layers-locked');
+  await pressControl(page, /^Offline maps/);
+  await captureScreen(page, 'offline-maps-empty');
+  await pressControl(page, 'Download an area');
+  await captureScreen(page, 'offline-too-large');
+});
+
+test('offline maps', async ({ openDevice }) => {
+  const page = await openDevice(DEMO_DEVICE);
+  await pressControl(page, 'Layers');
+  await pressControl(page, 'Download this area');
+  await pressControl(page, 'Basic', 'radio');
+  await captureScreen(page, 'offline-download');
+  await pressControl(page, 'Download');
+  await captureScreen(page, 'offline-downloading');
+  await expect(page.getByText('Downloading maps')).toBeHidden({ timeout: 90_000 });
+  await page.context().setOffline(true);
+  await captureScreen(page, 'offline-coverage');
+  await pressControl(page, 'Layers');
+  await pressControl(page, 'Download this area');
+  await pressControl(page, 'Download');
+  await pressControl(page, 'Layers');
+  await pressControl(page, /^Offline maps/);
+  await captureScreen(page, 'offline-maps');
+});
