@@ -1,3 +1,4 @@
+import { ReadableStream } from 'node:stream/web';
 import { configure } from '@testing-library/react-native';
 
 // These packages call native code that the jest-expo presets do not mock.
@@ -16,5 +17,9 @@ const nodeBuffer = globalThis.Buffer;
 globalThis.Buffer = undefined;
 jest.requireActual('@exodus/bytes/encoding-lite.js');
 globalThis.Buffer = nodeBuffer;
+
+// The presets replace two globals that undici needs to read a binary response.
+globalThis.ReadableStream = ReadableStream;
+performance.markResourceTiming = () => {};
 
 configure({ asyncUtilTimeout: 15_000 });

@@ -1,4 +1,4 @@
-import '@rnmapbox/maps/setup-jest';
+import './testing/mockMapboxModule';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import {
   buildAnchorScene,
@@ -19,15 +19,6 @@ const FEATURES: MapScene = {
   sources: { features: buildGeoJsonSource([]) },
   layers: [{ id: 'labels', type: 'symbol', source: 'features', layout: { 'text-size': 14 } }],
 };
-
-// The library's mock of its native module lacks these members.
-beforeEach(() => {
-  NativeModules.RNMBXModule.EventTypes.CameraChanged = 'camerachanged';
-  Object.assign(NativeModules.RNMBXModule, {
-    addCustomHeaderWithOptions: jest.fn(),
-    removeCustomHeader: jest.fn(),
-  });
-});
 
 function buildRasterScene(id: string, maxzoom = 14): MapScene {
   return {

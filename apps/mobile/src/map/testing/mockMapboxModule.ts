@@ -1,0 +1,7 @@
+import '@rnmapbox/maps/setup-jest';
+import { NativeModules } from 'react-native';
+
+// The library's mock of its native module lacks these members, and reads them when it is imported.
+NativeModules.RNMBXModule.EventTypes.CameraChanged = 'camerachanged';
+NativeModules.RNMBXModule.addCustomHeaderWithOptions = jest.fn();
+NativeModules.RNMBXModule.removeCustomHeader = jest.fn();
