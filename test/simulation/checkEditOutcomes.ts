@@ -32,9 +32,24 @@ function listReplacements({ edits }: Scenario, { edit, fieldName }: SavedValue):
   );
 }
 
+/** The server's notices to the value's author that report it, or a later delete of its feature. */
+function listNoticeKeys({ archive }: Scenario, value: SavedValue): string[] {
+  const { device, featureId, timeMs } = value.edit;
+  return archive.notices
+    .filter(
+      ({ userId, overwrite }) => userId === device.userId && overwrite.featureId === featureId,
+    )
+    .filter(
+      ({ overwrite: { loser, winner } }) =>
+        holdsValue(loser.fields, value) ||
+        (loser.fields.deleted === false && winner.updatedAt > timeMs),
+    )
+    .map(({ userId, overwrite }) => `${userId}/${overwrite.loser.changeId}`);
+}
+
 function findAcceptedOutcome(scenario: Scenario, value: SavedValue, author: AuthorState) {
   const { archive, deliveredNoticeKeys } = scenario;
-  const { featureId, changeId, device } = value.edit;
+  const { featureId } = value.edit;
   const { fields, conflicts } = archive.rowsById.get(featureId);
   if (holdsValue(fields, value) && (!fields.deleted || value.fieldName === 'deleted')) {
     return 'on the map';
@@ -44,10 +59,10 @@ function findAcceptedOutcome(scenario: Scenario, value: SavedValue, author: Auth
   }
   if (conflicts?.some(({ loser }) => holdsValue(loser.fields, value))) return 'in a conflict';
 
-  const noticeKey = `${device.userId}/${changeId}`;
-  if (deliveredNoticeKeys.has(noticeKey)) return 'in history, author notified';
+  const noticeKeys = listNoticeKeys(scenario, value);
+  if (noticeKeys.some((key) => deliveredNoticeKeys.has(key))) return 'in history, author notified';
   const isUndeliverable = !author.isMember || archive.purgedFeatureIds.has(featureId);
-  if (isUndeliverable && archive.noticeKeys.has(noticeKey)) {
+  if (isUndeliverable && noticeKeys.length > 0) {
     return 'in history, author removed or feature purged before the notice';
   }
   return null;

@@ -2,25 +2,18 @@ import { getReadOnlyReason } from '@wildland/core/access/roles';
 import type {
   CreationReceipt,
   FeatureChange,
-  Rejection,
   RejectionReason,
   SyncResponse,
 } from '@wildland/core/sync/protocol';
 import type { Database } from '../db/database';
 import { findIncidentRecord } from '../incidents/incidentRecords';
 import { getRoomName, publishEvent } from '../realtime/events';
-import { mergeFeatureChange } from './featureMerge';
-import { readFeatureRows, writeFeatureRows, type FeatureRow } from './featureRows';
-import {
-  appendHistory,
-  findAppliedChangeIds,
-  readConcurrentHistory,
-  toAcceptedChange,
-  type AcceptedChange,
-} from './history';
-import { appendNotices, buildNotices, type Notice } from './notices';
+import { writeFeatureRows } from './featureRows';
+import { appendHistory, findAppliedChangeIds } from './history';
+import { mergeBatch, type MergedBatch } from './mergeBatch';
+import { appendNotices } from './notices';
 import { lockScope } from './scopes';
-import { assignAuthors, type Sender } from './sender';
+import type { Sender } from './sender';
 
 /** Consecutive changes to features of one scope. */
 export interface FeatureBatch {
@@ -30,13 +23,6 @@ export interface FeatureBatch {
 }
 
 export type PushResult = Pick<SyncResponse, 'created' | 'rejected'>;
-
-interface MergedBatch {
-  rowsById: Map<string, FeatureRow>;
-  accepted: AcceptedChange[];
-  notices: Notice[];
-  rejected: Rejection[];
-}
 
 async function findAccessError(
   db: Database,
@@ -48,44 +34,6 @@ async function findAccessError(
   if (!incident) return 'forbidden';
   const readOnlyReason = getReadOnlyReason(incident);
   return readOnlyReason === 'viewer' ? 'forbidden' : readOnlyReason;
-}
-
-async function mergeBatch(
-  db: Database,
-  sender: Sender,
-  scopeId: string,
-  changes: FeatureChange[],
-): Promise<MergedBatch> {
-  const featureIds = changes.map(({ featureId }) => featureId);
-  const storedRows = await readFeatureRows(db, featureIds);
-  const storedRowsById = new Map(storedRows.map((row) => [row.featureId, row]));
-  const batch: MergedBatch = { rowsById: new Map(), accepted: [], notices: [], rejected: [] };
-
-  for (const change of await assignAuthors(db, sender, scopeId, changes)) {
-    const { changeId, featureId } = change;
-    const storedRow = storedRowsById.get(featureId);
-    const changedRow = batch.rowsById.get(featureId);
-    const hasNewerVersion = storedRow !== undefined && storedRow.version > change.baseVersion;
-    const result = mergeFeatureChange({
-      scopeId,
-      row: changedRow ?? storedRow,
-      change,
-      history: [
-        ...(hasNewerVersion ? await readConcurrentHistory(db, scopeId, change) : []),
-        ...(changedRow ? batch.accepted.filter(({ recordId }) => recordId === featureId) : []),
-      ],
-      receivedAtMs: sender.receivedAtMs,
-    });
-    if (!result.ok) {
-      batch.rejected.push({ changeId, reason: result.error });
-      continue;
-    }
-    const { row, overwrites } = result.value;
-    batch.rowsById.set(featureId, row);
-    batch.accepted.push(toAcceptedChange(change, row.version, overwrites));
-    batch.notices.push(...buildNotices(change, overwrites));
-  }
-  return batch;
 }
 
 function listCreationReceipts({ accepted }: MergedBatch): CreationReceipt[] {

@@ -13,12 +13,7 @@ import { generateInviteCode } from '../incidents/inviteCodes';
 import { addMember } from '../incidents/memberships';
 import { removeAllMembers } from '../incidents/removals';
 import { publishEvent, publishIncidentChanged } from '../realtime/events';
-import {
-  appendHistory,
-  findAppliedChangeIds,
-  readConcurrentHistory,
-  toAcceptedChange,
-} from './history';
+import { appendHistory, findAppliedChangeIds, readHistoryAfter, toAcceptedChange } from './history';
 import { createScope, lockScope, reserveSequences } from './scopes';
 import type { Sender } from './sender';
 
@@ -53,7 +48,7 @@ async function updateIncident(
 ): Promise<IncidentFields> {
   const history =
     change.baseVersion < incident.version
-      ? await readConcurrentHistory(transaction, incident.id, change)
+      ? await readHistoryAfter(transaction, incident.id, incident.id, change.baseVersion)
       : [];
   const currentFields = v.parse(incidentFieldsSchema, incident);
   const { fields, overwrites } = mergeChange(currentFields, change, history);

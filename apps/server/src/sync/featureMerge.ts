@@ -6,6 +6,9 @@ import { mergeChange, type EditPair, type HistoryEntry } from '@wildland/core/sy
 import type { FeatureChange, RejectionReason } from '@wildland/core/sync/protocol';
 import type { FeatureRow } from './featureRows';
 
+// Bounds the size of a row. The values of an older conflict stay in history, with a notice.
+const MAX_CONFLICT_COUNT = 5;
+
 interface MergeInput {
   scopeId: string;
   /** Undefined when the feature does not exist. */
@@ -41,10 +44,11 @@ export function mergeFeatureChange(
   if (!row.fields) return createFailure('purged');
 
   const { fields, overwrites, conflicts } = mergeChange(row.fields, change, input.history);
+  const openConflicts = getOpenConflicts(row.conflicts ?? [], change);
   const nextRow = {
     ...row,
     fields,
-    conflicts: [...getOpenConflicts(row.conflicts ?? [], change), ...conflicts.map(toConflict)],
+    conflicts: [...openConflicts, ...conflicts.map(toConflict)].slice(-MAX_CONFLICT_COUNT),
     version: row.version + 1,
     updatedAt: new Date(Math.max(row.updatedAt.getTime(), change.updatedAt)),
     // Retention restarts with each change, so a late edit to a deleted feature can be restored too.

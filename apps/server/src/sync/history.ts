@@ -33,19 +33,18 @@ export async function findAppliedChangeIds(db: Database, changes: Change[]): Pro
   return new Set(rows.map((row) => row.changeId));
 }
 
-/** The stored changes to the record of `change` that its author had not seen. */
-export async function readConcurrentHistory(
+export async function readHistoryAfter(
   db: Database,
   scopeId: string,
-  change: Change,
+  recordId: string,
+  version: number,
 ): Promise<HistoryEntry<FeatureFields & IncidentFields>[]> {
   const rows = await db
     .selectFrom('history')
     .select(['changeId', 'authorId', 'version', 'updatedAt', 'fields'])
     .where('scopeId', '=', scopeId)
-    .where('recordId', '=', getRecordId(change))
-    .where('version', '>', change.baseVersion)
-    .where('changeId', '<>', sql<string>`all(${change.baseChangeIds})`)
+    .where('recordId', '=', recordId)
+    .where('version', '>', version)
     .execute();
   return rows.map((row) => ({ ...row, updatedAt: row.updatedAt.getTime() }));
 }

@@ -71,6 +71,14 @@ test('does not report a concurrent value that had already been replaced', () => 
   expect(overwrites.map(({ loser }) => loser.changeId)).toEqual(['rename']);
 });
 
+test('a delete reports only the last of the edits by one author', () => {
+  const history = [rename, { ...rename, changeId: 'last', version: 3 }];
+
+  const { overwrites } = mergeChange(current, buildChange(10_000, { deleted: true }), history);
+
+  expect(overwrites.map(({ loser }) => loser.changeId)).toEqual(['last']);
+});
+
 test.each([
   ['at baseVersion', { baseVersion: 2 }],
   ['in baseChangeIds', { baseChangeIds: ['rename'] }],

@@ -70,6 +70,10 @@ function addPairField<Fields>(
   pair.loser.fields[name] = loser.fields[name];
 }
 
+function takeFirstPerAuthor<Fields>(edits: Edit<Fields>[]): Edit<Fields>[] {
+  return edits.filter((edit) => edit === edits.find(({ authorId }) => authorId === edit.authorId));
+}
+
 function orderByTime<Fields>(change: Edit<Fields>, entry: Edit<Fields>): EditPair<Fields> {
   return entry.updatedAt > change.updatedAt
     ? { winner: entry, loser: change }
@@ -106,9 +110,12 @@ export function mergeChange<Fields extends object>(
       addPairField(overwrites, { winner: laterEntry, loser: change }, name);
     } else {
       winningFields[name] = value;
-      competingEntries
-        .filter((entry) => isEqual(entry.fields[name], current[name]))
-        .forEach((entry) => addPairField(overwrites, { winner: change, loser: entry }, name));
+      const replacedEntries = competingEntries.filter((entry) =>
+        isEqual(entry.fields[name], current[name]),
+      );
+      for (const loser of takeFirstPerAuthor(replacedEntries)) {
+        addPairField(overwrites, { winner: change, loser }, name);
+      }
     }
 
     const simultaneousEntry = competingEntries.find(
