@@ -12,7 +12,8 @@ const CHECKSUM_OFFSET = 4;
 const BODY_OFFSET = 8;
 
 const COORDINATE_DECIMAL_COUNT = 7;
-const MAX_JSON_BYTES = 50 * 1024 * 1024;
+/** The limit on a transfer's JSON, before compression. */
+export const MAX_TRANSFER_BYTES = 50 * 1024 * 1024;
 const INFLATE_CHUNK_BYTES = 16 * 1024;
 
 export const TRANSFER_FILE_EXTENSION = 'wildland';
@@ -35,7 +36,7 @@ function replaceCoordinates(key: string, value: unknown): unknown {
 
 export function encodeTransfer(transfer: Transfer): Result<Uint8Array, 'too_large'> {
   const json = strToU8(JSON.stringify(transfer, replaceCoordinates));
-  if (json.length > MAX_JSON_BYTES) return createFailure('too_large');
+  if (json.length > MAX_TRANSFER_BYTES) return createFailure('too_large');
   const body = deflateSync(json);
   const bytes = new Uint8Array(BODY_OFFSET + body.length);
   bytes.set([...MAGIC_BYTES, FORMAT_VERSION]);
@@ -44,7 +45,7 @@ export function encodeTransfer(transfer: Transfer): Result<Uint8Array, 'too_larg
   return createSuccess(bytes);
 }
 
-/** Returns null as soon as the output exceeds `MAX_JSON_BYTES`. */
+/** Returns null as soon as the output exceeds `MAX_TRANSFER_BYTES`. */
 function inflateJson(body: Uint8Array): string | null {
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
@@ -55,7 +56,7 @@ function inflateJson(body: Uint8Array): string | null {
   for (let offset = 0; offset < body.length; offset += INFLATE_CHUNK_BYTES) {
     const endOffset = offset + INFLATE_CHUNK_BYTES;
     inflater.push(body.subarray(offset, endOffset), endOffset >= body.length);
-    if (byteCount > MAX_JSON_BYTES) return null;
+    if (byteCount > MAX_TRANSFER_BYTES) return null;
   }
   return strFromU8(concatenateBytes(chunks));
 }

@@ -15,6 +15,10 @@ const outboxCollection: Collection<OutboxEntry> = {
   getId: (entry) => entry.change.changeId,
 };
 
+export function sortChanges(entries: OutboxEntry[]): Change[] {
+  return [...entries].sort((a, b) => a.sequence - b.sequence).map((entry) => entry.change);
+}
+
 /** Saved changes that the server has not acknowledged. */
 export class Outbox {
   private lastSequence: number;
@@ -31,9 +35,7 @@ export class Outbox {
 
   /** Oldest first. */
   getChanges(): Change[] {
-    return [...this.entries.getDocuments()]
-      .sort((a, b) => a.sequence - b.sequence)
-      .map((entry) => entry.change);
+    return sortChanges(this.entries.getDocuments());
   }
 
   appendChange(batch: WriteBatch, change: Change): void {

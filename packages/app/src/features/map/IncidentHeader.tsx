@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../ui/Card';
@@ -20,16 +20,13 @@ export function IncidentHeader(): ReactNode {
   return (
     <Card variant="floating" style={styles.card}>
       <Touchable
-        accessibilityHint="Opens the list of incidents"
-        onPress={() => router.navigate('/incidents')}
+        accessibilityHint="Opens the sync details"
+        onPress={() => router.push('/sync')}
         style={styles.title}
       >
-        <Row gap="xs">
-          <Text role="heading" variant="sheetTitle" numberOfLines={1}>
-            {getMapName(incident)}
-          </Text>
-          <Icon icon={ChevronDown} size={20} />
-        </Row>
+        <Text role="heading" variant="sheetTitle" numberOfLines={1}>
+          {getMapName(incident)}
+        </Text>
         <Row gap="xs">
           <Icon icon={icon} color={TONES[tone].foreground} size={16} />
           <Text
@@ -39,6 +36,7 @@ export function IncidentHeader(): ReactNode {
           >
             {label}
           </Text>
+          <Icon icon={ChevronRight} color="textMuted" size={16} />
         </Row>
       </Touchable>
       {incident && <MemberCount incidentId={incident.id} />}

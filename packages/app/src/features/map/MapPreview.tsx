@@ -57,20 +57,26 @@ interface MapPreviewProps {
   /** Must be memoized; undefined while loading. */
   features: DrawableFeature[] | undefined;
   height: number;
+  maxZoom?: number;
   /** The incident whose base map to use; by default, that of the personal map. */
   incidentId?: string | null;
 }
 
 /** A picture of `features` on the base map. */
-export function MapPreview({ features, height, incidentId = null }: MapPreviewProps): ReactNode {
+export function MapPreview({
+  features,
+  height,
+  incidentId = null,
+  maxZoom = MAX_ZOOM,
+}: MapPreviewProps): ReactNode {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const view = useMemo((): MapView | null => {
     const bounds = width > 0 && getCombinedBounds(features ?? []);
     if (!bounds) return null;
-    const camera = fitCameraToBounds(bounds, { width, height, padding: PADDING }, MAX_ZOOM);
+    const camera = fitCameraToBounds(bounds, { width, height, padding: PADDING }, maxZoom);
     return { camera, bounds: getViewportBounds(camera, { width, height, padding: NO_PADDING }) };
-  }, [features, width, height]);
+  }, [features, width, height, maxZoom]);
 
   return (
     <View

@@ -1,6 +1,7 @@
 import type { IconComponent } from '../../ui/Icon';
 import type { ColorName } from '../../ui/themes';
 import { FEATURE_LIST_ACTION, useMeasureAction } from '../editor/useEditorActions';
+import { TRANSFER_ACTION } from '../featureTransfer/transferAction';
 import { useGuideMeAction } from '../guideMe/useGuideMeAction';
 import { useRecordTrackAction } from '../tracks/useRecordTrackAction';
 import { EXPORT_ACTION } from '../export/useOpenExport';
@@ -23,5 +24,6 @@ export function useMoreActions(): MapAction[] {
     FEATURE_LIST_ACTION,
     IMPORT_ACTION,
     EXPORT_ACTION,
+    TRANSFER_ACTION,
   ];
 }

@@ -8,6 +8,7 @@ import { useRouteThemeName } from '../guide/useRouteThemeName';
 import { LocationHost } from '../location/LocationHost';
 import { OfflineMapsHost } from '../offline/OfflineMapsHost';
 import { IncomingFileListener } from '../import/IncomingFileListener';
+import { SyncAlerts } from '../sync/SyncAlerts';
 import { useAutomaticSync } from '../sync/useAutomaticSync';
 
 /** The theme, the navigation stack, and everything that runs whichever screen is open. */
@@ -27,6 +28,7 @@ export function AppShell(): ReactNode {
       <ThemeProvider value={navigationTheme}>
         <FeedbackProvider>
           <Stack screenOptions={{ headerShown: false }} />
+          <SyncAlerts />
           <LocationHost />
           <OfflineMapsHost />
           <IncomingFileListener />

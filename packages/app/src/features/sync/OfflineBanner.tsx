@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '../../ui/Banner';
 import { useMapContent } from '../map/useMapContent';
 import { useIsOffline } from './useIsOffline';
-import { usePendingCount } from './usePendingCount';
-import { formatPendingCount } from './useSyncSummary';
+import { formatPendingCount, usePendingCount } from './usePendingCount';
 
 export function OfflineBanner(): ReactNode {
   const pendingCount = usePendingCount(useMapContent().incidentId);

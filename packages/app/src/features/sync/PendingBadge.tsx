@@ -1,8 +1,7 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { Badge } from '../../ui/Badge';
-import { usePendingCount } from './usePendingCount';
-import { formatPendingCount } from './useSyncSummary';
+import { formatPendingCount, usePendingCount } from './usePendingCount';
 
 export function PendingBadge({ incidentId }: { incidentId: string | null }): ReactNode {
   const pendingCount = usePendingCount(incidentId);

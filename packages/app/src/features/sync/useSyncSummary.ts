@@ -1,21 +1,19 @@
-import { SECOND_MS } from '@wildland/core/time/durations';
 import { formatAge } from '@wildland/core/time/formatDuration';
-import { formatNumber } from '@wildland/core/units/quantities';
+import { formatCount } from '@wildland/core/units/quantities';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useStore } from 'zustand';
-import { syncProgressCollection } from '../../data/sync/syncCollections';
+import { syncEventCollection } from '../../data/sync/syncCollections';
 import { useDocuments } from '../../runtime/useDocuments';
-import { useNowMs } from '../../runtime/useNowMs';
-import { useRuntime } from '../../runtime/useRuntime';
-import { useCapabilities, useSession } from '../../runtime/useSession';
 import type { IconComponent } from '../../ui/Icon';
 import type { Tone } from '../../ui/themes';
-import { usePendingCount } from './usePendingCount';
+import { useReviewItems } from './review/useReviewItems';
+import { formatPendingCount, usePendingCount } from './usePendingCount';
+import { useSyncAgeMs, useSyncCondition, type SyncCondition } from './useSyncCondition';
 
 interface SyncSummary {
   label: string;
@@ -29,25 +27,35 @@ const SAVED_LOCALLY: SyncSummary = {
   tone: 'neutral',
 };
 
-export function formatPendingCount(pendingCount: number): string {
-  return `${formatNumber(pendingCount)} to send`;
-}
+const BLOCKED_SUMMARIES: Partial<Record<SyncCondition, SyncSummary>> = {
+  signed_out: SAVED_LOCALLY,
+  session_expired: { label: 'Sign in again to sync', icon: CircleAlert, tone: 'warning' },
+  paused: { label: 'Sync paused', icon: CirclePause, tone: 'neutral' },
+  storage_error: { label: 'Can’t sync', icon: CircleAlert, tone: 'warning' },
+  server_error: { label: 'Can’t sync', icon: CircleAlert, tone: 'warning' },
+};
 
 /** The sync state of one map, in a few words. */
 export function useSyncSummary(incidentId: string | null): SyncSummary {
-  const { status } = useStore(useRuntime().sync.state);
-  const lastSyncedAt = useDocuments(syncProgressCollection)?.[0]?.syncedAt ?? null;
-  const { account, token } = useSession();
-  const { canSync } = useCapabilities();
+  const condition = useSyncCondition();
+  const ageMs = useSyncAgeMs();
   const pendingCount = usePendingCount(incidentId);
-  const nowMs = useNowMs(30 * SECOND_MS);
+  const eventCount = useDocuments(syncEventCollection)?.length ?? 0;
+  const reviewCount = eventCount + (useReviewItems(incidentId)?.length ?? 0);
 
-  if (!account) return SAVED_LOCALLY;
-  if (token === null) return { label: 'Sign in again to sync', icon: CircleAlert, tone: 'warning' };
-  if (!canSync) return { label: 'Sync paused', icon: CirclePause, tone: 'neutral' };
-  if (pendingCount > 0)
+  const blockedSummary = BLOCKED_SUMMARIES[condition];
+  if (blockedSummary) return blockedSummary;
+  if (pendingCount > 0) {
     return { label: formatPendingCount(pendingCount), icon: CloudUpload, tone: 'warning' };
-  if (status.phase === 'syncing') return { label: 'Syncing', icon: RefreshCw, tone: 'neutral' };
-  if (lastSyncedAt === null) return SAVED_LOCALLY;
-  return { label: `Synced ${formatAge(nowMs - lastSyncedAt)}`, icon: CircleCheck, tone: 'primary' };
+  }
+  if (reviewCount > 0) {
+    const label = formatCount(reviewCount, 'needs review', 'need review');
+    return { label, icon: CircleAlert, tone: 'warning' };
+  }
+  if (condition === 'syncing') return { label: 'Syncing', icon: RefreshCw, tone: 'neutral' };
+  if (ageMs === null) return SAVED_LOCALLY;
+  const label = `Synced ${formatAge(ageMs)}`;
+  return condition === 'offline'
+    ? { label, icon: CloudOff, tone: 'neutral' }
+    : { label, icon: CircleCheck, tone: 'primary' };
 }

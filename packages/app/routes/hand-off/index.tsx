@@ -1,0 +1,1 @@
+export { ChooseFeaturesScreen as default } from '../../src/features/featureTransfer/ChooseFeaturesScreen';

@@ -1,0 +1,1 @@
+export { ReceiveTransferScreen as default } from '../../src/features/featureTransfer/ReceiveTransferScreen';

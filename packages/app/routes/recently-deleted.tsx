@@ -1,0 +1,1 @@
+export { RecentlyDeletedScreen as default } from '../src/features/sync/history/RecentlyDeletedScreen';

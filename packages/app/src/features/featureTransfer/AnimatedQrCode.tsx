@@ -1,0 +1,51 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRuntime } from '../../runtime/useRuntime';
+import { Column } from '../../ui/layout';
+import { QrCode } from '../../ui/QrCode';
+import { Text } from '../../ui/Text';
+
+// Longer than the 300 ms between two scans in a browser, so that no frame is always missed.
+const FRAME_DURATION_MS = 400;
+const MAX_CODE_SIZE = 480;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.55;
+
+/** Shows `frames` in a loop, and keeps the screen on. */
+export function AnimatedQrCode({ frames }: { frames: string[] }): ReactNode {
+  const { clock } = useRuntime();
+  const { height } = useWindowDimensions();
+  const [tickCount, setTickCount] = useState(0);
+  const isAnimated = frames.length > 1;
+  const frameIndex = tickCount % frames.length;
+  const maxSize = Math.min(MAX_CODE_SIZE, height * MAX_WINDOW_HEIGHT_FRACTION);
+
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useEffect(
+    () =>
+      isAnimated ? clock.setTimer(() => setTickCount(tickCount + 1), FRAME_DURATION_MS) : undefined,
+    [clock, isAnimated, tickCount],
+  );
+
+  return (
+    <Column gap="sm">
+      <View>
+        {/* A frame stays mounted after its first turn, so that it is encoded only once. */}
+        {frames.slice(0, tickCount + 1).map((frame, index) => (
+          <View key={frame} style={index !== frameIndex && styles.hidden}>
+            <QrCode text={frame} label="Hand-off code" maxSize={maxSize} />
+          </View>
+        ))}
+      </View>
+      {isAnimated && (
+        <Text variant="readout" color="textMuted" align="center">
+          Part {frameIndex + 1} of {frames.length}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,79 @@
+import type { FeatureFields } from '@wildland/core/model/feature';
+import type { Geometry } from '@wildland/core/model/geometry';
+import { dequal as isEqual } from 'dequal/lite';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../ui/Text';
+import { COLORS_BY_THEME } from '../../../ui/themes';
+import { RADIUS } from '../../../ui/tokens';
+import { useColors, useThemeName } from '../../../ui/useTheme';
+import { MapPreview } from '../../map/MapPreview';
+import type { DrawableFeature } from '../../map/scene/featureScene';
+import { useMapContent } from '../../map/useMapContent';
+
+const MAP_HEIGHT = 220;
+const MAX_ZOOM = 15.5;
+
+// The base map is light in the dark theme too.
+const { primary, ownLocation, onPrimary } = COLORS_BY_THEME.light;
+const COLORS_BY_LETTER = { A: primary, B: ownLocation };
+
+type Letter = keyof typeof COLORS_BY_LETTER;
+
+function buildLetteredFeature(letter: Letter, geometry: Geometry): DrawableFeature {
+  const color = COLORS_BY_LETTER[letter];
+  return { geometry, color, name: letter, symbolCode: null, rotationDeg: 0 };
+}
+
+interface VersionMapProps {
+  first: FeatureFields;
+  second: FeatureFields | undefined;
+}
+
+/** Shows two different geometries as A and B, and otherwise `first` as the map draws it. */
+export function VersionMap({ first, second }: VersionMapProps): ReactNode {
+  const { incidentId } = useMapContent();
+  const { geometry, name, color, symbolCode, rotationDeg } = first;
+  const secondGeometry = second?.geometry ?? geometry;
+  const features = useMemo(
+    () =>
+      isEqual(geometry, secondGeometry)
+        ? [{ geometry, name, color, symbolCode, rotationDeg }]
+        : [buildLetteredFeature('A', geometry), buildLetteredFeature('B', secondGeometry)],
+    [geometry, secondGeometry, name, color, symbolCode, rotationDeg],
+  );
+  return (
+    <MapPreview
+      features={features}
+      height={MAP_HEIGHT}
+      maxZoom={MAX_ZOOM}
+      incidentId={incidentId}
+    />
+  );
+}
+
+/** The legend for one version on `VersionMap`. */
+export function VersionMarker({ letter }: { letter: Letter }): ReactNode {
+  const colors = useColors();
+  const [backgroundColor, color] =
+    useThemeName() === 'nightRed'
+      ? [colors.primary, colors.onPrimary]
+      : [COLORS_BY_LETTER[letter], onPrimary];
+  return (
+    <View style={[styles.marker, { backgroundColor }]}>
+      <Text variant="label" style={{ color }}>
+        {letter}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: {
+    minWidth: 28,
+    minHeight: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
+});

@@ -1,0 +1,64 @@
+import type { Conflict, Feature } from '@wildland/core/model/feature';
+import { getFeatureTitle } from '@wildland/core/model/featureNames';
+import { hasSameContent } from '@wildland/core/sync/featureContent';
+import type { ReactNode } from 'react';
+import type { ConflictChoice } from '../../../data/sync/ReviewRepository';
+import { useRuntime } from '../../../runtime/useRuntime';
+import { Button } from '../../../ui/Button';
+import { joinDetails } from '../../../ui/joinDetails';
+import { Row } from '../../../ui/layout';
+import { Screen } from '../../../ui/Screen';
+import { useFormatTime } from '../../editor/useFeature';
+import { useMapContent } from '../../map/useMapContent';
+import { VersionComparison, type Version } from '../comparison/VersionComparison';
+import { ReadOnlyNotice } from '../ReadOnlyNotice';
+import { useGetAuthorName } from '../useGetAuthorName';
+import { useSaveAndClose } from './useSaveAndClose';
+
+interface ConflictReviewProps {
+  feature: Feature;
+  conflict: Conflict;
+}
+
+export function ConflictReview({ feature, conflict }: ConflictReviewProps): ReactNode {
+  const { reviews } = useRuntime();
+  const { readOnlyReason } = useMapContent();
+  const getAuthorName = useGetAuthorName();
+  const formatTime = useFormatTime();
+  const saveAndClose = useSaveAndClose();
+
+  const versions = [conflict.winner, conflict.loser].map((edit): Version => {
+    const fields = { ...feature, ...edit.fields };
+    const detail = joinDetails(
+      formatTime(edit.updatedAt),
+      hasSameContent(fields, feature) && 'Current',
+    );
+    return { title: getAuthorName(edit.authorId), detail, fields };
+  });
+
+  function keepVersion(choice: ConflictChoice): void {
+    saveAndClose('Conflict resolved', () => reviews.resolveConflict(feature, conflict, choice));
+  }
+
+  const buttons = (
+    <>
+      <Row gap="sm">
+        <Button label="Keep A" grow onPress={() => keepVersion('winner')} />
+        <Button label="Keep B" grow onPress={() => keepVersion('loser')} />
+      </Row>
+      {versions.every(({ fields }) => !fields.deleted) && (
+        <Button label="Keep both" variant="secondary" onPress={() => keepVersion('both')} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={getFeatureTitle(feature)}
+      subtitle="Changed twice at the same time"
+      footer={readOnlyReason ? <ReadOnlyNotice reason={readOnlyReason} /> : buttons}
+    >
+      <VersionComparison versions={versions} />
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import { getMemberName } from '@wildland/core/model/member';
+import { useSession } from '../../runtime/useSession';
+import { useMembers } from '../incidents/useIncidents';
+import { useMapContent } from '../map/useMapContent';
+
+export const UNKNOWN_AUTHOR_NAME = 'Former member';
+
+/** Returns a function that names the author of a change to the open map. */
+export function useGetAuthorName(): (authorId: string | null) => string {
+  const { account } = useSession();
+  const members = useMembers(useMapContent().incidentId);
+  return (authorId) => {
+    if (authorId === account?.userId) return 'You';
+    const member = members.find(({ userId }) => userId === authorId);
+    return member ? getMemberName(member) : UNKNOWN_AUTHOR_NAME;
+  };
+}
