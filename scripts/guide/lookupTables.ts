@@ -67,7 +67,7 @@ function formatPeriod(startHour: number): string {
 
 function buildCorrectionTables(page: string, name: 'B' | 'C' | 'D', months: string): GuideBlock[] {
   const periods = CORRECTION_PERIOD_START_HOURS.map(formatPeriod).map((period, index) =>
-    name === 'D' && index === 0 ? `${period} (+ night)` : period,
+    name === 'D' && index === 0 ? `${period}\n(+ night)` : period,
   );
   const buildTable = (rows: CorrectionRow[]): GuideBlock => ({
     type: 'table',

@@ -66,5 +66,9 @@ test('guide at the largest font step', async ({ openDevice }) => {
   await pressControl(page, 'Close');
   await pressControl(page, 'Back');
   await captureSection(page, 'Engine Typing', 'guide-table-scrolling');
+  await openFirstResult(page, 'p 46', 'Fine Fuel');
+  await page.getByText('1400-1559').first().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'guide-table-scrolled');
+  await pressControl(page, 'Back');
   await captureSection(page, 'Fire Behavior Observations', 'guide-table-stacked');
 });

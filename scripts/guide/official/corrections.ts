@@ -3,6 +3,7 @@ import {
   convertColumnsToTable,
   convertFormToFields,
   groupColumns,
+  joinCellLines,
   omitHeaderRow,
   replaceWithLookupTables,
   splitSideBySideHalves,
@@ -25,6 +26,10 @@ const TABLES: Correction[] = [
   ['6', 'Flame Height', 18, convertColumnsToTable(6)],
   ['41', 'Thunderstorm', 1, omitHeaderRow],
   ['42', 'Upslope', 1, omitHeaderRow],
+  ['41', 'Thunderstorm', 1, joinCellLines()],
+  ['42', 'Upslope', 1, joinCellLines()],
+  ['43', 'Terms', 1, joinCellLines()],
+  ['49', 'RH', 1, joinCellLines(/(?<=h)\n/g)],
   // Pages 45 to 48 are printed sideways, and each tags its table after the notes below it.
   ['45', 'Image describing', REST_OF_PAGE, moveLastToFront],
   ['46', 'B =', REST_OF_PAGE, moveLastToFront],

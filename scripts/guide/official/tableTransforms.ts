@@ -62,6 +62,16 @@ export function groupColumns(firstGroupSize: number): Transform {
   });
 }
 
+/** Replaces the line breaks that `pattern` matches, which only fit a value to a narrow column. */
+export function joinCellLines(pattern = /\n/g): Transform {
+  const joinLines = (runs: TextRun[]): TextRun[] =>
+    runs.map((run) => ({ ...run, text: run.text.replace(pattern, ' ') }));
+  return transformTable((table) => ({
+    ...table,
+    rows: table.rows.map((cells) => cells.map(joinLines)),
+  }));
+}
+
 /** For one long table that is printed as two halves side by side. */
 export const splitSideBySideHalves = transformTable((table) => {
   const halfWidth = (table.rows[0] ?? []).length / 2;

@@ -6,7 +6,7 @@ import { extractTerms } from './terms';
 const INDEX_OPTIONS: Options = {
   fields: ['title', 'keywords', 'headings', 'body'],
   tokenize: extractTerms,
-  searchOptions: { boost: { keywords: 2, headings: 2 } },
+  searchOptions: { boost: { keywords: 0.5, headings: 2 } },
 };
 
 /** A document's id is its index in `sections`. `keywords` is keyed by section id. */

@@ -22,6 +22,14 @@ test('scrolls a table of numbers that is too wide', () => {
   expect(computeTableLayout(NUMBER_TABLE, 288, 24).type).toBe('scrolling');
 });
 
+test('shows a whole number of scrolling columns', () => {
+  const layout = computeTableLayout(NUMBER_TABLE, 288, 24);
+
+  assert(layout.type === 'scrolling');
+  const [firstWidth, columnWidth] = layout.columnWidths;
+  expect((288 - firstWidth) / columnWidth).toBeCloseTo(2);
+});
+
 test('stacks a table of sentences that is too wide', () => {
   expect(computeTableLayout(PROSE_TABLE, 288, 24).type).toBe('stacked');
 });

@@ -9,7 +9,6 @@ const MAX_UNBROKEN_LENGTH = 7;
 const MAX_VALUE_LENGTH = 12;
 const MIN_PROSE_LENGTH = 40;
 const MIN_PROSE_WIDTH_EM = 8.5;
-const MAX_FROZEN_WIDTH_RATIO = 0.6;
 
 /** A `scrolling` grid keeps its first column in view. `stacked` shows each row as a card. */
 export type TableLayout =
@@ -28,7 +27,7 @@ function estimateLongestWordEm(text: string): number {
   return Math.max(...words.map(estimateWidthEm));
 }
 
-function sumValues(values: number[]): number {
+export function sumValues(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
@@ -39,6 +38,20 @@ function listColumnTexts({ rows }: TableBlock, columnIndex: number): string[] {
 /** Whether the column holds only short values, which read best centered. */
 export function isValueColumn(table: TableBlock, columnIndex: number): boolean {
   return listColumnTexts(table, columnIndex).every((text) => text.length <= MAX_VALUE_LENGTH);
+}
+
+/** Only whole columns are in view, because a clipped "1,200" would read as "200". */
+function computeScrollingLayout(
+  [firstWidth = 0, ...otherWidths]: number[],
+  availableWidth: number,
+): TableLayout {
+  const viewportWidth = availableWidth - firstWidth;
+  const visibleCount = Math.floor(viewportWidth / Math.max(...otherWidths));
+  if (visibleCount < 1) return { type: 'stacked' };
+  return {
+    type: 'scrolling',
+    columnWidths: [firstWidth, ...otherWidths.map(() => viewportWidth / visibleCount)],
+  };
 }
 
 /** `fontSize` is the size on screen, after the system's font scale. */
@@ -72,7 +85,6 @@ export function computeTableLayout(
       columnWidths: columns.map(({ minWidth, growth }) => minWidth + growth * widthPerGrowth),
     };
   }
-  const canFreezeFirstColumn = (minWidths[0] ?? 0) <= availableWidth * MAX_FROZEN_WIDTH_RATIO;
-  if (!canFreezeFirstColumn || columns.some(({ isProse }) => isProse)) return { type: 'stacked' };
-  return { type: 'scrolling', columnWidths: minWidths };
+  if (columns.some(({ isProse }) => isProse)) return { type: 'stacked' };
+  return computeScrollingLayout(minWidths, availableWidth);
 }

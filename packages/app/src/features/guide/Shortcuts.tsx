@@ -60,8 +60,8 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'space-between',
     gap: SPACING.xs,
-    padding: SPACING.md,
-    paddingRight: 0,
+    paddingVertical: SPACING.md,
+    paddingLeft: '3%',
     borderRadius: RADIUS.card,
   },
 });

@@ -2,7 +2,6 @@ import type { FigureBlock } from '@wildland/core/guide/model';
 import type { ReactNode } from 'react';
 import { Image, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
-import { FONT_FAMILIES } from '../../../ui/tokens';
 import { useColors } from '../../../ui/useTheme';
 
 export function FigureImage({ figure, width }: { figure: FigureBlock; width: number }): ReactNode {
@@ -20,7 +19,7 @@ export function FigureImage({ figure, width }: { figure: FigureBlock; width: num
           style={size}
         />
       ) : (
-        <SvgXml xml={image.xml} color={color} fontFamily={FONT_FAMILIES.medium} {...size} />
+        <SvgXml xml={image.xml} color={color} {...size} />
       )}
     </View>
   );

@@ -7,6 +7,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { Button } from '../../../ui/Button';
 import { Column, Row } from '../../../ui/layout';
 import { ModalSheet } from '../../../ui/ModalSheet';
+import { SPACING } from '../../../ui/tokens';
 import { FigureImage } from './FigureImage';
 
 const MIN_ZOOM = 1;
@@ -21,10 +22,13 @@ interface FigureViewerProps {
 export function FigureViewer({ figure, onClose }: FigureViewerProps): ReactNode {
   const viewRef = useRef<ReactNativeZoomableView>(null);
   const [zoom, setZoom] = useState(MIN_ZOOM);
-  const [width, setWidth] = useState(0);
+  const [viewSize, setViewSize] = useState({ width: 0, height: 0 });
+  const width = Math.min(viewSize.width, viewSize.height * figure.aspectRatio);
 
   function changeZoom(difference: number): void {
     const newZoom = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom + difference));
+    // `zoomTo` keeps the pan offset, which can leave a smaller figure partly out of view.
+    if (difference < 0) viewRef.current?.moveTo(viewSize.width / 2, viewSize.height / 2);
     viewRef.current?.zoomTo(newZoom);
     setZoom(newZoom);
   }
@@ -36,7 +40,7 @@ export function FigureViewer({ figure, onClose }: FigureViewerProps): ReactNode 
       isScrollable={false}
       onClose={onClose}
       footer={
-        <Row gap="sm">
+        <Row gap="sm" style={{ marginTop: SPACING.sm }}>
           <Button
             label="Zoom out"
             icon={ZoomOut}
@@ -56,12 +60,7 @@ export function FigureViewer({ figure, onClose }: FigureViewerProps): ReactNode 
         </Row>
       }
     >
-      <Column
-        grow
-        onLayout={({ nativeEvent: { layout } }) =>
-          setWidth(Math.min(layout.width, layout.height * figure.aspectRatio))
-        }
-      >
+      <Column grow onLayout={({ nativeEvent: { layout } }) => setViewSize(layout)}>
         <ReactNativeZoomableView
           ref={viewRef}
           minZoom={MIN_ZOOM}

@@ -2,6 +2,7 @@ import { ReactNativeZoomableView } from '@openspacelabs/react-native-zoomable-vi
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking, ScrollView } from 'react-native';
 import { pressControl, renderApp } from '../../../testing/renderApp';
+import { FONT_FAMILIES } from '../../../ui/tokens';
 import { SectionBlocks } from './SectionBlocks';
 
 const BLOCK_HEIGHT = 100;
@@ -138,6 +139,14 @@ test('a figure zooms without a pinch', async () => {
   await pressControl('Zoom in');
 
   expect(zoomTo).toHaveBeenCalledWith(2);
+});
+
+test('a drawing passes a bundled font to the native view', async () => {
+  await renderApp({ url: '/guide/hazmat-classification' });
+
+  const fonts = screen.UNSAFE_getAllByType('RNSVGGroup').map(({ props }) => props.font);
+
+  expect(fonts).toContainEqual({ fontFamily: FONT_FAMILIES.medium, textAnchor: 'middle' });
 });
 
 test('an unknown section shows the not-found screen', async () => {

@@ -31,6 +31,8 @@ function ScrollingGrid(props: TableGridProps): ReactNode {
         <Animated.ScrollView
           horizontal
           bounces={false}
+          snapToInterval={props.columnWidths[1]}
+          decelerationRate="fast"
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={1}
           onScroll={handleScroll}

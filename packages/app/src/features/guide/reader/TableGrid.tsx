@@ -1,6 +1,6 @@
-import { describeRow, listColumnGroups } from '@wildland/core/guide/blockText';
+import { describeRow, listColumnGroups, type ColumnGroup } from '@wildland/core/guide/blockText';
 import type { TableBlock, TextRun } from '@wildland/core/guide/model';
-import { CELL_PADDING, isValueColumn } from '@wildland/core/guide/tableLayout';
+import { CELL_PADDING, isValueColumn, sumValues } from '@wildland/core/guide/tableLayout';
 import type { ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 import { createStyles } from '../../../ui/useTheme';
@@ -50,27 +50,30 @@ export function TableGrid({ table, columnWidths, scrollX }: TableGridProps): Rea
     );
   }
 
+  /** A group's title stays beside the first column while any of its columns is in view. */
+  function renderGroup({ title, startIndex, columnCount }: ColumnGroup, index: number): ReactNode {
+    const left = sumValues(columnWidths.slice(1, startIndex));
+    const width = sumValues(columnWidths.slice(startIndex, startIndex + columnCount));
+    const translateX = scrollX?.interpolate({
+      inputRange: [left, left + 1],
+      outputRange: [0, 1],
+      extrapolateLeft: 'clamp',
+    });
+    return (
+      <View key={title} style={[styles.group, { width }, index > 0 && styles.groupStart]}>
+        <Animated.View style={translateX && { transform: [{ translateX }] }}>
+          <ReaderText variant="columnHeader">{title}</ReaderText>
+        </Animated.View>
+      </View>
+    );
+  }
+
   return (
     <View>
       {groups.length > 0 && (
         <View style={[styles.row, styles.header]}>
           <Animated.View style={[firstColumnStyle, styles.header]} />
-          {groups.map(({ title, startIndex, columnCount }, index) => {
-            const width = columnWidths
-              .slice(startIndex, startIndex + columnCount)
-              .reduce((sum, columnWidth) => sum + columnWidth);
-            // A single group titles every column, so its title stays in view too.
-            const isOnlyGroup = groups.length === 1;
-            return (
-              <View key={title} style={[styles.group, { width }, index > 0 && styles.groupStart]}>
-                <Animated.View style={isOnlyGroup && [styles.onlyGroupTitle, frozenStyle]}>
-                  <ReaderText variant="columnHeader" align="center">
-                    {title}
-                  </ReaderText>
-                </Animated.View>
-              </View>
-            );
-          })}
+          {groups.map(renderGroup)}
         </View>
       )}
       {table.columns.some(({ title }) => title !== '') && (
@@ -107,7 +110,6 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  group: { paddingHorizontal: 2, paddingTop: CELL_PADDING },
+  group: { paddingLeft: CELL_PADDING, paddingTop: CELL_PADDING, overflow: 'hidden' },
   groupStart: { borderLeftWidth: 1, borderColor: colors.border },
-  onlyGroupTitle: { alignSelf: 'flex-start', paddingLeft: CELL_PADDING },
 }));
