@@ -1,3 +1,4 @@
+import { sumValues } from '../sumValues';
 import { getRunsText } from './blockText';
 import type { TableBlock } from './model';
 
@@ -25,10 +26,6 @@ function estimateWidthEm(text: string): number {
 function estimateLongestWordEm(text: string): number {
   const words = text.length <= MAX_UNBROKEN_LENGTH ? [text] : text.split(/\s/);
   return Math.max(...words.map(estimateWidthEm));
-}
-
-export function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 function listColumnTexts({ rows }: TableBlock, columnIndex: number): string[] {

@@ -1,13 +1,17 @@
 import { ReactNativeZoomableView } from '@openspacelabs/react-native-zoomable-view';
 import type { FigureBlock } from '@wildland/core/guide/model';
 import { formatPage } from '@wildland/core/guide/pages';
+import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useRef, useState, type ReactNode } from 'react';
-import { Button } from '../../../ui/Button';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../../ui/IconButton';
 import { Column, Row } from '../../../ui/layout';
-import { ModalSheet } from '../../../ui/ModalSheet';
+import { Overlay } from '../../../ui/Overlay';
+import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
+import { useColors } from '../../../ui/useTheme';
 import { FigureImage } from './FigureImage';
 
 const MIN_ZOOM = 1;
@@ -20,6 +24,8 @@ interface FigureViewerProps {
 
 /** Zooms by pinch, by double tap and, for gloved hands, by buttons. */
 export function FigureViewer({ figure, onClose }: FigureViewerProps): ReactNode {
+  const { background } = useColors();
+  const insets = useSafeAreaInsets();
   const viewRef = useRef<ReactNativeZoomableView>(null);
   const [zoom, setZoom] = useState(MIN_ZOOM);
   const [viewSize, setViewSize] = useState({ width: 0, height: 0 });
@@ -34,47 +40,56 @@ export function FigureViewer({ figure, onClose }: FigureViewerProps): ReactNode 
   }
 
   return (
-    <ModalSheet
-      title={formatPage(figure.page)}
-      subtitle={`${Math.round(zoom * 100)}% · Drag to move`}
-      isScrollable={false}
-      onClose={onClose}
-      footer={
-        <Row gap="sm" style={{ marginTop: SPACING.sm }}>
-          <Button
+    <Overlay onClose={onClose}>
+      <Column
+        grow
+        style={{
+          backgroundColor: background,
+          paddingTop: insets.top,
+          paddingRight: insets.right,
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+        }}
+      >
+        <Column grow onLayout={({ nativeEvent: { layout } }) => setViewSize(layout)}>
+          <ReactNativeZoomableView
+            ref={viewRef}
+            minZoom={MIN_ZOOM}
+            maxZoom={MAX_ZOOM}
+            zoomStep={1}
+            contentWidth={width}
+            contentHeight={width / figure.aspectRatio}
+            visualTouchFeedbackEnabled={false}
+            onZoomEnd={(_event, _gesture, { zoomLevel }) => setZoom(zoomLevel)}
+            onDoubleTapAfter={(_event, { zoomLevel }) => setZoom(zoomLevel)}
+          >
+            <FigureImage figure={figure} width={width} />
+          </ReactNativeZoomableView>
+        </Column>
+        <Row gap="sm" style={{ paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md }}>
+          <IconButton label="Close" icon={X} variant="square" onPress={onClose} />
+          <Column grow align="center">
+            <Text variant="sectionLabel" color="textMuted">
+              {formatPage(figure.page)}
+            </Text>
+            <Text variant="statValue">{Math.round(zoom * 100)}%</Text>
+          </Column>
+          <IconButton
             label="Zoom out"
             icon={ZoomOut}
-            variant="secondary"
-            grow
+            variant="square"
             disabled={zoom <= MIN_ZOOM}
             onPress={() => changeZoom(-1)}
           />
-          <Button
+          <IconButton
             label="Zoom in"
             icon={ZoomIn}
-            variant="secondary"
-            grow
+            variant="square"
             disabled={zoom >= MAX_ZOOM}
             onPress={() => changeZoom(1)}
           />
         </Row>
-      }
-    >
-      <Column grow onLayout={({ nativeEvent: { layout } }) => setViewSize(layout)}>
-        <ReactNativeZoomableView
-          ref={viewRef}
-          minZoom={MIN_ZOOM}
-          maxZoom={MAX_ZOOM}
-          zoomStep={1}
-          contentWidth={width}
-          contentHeight={width / figure.aspectRatio}
-          visualTouchFeedbackEnabled={false}
-          onZoomEnd={(_event, _gesture, { zoomLevel }) => setZoom(zoomLevel)}
-          onDoubleTapAfter={(_event, { zoomLevel }) => setZoom(zoomLevel)}
-        >
-          <FigureImage figure={figure} width={width} />
-        </ReactNativeZoomableView>
       </Column>
-    </ModalSheet>
+    </Overlay>
   );
 }

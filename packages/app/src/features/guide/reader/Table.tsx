@@ -8,6 +8,7 @@ import { Icon } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
+import { useThemeName } from '../../../ui/useTheme';
 import { useReader } from './ReaderContext';
 import { StackedTable } from './StackedTable';
 import { TableGrid, type TableGridProps } from './TableGrid';
@@ -15,6 +16,7 @@ import { TableGrid, type TableGridProps } from './TableGrid';
 const CARD_BORDER_WIDTH = 1;
 
 function ScrollingGrid(props: TableGridProps): ReactNode {
+  const isNightRed = useThemeName() === 'nightRed';
   const [scrollX] = useState(() => new Animated.Value(0));
   const handleScroll = Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
     useNativeDriver: Platform.OS !== 'web',
@@ -33,7 +35,7 @@ function ScrollingGrid(props: TableGridProps): ReactNode {
           bounces={false}
           snapToInterval={props.columnWidths[1]}
           decelerationRate="fast"
-          showsHorizontalScrollIndicator={false}
+          showsHorizontalScrollIndicator={!isNightRed}
           scrollEventThrottle={1}
           onScroll={handleScroll}
         >

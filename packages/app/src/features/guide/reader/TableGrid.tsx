@@ -1,6 +1,7 @@
 import { describeRow, listColumnGroups, type ColumnGroup } from '@wildland/core/guide/blockText';
 import type { TableBlock, TextRun } from '@wildland/core/guide/model';
-import { CELL_PADDING, isValueColumn, sumValues } from '@wildland/core/guide/tableLayout';
+import { CELL_PADDING, isValueColumn } from '@wildland/core/guide/tableLayout';
+import { sumValues } from '@wildland/core/sumValues';
 import type { ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 import { createStyles } from '../../../ui/useTheme';
