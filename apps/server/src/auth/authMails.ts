@@ -12,8 +12,8 @@ const FOOTER =
 export function buildSignInMail(link: MagicLink, desktopAppUrl: string): Mail {
   const { email, code, linkToken } = link;
   // Browsers do not send a fragment, so the token reaches no access log.
-  const desktopUrl = new URL(`/sign-in-link#${linkToken}`, desktopAppUrl).href;
-  const phoneUrl = buildPhoneLink(`/sign-in-link?token=${linkToken}`);
+  const desktopUrl = new URL(`/sign-in/link#${linkToken}`, desktopAppUrl).href;
+  const phoneUrl = buildPhoneLink(`/sign-in/link?token=${linkToken}`);
 
   return {
     to: email,

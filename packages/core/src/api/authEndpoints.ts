@@ -32,13 +32,17 @@ export const passwordSignInEndpoint = defineEndpoint({
   errorStatuses: { invalid_credentials: 401, rate_limited: 429 },
 });
 
+const mailRequestSchema = v.object({
+  email: emailSchema,
+  /** Selects the wording of the mail. The one for `password` has a code and no link. */
+  purpose: v.optional(v.picklist(['sign-in', 'password'])),
+});
+
+export type MailRequest = v.InferOutput<typeof mailRequestSchema>;
+
 export const requestMagicLinkEndpoint = defineEndpoint({
   path: '/auth/magic-link/request',
-  requestSchema: v.object({
-    email: emailSchema,
-    /** Selects the wording of the mail. The one for `password` has a code and no link. */
-    purpose: v.optional(v.picklist(['sign-in', 'password'])),
-  }),
+  requestSchema: mailRequestSchema,
   responseSchema: emptyBodySchema,
   errorStatuses: { rate_limited: 429, mail_failed: 503 },
 });

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { buildPhoneLink } from '../api/appLinks';
 
 /** Digits and uppercase letters without the look-alikes 0, O, 1, I and L. */
 export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -18,4 +19,21 @@ export const inviteCodeSchema = v.pipe(
 /** Splits a code into two groups of four, for reading aloud. */
 export function formatInviteCode(inviteCode: string): string {
   return `${inviteCode.slice(0, 4)} ${inviteCode.slice(4)}`;
+}
+
+export function buildInviteLinks(
+  inviteCode: string,
+  desktopAppUrl: string,
+): { phoneUrl: string; desktopUrl: string } {
+  return {
+    phoneUrl: buildPhoneLink(`/join?code=${inviteCode}`),
+    // Browsers do not send a fragment, so the code reaches no access log.
+    desktopUrl: `${desktopAppUrl}/join#${inviteCode}`,
+  };
+}
+
+/** The code in either link of `buildInviteLinks`; null for any other text. */
+export function parseInviteLink(text: string): string | null {
+  const result = v.safeParse(inviteCodeSchema, /\/join(?:\?code=|#)(\w+)$/.exec(text)?.[1]);
+  return result.success ? result.output : null;
 }

@@ -35,3 +35,26 @@ export type RemovalReason = Removal['reason'];
 export function getMemberName(member: Pick<Member, 'displayName' | 'callsign'>): string {
   return member.callsign ?? member.displayName;
 }
+
+/** The display name of a member whom `getMemberName` shows by callsign. */
+export function getSecondaryName({ displayName, callsign }: Member): string | undefined {
+  return callsign === null ? undefined : displayName;
+}
+
+/** The first letters of the first and last words, or the first two letters of a single word. */
+export function getInitials(name: string): string {
+  const [firstWord = [], ...otherWords] =
+    name.match(/[^\s._-]+/g)?.map((word) => Array.from(word)) ?? [];
+  return [firstWord[0], otherWords.at(-1)?.[0] ?? firstWord[1]].join('').toUpperCase();
+}
+
+/** The owner first, then by name. */
+export function sortMembers<Item extends Pick<Member, 'role' | 'displayName' | 'callsign'>>(
+  members: readonly Item[],
+): Item[] {
+  return [...members].sort(
+    (a, b) =>
+      Number(b.role === 'owner') - Number(a.role === 'owner') ||
+      getMemberName(a).localeCompare(getMemberName(b)),
+  );
+}

@@ -1,8 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { EditIncidentScreen } from '../../../src/features/incidents/EditIncidentScreen';
+import { IncidentLoader } from '../../../src/features/incidents/IncidentLoader';
 
 export default function EditIncidentRoute(): ReactNode {
-  const { incidentId } = useLocalSearchParams<{ incidentId: string }>();
-  return <EditIncidentScreen incidentId={incidentId} />;
+  return (
+    <IncidentLoader>{(incident) => <EditIncidentScreen incident={incident} />}</IncidentLoader>
+  );
 }

@@ -2,57 +2,89 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import {
   credentialsSchema,
   passwordSignInEndpoint,
+  requestMagicLinkEndpoint,
   type Credentials,
 } from '@wildland/core/api/authEndpoints';
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
+import { emailSchema } from '@wildland/core/model/credentials';
+import { createSuccess } from '@wildland/core/result';
+import { router } from 'expo-router';
 import Flame from 'lucide-react-native/icons/flame';
-import { useState, type ReactNode } from 'react';
+import Mail from 'lucide-react-native/icons/mail';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import * as v from 'valibot';
 import { useRuntime } from '../../runtime/useRuntime';
 import { useSession } from '../../runtime/useSession';
 import { Button } from '../../ui/Button';
-import { COMMON_ERROR_MESSAGES } from '../../ui/feedback/errorMessages';
-import { useFeedback } from '../../ui/feedback/useFeedback';
+import { ErrorNotice } from '../../ui/ErrorNotice';
+import { useRequest } from '../../ui/feedback/useRequest';
 import { FormTextField } from '../../ui/FormTextField';
-import { IconButton } from '../../ui/IconButton';
 import { Introduction } from '../../ui/Introduction';
-import { navigateBack } from '../../ui/navigation';
-import { Notice } from '../../ui/Notice';
+import { Column, Row } from '../../ui/layout';
+import { Divider } from '../../ui/ListGroup';
 import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { PasswordField } from './credentialFields';
+import { MAIL_ERROR_MESSAGES } from './ResendCodeButton';
+import { DEVICE_NAME, SIGN_IN_ERROR_MESSAGES, useCompleteSignIn } from './useCompleteSignIn';
 
 const ERROR_MESSAGES = {
-  ...COMMON_ERROR_MESSAGES,
+  ...SIGN_IN_ERROR_MESSAGES,
   invalid_credentials: 'That email and password don’t match. Check both and try again.',
-  different_account: 'The maps on this device belong to another account. Sign in with that one.',
 };
 
+const PATHS_BY_PURPOSE = { 'sign-in': '/sign-in/code', password: '/sign-in/reset' } as const;
+
+function LabeledDivider({ label }: { label: string }): ReactNode {
+  const line = (
+    <Column grow>
+      <Divider />
+    </Column>
+  );
+  return (
+    <Row gap="md">
+      {line}
+      <Text variant="secondary" color="textMuted">
+        {label}
+      </Text>
+      {line}
+    </Row>
+  );
+}
+
 export function SignInScreen(): ReactNode {
-  const { api, session } = useRuntime();
+  const { api } = useRuntime();
   const { account } = useSession();
-  const { showSaveError } = useFeedback();
-  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
-  const { control, formState, handleSubmit, setError, setFocus } = useForm({
+  const completeSignIn = useCompleteSignIn();
+  const { control, getValues, handleSubmit, trigger } = useForm({
     resolver: valibotResolver(credentialsSchema),
     defaultValues: { email: account?.email ?? '', password: '' },
   });
 
-  async function signIn(credentials: Credentials): Promise<void> {
-    const response = await api.callEndpoint(passwordSignInEndpoint, credentials);
-    const result = response.ok ? await session.startSession(response.value) : response;
-    if (result.ok) navigateBack();
-    else setError('root', { message: ERROR_MESSAGES[result.error] });
-  }
-  const submitForm = (): void => void handleSubmit(signIn)().catch(showSaveError);
+  const mailRequest = useRequest(async (purpose: keyof typeof PATHS_BY_PURPOSE) => {
+    if (!(await trigger('email', { shouldFocus: true }))) return createSuccess(null);
+    const email = v.parse(emailSchema, getValues('email'));
+    const result = await api.callEndpoint(requestMagicLinkEndpoint, { email, purpose });
+    if (result.ok) router.push({ pathname: PATHS_BY_PURPOSE[purpose], params: { email } });
+    return result;
+  }, MAIL_ERROR_MESSAGES);
+  const requestCode = (): void => mailRequest.sendRequest('sign-in');
+
+  const passwordRequest = useRequest(async (credentials: Credentials) => {
+    const body = { ...credentials, deviceName: DEVICE_NAME };
+    return completeSignIn(await api.callEndpoint(passwordSignInEndpoint, body));
+  }, ERROR_MESSAGES);
+  const submitPassword = (): void => void handleSubmit(passwordRequest.sendRequest)();
 
   return (
-    <Screen
-      title="Sign in"
-      footer={<Button label="Sign in" isLoading={formState.isSubmitting} onPress={submitForm} />}
-    >
+    <Screen title="Sign in">
       <Introduction
         icon={Flame}
-        message="Share incident maps with your crew, and keep them on all your devices."
+        message={
+          account
+            ? 'Sign in again to resume sync and sharing. Your maps and unsent edits are safe.'
+            : 'Share maps with your crew. New here? The emailed code creates your account.'
+        }
       />
       <FormTextField
         control={control}
@@ -62,32 +94,34 @@ export function SignInScreen(): ReactNode {
         autoComplete="username"
         autoCapitalize="none"
         autoCorrect={false}
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('password')}
+        enterKeyHint="send"
+        onSubmitEditing={requestCode}
       />
-      <FormTextField
-        control={control}
-        name="password"
-        label="Password"
-        autoComplete="current-password"
-        autoCapitalize="none"
-        autoCorrect={false}
-        secureTextEntry={!isPasswordVisible}
-        enterKeyHint="go"
-        onSubmitEditing={submitForm}
-        trailing={
-          <IconButton
-            label={isPasswordVisible ? 'Hide password' : 'Show password'}
-            icon={isPasswordVisible ? EyeOff : Eye}
-            variant="plain"
-            color="textMuted"
-            onPress={() => setIsPasswordVisible(!isPasswordVisible)}
-          />
-        }
+      <ErrorNotice message={mailRequest.errorMessage} />
+      <Button
+        label="Email me a code"
+        icon={Mail}
+        isLoading={mailRequest.pendingInput === 'sign-in'}
+        onPress={requestCode}
       />
-      {formState.errors.root?.message && (
-        <Notice tone="danger" message={formState.errors.root.message} />
-      )}
+      <LabeledDivider label="or" />
+      <PasswordField control={control} name="password" onSubmitEditing={submitPassword} />
+      <ErrorNotice message={passwordRequest.errorMessage} />
+      <Row gap="sm" wrap>
+        <Button
+          label="Forgot password"
+          variant="link"
+          isLoading={mailRequest.pendingInput === 'password'}
+          onPress={() => mailRequest.sendRequest('password')}
+        />
+        <Button
+          label="Sign in"
+          variant="secondary"
+          grow
+          isLoading={passwordRequest.isPending}
+          onPress={submitPassword}
+        />
+      </Row>
     </Screen>
   );
 }

@@ -5,9 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useRuntime } from '../../runtime/useRuntime';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
-import { NotFoundScreen } from '../shell/NotFoundScreen';
 import { IncidentForm } from './IncidentForm';
-import { useIncident } from './useIncidents';
 
 const TITLE = 'Edit incident';
 
@@ -28,10 +26,7 @@ function EditIncidentForm({ incident }: { incident: Incident }): ReactNode {
   );
 }
 
-export function EditIncidentScreen({ incidentId }: { incidentId: string }): ReactNode {
-  const incident = useIncident(incidentId);
-  if (incident === undefined) return null;
-  if (incident === null) return <NotFoundScreen />;
+export function EditIncidentScreen({ incident }: { incident: Incident }): ReactNode {
   if (canManageIncident(incident.role)) return <EditIncidentForm incident={incident} />;
   return (
     <Screen title={TITLE}>

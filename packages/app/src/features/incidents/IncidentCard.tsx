@@ -1,4 +1,3 @@
-import { canManageIncident } from '@wildland/core/access/roles';
 import { getFireAreaM2 } from '@wildland/core/model/fireArea';
 import type { Incident } from '@wildland/core/model/incident';
 import { formatInviteCode } from '@wildland/core/model/inviteCode';
@@ -6,17 +5,14 @@ import { MINUTE_MS } from '@wildland/core/time/durations';
 import { formatQuantity, getAreaQuantity } from '@wildland/core/units/quantities';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
-import { router } from 'expo-router';
 import Flame from 'lucide-react-native/icons/flame';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNowMs } from '../../runtime/useNowMs';
 import { useSetting } from '../../runtime/useSetting';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
-import { IconButton } from '../../ui/IconButton';
 import { joinDetails } from '../../ui/joinDetails';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -26,6 +22,7 @@ import { MapPreview } from '../map/MapPreview';
 import { useFeatures } from '../map/useFeatures';
 import { unitSystemSetting } from '../settings/displaySettings';
 import { PendingBadge } from '../sync/PendingBadge';
+import { IncidentOptionsButton } from './IncidentOptionsButton';
 import { formatMemberCount, ROLE_LABELS, STATUS_LABELS } from './incidentText';
 import { useMembers, useOpenMap } from './useIncidents';
 
@@ -69,15 +66,9 @@ export function IncidentCard({ incident }: { incident: Incident }): ReactNode {
           </Row>
         </Column>
       </Touchable>
-      {canManageIncident(incident.role) && (
-        <View style={styles.editButton}>
-          <IconButton
-            label="Edit incident"
-            icon={Pencil}
-            onPress={() => router.push(`/incident/${incident.id}/edit`)}
-          />
-        </View>
-      )}
+      <View style={styles.optionsButton}>
+        <IncidentOptionsButton incidentId={incident.id} variant="round" />
+      </View>
     </Card>
   );
 }
@@ -85,5 +76,5 @@ export function IncidentCard({ incident }: { incident: Incident }): ReactNode {
 const styles = StyleSheet.create({
   details: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   badges: { marginTop: SPACING.xs },
-  editButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
+  optionsButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
 });

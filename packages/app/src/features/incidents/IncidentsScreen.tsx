@@ -1,5 +1,6 @@
 import { formatCount } from '@wildland/core/units/quantities';
 import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
 import Flame from 'lucide-react-native/icons/flame';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Plus from 'lucide-react-native/icons/plus';
@@ -16,6 +17,7 @@ import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
+import { AccountNotice } from '../account/AccountNotice';
 import { useFeatures } from '../map/useFeatures';
 import { IncidentCard } from './IncidentCard';
 import { IncidentRow } from './IncidentRow';
@@ -37,35 +39,47 @@ function PersonalMapRow(): ReactNode {
 
 function IncidentList(): ReactNode {
   const incidents = useIncidents();
-  const leadingIncident = useCurrentIncident() ?? incidents?.[0];
+  const currentIncident = useCurrentIncident();
   if (!incidents) return <LoadingState />;
-  if (!leadingIncident) {
+  if (incidents.length === 0) {
     return <EmptyState icon={Flame} title="No incidents yet — create one or join with a code." />;
   }
+
+  const activeIncidents = incidents.filter(({ status }) => status === 'active');
+  const archivedCount = incidents.length - activeIncidents.length;
+  const leadingIncident = currentIncident ?? activeIncidents[0];
   return (
     <>
-      <IncidentCard key={leadingIncident.id} incident={leadingIncident} />
+      {leadingIncident && <IncidentCard key={leadingIncident.id} incident={leadingIncident} />}
       <ListGroup>
-        {incidents
-          .filter(({ id }) => id !== leadingIncident.id)
+        {activeIncidents
+          .filter(({ id }) => id !== leadingIncident?.id)
           .map((incident) => (
             <IncidentRow key={incident.id} incident={incident} />
           ))}
         <PersonalMapRow />
       </ListGroup>
+      {archivedCount > 0 && (
+        <ListGroup>
+          <ListRow
+            icon={Archive}
+            title="Archived"
+            value={String(archivedCount)}
+            onPress={() => router.push('/incident/archived')}
+          />
+        </ListGroup>
+      )}
     </>
   );
 }
 
 export function IncidentsScreen(): ReactNode {
-  const { token } = useSession();
+  const { account } = useSession();
   return (
     <Screen
       title="Incidents"
       isTab
-      headerActions={
-        token === null && <Chip label="Sign in" onPress={() => router.push('/sign-in')} />
-      }
+      headerActions={!account && <Chip label="Sign in" onPress={() => router.push('/sign-in')} />}
       footer={
         <Row gap="sm" wrap>
           <Button
@@ -84,6 +98,7 @@ export function IncidentsScreen(): ReactNode {
         </Row>
       }
     >
+      <AccountNotice />
       <IncidentList />
     </Screen>
   );

@@ -1,64 +1,78 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { joinIncidentEndpoint, joinRequestSchema } from '@wildland/core/api/incidentEndpoints';
-import { router } from 'expo-router';
+import { joinRequestSchema } from '@wildland/core/api/incidentEndpoints';
+import { formatInviteCode, parseInviteLink } from '@wildland/core/model/inviteCode';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactNode } from 'react';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useRuntime } from '../../runtime/useRuntime';
+import { Keyboard } from 'react-native';
 import { useSession } from '../../runtime/useSession';
 import { Button } from '../../ui/Button';
-import { COMMON_ERROR_MESSAGES } from '../../ui/feedback/errorMessages';
-import { useFeedback } from '../../ui/feedback/useFeedback';
+import { ErrorNotice } from '../../ui/ErrorNotice';
 import { FormTextField } from '../../ui/FormTextField';
 import { Introduction } from '../../ui/Introduction';
-import { Notice } from '../../ui/Notice';
+import { Row } from '../../ui/layout';
+import { QrScanner } from '../../ui/QrScanner';
 import { Screen } from '../../ui/Screen';
-import { useOpenMap } from './useIncidents';
+import { useJoinIncident } from './useJoinIncident';
 
-const ERROR_MESSAGES = {
-  ...COMMON_ERROR_MESSAGES,
-  unknown_invite_code: 'No incident has that code. Check it, or ask the owner for the current one.',
-  subscription_required: 'Joining an incident needs a subscription.',
-};
-
-export function JoinScreen(): ReactNode {
-  const { api, incidents, sync } = useRuntime();
+/** `linkedCode` is the code of the invite link that opened the screen; otherwise empty. */
+export function JoinScreen({ linkedCode }: { linkedCode: string }): ReactNode {
   const isSignedIn = useSession().token !== null;
-  const { showSaveError } = useFeedback();
-  const openMap = useOpenMap();
-  const { control, formState, handleSubmit, setError } = useForm({
+  const [isScanning, setIsScanning] = useState(false);
+  const { joinIncident, isPending, errorMessage } = useJoinIncident();
+  const { control, handleSubmit, setError, setValue } = useForm({
     resolver: valibotResolver(joinRequestSchema),
-    defaultValues: { inviteCode: '' },
+    defaultValues: { inviteCode: linkedCode && formatInviteCode(linkedCode) },
   });
+  const submitForm = (): void => void handleSubmit(({ inviteCode }) => joinIncident(inviteCode))();
 
-  async function joinIncident(request: { inviteCode: string }): Promise<void> {
-    const result = await api.callEndpoint(joinIncidentEndpoint, request);
-    if (!result.ok) {
-      setError('root', { message: ERROR_MESSAGES[result.error] });
-      return;
-    }
-    await incidents.addJoinedIncident(result.value);
-    void sync.requestSync();
-    openMap(result.value.id);
+  function toggleScanner(): void {
+    Keyboard.dismiss();
+    setIsScanning(!isScanning);
   }
 
-  function submitForm(): void {
-    if (isSignedIn) handleSubmit(joinIncident)().catch(showSaveError);
-    else router.push('/sign-in');
+  function handleScan(text: string): void {
+    const inviteCode = parseInviteLink(text);
+    if (inviteCode === null) {
+      setError('inviteCode', { message: 'That QR code isn’t an invite. Scan the one in Members.' });
+      return;
+    }
+    setIsScanning(false);
+    setValue('inviteCode', formatInviteCode(inviteCode));
+    submitForm();
   }
 
   return (
     <Screen
       title="Join by code"
       footer={
-        <Button
-          label={isSignedIn ? 'Join' : 'Sign in to join'}
-          isLoading={formState.isSubmitting}
-          onPress={submitForm}
-        />
+        <Row gap="sm" wrap>
+          <Button
+            label={isScanning ? 'Stop' : 'Scan'}
+            icon={isScanning ? X : ScanLine}
+            variant="secondary"
+            grow
+            onPress={toggleScanner}
+          />
+          <Button
+            label={isSignedIn ? 'Join' : 'Sign in to join'}
+            grow
+            isLoading={isPending}
+            onPress={submitForm}
+          />
+        </Row>
       }
     >
-      <Introduction icon={Users} message="Ask the incident’s owner for its 8-character code." />
+      {isScanning ? (
+        <QrScanner onScan={handleScan} />
+      ) : (
+        <Introduction
+          icon={Users}
+          message="Type the incident’s 8-character code, or scan it from a teammate’s Members screen."
+        />
+      )}
       <FormTextField
         control={control}
         name="inviteCode"
@@ -71,9 +85,7 @@ export function JoinScreen(): ReactNode {
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
-      {formState.errors.root?.message && (
-        <Notice tone="danger" message={formState.errors.root.message} />
-      )}
+      <ErrorNotice message={errorMessage} />
     </Screen>
   );
 }

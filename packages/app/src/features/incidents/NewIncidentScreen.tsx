@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { useRuntime } from '../../runtime/useRuntime';
-import { useCapabilities, useSession } from '../../runtime/useSession';
+import { useCapabilities } from '../../runtime/useSession';
 import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -14,7 +14,6 @@ const TITLE = 'New incident';
 
 function NewIncidentContent({ incidentCount }: { incidentCount: number }): ReactNode {
   const { incidents, clock } = useRuntime();
-  const { token } = useSession();
   const { maxIncidentCount, canSync } = useCapabilities();
   // Saving raises the count, which must not lock the form while it closes.
   const [initialIncidentCount] = useState(incidentCount);
@@ -26,11 +25,7 @@ function NewIncidentContent({ incidentCount }: { incidentCount: number }): React
           icon={Lock}
           title="More incidents need a subscription"
           message="The free app holds one incident and your own map."
-          action={
-            token === null
-              ? { label: 'Sign in', onPress: () => router.push('/sign-in') }
-              : undefined
-          }
+          action={{ label: 'See plans', onPress: () => router.push('/subscription') }}
         />
       </Screen>
     );

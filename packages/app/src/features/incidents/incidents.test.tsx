@@ -1,7 +1,23 @@
+import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
+import { reportPositionEndpoint } from '@wildland/core/api/positionEndpoints';
+import { formatInviteCode } from '@wildland/core/model/inviteCode';
+import type { Edit } from '@wildland/core/sync/merge';
 import { buildPoint } from '@wildland/core/testing/factories';
+import { MINUTE_MS } from '@wildland/core/time/durations';
+import { readLatestMail } from '../../../../../test/support/readLatestMail';
+import { getIncidents } from '../../../../../test/support/TestClient';
+import { cameraPermission, scanQrCode } from '../../testing/fakeCamera';
 import { fillField, pressControl, renderApp, renderIncidentApp } from '../../testing/renderApp';
 import { server } from '../../testing/testServices';
+
+jest.mock('expo-camera', () => jest.requireActual('../../testing/fakeCamera'));
+
+const EMPTY_STATE_TEXT = 'No incidents yet — create one or join with a code.';
+
+async function pullIncident(user) {
+  return getIncidents(await server.postSync(user))[0];
+}
 
 async function createIncident(name) {
   await pressControl('New incident');
@@ -13,9 +29,7 @@ async function createIncident(name) {
 test('shows the empty state without incidents', async () => {
   await renderApp({ url: '/incidents' });
 
-  expect(
-    await screen.findByText('No incidents yet — create one or join with a code.'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText(EMPTY_STATE_TEXT)).toBeOnTheScreen();
 });
 
 test('acceptance 2: a new incident is listed with its owner and an 8-character code', async () => {
@@ -62,7 +76,8 @@ test('locks a second incident without a subscription', async () => {
 test('renames an incident', async () => {
   await renderIncidentApp({ url: '/incidents' });
 
-  await pressControl('Edit incident');
+  await pressControl('Incident options');
+  await pressControl(/^Edit incident/);
   await fillField('Name', 'Ridge Complex');
   await pressControl('Save');
 
@@ -87,4 +102,208 @@ test('explains an unknown invite code', async () => {
   await pressControl('Join');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/No incident has that code/);
+});
+
+test('someone with no account gets from an invite link to the map without typing the code', async () => {
+  const { inviteCode } = await server.createIncident({ name: 'Tenaya' });
+  const email = `crew-${randomUUID()}@example.com`;
+  await renderApp({ url: `/join?code=${inviteCode}` });
+
+  await pressControl('Sign in to join');
+  await fillField('Email', email);
+  await pressControl('Email me a code');
+  await screen.findByLabelText('Code');
+  await fillField('Code', (await readLatestMail(server, email)).code);
+  await fillField('Name', 'Crew 7');
+  await pressControl('Save');
+  await pressControl('Start free trial');
+
+  expect(await screen.findByRole('heading', { name: 'Tenaya' })).toBeOnTheScreen();
+});
+
+test('backing out of the subscription returns to the typed code', async () => {
+  const user = await server.createUser({ entitlementStatus: 'none' });
+  await renderApp({ url: '/join', user });
+  await fillField('Invite code', 'K7QM 4XHP');
+  await pressControl('Join');
+  await screen.findByText('Start free trial');
+
+  await pressControl('Back');
+
+  expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue('K7QM 4XHP');
+});
+
+describe('scanning', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test('joins the incident of an invite QR code', async () => {
+    const { inviteCode } = await server.createIncident({ name: 'Tenaya' });
+    await renderApp({ url: '/join', user: await server.createUser() });
+    await pressControl('Scan');
+
+    await scanQrCode(`wildlandfire://join?code=${inviteCode}`);
+
+    expect(await screen.findByRole('heading', { name: 'Tenaya' })).toBeOnTheScreen();
+  });
+
+  test('explains a QR code that is not an invite', async () => {
+    await renderApp({ url: '/join' });
+    await pressControl('Scan');
+
+    await scanQrCode('https://example.com/ops-map.pdf');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/isn’t an invite/);
+  });
+
+  test('offers the system settings when the camera is denied', async () => {
+    jest.replaceProperty(cameraPermission, 'granted', false);
+    jest.replaceProperty(cameraPermission, 'canAskAgain', false);
+    await renderApp({ url: '/join' });
+
+    await pressControl('Scan');
+
+    expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  });
+});
+
+describe('incident options', () => {
+  async function renderOptions(role) {
+    const app = await renderIncidentApp({ url: '/incidents', role });
+    await pressControl('Incident options');
+    return app;
+  }
+
+  test('the owner archives the incident', async () => {
+    const { user } = await renderOptions('owner');
+
+    await pressControl(/^Archive incident/);
+    await pressControl('Archive');
+
+    await waitFor(async () => expect((await pullIncident(user)).status).toBe('archived'));
+  });
+
+  test('the owner restores an archived incident', async () => {
+    const { owner } = await server.createIncident({ status: 'archived' });
+    await renderApp({ url: '/incidents', user: owner });
+    await pressControl(/^Archived/);
+    await pressControl('Incident options');
+
+    await pressControl(/^Restore incident/);
+
+    await waitFor(async () => expect((await pullIncident(owner)).status).toBe('active'));
+  });
+
+  test.each([
+    ['owner', 'Delete'],
+    ['viewer', 'Leave'],
+  ])(
+    'for the %s, %s removes the incident from the device and the account',
+    async (role, action) => {
+      const { user } = await renderOptions(role);
+
+      await pressControl(`${action} incident`);
+      await pressControl(action);
+
+      expect(await screen.findByText(EMPTY_STATE_TEXT)).toBeOnTheScreen();
+      await waitFor(async () => expect(await pullIncident(user)).toBeUndefined());
+    },
+  );
+});
+
+describe('members', () => {
+  async function renderMembers(role = 'owner') {
+    const incident = await server.createIncident();
+    const dozer = await server.addMember(incident, 'editor', { callsign: 'DOZER 2' });
+    const user = role === 'owner' ? incident.owner : await server.addMember(incident, role);
+    return {
+      incident,
+      dozer,
+      ...(await renderApp({ url: `/incident/${incident.id}/members`, user })),
+    };
+  }
+
+  test('shares an invite with the code and a link', async () => {
+    const { incident, services } = await renderMembers();
+    const shareText = jest.spyOn(services.shareSheet, 'shareText');
+
+    await pressControl('Share');
+
+    expect(shareText).toHaveBeenCalledWith(
+      expect.stringContaining(`wildlandfire://join?code=${incident.inviteCode}`),
+    );
+  });
+
+  test('shows the new code after replacing it', async () => {
+    const { incident } = await renderMembers();
+
+    await pressControl('New code');
+    await pressControl('Replace');
+
+    await waitFor(() =>
+      expect(screen.queryByText(formatInviteCode(incident.inviteCode))).not.toBeOnTheScreen(),
+    );
+    const { inviteCode } = await pullIncident(incident.owner);
+    expect(screen.getByText(formatInviteCode(inviteCode))).toBeOnTheScreen();
+  });
+
+  test('lists a member whose last position is old as not reporting', async () => {
+    const { incident, dozer } = await renderMembers();
+    const reading = { lat: 37.7369, lon: -119.5145, accuracyM: 4, headingDeg: null };
+    const timestamp = Date.now() - 72 * MINUTE_MS;
+
+    await server.postRequest(dozer, reportPositionEndpoint, {
+      incidentId: incident.id,
+      ...reading,
+      timestamp,
+    });
+
+    expect(await screen.findByText('Not reporting · 1')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /DOZER 2/ })).toHaveTextContent(
+      /Last seen 1 h 12 min ago/,
+    );
+  });
+
+  test('the owner makes a member a viewer', async () => {
+    const { dozer } = await renderMembers();
+    await pressControl(/DOZER 2/);
+
+    await pressControl('Viewer', 'radio');
+
+    await screen.findByRole('radio', { name: 'Viewer', checked: true });
+    expect((await pullIncident(dozer)).role).toBe('viewer');
+  });
+
+  test('transferring ownership takes away the owner’s controls', async () => {
+    const { dozer } = await renderMembers();
+    await pressControl(/DOZER 2/);
+
+    await pressControl('Make owner');
+    await pressControl('Transfer');
+
+    await waitFor(() => expect(screen.queryByText('Make owner')).not.toBeOnTheScreen());
+    expect((await pullIncident(dozer)).role).toBe('owner');
+  });
+
+  test('the owner removes a member', async () => {
+    const { dozer } = await renderMembers();
+    await pressControl(/DOZER 2/);
+
+    await pressControl('Remove from incident');
+    await pressControl('Remove');
+
+    expect(await screen.findByText('Not sharing location · 1')).toBeOnTheScreen();
+    expect(await pullIncident(dozer)).toBeUndefined();
+  });
+
+  test.each([
+    ['editor', ['Share']],
+    ['viewer', []],
+  ])('the invite actions of role %s are %j', async (role, expectedLabels) => {
+    await renderMembers(role);
+
+    await screen.findByText('DOZER 2');
+
+    const buttons = screen.queryAllByRole('button', { name: /^(Share|New code)$/ });
+    expect(buttons.map(({ props }) => props.accessibilityLabel)).toEqual(expectedLabels);
+  });
 });

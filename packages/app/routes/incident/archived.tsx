@@ -1,0 +1,1 @@
+export { ArchivedIncidentsScreen as default } from '../../src/features/incidents/ArchivedIncidentsScreen';

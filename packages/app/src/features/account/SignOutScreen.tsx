@@ -1,0 +1,173 @@
+import { useMutation } from '@tanstack/react-query';
+import { getRecordId } from '@wildland/core/sync/protocol';
+import { formatCount } from '@wildland/core/units/quantities';
+import { router } from 'expo-router';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import LogOut from 'lucide-react-native/icons/log-out';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { getMapPartition } from '../../data/collections';
+import { rejectedEditCollection } from '../../data/sync/syncCollections';
+import { useDocuments } from '../../runtime/useDocuments';
+import { useRuntime } from '../../runtime/useRuntime';
+import { useCapabilities, useSession } from '../../runtime/useSession';
+import { useSetting } from '../../runtime/useSetting';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
+import { EmptyState } from '../../ui/EmptyState';
+import { COMMON_ERROR_MESSAGES } from '../../ui/feedback/errorMessages';
+import { useFeedback } from '../../ui/feedback/useFeedback';
+import { ListGroup } from '../../ui/ListGroup';
+import { ListRow } from '../../ui/ListRow';
+import { navigateBack } from '../../ui/navigation';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { getMapName } from '../incidents/incidentText';
+import { currentIncidentIdSetting, useIncident } from '../incidents/useIncidents';
+import { NotFoundScreen } from '../shell/NotFoundScreen';
+import { useIsOffline } from '../sync/useIsOffline';
+import { signOut } from './signOut';
+
+/** The number of records with unsent or rejected edits, by incident id; null for the personal map. */
+function useUnsentCounts(): Map<string | null, number> | undefined {
+  const { outbox } = useRuntime();
+  const entries = useSyncExternalStore(outbox.entries.subscribe, outbox.entries.getDocuments);
+  const rejectedEdits = useDocuments(rejectedEditCollection);
+  if (!rejectedEdits) return undefined;
+
+  const incidentIdsByRecordId = new Map([
+    ...entries.map(({ change }) => [getRecordId(change), change.incidentId] as const),
+    ...rejectedEdits.map((edit) => [edit.featureId, edit.incidentId] as const),
+  ]);
+  const counts = new Map<string | null, number>();
+  for (const incidentId of incidentIdsByRecordId.values()) {
+    counts.set(incidentId, (counts.get(incidentId) ?? 0) + 1);
+  }
+  return counts;
+}
+
+function UnsentMapRow({
+  incidentId,
+  count,
+}: {
+  incidentId: string | null;
+  count: number;
+}): ReactNode {
+  const incident = useIncident(incidentId);
+  const [, setCurrentIncidentId] = useSetting(currentIncidentIdSetting);
+  const subtitle = formatCount(count, 'unsent edit');
+
+  function exportMap(): void {
+    setCurrentIncidentId(incidentId);
+    router.push('/export');
+  }
+
+  if (incident === undefined) return null;
+  if (incident === null && incidentId !== null)
+    return <ListRow title="Deleted incident" subtitle={subtitle} />;
+  return (
+    <ListRow
+      title={getMapName(incident)}
+      subtitle={subtitle}
+      trailing={<Chip label="Export" onPress={exportMap} />}
+    />
+  );
+}
+
+function SyncNowButton(): ReactNode {
+  const { sync } = useRuntime();
+  const { token } = useSession();
+  const { canSync } = useCapabilities();
+  const isSyncing = useStore(sync.state, ({ status }) => status.phase === 'syncing');
+  const isOffline = useIsOffline();
+
+  if (token === null)
+    return <Button label="Sign in to sync" onPress={() => router.push('/sign-in')} />;
+  if (!canSync)
+    return <Button label="Subscribe to sync" onPress={() => router.push('/subscription')} />;
+  return (
+    <>
+      {isOffline && <Notice tone="warning" message={COMMON_ERROR_MESSAGES.unreachable} />}
+      <Button
+        label="Sync now"
+        icon={RefreshCw}
+        isLoading={isSyncing}
+        onPress={() => void sync.restartSync()}
+      />
+    </>
+  );
+}
+
+export function SignOutScreen(): ReactNode {
+  const runtime = useRuntime();
+  const { account } = useSession();
+  const { canSync } = useCapabilities();
+  const { confirmAction, showSaveError } = useFeedback();
+  const unsentCounts = useUnsentCounts();
+  const mutation = useMutation({
+    mutationFn: () => signOut(runtime),
+    onSuccess: navigateBack,
+    onError: showSaveError,
+  });
+  // A solo user's maps belong to no account, so a link must not be able to erase them.
+  if (!account && mutation.isIdle) return <NotFoundScreen />;
+  if (!unsentCounts) return null;
+
+  const unsentCount = [...unsentCounts.values()].reduce((sum, count) => sum + count, 0);
+  if (unsentCount === 0) {
+    return (
+      <Screen
+        title="Sign out"
+        footer={
+          <Button label="Sign out" isLoading={mutation.isPending} onPress={mutation.mutate} />
+        }
+      >
+        <EmptyState
+          icon={LogOut}
+          title="Nothing is waiting to be sent"
+          message={`Signing out removes your incidents and My map from this device. They come back when you sign in${canSync ? '' : ' with a subscription'}.`}
+        />
+      </Screen>
+    );
+  }
+
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: `Erase ${formatCount(unsentCount, 'unsent edit')}?`,
+      message: 'This device has the only copy. Signing out can’t be undone.',
+      confirmLabel: 'Erase',
+      isDestructive: true,
+    });
+    if (isConfirmed) mutation.mutate();
+  }
+
+  return (
+    <Screen
+      title="Sign out"
+      footer={
+        <>
+          <SyncNowButton />
+          <Button
+            label="Sign out anyway"
+            variant="dangerMuted"
+            isLoading={mutation.isPending}
+            onPress={() => void confirmSignOut()}
+          />
+        </>
+      }
+    >
+      <EmptyState
+        isCompact
+        icon={CloudUpload}
+        title={`${formatCount(unsentCount, 'edit hasn’t', 'edits haven’t')} been sent`}
+        message="Signing out erases unsent edits from this device. Sync or export first."
+      />
+      <ListGroup>
+        {Array.from(unsentCounts, ([incidentId, count]) => (
+          <UnsentMapRow key={getMapPartition(incidentId)} incidentId={incidentId} count={count} />
+        ))}
+      </ListGroup>
+    </Screen>
+  );
+}
