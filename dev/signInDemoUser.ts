@@ -1,5 +1,6 @@
 import { defineSetting } from '@wildland/app/src/data/SettingsStore';
 import { currentIncidentIdSetting } from '@wildland/app/src/features/incidents/useIncidents';
+import { isOnboardedSetting } from '@wildland/app/src/features/onboarding/OnboardingGate';
 import { getRuntime } from '@wildland/app/src/runtime/runtime';
 import type { Services } from '@wildland/app/src/services/Services';
 import { passwordSignInEndpoint } from '@wildland/core/api/authEndpoints';
@@ -24,5 +25,6 @@ export async function signInDemoUser(
   await session.startSession(result.value);
   await sync.requestSync();
   await settings.setValue(currentIncidentIdSetting, DEMO_INCIDENT_ID);
+  await settings.setValue(isOnboardedSetting, true);
   await settings.setValue(hasSignedInSetting, true);
 }

@@ -6,6 +6,7 @@ import { getMockContext } from 'expo-router/testing-library';
 import type { TestUser } from '../../../../test/support/TestClient';
 import { currentIncidentIdSetting } from '../features/incidents/useIncidents';
 import { getMapController } from '../features/map/MapController';
+import { isOnboardedSetting } from '../features/onboarding/OnboardingGate';
 import { getRuntime, type Runtime } from '../runtime/runtime';
 import { ServicesContext } from '../runtime/useRuntime';
 import { FakeMap } from './FakeMap';
@@ -27,6 +28,8 @@ interface AppOptions {
   url?: string;
   /** Signs in and syncs before the first render. */
   user?: TestUser;
+  /** Leaves onboarding for the test to complete. */
+  isFirstLaunch?: boolean;
   services?: Partial<TestServices>;
   /** Stores settings or documents before the first render. */
   prepareRuntime?: (runtime: Runtime) => Promise<unknown>;
@@ -37,6 +40,7 @@ export async function renderApp({ url = '/', user, prepareRuntime, ...options }:
   const map = new FakeMap();
   const services = { ...createTestServices(), ...options.services, MapRenderer: map.Renderer };
   const runtime = await getRuntime(services);
+  if (!options.isFirstLaunch) await runtime.settings.setValue(isOnboardedSetting, true);
   if (user) {
     await runtime.session.startSession(user);
     await runtime.sync.requestSync();
@@ -50,7 +54,7 @@ export async function renderApp({ url = '/', user, prepareRuntime, ...options }:
   /** Kills the app and starts it again with the same storage. */
   function restartApp(restartUrl = '/') {
     screen.unmount();
-    return renderApp({ url: restartUrl, services });
+    return renderApp({ url: restartUrl, services, isFirstLaunch: options.isFirstLaunch });
   }
   return { services, runtime, map, restartApp };
 }

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
-import User from 'lucide-react-native/icons/user';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { useSession } from '../../runtime/useSession';
-import { useSetting } from '../../runtime/useSetting';
-import { IconTile } from '../../ui/IconTile';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
-import { Section } from '../../ui/Section';
-import { SegmentedControl } from '../../ui/SegmentedControl';
-import { themeSetting, unitSystemSetting } from './displaySettings';
+import { AccountNotice } from '../account/AccountNotice';
+import { CoordinateFormatSection } from '../coordinates/CoordinateFormatSection';
+import { LocationSettingsSection } from '../location/LocationSettingsSection';
+import { AccountSection, ProfileSection } from './accountSections';
+import { northReferenceSetting, themeSetting, unitSystemSetting } from './displaySettings';
+import { SegmentedSetting } from './SegmentedSetting';
 
 const THEME_OPTIONS = [
   { value: 'system', label: 'Auto' },
@@ -23,39 +23,30 @@ const UNIT_OPTIONS = [
   { value: 'metric', label: 'Metric' },
 ] as const;
 
+const NORTH_OPTIONS = [
+  { value: 'true', label: 'True north' },
+  { value: 'magnetic', label: 'Magnetic north' },
+] as const;
+
 export function SettingsScreen(): ReactNode {
-  const { account, token } = useSession();
-  const [theme, setTheme] = useSetting(themeSetting);
-  const [unitSystem, setUnitSystem] = useSetting(unitSystemSetting);
   return (
     <Screen title="Settings" isTab>
+      <AccountNotice />
+      <ProfileSection />
+      <SegmentedSetting title="Theme" setting={themeSetting} options={THEME_OPTIONS} />
+      <SegmentedSetting title="Units" setting={unitSystemSetting} options={UNIT_OPTIONS} />
+      <SegmentedSetting title="Bearings" setting={northReferenceSetting} options={NORTH_OPTIONS} />
+      <CoordinateFormatSection />
+      <LocationSettingsSection />
+      <AccountSection />
       <ListGroup>
-        {account && token !== null ? (
-          <ListRow
-            leading={<IconTile icon={User} />}
-            title={account.displayName}
-            subtitle={account.email}
-          />
-        ) : (
-          <ListRow
-            leading={<IconTile icon={User} />}
-            title="Sign in"
-            subtitle="To share maps with your crew"
-            onPress={() => router.push('/sign-in')}
-          />
-        )}
-      </ListGroup>
-      <Section title="Theme">
-        <SegmentedControl label="Theme" options={THEME_OPTIONS} value={theme} onChange={setTheme} />
-      </Section>
-      <Section title="Units">
-        <SegmentedControl
-          label="Units"
-          options={UNIT_OPTIONS}
-          value={unitSystem}
-          onChange={setUnitSystem}
+        <ListRow
+          icon={Info}
+          title="About"
+          subtitle="Version, data credits and privacy"
+          onPress={() => router.push('/about')}
         />
-      </Section>
+      </ListGroup>
     </Screen>
   );
 }

@@ -4,10 +4,12 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { FeedbackProvider } from '../../ui/feedback/FeedbackProvider';
 import { COLORS_BY_THEME } from '../../ui/themes';
 import { ThemeContext } from '../../ui/useTheme';
+import { AccountMonitor } from '../account/AccountMonitor';
 import { useRouteThemeName } from '../guide/useRouteThemeName';
 import { LocationHost } from '../location/LocationHost';
 import { OfflineMapsHost } from '../offline/OfflineMapsHost';
 import { IncomingFileListener } from '../import/IncomingFileListener';
+import { OnboardingGate } from '../onboarding/OnboardingGate';
 import { SyncAlerts } from '../sync/SyncAlerts';
 import { useAutomaticSync } from '../sync/useAutomaticSync';
 
@@ -27,7 +29,10 @@ export function AppShell(): ReactNode {
     <ThemeContext value={themeName}>
       <ThemeProvider value={navigationTheme}>
         <FeedbackProvider>
-          <Stack screenOptions={{ headerShown: false }} />
+          <OnboardingGate>
+            <Stack screenOptions={{ headerShown: false }} />
+          </OnboardingGate>
+          <AccountMonitor />
           <SyncAlerts />
           <LocationHost />
           <OfflineMapsHost />

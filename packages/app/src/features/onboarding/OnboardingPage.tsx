@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/tokens';
+import { useIsWideLayout } from '../../ui/useIsWideLayout';
+
+// Scenes are laid out at this size and then scaled, so that their parts keep their proportions.
+const SCENE_SIZE = 340;
+
+export interface OnboardingContent {
+  scene: ReactNode;
+  title: string;
+  message: string;
+}
+
+export function OnboardingPage({ scene, title, message }: OnboardingContent): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const isWide = useIsWideLayout();
+  const size = Math.min(SCENE_SIZE, width - 2 * SPACING.xl, 0.42 * height);
+  return (
+    <ScrollView contentContainerStyle={[styles.page, isWide && styles.widePage]}>
+      <Column align="center" justify="center" style={{ width: size, height: size }}>
+        <View style={[styles.scene, { transform: [{ scale: size / SCENE_SIZE }] }]}>{scene}</View>
+      </Column>
+      <Column gap="md" style={styles.text}>
+        <Text role="heading" variant="screenTitle" align="center">
+          {title}
+        </Text>
+        <Text color="textMuted" align="center">
+          {message}
+        </Text>
+      </Column>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xl,
+    paddingHorizontal: SPACING.xl,
+  },
+  widePage: { flexDirection: 'row' },
+  scene: { width: SCENE_SIZE, height: SCENE_SIZE },
+  text: { maxWidth: SCENE_SIZE },
+});

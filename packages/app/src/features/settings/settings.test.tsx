@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native';
+import { pressControl, renderApp } from '../../testing/renderApp';
+
+describe('onboarding', () => {
+  function renderFirstLaunch(url = '/') {
+    return renderApp({ url, isFirstLaunch: true });
+  }
+
+  test('Skip leads to the map, also after a restart', async () => {
+    const { restartApp } = await renderFirstLaunch();
+
+    await pressControl('Skip');
+    await screen.findByRole('heading', { name: 'My map' });
+    await restartApp();
+
+    expect(await screen.findByRole('heading', { name: 'My map' })).toBeOnTheScreen();
+  });
+
+  test('asks for location after three pages, and a refusal still leads to the map', async () => {
+    const { services } = await renderFirstLaunch();
+    const requestPermission = jest
+      .spyOn(services.locationSource, 'requestPermission')
+      .mockResolvedValue();
+    jest.spyOn(services.locationSource, 'getAccess').mockResolvedValue({
+      isServiceEnabled: true,
+      foreground: 'denied',
+      background: 'denied',
+      isPrecise: true,
+    });
+
+    for (const title of [
+      'One map for the crew',
+      'Works without signal',
+      'The pocket guide, free',
+    ]) {
+      await screen.findByRole('heading', { name: title });
+      await pressControl('Next');
+    }
+    await pressControl('Continue');
+
+    expect(await screen.findByRole('heading', { name: 'My map' })).toBeOnTheScreen();
+    expect(requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  test('does not cover an invite link', async () => {
+    await renderFirstLaunch('/join?code=K7QM4XHP');
+
+    expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue('K7QM 4XHP');
+  });
+});
+
+test.each(['Night red', 'Metric', 'Magnetic north', 'UTM'])(
+  'the choice %s survives a restart',
+  async (name) => {
+    const { restartApp } = await renderApp({ url: '/settings' });
+
+    await pressControl(name, 'radio');
+    await screen.findByRole('radio', { name, checked: true });
+    await restartApp('/settings');
+
+    expect(await screen.findByRole('radio', { name })).toBeChecked();
+  },
+);
+
+test('About says how long a shared position is kept', async () => {
+  await renderApp({ url: '/settings' });
+
+  await pressControl(/^About/);
+
+  expect(await screen.findByText(/for 24 hours or until you turn sharing off/)).toBeOnTheScreen();
+});
