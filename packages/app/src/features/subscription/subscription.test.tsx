@@ -12,7 +12,6 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 import { submitPaymentPageEndpoint } from '../../../../../dev/devBillingEndpoints';
 import { createFakePurchases } from '../../../../../dev/fakePurchases';
 import { getFeatures } from '../../../../../test/support/TestClient';
-import type { Purchases } from '../../services/Purchases';
 import { pressControl, renderApp } from '../../testing/renderApp';
 import { server } from '../../testing/testServices';
 import { createBackendPurchases } from './backendPurchases';
