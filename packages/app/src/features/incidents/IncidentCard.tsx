@@ -20,6 +20,7 @@ import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { MapPreview } from '../map/MapPreview';
 import { useFeatures } from '../map/useFeatures';
+import { NotReadyOfflineRow, ReadyOfflineBadge } from '../offline/IncidentReadiness';
 import { unitSystemSetting } from '../settings/displaySettings';
 import { PendingBadge } from '../sync/PendingBadge';
 import { IncidentOptionsButton } from './IncidentOptionsButton';
@@ -39,7 +40,7 @@ export function IncidentCard({ incident }: { incident: Incident }): ReactNode {
   return (
     <Card variant="flush">
       <Touchable onPress={() => openMap(incident.id)}>
-        <MapPreview features={features} height={168} />
+        <MapPreview incidentId={incident.id} features={features} height={168} />
         <Column gap="xs" style={styles.details}>
           <Row gap="sm" justify="space-between">
             <Text variant="sheetTitle" numberOfLines={2}>
@@ -62,10 +63,12 @@ export function IncidentCard({ incident }: { incident: Incident }): ReactNode {
             {incident.inviteCode !== null && (
               <Badge icon={KeyRound} label={`Code ${formatInviteCode(incident.inviteCode)}`} />
             )}
+            <ReadyOfflineBadge incidentId={incident.id} />
             <PendingBadge incidentId={incident.id} />
           </Row>
         </Column>
       </Touchable>
+      <NotReadyOfflineRow incident={incident} />
       <View style={styles.optionsButton}>
         <IncidentOptionsButton incidentId={incident.id} variant="round" />
       </View>

@@ -7,6 +7,7 @@ import { Screen } from '../../ui/Screen';
 import { AccountNotice } from '../account/AccountNotice';
 import { CoordinateFormatSection } from '../coordinates/CoordinateFormatSection';
 import { LocationSettingsSection } from '../location/LocationSettingsSection';
+import { OfflineMapsRow } from '../offline/OfflineMapsRow';
 import { AccountSection, ProfileSection } from './accountSections';
 import { northReferenceSetting, themeSetting, unitSystemSetting } from './displaySettings';
 import { SegmentedSetting } from './SegmentedSetting';
@@ -33,6 +34,9 @@ export function SettingsScreen(): ReactNode {
     <Screen title="Settings" isTab>
       <AccountNotice />
       <ProfileSection />
+      <ListGroup>
+        <OfflineMapsRow />
+      </ListGroup>
       <SegmentedSetting title="Theme" setting={themeSetting} options={THEME_OPTIONS} />
       <SegmentedSetting title="Units" setting={unitSystemSetting} options={UNIT_OPTIONS} />
       <SegmentedSetting title="Bearings" setting={northReferenceSetting} options={NORTH_OPTIONS} />
