@@ -22,8 +22,8 @@ function renderHeadingCone(color: string): Promise<object> {
     48,
     48,
     `<radialGradient id="fade" gradientUnits="userSpaceOnUse" cx="24" cy="48" r="48">
-      <stop offset="0.2" stop-color="${color}" stop-opacity="0.85"/>
-      <stop offset="1" stop-color="${color}" stop-opacity="0.15"/>
+      <stop offset="0.2" stop-color="${color}" stop-opacity="0.6"/>
+      <stop offset="1" stop-color="${color}" stop-opacity="0.12"/>
     </radialGradient>
     <path d="M24 48 L0 6.43 A48 48 0 0 1 48 6.43 Z" fill="url(#fade)"/>`,
   );

@@ -3,6 +3,8 @@ import type { AlertSound, Notifier, SystemNotification } from '@wildland/app/src
 
 export class RecordingNotifier implements Notifier {
   permission: PermissionState = 'prompt';
+  /** The path of the notification that launches the app. */
+  launchPath: string | undefined;
   readonly notifications: SystemNotification[] = [];
   readonly sounds: AlertSound[] = [];
   private pressListener: ((path: string) => void) | undefined;
@@ -23,6 +25,7 @@ export class RecordingNotifier implements Notifier {
 
   watchPresses = (listener: (path: string) => void) => {
     this.pressListener = listener;
+    if (this.launchPath) listener(this.launchPath);
     return () => (this.pressListener = undefined);
   };
 

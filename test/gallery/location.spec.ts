@@ -17,6 +17,7 @@ test('sharing and heading-up mode', async ({ openDevice }) => {
   await captureScreen(page, 'location-sharing');
   await pressControl(page, 'Share my location', 'switch');
   for (const name of ['Close', 'Locate me', 'Turn the map with me']) await pressControl(page, name);
+  await moveDevice(page, DEMO_DEVICE.position, 30);
   await captureScreen(page, 'location-heading-up');
   await page.goto('/location');
   await captureScreen(page, 'location-settings');
@@ -63,13 +64,13 @@ test('track recording', async ({ openDevice }) => {
   await pressControl(page, 'Record track');
   await expect(page.getByRole('heading', { name: 'Recording track' })).toBeVisible();
   for (let bearingDeg = 0; bearingDeg < 330; bearingDeg += 15) {
-    const radiusM = 160 + 25 * Math.sin(bearingDeg / 19);
+    const radiusM = 70 + 12 * Math.sin(bearingDeg / 19);
     await moveDevice(
       page,
       getDestination(DEMO_DEVICE.position, bearingDeg, radiusM),
       (bearingDeg + 90) % 360,
     );
-    await page.waitForTimeout(150);
+    await page.waitForTimeout(500);
   }
   await captureScreen(page, 'track-recording');
   await pressControl(page, 'Close');

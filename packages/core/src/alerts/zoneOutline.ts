@@ -3,11 +3,11 @@ import {
   FillRule,
   inflatePaths,
   JoinType,
-  ramerDouglasPeucker,
   union,
   type Path64,
   type Point64,
 } from 'clipper2-ts';
+import simplify from 'simplify-js';
 import { getBounds, getBoundsCenter } from '../geo/bounds';
 import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo/sphere';
 import { getPaths, getPolygons, type Position } from '../model/geometry';
@@ -37,7 +37,7 @@ export function buildZoneOutline({ geometry, alertRadiusM }: AlertZone): Positio
       x: Math.round((position[0] - centerLon) * xScale),
       y: Math.round((position[1] - centerLat) * yScale),
     }));
-    const simplifiedPoints = ramerDouglasPeucker(points, radius * RELATIVE_TOLERANCE);
+    const simplifiedPoints = simplify(points, radius * RELATIVE_TOLERANCE);
     // A ring that is smaller than the tolerance would collapse.
     return simplifiedPoints.length < 4 ? points : simplifiedPoints;
   }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { AlertEvent } from '@wildland/core/alerts/evaluateAlerts';
 import { formatDuration } from '@wildland/core/time/formatDuration';
 import { format } from 'date-fns/format';
@@ -13,6 +12,7 @@ import { joinDetails } from '../../ui/joinDetails';
 import { ListRow } from '../../ui/ListRow';
 import { FeatureIcon } from '../symbols/FeatureIcon';
 import { alertLogSetting } from './AlertMonitor';
+import { CardList } from './CardList';
 import { useAlertZones } from './useAlertZones';
 import { useOpenZone } from './useOpenZone';
 
@@ -47,10 +47,10 @@ export function AlertLogList(): ReactNode {
     );
   }
   return (
-    <FlashList
-      data={log}
-      keyExtractor={({ featureId, enteredAt }) => `${featureId}/${enteredAt}`}
-      renderItem={({ item }) => <AlertLogRow event={item} />}
+    <CardList
+      items={log}
+      getKey={({ featureId, enteredAt }) => `${featureId}/${enteredAt}`}
+      renderRow={(event) => <AlertLogRow event={event} />}
     />
   );
 }

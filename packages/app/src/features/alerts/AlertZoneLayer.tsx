@@ -1,28 +1,16 @@
-import type { AlertZone } from '@wildland/core/alerts/alertZones';
-import { buildZoneOutline } from '@wildland/core/alerts/zoneOutline';
-import type { Position } from '@wildland/core/model/geometry';
 import { useMemo, type ReactNode } from 'react';
 import type { Colors } from '../../ui/themes';
 import { useMapColors } from '../map/MapCaption';
 import { buildGeoJsonSource, type MapScene, type SceneFeature } from '../map/scene/mapScene';
 import { useMapScene } from '../map/useMap';
 import { useMapContent } from '../map/useMapContent';
-import { useAlertZones, type ZoneStatus } from './useAlertZones';
+import { useZoneOutlines } from './useZoneOutlines';
 
 const SOURCE_ID = 'alert-zones';
 
-// Features are immutable, so object identity is a valid cache key.
-const outlineCache = new WeakMap<AlertZone, Position[][]>();
-
-function buildOutlineFeature({ zone, isMuted }: ZoneStatus): SceneFeature {
-  const coordinates = outlineCache.get(zone) ?? buildZoneOutline(zone);
-  outlineCache.set(zone, coordinates);
-  return { geometry: { type: 'MultiLineString', coordinates }, properties: { isMuted } };
-}
-
-function buildZoneScene(zones: ZoneStatus[], colors: Colors): MapScene {
+function buildZoneScene(outlines: SceneFeature[], colors: Colors): MapScene {
   return {
-    sources: { [SOURCE_ID]: buildGeoJsonSource(zones.map(buildOutlineFeature)) },
+    sources: { [SOURCE_ID]: buildGeoJsonSource(outlines) },
     layers: [
       {
         id: 'alert-zones-band',
@@ -47,13 +35,12 @@ function buildZoneScene(zones: ZoneStatus[], colors: Colors): MapScene {
 
 /** Draws the edge of each alert zone on the open map. A muted zone has no yellow band. */
 export function AlertZoneLayer(): ReactNode {
-  const { incidentId } = useMapContent();
-  const zones = useAlertZones();
+  const outlines = useZoneOutlines(useMapContent().incidentId);
   const colors = useMapColors();
-  const scene = useMemo(() => {
-    const visibleZones = zones.filter(({ zone }) => zone.incidentId === incidentId);
-    return visibleZones.length > 0 ? buildZoneScene(visibleZones, colors) : null;
-  }, [zones, incidentId, colors]);
+  const scene = useMemo(
+    () => (outlines.length > 0 ? buildZoneScene(outlines, colors) : null),
+    [outlines, colors],
+  );
   useMapScene('zones', scene);
   return null;
 }

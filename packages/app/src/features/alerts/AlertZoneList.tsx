@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { getFeatureTitle } from '@wildland/core/model/featureNames';
 import Radar from 'lucide-react-native/icons/radar';
 import type { ReactNode } from 'react';
@@ -6,6 +5,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { useIncidents } from '../incidents/useIncidents';
 import { FeatureIcon } from '../symbols/FeatureIcon';
 import { AlertMuteRow } from './AlertMuteRow';
+import { CardList } from './CardList';
 import { useAlertZones } from './useAlertZones';
 
 export function AlertZoneList(): ReactNode {
@@ -23,10 +23,10 @@ export function AlertZoneList(): ReactNode {
     );
   }
   return (
-    <FlashList
-      data={zones}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item: zone }) => (
+    <CardList
+      items={zones}
+      getKey={({ id }) => id}
+      renderRow={(zone) => (
         <AlertMuteRow
           feature={zone}
           title={getFeatureTitle(zone)}

@@ -1,19 +1,14 @@
-import { formatBearing } from '@wildland/core/location/bearings';
-import { convertTrueToMagnetic } from '@wildland/core/location/declination';
-import type { Guidance } from '@wildland/core/location/guidance';
 import type { Geometry } from '@wildland/core/model/geometry';
-import { formatQuantity, getDistanceQuantity } from '@wildland/core/units/quantities';
 import { router } from 'expo-router';
 import Navigation from 'lucide-react-native/icons/navigation';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, type ReactNode } from 'react';
 import { useSetting } from '../../runtime/useSetting';
 import { IconButton } from '../../ui/IconButton';
-import { joinDetails } from '../../ui/joinDetails';
+import { useMeasurementFormat } from '../editor/useMeasurementFormat';
 import { ActivityBanner } from '../location/ActivityBanner';
-import { useLocationState, useOwnFix } from '../location/useOwnFix';
+import { useOwnFix } from '../location/useOwnFix';
 import { useOwnLineScene } from '../location/useOwnLineScene';
-import { northReferenceSetting, unitSystemSetting } from '../settings/displaySettings';
 import { guideSessionSetting, type GuideTarget } from './guideTarget';
 import { useGuidance } from './useGuidance';
 
@@ -24,9 +19,7 @@ function ActiveGuideBanner({
   target: GuideTarget;
   onStop: () => void;
 }): ReactNode {
-  const [unitSystem] = useSetting(unitSystemSetting);
-  const [northReference] = useSetting(northReferenceSetting);
-  const declinationDeg = useLocationState((state) => state.declinationDeg);
+  const { formatSegment } = useMeasurementFormat();
   const fix = useOwnFix();
   const { name, resolvedTarget, guidance } = useGuidance(target);
   const line = useMemo(
@@ -36,24 +29,17 @@ function ActiveGuideBanner({
   );
   useOwnLineScene('guide-line', line, 'dashed');
 
-  function formatGuidance({ hasArrived, distanceM, trueBearingDeg }: Guidance): string {
-    if (hasArrived) return 'Arrived';
-    const bearingDeg =
-      northReference === 'true'
-        ? trueBearingDeg
-        : convertTrueToMagnetic(trueBearingDeg, declinationDeg);
-    return joinDetails(
-      formatQuantity(getDistanceQuantity(distanceM, unitSystem)),
-      formatBearing(bearingDeg, northReference),
-    );
+  function formatStatus(): string {
+    if (resolvedTarget === null) return 'Destination gone';
+    if (!fix || !guidance) return 'No GPS fix';
+    return (!guidance.hasArrived && formatSegment(fix.position, guidance.destination)) || 'Arrived';
   }
 
-  const missingReason = resolvedTarget === null ? 'Destination gone' : 'No GPS fix';
   return (
     <ActivityBanner
       icon={Navigation}
       title={name}
-      value={guidance ? formatGuidance(guidance) : missingReason}
+      value={formatStatus()}
       onPress={() => router.push('/guide-me')}
       trailing={<IconButton label="Stop guiding" icon={X} onPress={onStop} />}
     />

@@ -1,3 +1,4 @@
+import { expandBounds } from '@wildland/core/alerts/boundsIndex';
 import { getBounds } from '@wildland/core/geo/bounds';
 import { useKeepAwake } from 'expo-keep-awake';
 import { Redirect } from 'expo-router';
@@ -26,6 +27,8 @@ import { guideSessionSetting, type GuideTarget } from './guideTarget';
 import { openDrivingDirections } from './openDrivingDirections';
 import { useGuidance } from './useGuidance';
 
+const MAX_FRAMING_ZOOM = 17;
+
 function GuideContent({ target, onStop }: { target: GuideTarget; onStop: () => void }): ReactNode {
   // Deactivating rejects if the system refused to keep the screen awake.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -41,10 +44,12 @@ function GuideContent({ target, onStop }: { target: GuideTarget; onStop: () => v
   function showMap(): void {
     map.closePanel();
     if (fix && guidance) {
-      map.showBounds(
-        getBounds({ type: 'LineString', coordinates: [fix.position, guidance.destination] }),
-        17,
-      );
+      const bounds = getBounds({
+        type: 'LineString',
+        coordinates: [fix.position, guidance.destination],
+      });
+      // The margin keeps both ends clear of the map's banners and edge buttons.
+      map.showBounds(expandBounds(bounds, guidance.distanceM / 4), MAX_FRAMING_ZOOM);
     }
     if (target.type === 'position') navigateToMap();
     else openMap(target.incidentId);

@@ -3,7 +3,6 @@ import { getDistanceM } from '@wildland/core/geo/sphere';
 import type { Feature } from '@wildland/core/model/feature';
 import type { Position } from '@wildland/core/model/geometry';
 import { getMemberName } from '@wildland/core/model/member';
-import { findFeatureSymbol } from '@wildland/core/symbols/symbolCatalog';
 import { normalizeSearchText } from '@wildland/core/text/searchWords';
 import type { ReportedMember } from '../sharing/useReportedMembers';
 
@@ -29,8 +28,8 @@ function buildFeatureItem(feature: Feature): DestinationItem {
   return { type: 'feature', key: feature.id, feature };
 }
 
-function isSafetyFeature(feature: Feature): boolean {
-  return findFeatureSymbol(feature)?.group === 'Safety zone';
+function isSafetyFeature({ symbolCode }: Feature): boolean {
+  return symbolCode === 'safety-zone' || symbolCode === 'escape-route';
 }
 
 /** The destinations that match `text`, with safety zones and escape routes first. */

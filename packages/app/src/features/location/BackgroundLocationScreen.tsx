@@ -26,7 +26,7 @@ const REQUEST_ORDER: PermissionName[] = ['foreground', 'background', 'notificati
 /** Says why the app wants "always", and what it costs in battery, before the system asks. */
 export function BackgroundLocationScreen(): ReactNode {
   const runtime = useRuntime();
-  const [, setChoice] = useSetting(backgroundChoiceSetting);
+  const [choice, setChoice] = useSetting(backgroundChoiceSetting);
   const isRequesting = useLocationState((state) => state.isRequestingPermission);
   const needsSettings = useLocationState(({ permissions }) =>
     REQUEST_ORDER.some((name) => permissions?.[name] === 'denied'),
@@ -48,7 +48,9 @@ export function BackgroundLocationScreen(): ReactNode {
       if (!isGranted('foreground')) break;
     }
     if (needsSettings) getAppSettingsAction()?.onPress();
-    closeScreen(needsSettings || REQUEST_ORDER.every(isGranted));
+    const isAccepted = needsSettings || REQUEST_ORDER.every(isGranted);
+    // iOS refuses a repeated request without a dialog, so the screen stays and offers the settings.
+    if (isAccepted || choice === 'unasked') closeScreen(isAccepted);
   }
 
   return (

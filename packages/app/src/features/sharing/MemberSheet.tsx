@@ -1,12 +1,10 @@
 import { formatCoordinates } from '@wildland/core/coordinates/formatCoordinates';
-import { getBearingDeg, getDistanceM } from '@wildland/core/geo/sphere';
-import { getBearingQuantity } from '@wildland/core/location/bearings';
+import { getDistanceM } from '@wildland/core/geo/sphere';
 import { getMemberName } from '@wildland/core/model/member';
 import { formatAge } from '@wildland/core/time/formatDuration';
-import { getDistanceQuantity, getShortDistanceQuantity } from '@wildland/core/units/quantities';
 import Navigation from 'lucide-react-native/icons/navigation';
 import User from 'lucide-react-native/icons/user';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useSetting } from '../../runtime/useSetting';
 import { Button } from '../../ui/Button';
 import { IconTile } from '../../ui/IconTile';
@@ -14,10 +12,12 @@ import { joinDetails } from '../../ui/joinDetails';
 import { Sheet } from '../../ui/Sheet';
 import { StatRow, type Stat } from '../../ui/StatRow';
 import { Text } from '../../ui/Text';
+import { useMeasurementFormat } from '../editor/useMeasurementFormat';
+import { useClosePanelWhen } from '../editor/usePanelGuards';
 import { useGuideMe } from '../guideMe/useGuideMe';
 import { useOwnFix } from '../location/useOwnFix';
 import { useMap } from '../map/useMap';
-import { coordinateFormatSetting, unitSystemSetting } from '../settings/displaySettings';
+import { coordinateFormatSetting } from '../settings/displaySettings';
 import { useReportedMembers } from './useReportedMembers';
 
 interface MemberSheetProps {
@@ -29,25 +29,18 @@ export function MemberSheet({ incidentId, userId }: MemberSheetProps): ReactNode
   const map = useMap();
   const fix = useOwnFix();
   const guideTo = useGuideMe();
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const { getBearing, getLength } = useMeasurementFormat();
   const [coordinateFormat] = useSetting(coordinateFormatSetting);
   const report = useReportedMembers(incidentId).find(({ member }) => member.userId === userId);
-  const hasReport = report !== undefined;
-
-  useEffect(() => {
-    if (!hasReport) map.closePanel();
-  }, [map, hasReport]);
+  useClosePanelWhen(!report);
   if (!report) return null;
 
   const { member, position, accuracyM, ageMs, freshness } = report;
-  const accuracy = getShortDistanceQuantity(accuracyM, unitSystem);
+  const accuracy = getLength(accuracyM);
   const relativeStats: Stat[] = fix
     ? [
-        {
-          label: 'Distance',
-          ...getDistanceQuantity(getDistanceM(fix.position, position), unitSystem),
-        },
-        { label: 'Bearing', ...getBearingQuantity(getBearingDeg(fix.position, position), 'true') },
+        { label: 'Distance', ...getLength(getDistanceM(fix.position, position)) },
+        { label: 'Bearing', ...getBearing(fix.position, position) },
       ]
     : [];
 

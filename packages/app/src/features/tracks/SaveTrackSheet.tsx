@@ -1,15 +1,11 @@
-import { getBounds } from '@wildland/core/geo/bounds';
 import { canEditFeature } from '@wildland/core/access/roles';
-import { getLengthM } from '@wildland/core/geo/measurements';
 import { buildTrackLine, buildTrackPolygon } from '@wildland/core/location/track';
 import { buildFeatureFields } from '@wildland/core/model/feature';
 import { getFeatureCategory } from '@wildland/core/model/featureCategory';
 import { generateFeatureName } from '@wildland/core/model/featureNames';
-import { formatCount, formatQuantity, getDistanceQuantity } from '@wildland/core/units/quantities';
 import Check from 'lucide-react-native/icons/check';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { useSetting } from '../../runtime/useSetting';
+import { useMemo, useState, type ReactNode } from 'react';
 import { Button } from '../../ui/Button';
 import { useFeedback } from '../../ui/feedback/useFeedback';
 import { IconButton } from '../../ui/IconButton';
@@ -19,15 +15,13 @@ import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
-import { StatRow } from '../../ui/StatRow';
 import { useIncident } from '../incidents/useIncidents';
 import { useLocationController } from '../location/useLocationController';
 import { useFeatures } from '../map/useFeatures';
-import { useMap, useMapState } from '../map/useMap';
-import { unitSystemSetting } from '../settings/displaySettings';
+import { useMap } from '../map/useMap';
 import { FeatureIcon } from '../symbols/FeatureIcon';
 import { SymbolPicker } from '../symbols/SymbolPicker';
-import { buildTrackStats } from './trackStats';
+import { TrackPreview } from './TrackPreview';
 import { useTrackPaths } from './useTrack';
 
 const KIND_OPTIONS = [
@@ -39,7 +33,6 @@ export function SaveTrackSheet({ incidentId }: { incidentId: string | null }): R
   const map = useMap();
   const { recorder } = useLocationController();
   const { runSave, confirmAction, showSnackbar } = useFeedback();
-  const [unitSystem] = useSetting(unitSystemSetting);
   const [kind, setKind] = useState<'line' | 'polygon'>('line');
   const [symbolCode, setSymbolCode] = useState<string | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -55,11 +48,6 @@ export function SaveTrackSheet({ incidentId }: { incidentId: string | null }): R
   const polygon = useMemo(() => buildTrackPolygon(paths), [paths]);
   const geometry = kind === 'line' ? line : polygon;
   const feature = geometry && { geometry, symbolCode };
-
-  const sheetInsets = useMapState((state) => state.sheetInsets);
-  useEffect(() => {
-    if (line) map.showBounds(getBounds(line), 17);
-  }, [map, line, sheetInsets]);
 
   function selectSymbol(code: string | null): void {
     setSymbolCode(code);
@@ -86,17 +74,6 @@ export function SaveTrackSheet({ incidentId }: { incidentId: string | null }): R
     map.closePanel();
     runSave(() => recorder.discardRecording());
   }
-
-  function findNotice(): string | null {
-    if (!line) return 'You haven’t moved far enough, with good GPS, to make a line.';
-    if (kind === 'polygon' && polygon) {
-      const unwalked = getDistanceQuantity(getLengthM(polygon) - getLengthM(line), unitSystem);
-      return `${formatQuantity(unwalked)} of the edge wasn’t recorded, and is drawn straight.`;
-    }
-    if (paths.length === 1) return null;
-    return `The line has ${formatCount(paths.length - 1, 'gap')}, where you paused or lost GPS.`;
-  }
-  const notice = findNotice();
 
   return (
     <Sheet
@@ -133,8 +110,11 @@ export function SaveTrackSheet({ incidentId }: { incidentId: string | null }): R
           }}
         />
       )}
-      <StatRow stats={buildTrackStats(geometry, unitSystem)} />
-      {notice && <Notice message={notice} />}
+      {line ? (
+        <TrackPreview line={line} polygon={kind === 'polygon' ? polygon : null} />
+      ) : (
+        <Notice message="You haven’t moved far enough, with good GPS, to make a line." />
+      )}
       {feature && (
         <ListGroup>
           <ListRow
