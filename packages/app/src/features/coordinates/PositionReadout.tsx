@@ -11,12 +11,15 @@ import { Card } from '../../ui/Card';
 import { joinDetails } from '../../ui/joinDetails';
 import { Text } from '../../ui/Text';
 import { SPACING, TARGET_SIZE } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
 import { useOwnFix } from '../location/useOwnFix';
-import { useMapState } from '../map/useMap';
+import { useMap, useMapState } from '../map/useMap';
 import { coordinateFormatSetting, unitSystemSetting } from '../settings/displaySettings';
+import { OwnPositionCard } from './OwnPositionCard';
 
 /** The user's position with its accuracy and age, or the map's center when there is no fix. */
 export function PositionReadout(): ReactNode {
+  const map = useMap();
   const [format] = useSetting(coordinateFormatSetting);
   const [unitSystem] = useSetting(unitSystemSetting);
   const fix = useOwnFix();
@@ -33,15 +36,25 @@ export function PositionReadout(): ReactNode {
       )
     : joinDetails('Map center', 'No GPS fix');
   return (
-    <Card variant="floating" style={styles.card}>
-      <Text variant="readout">{coordinates}</Text>
-      <Text variant="secondary" color={isCurrent ? 'textMuted' : 'warning'}>
-        {details}
-      </Text>
+    <Card variant="floating">
+      <Touchable
+        accessibilityHint="Shows the position in large type"
+        onPress={() => map.openPanel(<OwnPositionCard />)}
+        style={styles.button}
+      >
+        <Text variant="readout">{coordinates}</Text>
+        <Text variant="secondary" color={isCurrent ? 'textMuted' : 'warning'}>
+          {details}
+        </Text>
+      </Touchable>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: TARGET_SIZE.primary, justifyContent: 'center', paddingHorizontal: SPACING.md },
+  button: {
+    minHeight: TARGET_SIZE.primary,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+  },
 });

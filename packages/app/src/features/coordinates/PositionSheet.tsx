@@ -1,0 +1,120 @@
+import { formatCoordinates } from '@wildland/core/coordinates/formatCoordinates';
+import type { Position } from '@wildland/core/model/geometry';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { useState, type ReactNode } from 'react';
+import { useSetting } from '../../runtime/useSetting';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { joinDetails } from '../../ui/joinDetails';
+import { Row } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { RADIUS, SPACING, TARGET_SIZE } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { createStyles } from '../../ui/useTheme';
+import { useMarkWaypoint } from '../editor/useMarkWaypoint';
+import { useGuideMe } from '../guideMe/useGuideMe';
+import { useMap, useMapEvent } from '../map/useMap';
+import { READ_ONLY_MESSAGES, useMapContent } from '../map/useMapContent';
+import { coordinateFormatSetting } from '../settings/displaySettings';
+import { CopyButton } from './CopyButton';
+import { RadioCard } from './RadioCard';
+import { useDistanceOrigin } from './useDistanceOrigin';
+import { usePositionMarker } from './usePositionMarker';
+
+interface PositionSheetProps {
+  position: Position;
+  captureMethod: 'drawn' | 'typed';
+  /** The name of a place, which a waypoint marked here also takes. */
+  name?: string;
+  description?: string;
+}
+
+/** A position that is not a feature yet: a long press, a place or typed coordinates. */
+export function PositionSheet({
+  position,
+  captureMethod,
+  name,
+  description,
+}: PositionSheetProps): ReactNode {
+  const styles = useStyles();
+  const map = useMap();
+  const origin = useDistanceOrigin();
+  const markWaypoint = useMarkWaypoint();
+  const guideTo = useGuideMe();
+  const { readOnlyReason } = useMapContent();
+  const [format] = useSetting(coordinateFormatSetting);
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  usePositionMarker(position);
+  useMapEvent('longPress', (pressedPosition) =>
+    map.openPanel(<PositionSheet position={pressedPosition} captureMethod="drawn" />),
+  );
+
+  const title = name ?? 'Dropped pin';
+  const coordinates = formatCoordinates(position, format);
+  if (isEnlarged)
+    return <RadioCard title={title} position={position} onClose={() => setIsEnlarged(false)} />;
+
+  function markPosition(): void {
+    markWaypoint({ position, captureMethod, name });
+    map.closePanel();
+  }
+
+  return (
+    <Sheet
+      title={title}
+      subtitle={
+        joinDetails(
+          description,
+          origin.name === 'you' && `${origin.formatOffset(position)} of you`,
+        ) || undefined
+      }
+      onClose={map.closePanel}
+      footer={
+        <Row gap="sm" wrap>
+          <CopyButton text={coordinates} />
+          <Button
+            grow
+            variant="accent"
+            label="Mark"
+            icon={MapPinPlus}
+            disabled={readOnlyReason !== null}
+            onPress={markPosition}
+          />
+          <Button
+            grow
+            label="Guide me"
+            icon={Navigation}
+            onPress={() => guideTo({ type: 'position', position, name: title })}
+          />
+        </Row>
+      }
+    >
+      <Touchable
+        accessibilityHint="Shows the coordinates in large type"
+        onPress={() => setIsEnlarged(true)}
+        style={styles.coordinates}
+      >
+        <Text variant="statValue">{coordinates}</Text>
+        <Icon icon={Maximize2} color="textMuted" size={18} />
+      </Touchable>
+      {readOnlyReason && <Notice message={READ_ONLY_MESSAGES[readOnlyReason]} />}
+    </Sheet>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  coordinates: {
+    minHeight: TARGET_SIZE.primary,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.background,
+  },
+}));

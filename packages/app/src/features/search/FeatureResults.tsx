@@ -1,0 +1,45 @@
+import { containsPosition, getNearestPoint } from '@wildland/core/geo/nearestPoint';
+import type { Feature } from '@wildland/core/model/feature';
+import { getFeatureCategory } from '@wildland/core/model/featureCategory';
+import { getFeatureTitle } from '@wildland/core/model/featureNames';
+import { formatNumber } from '@wildland/core/units/quantities';
+import type { ReactNode } from 'react';
+import { ListRow } from '../../ui/ListRow';
+import type { DistanceOrigin } from '../coordinates/useDistanceOrigin';
+import { useShowFeature } from '../editor/useShowFeature';
+import { FeatureIcon } from '../symbols/FeatureIcon';
+import { ResultSection } from './ResultSection';
+
+const MAX_ROW_COUNT = 6;
+
+interface FeatureResultsProps {
+  features: Feature[];
+  origin: DistanceOrigin;
+}
+
+export function FeatureResults({ features, origin }: FeatureResultsProps): ReactNode {
+  const showFeature = useShowFeature();
+  const footnote =
+    features.length > MAX_ROW_COUNT
+      ? `The nearest ${MAX_ROW_COUNT} of ${formatNumber(features.length)}. Type more to narrow them down.`
+      : undefined;
+  return (
+    <ResultSection title="On this map" origin={origin} footnote={footnote}>
+      {features.slice(0, MAX_ROW_COUNT).map((feature) => (
+        <ListRow
+          key={feature.id}
+          leading={<FeatureIcon feature={feature} />}
+          title={getFeatureTitle(feature)}
+          subtitle={getFeatureCategory(feature).shortName}
+          value={
+            containsPosition(feature.geometry, origin.position)
+              ? 'Inside'
+              : origin.formatOffset(getNearestPoint(feature.geometry, origin.position))
+          }
+          trailing={null}
+          onPress={() => showFeature(feature)}
+        />
+      ))}
+    </ResultSection>
+  );
+}
