@@ -1,16 +1,9 @@
-import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import type { GazetteerRecord } from '@wildland/core/places/gazetteerFormat';
 import { findRegionCode } from '@wildland/core/places/regions';
 import { gunzipSync, strFromU8, unzipSync } from 'fflate';
+import { readSourceBytes } from '../readSourceBytes';
 import { parsePlaceTable } from './parsePlaceTable';
-
-async function readSourceBytes(source: string): Promise<Uint8Array> {
-  if (!/^https?:/.test(source)) return readFile(source);
-  const response = await fetch(source);
-  if (!response.ok) throw new Error(`GET ${source} returned status ${response.status}.`);
-  return new Uint8Array(await response.arrayBuffer());
-}
 
 async function readTables(source: string): Promise<Uint8Array[]> {
   const bytes = await readSourceBytes(source);

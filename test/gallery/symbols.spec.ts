@@ -7,8 +7,9 @@ import {
   buildPolygon,
   buildSquareRing,
 } from '@wildland/core/testing/factories';
-import { captureScreen } from '../browser/actions';
+import { captureScreen, fillField, pressControl } from '../browser/actions';
 import { test } from '../browser/fixtures';
+import { DEMO_DEVICE } from './demoDevice';
 
 const [WEST, NORTH] = [-119.52, 37.745];
 const SIZE_DEG = 0.013;
@@ -48,3 +49,15 @@ for (const kind of ['point', 'line', 'polygon'] as const) {
     await captureScreen(page, `symbols-map-${kind}s`);
   });
 }
+
+test('symbol picker', async ({ openDevice }) => {
+  const page = await openDevice(DEMO_DEVICE);
+  await pressControl(page, 'Symbol');
+  await captureScreen(page, 'symbols-picker');
+  await pressControl(page, 'Repair');
+  await captureScreen(page, 'symbols-picker-group');
+  await fillField(page, 'Search symbols', 'line');
+  await captureScreen(page, 'symbols-picker-results');
+  await fillField(page, 'Search symbols', 'submarine');
+  await captureScreen(page, 'symbols-picker-empty');
+});

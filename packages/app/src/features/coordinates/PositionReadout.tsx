@@ -15,6 +15,7 @@ import { Touchable } from '../../ui/Touchable';
 import { useOwnFix } from '../location/useOwnFix';
 import { useMap, useMapState } from '../map/useMap';
 import { coordinateFormatSetting, unitSystemSetting } from '../settings/displaySettings';
+import { usePointTerrain } from '../terrain/useTerrain';
 import { OwnPositionCard } from './OwnPositionCard';
 
 /** The user's position with its accuracy and age, or the map's center when there is no fix. */
@@ -23,6 +24,7 @@ export function PositionReadout(): ReactNode {
   const [format] = useSetting(coordinateFormatSetting);
   const [unitSystem] = useSetting(unitSystemSetting);
   const fix = useOwnFix();
+  const terrain = usePointTerrain(fix?.position ?? null);
   const nowMs = useNowMs(5 * SECOND_MS);
   const coordinates = useMapState(({ camera }) =>
     formatCoordinates(fix?.position ?? camera.center, format),
@@ -31,6 +33,7 @@ export function PositionReadout(): ReactNode {
   const details = fix
     ? joinDetails(
         'You',
+        terrain && formatQuantity(getShortDistanceQuantity(terrain.elevationM, unitSystem)),
         `±${formatQuantity(getShortDistanceQuantity(fix.accuracyM, unitSystem))}`,
         !isCurrent && `${formatDuration(nowMs - fix.timeMs)} old`,
       )

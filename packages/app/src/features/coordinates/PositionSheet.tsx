@@ -15,11 +15,13 @@ import { Text } from '../../ui/Text';
 import { RADIUS, SPACING, TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { createStyles } from '../../ui/useTheme';
+import { useKeepInView } from '../editor/sheet/useKeepInView';
 import { useMarkWaypoint } from '../editor/useMarkWaypoint';
 import { useGuideMe } from '../guideMe/useGuideMe';
 import { useMap, useMapEvent } from '../map/useMap';
 import { READ_ONLY_MESSAGES, useMapContent } from '../map/useMapContent';
 import { coordinateFormatSetting } from '../settings/displaySettings';
+import { PointTerrainStats } from '../terrain/PointTerrainStats';
 import { CopyButton } from './CopyButton';
 import { RadioCard } from './RadioCard';
 import { useDistanceOrigin } from './useDistanceOrigin';
@@ -27,6 +29,7 @@ import { usePositionMarker } from './usePositionMarker';
 
 interface PositionSheetProps {
   position: Position;
+  /** A typed position can be anywhere, so the map moves to it. */
   captureMethod: 'drawn' | 'typed';
   /** The name of a place, which a waypoint marked here also takes. */
   name?: string;
@@ -49,6 +52,7 @@ export function PositionSheet({
   const [format] = useSetting(coordinateFormatSetting);
   const [isEnlarged, setIsEnlarged] = useState(false);
   usePositionMarker(position);
+  useKeepInView({ type: 'Point', coordinates: position }, captureMethod === 'typed');
   useMapEvent('longPress', (pressedPosition) =>
     map.openPanel(<PositionSheet position={pressedPosition} captureMethod="drawn" />),
   );
@@ -101,6 +105,7 @@ export function PositionSheet({
         <Text variant="statValue">{coordinates}</Text>
         <Icon icon={Maximize2} color="textMuted" size={18} />
       </Touchable>
+      <PointTerrainStats position={position} />
       {readOnlyReason && <Notice message={READ_ONLY_MESSAGES[readOnlyReason]} />}
     </Sheet>
   );

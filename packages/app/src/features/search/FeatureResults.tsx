@@ -1,13 +1,10 @@
 import { containsPosition, getNearestPoint } from '@wildland/core/geo/nearestPoint';
 import type { Feature } from '@wildland/core/model/feature';
-import { getFeatureCategory } from '@wildland/core/model/featureCategory';
-import { getFeatureTitle } from '@wildland/core/model/featureNames';
 import { formatNumber } from '@wildland/core/units/quantities';
 import type { ReactNode } from 'react';
-import { ListRow } from '../../ui/ListRow';
 import type { DistanceOrigin } from '../coordinates/useDistanceOrigin';
+import { FeatureRow } from '../editor/FeatureRow';
 import { useShowFeature } from '../editor/useShowFeature';
-import { FeatureIcon } from '../symbols/FeatureIcon';
 import { ResultSection } from './ResultSection';
 
 const MAX_ROW_COUNT = 6;
@@ -26,17 +23,14 @@ export function FeatureResults({ features, origin }: FeatureResultsProps): React
   return (
     <ResultSection title="On this map" origin={origin} footnote={footnote}>
       {features.slice(0, MAX_ROW_COUNT).map((feature) => (
-        <ListRow
+        <FeatureRow
           key={feature.id}
-          leading={<FeatureIcon feature={feature} />}
-          title={getFeatureTitle(feature)}
-          subtitle={getFeatureCategory(feature).shortName}
+          feature={feature}
           value={
             containsPosition(feature.geometry, origin.position)
               ? 'Inside'
               : origin.formatOffset(getNearestPoint(feature.geometry, origin.position))
           }
-          trailing={null}
           onPress={() => showFeature(feature)}
         />
       ))}

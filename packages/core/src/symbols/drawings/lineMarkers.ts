@@ -22,11 +22,13 @@ import {
 // Units are points. The x axis follows the line, so positive y is right of the drawing direction.
 
 export function buildLetterMarker(letter: Letter, color: string): Drawing {
-  const letterShapes = addHalo(strokePath(buildLetterPath(letter, 7.5), color, 1.5), 1);
   return {
     width: 12,
     height: 12,
-    shapes: [fillPath(buildRectanglePath(6.5, 9), WHITE), ...letterShapes],
+    shapes: [
+      fillPath(buildCirclePath(6), WHITE),
+      strokePath(buildLetterPath(letter, 7.5), color, 1.6),
+    ],
   };
 }
 
@@ -42,19 +44,19 @@ export function buildBurnoutMarker(color: string): Drawing {
 }
 
 function buildLatticePath(centersX: number[]): string {
-  return centersX.map((x) => translatePath('M-3.8 -4.2L3.8 4.2M3.8 -4.2L-3.8 4.2', x, 0)).join('');
+  return centersX.map((x) => translatePath('M-4.4 -4.2L4.4 4.2M4.4 -4.2L-4.4 4.2', x, 0)).join('');
 }
 
 export const LATTICE: Drawing = {
-  width: 12,
+  width: 8,
   height: 12,
-  shapes: [strokePath(buildLatticePath([-6, 0, 6]), BLACK, 0.9)],
+  shapes: [strokePath(buildLatticePath([-8, 0, 8]), BLACK, 1.2)],
 };
 
 export const LATTICE_PIECE: Drawing = {
   width: 20,
   height: 12,
-  shapes: [strokePath(buildLatticePath([-2.6, 2.6]), PINK, 1)],
+  shapes: [strokePath(buildLatticePath([-3, 3]), PINK, 1.2)],
 };
 
 export const ZIGZAG: Drawing = {

@@ -2,7 +2,7 @@ import type { Drawing } from './shapes';
 
 const LUMA_WEIGHTS = [0.299, 0.587, 0.114];
 // Lifts mid tones, such as the green of an escape route, clear of the dimmed map.
-const GAIN = 1.35;
+const GAIN = 1.7;
 
 /**
  * Maps dark ink to bright red and white to black. The standard keeps symbols distinct in black and

@@ -112,3 +112,20 @@ test('draws a black line in bright red at night', () => {
 
   expect(colors.at(-1)).toBe('#ff0000');
 });
+
+test('adds the end points of a line whose style marks them', () => {
+  const { geometry } = buildSceneFeature(buildFeature('line', 'break-line'));
+
+  expect(geometry).toMatchObject({
+    geometries: [
+      GEOMETRIES.line,
+      {
+        type: 'MultiPoint',
+        coordinates: [
+          [0, 0],
+          [1, 1],
+        ],
+      },
+    ],
+  });
+});

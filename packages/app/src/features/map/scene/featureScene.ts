@@ -1,5 +1,8 @@
 import { getFeatureKind, type FeatureFields } from '@wildland/core/model/feature';
+import { getPaths, type Geometry } from '@wildland/core/model/geometry';
+import { LINE_STYLES } from '@wildland/core/symbols/drawings/lineStyles';
 import { findFeatureSymbol } from '@wildland/core/symbols/symbolCatalog';
+import type { GeometryCollection } from 'geojson';
 import type { ThemeName } from '../../../ui/themes';
 import { NO_SYMBOL } from '../../symbols/layers/expressions';
 import { buildLabelLayers } from '../../symbols/layers/labelLayers';
@@ -23,14 +26,27 @@ export type DrawableFeature = Pick<
 
 const SOURCE_ID = 'features';
 
+/** A style cannot place an icon at the ends of a line, so they are added as points. */
+function addEndPoints(geometry: Geometry): GeometryCollection {
+  const coordinates = getPaths(geometry).flatMap((path) => [
+    ...path.slice(0, 1),
+    ...path.slice(-1),
+  ]);
+  return {
+    type: 'GeometryCollection',
+    geometries: [geometry, { type: 'MultiPoint', coordinates }],
+  };
+}
+
 /** `feature` with the properties that `buildFeatureLayers` reads. */
 export function buildSceneFeature(feature: DrawableFeature): SceneFeature {
   const { geometry, name, color, rotationDeg } = feature;
   // A feature with an unknown code is drawn as a plain one, so that it never disappears.
   const symbol = findFeatureSymbol(feature);
   const kind = getFeatureKind({ geometry, symbolCode: symbol?.code });
+  const hasEndMarkers = symbol?.kind === 'line' && LINE_STYLES[symbol.code].endMarker !== undefined;
   return {
-    geometry,
+    geometry: hasEndMarkers ? addEndPoints(geometry) : geometry,
     properties: { kind, symbol: symbol?.code ?? NO_SYMBOL, name, color, rotationDeg },
   };
 }
