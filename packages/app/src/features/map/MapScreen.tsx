@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Column } from '../../ui/layout';
 import { ThemedStatusBar } from '../../ui/Screen';
+import { LongPressHandler } from '../coordinates/LongPressHandler';
 import { PositionReadout } from '../coordinates/PositionReadout';
 import { FeatureLayers } from '../editor/FeatureLayers';
 import { HiddenFeaturesBanner } from '../editor/HiddenFeaturesBanner';
@@ -10,6 +11,9 @@ import { LayersButton } from '../layers/LayersButton';
 import { MapAttribution } from '../layers/MapAttribution';
 import { MapLayers } from '../layers/MapLayers';
 import { LocationBanners, LocationButtons, LocationLayers } from '../location/mapParts';
+import { LocateButton } from '../location/LocateButton';
+import { OwnLocationPuck } from '../location/OwnLocationPuck';
+import { SearchButton } from '../search/SearchButton';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { CameraMemory } from './CameraMemory';
 import { IncidentHeader } from './IncidentHeader';
@@ -26,12 +30,18 @@ export function MapScreen(): ReactNode {
     <Column grow>
       <ThemedStatusBar />
       <MapCanvas />
+      <LongPressHandler />
       <CameraMemory key={incident?.id} incidentId={incident?.id ?? null} />
       <MapLayers />
       <FeatureLayers />
       <LocationLayers />
       <MapLayout
-        header={<IncidentHeader />}
+        header={
+          <>
+            <IncidentHeader />
+            <SearchButton />
+          </>
+        }
         banners={
           <>
             <OfflineBanner />
