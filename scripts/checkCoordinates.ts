@@ -36,7 +36,16 @@ function isNearPoint(inspection: Inspection | undefined, point: ReferencePoint):
 
 function hasGridReferences(inspection: Inspection | undefined, point: ReferencePoint): boolean {
   if (!inspection || 'error' in inspection) return false;
-  return inspection.usng === point.usng && inspection.utm === formatUtm(point);
+  const [zone, easting = '', northing = ''] = inspection.utm.split(' ');
+  const errorM = Math.hypot(
+    parseFloat(easting) - point.utm.easting,
+    parseFloat(northing) - point.utm.northing,
+  );
+  return (
+    inspection.usng === point.usng &&
+    zone === `${point.utm.zone}${point.utm.band}` &&
+    errorM <= TOLERANCE_M
+  );
 }
 
 const [referencePath] = process.argv.slice(2);

@@ -9,7 +9,7 @@ import { Text } from '../../ui/Text';
 import { TEXT_STYLES } from '../../ui/tokens';
 
 /** The width of the longest line, "W 119° 30.871′", in the display style. */
-const FULL_SIZE_WIDTH = 360;
+const FULL_SIZE_WIDTH = 390;
 
 interface LargeCoordinatesProps {
   position: Position;

@@ -119,13 +119,8 @@ test('adds the end points of a line whose style marks them', () => {
   expect(geometry).toMatchObject({
     geometries: [
       GEOMETRIES.line,
-      {
-        type: 'MultiPoint',
-        coordinates: [
-          [0, 0],
-          [1, 1],
-        ],
-      },
+      { type: 'Point', coordinates: [0, 0] },
+      { type: 'Point', coordinates: [1, 1] },
     ],
   });
 });

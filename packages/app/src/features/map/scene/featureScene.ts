@@ -28,14 +28,11 @@ const SOURCE_ID = 'features';
 
 /** A style cannot place an icon at the ends of a line, so they are added as points. */
 function addEndPoints(geometry: Geometry): GeometryCollection {
-  const coordinates = getPaths(geometry).flatMap((path) => [
-    ...path.slice(0, 1),
-    ...path.slice(-1),
-  ]);
-  return {
-    type: 'GeometryCollection',
-    geometries: [geometry, { type: 'MultiPoint', coordinates }],
-  };
+  // Separate points, because a line layer would join the points of a MultiPoint.
+  const endPoints = getPaths(geometry)
+    .flatMap((path) => [...path.slice(0, 1), ...path.slice(-1)])
+    .map((coordinates): Geometry => ({ type: 'Point', coordinates }));
+  return { type: 'GeometryCollection', geometries: [geometry, ...endPoints] };
 }
 
 /** `feature` with the properties that `buildFeatureLayers` reads. */
