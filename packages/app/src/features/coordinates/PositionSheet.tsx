@@ -3,7 +3,7 @@ import type { Position } from '@wildland/core/model/geometry';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Navigation from 'lucide-react-native/icons/navigation';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useSetting } from '../../runtime/useSetting';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
@@ -52,7 +52,11 @@ export function PositionSheet({
   const [format] = useSetting(coordinateFormatSetting);
   const [isEnlarged, setIsEnlarged] = useState(false);
   usePositionMarker(position);
-  useKeepInView({ type: 'Point', coordinates: position }, captureMethod === 'typed');
+  const isTyped = captureMethod === 'typed';
+  useEffect(() => {
+    if (isTyped) map.showPosition(position);
+  }, [map, position, isTyped]);
+  useKeepInView({ type: 'Point', coordinates: position }, isTyped);
   useMapEvent('longPress', (pressedPosition) =>
     map.openPanel(<PositionSheet position={pressedPosition} captureMethod="drawn" />),
   );

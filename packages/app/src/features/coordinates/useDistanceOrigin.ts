@@ -1,8 +1,7 @@
-import { getBearingDeg, getDistanceM } from '@wildland/core/geo/sphere';
-import { formatCompassPoint } from '@wildland/core/location/bearings';
+import { getDistanceM } from '@wildland/core/geo/sphere';
+import { formatDistanceAndDirection } from '@wildland/core/location/bearings';
 import { isFixCurrent } from '@wildland/core/location/locationFix';
 import type { Position } from '@wildland/core/model/geometry';
-import { formatQuantity, getDistanceQuantity } from '@wildland/core/units/quantities';
 import { useState } from 'react';
 import { useRuntime } from '../../runtime/useRuntime';
 import { useSetting } from '../../runtime/useSetting';
@@ -33,9 +32,6 @@ export function useDistanceOrigin(): DistanceOrigin {
   return {
     position,
     name: isUserNearby ? 'you' : 'the map center',
-    formatOffset(target) {
-      const distance = getDistanceQuantity(getDistanceM(position, target), unitSystem);
-      return `${formatQuantity(distance)} ${formatCompassPoint(getBearingDeg(position, target))}`;
-    },
+    formatOffset: (target) => formatDistanceAndDirection(position, target, unitSystem),
   };
 }

@@ -11,8 +11,6 @@ import { LayersButton } from '../layers/LayersButton';
 import { MapAttribution } from '../layers/MapAttribution';
 import { MapLayers } from '../layers/MapLayers';
 import { LocationBanners, LocationButtons, LocationLayers } from '../location/mapParts';
-import { LocateButton } from '../location/LocateButton';
-import { OwnLocationPuck } from '../location/OwnLocationPuck';
 import { SearchButton } from '../search/SearchButton';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { CameraMemory } from './CameraMemory';
