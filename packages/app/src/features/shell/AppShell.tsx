@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { FeedbackProvider } from '../../ui/feedback/FeedbackProvider';
 import { COLORS_BY_THEME } from '../../ui/themes';
 import { ThemeContext } from '../../ui/useTheme';
@@ -12,6 +13,8 @@ import { IncomingFileListener } from '../import/IncomingFileListener';
 import { OnboardingGate } from '../onboarding/OnboardingGate';
 import { SyncAlerts } from '../sync/SyncAlerts';
 import { useAutomaticSync } from '../sync/useAutomaticSync';
+import { HostErrorBanner } from './HostErrorBanner';
+import { renderInErrorBoundary } from './RecoveryScreen';
 
 /** The theme, the navigation stack, and everything that runs whichever screen is open. */
 export function AppShell(): ReactNode {
@@ -30,13 +33,15 @@ export function AppShell(): ReactNode {
       <ThemeProvider value={navigationTheme}>
         <FeedbackProvider>
           <OnboardingGate>
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack screenOptions={{ headerShown: false }} screenLayout={renderInErrorBoundary} />
           </OnboardingGate>
-          <AccountMonitor />
-          <SyncAlerts />
-          <LocationHost />
-          <OfflineMapsHost />
-          <IncomingFileListener />
+          <ErrorBoundary FallbackComponent={HostErrorBanner}>
+            <AccountMonitor />
+            <SyncAlerts />
+            <LocationHost />
+            <OfflineMapsHost />
+            <IncomingFileListener />
+          </ErrorBoundary>
         </FeedbackProvider>
       </ThemeProvider>
     </ThemeContext>

@@ -32,3 +32,22 @@ test('offers the map for an unknown link', async () => {
 
   expect(await screen.findByRole('heading', { name: 'My map' })).toBeOnTheScreen();
 });
+
+test.each([
+  ['Pocket guide', 'Pocket guide'],
+  ['Export map', 'Export'],
+])('%s opens after the map fails to render', async (buttonName, expectedHeading) => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const services = {
+    ...createTestServices(),
+    MapRenderer() {
+      throw new Error('Renderer failed');
+    },
+  };
+  await renderRoutes(services, '/');
+  await pressControl('Skip');
+
+  await pressControl(buttonName);
+
+  expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+});

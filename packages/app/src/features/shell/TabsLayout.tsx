@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useIsWideLayout } from '../../ui/useIsWideLayout';
+import { renderInErrorBoundary } from './RecoveryScreen';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 
@@ -9,6 +10,7 @@ export function TabsLayout(): ReactNode {
   return (
     <Tabs
       screenOptions={{ headerShown: false, tabBarPosition }}
+      screenLayout={renderInErrorBoundary}
       tabBar={({ state, navigation }) => (
         <TabBar
           selectedRouteName={state.routes[state.index]?.name}
