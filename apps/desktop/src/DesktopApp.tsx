@@ -15,6 +15,20 @@ const { fontFamily, fontSize } = TEXT_STYLES.rowTitle;
 
 installQrDetector();
 
+function OtherTabScreen({ takeOver }: { takeOver: () => void }): ReactNode {
+  useFonts(FONT_ASSETS);
+  return (
+    <StandaloneScreen>
+      <EmptyState
+        icon={AppWindow}
+        title="Your maps are open in another tab"
+        message="The app works in one tab at a time, so that no edit is overwritten."
+        action={{ label: 'Use this tab', onPress: takeOver }}
+      />
+    </StandaloneScreen>
+  );
+}
+
 interface DesktopAppProps {
   services: Services;
   storageName: string;
@@ -22,21 +36,9 @@ interface DesktopAppProps {
 
 export function DesktopApp({ services, storageName }: DesktopAppProps): ReactNode {
   const { status, takeOver } = useTabLock(storageName);
-  useFonts(FONT_ASSETS);
 
   if (status === 'requesting') return null;
-  if (status === 'heldElsewhere') {
-    return (
-      <StandaloneScreen>
-        <EmptyState
-          icon={AppWindow}
-          title="Your maps are open in another tab"
-          message="The app works in one tab at a time, so that no edit is overwritten."
-          action={{ label: 'Use this tab', onPress: takeOver }}
-        />
-      </StandaloneScreen>
-    );
-  }
+  if (status === 'heldElsewhere') return <OtherTabScreen takeOver={takeOver} />;
   return (
     <>
       <App services={services} />
