@@ -1,5 +1,4 @@
 import { resolve } from 'node:path';
-import { formatWarning } from '@wildland/core/formats/import/ImportWarnings';
 import { getFeatureKind, type FeatureFields } from '@wildland/core/model/feature';
 import { inspectPdfMap } from '@wildland/core/pdf/inspectPdfMap';
 import { importFile, type ImportOutcome } from './importFile';
@@ -15,7 +14,7 @@ function describeOutcome(outcome: ImportOutcome): object {
     case 'features':
       return {
         features: outcome.candidates.map(({ feature }) => toGeoJsonFeature(feature)),
-        warnings: outcome.warnings.map(formatWarning),
+        warnings: outcome.warnings,
       };
     case 'pdf':
       return inspectPdfMap(outcome.pdfMap);

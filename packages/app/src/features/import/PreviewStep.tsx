@@ -1,6 +1,5 @@
 import { canEditFeature } from '@wildland/core/access/roles';
 import type { ImportedFeatures } from '@wildland/core/formats/import/importFeatures';
-import { formatWarning } from '@wildland/core/formats/import/ImportWarnings';
 import { formatCount } from '@wildland/core/units/quantities';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
@@ -73,7 +72,7 @@ export function PreviewStep({
         mapHeight={220}
       />
       {imported.warnings.length > 0 && (
-        <Notice tone="warning" message={imported.warnings.map(formatWarning).join('\n')} />
+        <Notice tone="warning" message={imported.warnings.join('\n')} />
       )}
       {chosenIncident && !incident && (
         <Notice

@@ -45,7 +45,7 @@ export function SourceStep(): ReactNode {
       <EmptyState
         icon={FileDown}
         title="Put a file on your map"
-        message="GPX, KML, KMZ, GeoJSON, CSV, a zipped shapefile or a georeferenced PDF, up to 50 MB."
+        message="GPX, KML, KMZ, GeoJSON, CSV or a zipped shapefile, up to 50 MB."
       />
       <LastImportSection />
       {openSheet === 'link' && <LinkSheet onClose={closeSheet} />}

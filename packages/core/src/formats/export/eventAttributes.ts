@@ -7,6 +7,10 @@ import type { ExportDocument, ExportedFeature } from './exportDocument';
 
 type EventAttributes = Record<string, string | number | boolean | null>;
 
+// An imported attribute with one of these keys would be read back in place of an edited field.
+const RESERVED_KEY_PATTERN =
+  /^(name|notes|description|color|created|wkt|geom(etry)?|lat(itude)?|long?|lng|longitude|datum.*)$/i;
+
 const MAP_METHODS: Record<FeatureFields['captureMethod'], string> = {
   drawn: 'Hand Sketch',
   gps: 'Phone/Tablet',
@@ -22,10 +26,14 @@ export function formatTime(timeMs: number): string {
 
 /** The source attributes of `feature`, with those that describe its symbol brought up to date. */
 export function getSymbolAttributes(feature: ExportedFeature): FeatureFields['attributes'] {
+  const attributes: FeatureFields['attributes'] = {};
+  for (const [key, value] of Object.entries(feature.attributes)) {
+    attributes[RESERVED_KEY_PATTERN.test(key) ? `source_${key}` : key] = value;
+  }
   const symbol = findFeatureSymbol(feature);
-  if (!symbol) return feature.attributes;
-  const rotation = feature.rotationDeg === 0 ? undefined : { Angle: feature.rotationDeg };
-  return { ...feature.attributes, FeatureCategory: symbol.name, ...rotation };
+  if (symbol) attributes.FeatureCategory = symbol.name;
+  if (symbol && feature.rotationDeg !== 0) attributes.Angle = feature.rotationDeg;
+  return attributes;
 }
 
 /** Reorders "N 37° 44.212′" into the schema's "37° 44.212' N". */

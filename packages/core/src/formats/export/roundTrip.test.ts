@@ -106,6 +106,15 @@ describe.each(EXPORT_FORMATS)('%s', (format) => {
     await fc.assert(property, { seed: 936, numRuns: 50 });
   });
 
+  test('prefers edited fields to imported attributes of the same name', async () => {
+    const fields = { name: 'Edited', notes: '' };
+    const attributes = { name: 'Original', description: 'Original', Latitude: 1 };
+
+    const { features } = await exportAndImport([buildFeature({ ...fields, attributes })], format);
+
+    expect(features).toMatchObject([fields]);
+  });
+
   test('keeps the rotation and time of a symbol', async () => {
     const fields = { symbolCode: 'division-break', rotationDeg: 135, createdAt: 1_786_000_000_000 };
 

@@ -9,8 +9,6 @@ import type { ExportDocument, ExportedFeature } from './exportDocument';
 // Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
 const BYTE_ORDER_MARK = '\ufeff';
 const FIELD_HEADERS = ['Name', 'Latitude', 'Longitude', 'Notes', 'Color', 'Created', 'WKT'];
-const RESERVED_HEADER_PATTERN =
-  /^(name|notes|color|created|wkt|geom(etry)?|lat(itude)?|long?|lng|longitude|datum.*)$/i;
 
 function writeRow(cells: unknown[]): string {
   return `${Papa.unparse([cells], { escapeFormulae: FORMULA_PATTERN })}\r\n`;
@@ -36,12 +34,9 @@ export function* writeCsv({ features }: ExportDocument): Task<string> {
   const attributeKeys = [
     ...new Set(features.flatMap((feature) => Object.keys(getSymbolAttributes(feature)))),
   ];
-  const attributeHeaders = attributeKeys.map((key) =>
-    RESERVED_HEADER_PATTERN.test(key) ? `Source ${key}` : key,
-  );
   const rows = yield* mapItems(features, (feature) => {
     const attributes = getSymbolAttributes(feature);
     return writeRow([...getFieldCells(feature), ...attributeKeys.map((key) => attributes[key])]);
   });
-  return BYTE_ORDER_MARK + writeRow([...FIELD_HEADERS, ...attributeHeaders]) + rows.join('');
+  return BYTE_ORDER_MARK + writeRow([...FIELD_HEADERS, ...attributeKeys]) + rows.join('');
 }

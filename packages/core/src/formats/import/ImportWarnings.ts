@@ -18,18 +18,13 @@ const WARNING_TEXTS = {
   'network-link': ['Skipped', 'network link', 'to data outside this file'],
   'unread-file': ['Skipped', 'file', 'in the archive; unzip it to import separately'],
   photo: ['Left out the photos of', 'item', 'because images cannot be imported'],
+  'assumed-crs': ['Read', 'shapefile', 'as WGS 84, because the .prj file is missing'],
   'missing-table': ['Read', 'shapefile', 'without names, because the .dbf file is missing'],
   'long-notes': ['Shortened the notes of', 'item', 'to 100,000 characters'],
   'long-attributes': ['Left out the attributes of', 'item', 'for exceeding 200,000 characters'],
 } as const;
 
 export type WarningKind = keyof typeof WARNING_TEXTS;
-
-export interface ImportWarning {
-  summary: string;
-  /** The first few affected items, such as "Row 4, Row 9". */
-  examples: string;
-}
 
 /** Collects what an import leaves out, grouped by cause. */
 export class ImportWarnings {
@@ -46,17 +41,12 @@ export class ImportWarnings {
     return this.groups.has(kind);
   }
 
-  toArray(): ImportWarning[] {
+  /** One sentence for each cause, with the first few affected items. */
+  listMessages(): string[] {
     return [...this.groups].map(([kind, { count, labels }]) => {
       const [verb, noun, reason] = WARNING_TEXTS[kind];
-      return {
-        summary: `${verb} ${formatCount(count, noun)} ${reason}`,
-        examples: [...new Set(labels)].join(', ') + (count > labels.length ? ' and more' : ''),
-      };
+      const examples = [...new Set(labels)].join(', ') + (count > labels.length ? ' and more' : '');
+      return `${verb} ${formatCount(count, noun)} ${reason}: ${examples}.`;
     });
   }
-}
-
-export function formatWarning({ summary, examples }: ImportWarning): string {
-  return `${summary}: ${examples}.`;
 }

@@ -4,7 +4,7 @@ import type { ImportCandidate } from './buildCandidates';
 import type { CsvLayout, CsvMapping } from './csv/csvLayout';
 import { detectBinaryFormat, detectTextFormat } from './detectFormat';
 import { ImportError } from './ImportError';
-import { formatWarning, ImportWarnings, type ImportWarning } from './ImportWarnings';
+import { ImportWarnings } from './ImportWarnings';
 import { assertFileSize } from './limits';
 import type { SourceRecord } from './sourceRecord';
 
@@ -16,7 +16,7 @@ interface ImportOptions extends TaskOptions {
 
 export interface ImportedFeatures {
   candidates: ImportCandidate[];
-  warnings: ImportWarning[];
+  warnings: string[];
   /** Set for delimited text. */
   csvLayout?: CsvLayout;
 }
@@ -30,7 +30,11 @@ async function readRecords(
   const runReader = <Value>(task: Task<Value>): Promise<Value> =>
     runTask(runSubtask(task, 0, READ_PROGRESS_SHARE), options);
 
-  if (detectBinaryFormat(bytes) === 'zip') {
+  const binaryFormat = detectBinaryFormat(bytes);
+  if (binaryFormat === 'pdf') {
+    throw new ImportError('unsupported-format', 'A PDF has no points, lines or polygons to add.');
+  }
+  if (binaryFormat === 'zip') {
     const { readArchive } = await import('./archive/readArchive');
     return { records: await runReader(readArchive(bytes, warnings)) };
   }
@@ -70,7 +74,7 @@ function createEmptyResultError(warnings: ImportWarnings): ImportError {
       'The file holds only image overlays. Ask for the map as a georeferenced PDF.',
     );
   }
-  const causes = warnings.toArray().map(formatWarning);
+  const causes = warnings.listMessages();
   return new ImportError(
     'no-coordinates',
     ['The file has no usable points, lines or polygons.', ...causes].join(' '),
@@ -97,7 +101,7 @@ export async function importFeatures(
     );
     const candidates = await runTask(buildTask, options);
     if (candidates.length === 0) return createFailure(createEmptyResultError(warnings));
-    return createSuccess({ candidates, warnings: warnings.toArray(), csvLayout });
+    return createSuccess({ candidates, warnings: warnings.listMessages(), csvLayout });
   } catch (error) {
     if (error instanceof ImportError) return createFailure(error);
     throw error;

@@ -1,7 +1,6 @@
 import { FakeClock } from '../../testing/FakeClock';
 import type { CsvMapping } from '../import/csv/csvLayout';
 import { importFeatures } from '../import/importFeatures';
-import { formatWarning } from '../import/ImportWarnings';
 
 function runImport(content: string | Uint8Array, csvMapping?: CsvMapping) {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
@@ -17,7 +16,6 @@ export async function importContent(content: string | Uint8Array, csvMapping?: C
     ...result.value,
     features,
     coordinates: features.map(({ geometry }) => geometry.coordinates),
-    warnings: result.value.warnings.map(formatWarning),
   };
 }
 

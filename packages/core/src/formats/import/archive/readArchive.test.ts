@@ -82,6 +82,24 @@ describe('shapefile', () => {
     expect(coordinates).toEqual([[[largeRing, hole], [smallRing]]]);
   });
 
+  test('recognizes a hole in a polygon that winds the wrong way', async () => {
+    const rings = [
+      buildSquareRing([-119, 37], 1),
+      buildSquareRing([-118.75, 37.25], 0.25).reverse(),
+    ];
+    const shp = buildShp([buildPathShape('polygon', rings)]);
+
+    expect((await importContent(zipSync({ 'a.shp': shp }))).coordinates).toEqual([rings]);
+  });
+
+  test('reports that it assumes WGS 84 for degrees without a .prj file', async () => {
+    const { warnings } = await importContent(
+      zipSync({ 'a.shp': POINT_SHP, 'a.dbf': buildDbf(['A']) }),
+    );
+
+    expect(warnings).toEqual([expect.stringContaining('as WGS 84')]);
+  });
+
   test('takes the symbol of an infrared layer from its file name', async () => {
     const { features } = await importContent(zipSync({ '20260815_Ridge_Isolated.shp': POINT_SHP }));
 

@@ -9,7 +9,7 @@ const SAMPLE_LENGTH = 65_536;
 const SAMPLE_ROW_COUNT = 50;
 const CHUNK_LENGTH = 65_536;
 
-export interface Table {
+interface Table {
   headers: string[];
   rows: string[][];
   /** The spreadsheet row number of `rows[0]`. */
@@ -35,13 +35,14 @@ function evaluateDelimiter(sample: string, delimiter: string): Dialect {
   const isTableRow = (row: string[]): boolean =>
     countValues(row) > maxValueCount / 2 && (row.length > 1 || !/[\t;|,]/.test(row.join()));
   const splitRowCount = valueCounts.filter((count) => count > 1).length;
-  const headerIndex = rows.findIndex(
-    (row) => isTableRow(row) && hasCoordinateColumns(detectColumns(row)),
+  // A title row can mention coordinates too, but it has fewer cells than the header.
+  const headerWidths = rows.map((row) =>
+    isTableRow(row) && hasCoordinateColumns(detectColumns(row)) ? countValues(row) : 0,
   );
-  const headerWidth = valueCounts[headerIndex] ?? 0;
+  const headerWidth = Math.max(...headerWidths);
   return {
     delimiter,
-    startIndex: headerIndex === -1 ? rows.findIndex(isTableRow) : headerIndex,
+    startIndex: headerWidth > 0 ? headerWidths.indexOf(headerWidth) : rows.findIndex(isTableRow),
     score: headerWidth > 0 ? headerWidth + SAMPLE_ROW_COUNT : splitRowCount,
   };
 }

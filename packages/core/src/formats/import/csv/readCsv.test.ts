@@ -11,6 +11,8 @@ test.each([
   ['commas', 'Name,Latitude,Longitude\nH-1,37.225,-119.3125'],
   ['semicolons and decimal commas', 'Name;Lat;Lon\r\nH-1;37,225;-119,3125\r\n'],
   ['negative numbers in parentheses', 'Name,Lat,Lon\nH-1,37.225,(119.3125)'],
+  ['a title that names coordinates', 'Helispots, coordinates\nName,Lat,Lon\nH-1,37.225,-119.3125'],
+  ['an edited position beside its old WKT', 'Name,Lat,Lon,WKT\nH-1,37.225,-119.3125,POINT (1 1)'],
   ['tabs', 'name\tlng\tlat\nH-1\t-119.3125\t37.225'],
   ['a separator hint', 'sep=|\nName|Y|X\nH-1|37.225|-119.3125'],
   [

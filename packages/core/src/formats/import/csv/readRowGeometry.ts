@@ -60,10 +60,7 @@ function readLatLon(latText: string, lonText: string): RowGeometry {
   return isUnambiguous ? createPoint(lon, lat) : readPosition(`LAT ${latText}; LON ${lonText}`);
 }
 
-export function readRowGeometry(row: string[], columns: CsvMapping['columns']): RowGeometry {
-  const wkt = joinCells(row, columns.geometry);
-  if (wkt.includes('(')) return readWkt(wkt);
-
+function readRowPoint(row: string[], columns: CsvMapping['columns']): RowGeometry {
   const latText = joinCells(row, columns.latitude);
   const lonText = joinCells(row, columns.longitude);
   if (latText && lonText) {
@@ -73,4 +70,16 @@ export function readRowGeometry(row: string[], columns: CsvMapping['columns']): 
   const positionText = joinCells(row, columns.position);
   if (!positionText) return { parts: createGeometryParts() };
   return readPosition(columns.position.length > 1 ? padNorthing(positionText) : positionText);
+}
+
+export function readRowGeometry(row: string[], columns: CsvMapping['columns']): RowGeometry {
+  const wkt = joinCells(row, columns.geometry);
+  if (!wkt.includes('(')) return readRowPoint(row, columns);
+
+  // Someone who moves a point in a spreadsheet edits its latitude and longitude, not its WKT.
+  const shape = readWkt(wkt);
+  const isMoved = [columns.longitude, columns.latitude]
+    .map((indexes) => joinCells(row, indexes))
+    .some((text, axis) => text !== '' && Number(text) !== shape.parts.points[0]?.[axis]);
+  return isMoved && /^point/i.test(wkt) ? readRowPoint(row, columns) : shape;
 }

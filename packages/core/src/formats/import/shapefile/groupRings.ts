@@ -1,8 +1,7 @@
 import { getBounds } from '../../../geo/bounds';
-import { getAreaM2 } from '../../../geo/measurements';
 import { containsPosition } from '../../../geo/nearestPoint';
 import type { Position } from '../../../model/geometry';
-import { isClockwise } from '../../ringOrientation';
+import { getSignedArea } from '../../ringOrientation';
 
 const SAMPLE_VERTEX_COUNT = 3;
 
@@ -20,21 +19,24 @@ function containsRing(polygon: ReturnType<typeof toPolygon>, ring: Position[]): 
 }
 
 /**
- * Groups WGS 84 rings into polygons. A shapefile lists them in any order, outer rings clockwise.
- * A counterclockwise ring is a hole of the smallest ring around it, or else a polygon itself.
+ * Groups rings, which a shapefile lists in any order, into polygons. A ring is a hole of the
+ * smallest outer ring around it that winds the other way; writers differ on which way that is.
  */
 export function groupRings(rings: Position[][]): Position[][][] {
   if (rings.length < 2) return [rings];
 
-  const shapes = rings.map((ring) => {
-    const polygon = toPolygon(ring);
-    return { ring, polygon, areaM2: getAreaM2(polygon), holes: [] as Position[][] };
-  });
+  const shapes = rings.map((ring) => ({
+    ring,
+    polygon: toPolygon(ring),
+    signedArea: getSignedArea(ring),
+    holes: [] as Position[][],
+  }));
   const outerShapes: typeof shapes = [];
-  for (const shape of shapes.sort((a, b) => b.areaM2 - a.areaM2)) {
-    const parent = isClockwise(shape.ring)
-      ? undefined
-      : outerShapes.findLast(({ polygon }) => containsRing(polygon, shape.ring));
+  for (const shape of shapes.sort((a, b) => Math.abs(b.signedArea) - Math.abs(a.signedArea))) {
+    const parent = outerShapes.findLast(
+      ({ polygon, signedArea }) =>
+        signedArea * shape.signedArea < 0 && containsRing(polygon, shape.ring),
+    );
     if (parent) parent.holes.push(shape.ring);
     else outerShapes.push(shape);
   }

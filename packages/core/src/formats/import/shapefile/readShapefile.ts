@@ -36,7 +36,9 @@ export function* readShapefile(
 
   if (prj?.length) {
     yield* runSubtask(reprojectRecords(records, decodeText(prj)), 0.4, 1);
-  } else if (!shapes.flatMap(listPaths).every((path) => path.every(isValidPosition))) {
+  } else if (shapes.flatMap(listPaths).every((path) => path.every(isValidPosition))) {
+    warnings.add('assumed-crs', layerName);
+  } else {
     throw new ImportError(
       'missing-crs',
       `The shapefile has no ${layerName}.prj file, so its projection (coordinate system) is unknown. Ask for it with the .prj file.`,
