@@ -1,5 +1,5 @@
 import { getCombinedBounds } from '@wildland/core/geo/bounds';
-import { getAreaM2, getLengthM } from '@wildland/core/geo/measurements';
+import { getLengthM, sumRingAreasM2 } from '@wildland/core/geo/measurements';
 import { getPaths, getPolygons, type Geometry } from '@wildland/core/model/geometry';
 import { getSymbolKind } from '@wildland/core/symbols/symbolCatalog';
 
@@ -13,7 +13,7 @@ export interface GeometrySummary {
   bbox: number[];
 }
 
-/** Counts every part of a multi-part geometry separately. */
+/** Counts every part of a multi-part geometry separately, without merging overlaps. */
 export function summarizeGeometries(features: { geometry: Geometry }[]): GeometrySummary {
   const geometries = features.map(({ geometry }) => geometry);
   const points = geometries.filter((geometry) => getSymbolKind(geometry) === 'point');
@@ -25,7 +25,7 @@ export function summarizeGeometries(features: { geometry: Geometry }[]): Geometr
     polygonCount: polygons.length,
     holeCount: polygons.flat().length - polygons.length,
     totalLengthM: lines.reduce((sum, line) => sum + getLengthM(line), 0),
-    totalAreaM2: geometries.reduce((sum, geometry) => sum + getAreaM2(geometry), 0),
+    totalAreaM2: sumRingAreasM2(polygons),
     bbox: getCombinedBounds(features) ?? [],
   };
 }

@@ -38,6 +38,6 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
-  stat: { flexGrow: 1, minWidth: 80 },
+  stat: { flexGrow: 1, minWidth: 68 },
   divided: { borderLeftWidth: 1, borderColor: colors.border, paddingLeft: SPACING.md },
 }));

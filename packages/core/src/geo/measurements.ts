@@ -37,7 +37,7 @@ function getRingAreaM2(ring: Position[]): number {
   return Math.abs(sumSegments(ring, getSphericalExcess)) * EARTH_RADIUS_M ** 2;
 }
 
-function sumRingAreasM2(polygons: Position[][][]): number {
+export function sumRingAreasM2(polygons: Position[][][]): number {
   let areaM2 = 0;
   for (const [outerRing = [], ...holes] of polygons) {
     areaM2 += getRingAreaM2(outerRing);

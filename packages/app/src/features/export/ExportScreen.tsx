@@ -113,7 +113,9 @@ function ExportForm({ incident, features, initialIds, mapChoiceRow }: ExportForm
         </Text>
       </Section>
       <Section title="File name">
-        <Text variant="secondary">{getExportFileName(exportDocument, format, nowMs)}</Text>
+        <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
+          {getExportFileName(exportDocument, format, nowMs)}
+        </Text>
       </Section>
     </Screen>
   );

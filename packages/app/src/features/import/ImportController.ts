@@ -1,3 +1,4 @@
+import { isTransferFile } from '@wildland/core/featureTransfer/transferCodec';
 import {
   CsvColumnsError,
   type CsvLayout,
@@ -34,6 +35,7 @@ export type ImportState =
   | { step: 'downloading'; fileName: string; receivedBytes: number; totalBytes: number }
   | { step: 'reading'; fileName: string; progress: number }
   | { step: 'failed'; fileName: string; failure: ImportFailure }
+  | (LoadedFile & { step: 'transfer' })
   | (LoadedFile & { step: 'columns'; layout: CsvLayout; message?: string })
   | (LoadedFile & { step: 'preview'; imported: ImportedFeatures });
 
@@ -126,6 +128,8 @@ class ImportController {
     signal: AbortSignal,
     csvMapping?: CsvMapping,
   ): Promise<ImportState> {
+    if (isTransferFile(bytes)) return { step: 'transfer', fileName, bytes };
+
     const result = await importFeatures(bytes, {
       clock: this.services.clock,
       signal,

@@ -1,5 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildPoint } from '@wildland/core/testing/factories';
+import {
+  buildTransfer,
+  buildTransferBytes,
+  buildUnsentItem,
+} from '@wildland/core/testing/transferFactories';
 import { Response } from 'undici';
 import { buildSourceFile } from '../../../../../test/FakeFilePicker';
 import {
@@ -142,6 +147,14 @@ describe('import', () => {
     await pressControl('Cancel');
 
     expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
+  });
+
+  test('shows the features of a hand-off file', async () => {
+    const items = [buildUnsentItem({ name: 'Spot 1', geometry: buildPoint() })];
+
+    await renderImport(buildTransferBytes(buildTransfer({ items })));
+
+    expect(await screen.findByText('Spot 1')).toBeOnTheScreen();
   });
 
   test('downloads a typed link', async () => {

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { TransferPreviewScreen } from '../featureTransfer/TransferPreviewScreen';
 import { CsvColumnsStep } from './CsvColumnsStep';
 import { FailureStep } from './FailureStep';
 import { useImportController } from './ImportController';
@@ -21,6 +22,10 @@ export function ImportScreen(): ReactNode {
       return <ReadingStep {...state} />;
     case 'failed':
       return <FailureStep {...state} />;
+    case 'transfer':
+      return (
+        <TransferPreviewScreen bytes={state.bytes} source="file" onRetry={controller.resetImport} />
+      );
     case 'columns':
       return <CsvColumnsStep file={state} layout={state.layout} message={state.message} />;
     case 'preview':

@@ -42,12 +42,12 @@ export function SourceStep(): ReactNode {
         </Column>
       }
     >
+      <LastImportSection />
       <EmptyState
         icon={FileDown}
         title="Put a file on your map"
         message="GPX, KML, KMZ, GeoJSON, CSV or a zipped shapefile, up to 50 MB."
       />
-      <LastImportSection />
       {openSheet === 'link' && <LinkSheet onClose={closeSheet} />}
       {openSheet === 'scan' && <ScanSheet onClose={closeSheet} />}
     </Screen>

@@ -1,4 +1,4 @@
-import { concatBytes } from '@wildland/core/formats/concatBytes';
+import { concatenateBytes } from '@wildland/core/featureTransfer/transferCodec';
 import { assertFileSize } from '@wildland/core/formats/import/limits';
 import type { Clock } from '@wildland/core/time/clock';
 import { SECOND_MS } from '@wildland/core/time/durations';
@@ -54,7 +54,7 @@ export async function downloadFile(
     let receivedBytes = 0;
     for (;;) {
       const { done, value: chunk } = await reader.read().catch(throwConnectionError);
-      if (done) return concatBytes(chunks);
+      if (done) return concatenateBytes(chunks);
       chunks.push(chunk);
       receivedBytes += chunk.length;
       assertFileSize(receivedBytes);

@@ -1,8 +1,8 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { concatenateBytes } from '../../featureTransfer/transferCodec';
 import { findFeatureSymbol } from '../../symbols/symbolCatalog';
 import { runSubtask, type Task } from '../../time/task';
-import { concatBytes } from '../concatBytes';
 import type { ExportDocument } from './exportDocument';
 import { writeKml } from './writeKml';
 
@@ -34,7 +34,7 @@ function* writeZip(files: (readonly [path: string, bytes: Uint8Array])[]): Task<
     finishedBytes += bytes.length;
   }
   zip.end();
-  return concatBytes(chunks);
+  return concatenateBytes(chunks);
 }
 
 function getIcons(
