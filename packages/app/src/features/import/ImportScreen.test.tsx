@@ -154,7 +154,7 @@ describe('import', () => {
 
     await renderImport(buildTransferBytes(buildTransfer({ items })));
 
-    expect(await screen.findByText('Spot 1')).toBeOnTheScreen();
+    expect(await screen.findByText('Copied to My map · 1')).toBeOnTheScreen();
   });
 
   test('downloads a typed link', async () => {
