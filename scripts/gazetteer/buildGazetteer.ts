@@ -1,13 +1,21 @@
 import { mkdir, writeFile } from 'node:fs/promises';
+import { parseArgs } from 'node:util';
 import { encodeGazetteer } from '@wildland/core/places/encodeGazetteer';
 import { formatCount, formatNumber } from '@wildland/core/units/quantities';
 import { readCities, readPlaceSources } from './readPlaceSources';
 
 const OUTPUT_DIRECTORY = new URL('../../packages/app/generated/', import.meta.url);
 
-const argumentSources = process.argv.slice(2);
-const sources =
-  argumentSources.length > 0 ? argumentSources : process.env.GAZETTEER_SOURCES?.match(/\S+/g);
+const { values, positionals } = parseArgs({
+  options: { 'require-source': { type: 'boolean' } },
+  allowPositionals: true,
+});
+const sources = positionals.length > 0 ? positionals : process.env.GAZETTEER_SOURCES?.match(/\S+/g);
+if (!sources && values['require-source']) {
+  console.error('--require-source was given, but GAZETTEER_SOURCES is unset or empty.');
+  process.exit(1);
+}
+
 const records = sources ? await readPlaceSources(sources) : readCities();
 const bytes = Buffer.concat(encodeGazetteer(records));
 
