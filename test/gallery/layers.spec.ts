@@ -1,10 +1,19 @@
 import { expect } from '@playwright/test';
+import { buildPoint } from '@wildland/core/testing/factories';
 import { captureScreen, pressControl } from '../browser/actions';
 import { test } from '../browser/fixtures';
-import { DEMO_DEVICE } from './demoDevice';
+import type { TestClient } from '../support/TestClient';
 
-test('layers and overlays', async ({ openDevice }) => {
-  const page = await openDevice(DEMO_DEVICE);
+/** Without the demo's walking members, who would keep the map redrawing during a download. */
+async function createDeviceOptions(server: TestClient) {
+  const incident = await server.createIncident();
+  const geometry = buildPoint();
+  await server.addFeatures(incident, [{ name: 'Anchor point', geometry }]);
+  return { user: incident.owner, incidentName: incident.name };
+}
+
+test('layers and overlays', async ({ server, openDevice }) => {
+  const page = await openDevice(await createDeviceOptions(server));
 
   async function toggleOverlays(...names: string[]) {
     await pressControl(page, 'Layers');
@@ -20,14 +29,15 @@ test('layers and overlays', async ({ openDevice }) => {
   await pressControl(page, 'Close');
   await captureScreen(page, 'layers-land');
   await toggleOverlays('Grid', 'Private', 'Public land', 'Rings');
-  await pressControl(page, /^Around you/);
-  await captureScreen(page, 'layers-rings');
+  await pressControl(page, /^Waiting for a GPS fix/);
   await pressControl(page, 'Feature', 'radio');
   await captureScreen(page, 'layers-rings-center');
+  await pressControl(page, /Anchor point/);
+  await captureScreen(page, 'layers-rings');
 });
 
-test('base maps', async ({ openDevice }) => {
-  const page = await openDevice(DEMO_DEVICE);
+test('base maps', async ({ server, openDevice }) => {
+  const page = await openDevice(await createDeviceOptions(server));
   await pressControl(page, 'Layers');
   await pressControl(page, 'Hillshade', 'switch');
   await pressControl(page, 'See all 12');
@@ -48,8 +58,8 @@ test('layers without a subscription', async ({ openDevice }) => {
   await captureScreen(page, 'offline-too-large');
 });
 
-test('offline maps', async ({ openDevice }) => {
-  const page = await openDevice(DEMO_DEVICE);
+test('offline maps', async ({ server, openDevice }) => {
+  const page = await openDevice(await createDeviceOptions(server));
   await pressControl(page, 'Layers');
   await pressControl(page, 'Download this area');
   await pressControl(page, 'Basic', 'radio');

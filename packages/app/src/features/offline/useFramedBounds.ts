@@ -1,6 +1,7 @@
-import type { Viewport } from '@wildland/core/geo/camera';
+import { getBounds } from '@wildland/core/geo/bounds';
+import { getMetersPerPoint, type Viewport } from '@wildland/core/geo/camera';
 import { getViewportBounds } from '@wildland/core/geo/mapView';
-import { intersectBounds } from '@wildland/core/geo/rectangles';
+import { expandBounds, intersectBounds } from '@wildland/core/geo/rectangles';
 import type { Bounds } from '@wildland/core/model/geometry';
 import { proposeBounds } from '@wildland/core/offline/coverage';
 import { useEffect, useMemo, useState } from 'react';
@@ -9,7 +10,9 @@ import { getUncoveredViewport } from '../map/useCameraRequests';
 import { useFeatures } from '../map/useFeatures';
 import { useMap, useMapEvent, useMapState } from '../map/useMap';
 import { useMapContent } from '../map/useMapContent';
-import { useMapView } from '../layers/useMapView';
+
+/** Away from any feature, the first proposal reaches this far from the center of the map. */
+const INITIAL_REACH_PT = 300;
 
 interface FramedBounds {
   bounds: Bounds;
@@ -24,7 +27,12 @@ export function useFramedBounds(): FramedBounds {
   const sheetInsets = useMapState((state) => state.sheetInsets);
   const features = useFeatures(useMapContent().incidentId);
   const incidentBounds = useMemo(() => proposeBounds(features ?? []), [features]);
-  const [initialBounds] = useState(useMapView().bounds);
+  const [initialBounds] = useState(() =>
+    expandBounds(
+      getBounds({ type: 'Point', coordinates: camera.center }),
+      INITIAL_REACH_PT * getMetersPerPoint(camera),
+    ),
+  );
   const [isIncidentChosen, setIsIncidentChosen] = useState(false);
   // The frame is fixed at the first gesture, so that it does not jump when the sheet grows.
   const [frame, setFrame] = useState<Viewport | null>(null);

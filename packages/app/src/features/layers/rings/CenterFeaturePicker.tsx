@@ -6,9 +6,9 @@ import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState, type ReactNode } from 'react';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Divider } from '../../../ui/ListGroup';
-import { ListRow } from '../../../ui/ListRow';
 import { ModalSheet } from '../../../ui/ModalSheet';
 import { SearchField } from '../../../ui/SearchField';
+import { FeatureRow } from '../../editor/FeatureRow';
 import { useFeatures } from '../../map/useFeatures';
 import { useMapContent } from '../../map/useMapContent';
 
@@ -44,9 +44,7 @@ export function CenterFeaturePicker({ onPick, onClose }: CenterFeaturePickerProp
             message="Center the rings on yourself or on a point instead."
           />
         }
-        renderItem={({ item }) => (
-          <ListRow title={getFeatureTitle(item)} onPress={() => onPick(item)} />
-        )}
+        renderItem={({ item }) => <FeatureRow feature={item} onPress={() => onPick(item)} />}
       />
     </ModalSheet>
   );
