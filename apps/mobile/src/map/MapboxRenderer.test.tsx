@@ -120,6 +120,22 @@ test('draws a layer of a vector source', () => {
   });
 });
 
+test('passes an image source its file and corners', () => {
+  const image = {
+    url: 'file:///sheet.png',
+    coordinates: [
+      [0, 1],
+      [1, 1],
+      [1, 0],
+      [0, 0],
+    ],
+  };
+
+  renderMap([{ sources: { sheet: { type: 'image', ...image } }, layers: [] }]);
+
+  expect(listNativeViews(/ImageSource$/)[0].props).toMatchObject(image);
+});
+
 test('mounts each layer after its source and its anchor', () => {
   renderMap([buildRasterScene('base'), buildAnchorScene('base'), FEATURES]);
 

@@ -1,4 +1,4 @@
-import { Images, RasterSource, ShapeSource, VectorSource } from '@rnmapbox/maps';
+import { Images, ImageSource, RasterSource, ShapeSource, VectorSource } from '@rnmapbox/maps';
 import {
   isAnchorLayer,
   MAP_FONT_STACK,
@@ -22,6 +22,9 @@ const MapboxSource = memo(function MapboxSource({
   source: SceneSource;
 }): ReactNode {
   if (source.type === 'geojson') return <ShapeSource id={id} shape={source.data} />;
+  if (source.type === 'image') {
+    return <ImageSource id={id} url={source.url} coordinates={source.coordinates} />;
+  }
 
   const props = {
     id,

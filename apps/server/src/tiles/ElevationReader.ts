@@ -88,6 +88,7 @@ export class ElevationReader {
     const png = await this.getElevationTile(tile);
     if (!png.ok) return png;
     const { data, info } = await sharp(png.value).raw().toBuffer({ resolveWithObject: true });
+    if (info.width !== TILE_SIZE || info.height !== TILE_SIZE) return createFailure('unavailable');
     return createSuccess(decodeTerrarium(data, info.channels));
   }
 }

@@ -116,3 +116,13 @@ test('derives no tile while a neighboring elevation tile fails to load', async (
 
   expect(await tileService.getTile('slope', TILE)).toMatchObject({ error: 'unavailable' });
 });
+
+test('derives no tile from elevation tiles of another size', async () => {
+  const { tileService } = await startLocalProvider(async () =>
+    sharp(await buildImage())
+      .resize(512)
+      .toBuffer(),
+  );
+
+  expect(await tileService.getTile('slope', TILE)).toMatchObject({ error: 'unavailable' });
+});

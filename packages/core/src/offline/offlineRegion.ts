@@ -4,7 +4,7 @@ import { BASE_MAP_IDS } from '../tiles/baseMaps';
 import { TILE_LAYER_IDS } from '../tiles/tileLayers';
 
 export const MAX_REGION_BYTES = 2e9;
-export const MAX_REGION_NAME_LENGTH = 80;
+const MAX_REGION_NAME_LENGTH = 100;
 
 /** The choices for a region's last zoom level. Each includes elevation at its full resolution. */
 export const REGION_MAX_ZOOMS = [14, 15, 16] as const;

@@ -63,7 +63,7 @@ const CONTOURS: TileLayer = { ...TERRAIN_OVERLAY, type: 'vector', minZoom: 10, t
 const LAND_OVERLAY: TileLayer = {
   ...TERRAIN_OVERLAY,
   averageTileBytes: 3000,
-  attribution: 'Bureau of Land Management',
+  attribution: 'BLM',
 };
 
 export const TILE_LAYERS: Record<TileLayerId, TileLayer> = {

@@ -58,6 +58,7 @@ export function buildLabeledLineScene(
           'text-field': ['get', 'label'],
           'text-font': MAP_FONT_STACK,
           'text-size': 13,
+          'text-max-angle': 90,
         },
         paint: {
           'text-color': colors.text,

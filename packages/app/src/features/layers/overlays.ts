@@ -20,7 +20,7 @@ export const OVERLAYS: Record<OverlayId, { name: string; defaultOpacity: number 
   slope: { name: 'Slope', defaultOpacity: 0.5 },
   grid: { name: 'Grid', defaultOpacity: 0.9 },
   rings: { name: 'Rings', defaultOpacity: 1 },
-  'public-land': { name: 'Public land', defaultOpacity: 0.6 },
+  'public-land': { name: 'Public land', defaultOpacity: 0.45 },
   'private-land': { name: 'Private', defaultOpacity: 0.4 },
 };
 

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { RegionStore } from '@wildland/core/offline/RegionStore';
+import { buildLine } from '@wildland/core/testing/factories';
 import { MemoryFileStore } from '@wildland/core/testing/MemoryFileStore';
 import { buildRegion } from '@wildland/core/testing/offlineFactories';
-import { fillField, pressControl, renderApp } from '../../testing/renderApp';
+import { fillField, pressControl, renderApp, renderIncidentApp } from '../../testing/renderApp';
 import {
   buildErrorResponse,
   createTileNetwork,
@@ -63,6 +64,39 @@ test('after an offline restart the map draws stored tiles and marks where they e
   await waitFor(() => expect(listLabels(map, 'coverage-edges')).toContain('Offline map ends'));
   expect(listTileUrls(map)).toContain('file:///documents/tiles/national-map');
   expect(screen.queryByText('Map tiles unavailable')).toBeNull();
+});
+
+test('a long press reads slope from stored tiles when offline', async () => {
+  const { map, services } = await makeIncidentReady();
+  services.network.setIsOnline(false);
+
+  map.longPressAt([-119.51, 37.735]);
+
+  expect(await screen.findByLabelText(/^Slope \d+% \d+°$/)).toBeOnTheScreen();
+});
+
+test('a long press says that there is no elevation data, until signal returns', async () => {
+  const { map, services } = await renderDropPointMap();
+  services.network.setIsOnline(false);
+  map.longPressAt([-119.54, 37.72]);
+  await screen.findByText(/^No elevation data here/);
+
+  services.network.setIsOnline(true);
+
+  expect(await screen.findByLabelText(/^Elevation [\d,]+ ft$/)).toBeOnTheScreen();
+});
+
+test('a line shows its elevation profile', async () => {
+  const { map } = await renderIncidentApp({
+    features: [{ geometry: buildLine(POSITION, [-119.51, 37.73]) }],
+  });
+  await waitFor(() => expect(map.camera.zoom).toBeGreaterThan(12));
+
+  map.pressAt(POSITION);
+
+  expect(
+    await screen.findByLabelText(/^Elevation profile from 7,\d+ ft to .* Steepest \d+%$/),
+  ).toBeOnTheScreen();
 });
 
 test('downloads the framed area with the chosen detail', async () => {

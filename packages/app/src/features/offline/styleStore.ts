@@ -38,6 +38,8 @@ export function createStyleStore(runtime: Runtime): StyleStore {
   return {
     async downloadStyle(region, options) {
       if (isHostedBaseMap(region.baseMapId)) {
+        // The map library does not tell a lost connection from any other failure.
+        if (!runtime.sync.state.getState().isOnline) return createFailure('unreachable');
         return nativeStyles?.downloadStyle(region, options) ?? createFailure('no_coverage');
       }
       if (region.baseMapId !== 'forest-service') return createSuccess(0);

@@ -7,6 +7,7 @@ import type { RegionContent } from '@wildland/core/offline/offlineRegion';
 import { isInUnitedStates } from '@wildland/core/overlays/landOwnership';
 import { useRuntime } from '../../runtime/useRuntime';
 import { useFeedback } from '../../ui/feedback/useFeedback';
+import { joinDetails } from '../../ui/joinDetails';
 import { useLayers } from '../layers/useLayers';
 import { canDownloadBaseMap } from './styleStore';
 import { useRegionManager } from './useRegions';
@@ -37,7 +38,7 @@ export function useRegionPlanner(incident: Incident | null): RegionPlanner {
 
     startDownload(content) {
       const names = manager.store.getRegions().map((region) => region.name);
-      const name = getNextName(incident ? `${incident.name} area ` : 'Area ', names);
+      const name = joinDetails(getNextName('Area ', names), incident?.name);
       runSave(() => manager.addRegion({ ...content, id: generateId(), name }));
     },
   };

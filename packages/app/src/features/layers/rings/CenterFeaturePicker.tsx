@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
+import { filterFeatures, NO_FILTER } from '@wildland/core/editing/featureQuery';
 import type { Feature } from '@wildland/core/model/feature';
-import { getFeatureTitle } from '@wildland/core/model/featureNames';
-import { hasWordPrefixes, splitSearchWords } from '@wildland/core/text/searchWords';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState, type ReactNode } from 'react';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -20,13 +19,10 @@ interface CenterFeaturePickerProps {
 export function CenterFeaturePicker({ onPick, onClose }: CenterFeaturePickerProps): ReactNode {
   const features = useFeatures(useMapContent().incidentId);
   const [query, setQuery] = useState('');
-  const matches = useMemo(() => {
-    const queryWords = splitSearchWords(query);
-    if (queryWords.length === 0) return features;
-    return features?.filter((feature) =>
-      hasWordPrefixes(splitSearchWords(getFeatureTitle(feature)), queryWords),
-    );
-  }, [features, query]);
+  const matches = useMemo(
+    () => filterFeatures(features ?? [], { ...NO_FILTER, text: query }),
+    [features, query],
+  );
 
   return (
     <ModalSheet title="Center rings on" isScrollable={false} onClose={onClose}>

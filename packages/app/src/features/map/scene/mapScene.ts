@@ -35,7 +35,17 @@ interface TileSource {
   bounds?: Bounds;
 }
 
+type Corner = [lon: number, lat: number];
+
+interface ImageSource {
+  type: 'image';
+  url: string;
+  /** Clockwise from the image's top left. */
+  coordinates: [Corner, Corner, Corner, Corner];
+}
+
 export type SceneSource =
+  | ImageSource
   | GeoJsonSource
   | (TileSource & { type: 'raster'; tileSize: number })
   | (TileSource & { type: 'vector' });
