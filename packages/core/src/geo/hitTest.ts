@@ -1,22 +1,16 @@
+import { expandBounds } from '../alerts/boundsIndex';
 import { getFeatureKind, type FeatureKind, type NewFeature } from '../model/feature';
 import type { Geometry, Position } from '../model/geometry';
 import { getBounds } from './bounds';
 import { containsPosition, getNearestPoint } from './nearestPoint';
-import { getDistanceM, METERS_PER_DEGREE, RADIANS_PER_DEGREE } from './sphere';
+import { getDistanceM } from './sphere';
 
 // Smaller targets rank first, because a larger one can be pressed elsewhere.
 const RANK_BY_KIND: Record<FeatureKind, number> = { waypoint: 0, symbol: 0, line: 1, polygon: 2 };
 
 function isNearBounds(geometry: Geometry, [lon, lat]: Position, toleranceM: number): boolean {
-  const [west, south, east, north] = getBounds(geometry);
-  const latMargin = toleranceM / METERS_PER_DEGREE;
-  const lonMargin = latMargin / Math.cos(lat * RADIANS_PER_DEGREE);
-  return (
-    lon >= west - lonMargin &&
-    lon <= east + lonMargin &&
-    lat >= south - latMargin &&
-    lat <= north + latMargin
-  );
+  const [west, south, east, north] = expandBounds(getBounds(geometry), toleranceM);
+  return lon >= west && lon <= east && lat >= south && lat <= north;
 }
 
 /**

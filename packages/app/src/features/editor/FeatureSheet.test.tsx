@@ -90,6 +90,15 @@ test('moves a point to where the map is tapped', async () => {
   await expectFeatures(app, [{ geometry: buildPoint(buildPosition(0, 100)) }]);
 });
 
+test('Guide me starts guidance to the feature', async () => {
+  await selectFeature([waypoint]);
+
+  await pressControl('Guide me');
+
+  expect(await screen.findByText('Straight line, not a route')).toBeOnTheScreen();
+  expect(screen.getByText('Waypoint 3')).toBeOnTheScreen();
+});
+
 test('rotates a break', async () => {
   const app = await selectFeature([{ ...waypoint, symbolCode: 'division-break' }]);
 
@@ -148,6 +157,14 @@ test('Move in the form saves what was typed before it returns to the map', async
 
   expect(await screen.findByRole('button', { name: 'Place here' })).toBeOnTheScreen();
   await expectFeatures(app, [{ name: 'Turnout' }]);
+});
+
+test('saving the first alert explains background location, and then returns to the map', async () => {
+  await openEditor();
+
+  await pressControls('300 ft', 'Save', 'Only while the app is open');
+
+  expect(await screen.findByText(/^Alert within/)).toBeOnTheScreen();
 });
 
 test('rejects an alert radius beyond the limit', async () => {

@@ -60,7 +60,7 @@ function FeatureSummary({ feature, isFramed }: { feature: Feature; isFramed: boo
       {feature.notes !== '' && <Text numberOfLines={MAX_NOTES_LINE_COUNT}>{feature.notes}</Text>}
       <Row gap="sm" wrap>
         <FeatureSyncBadge feature={feature} />
-        <AlertBadge alertRadiusM={feature.alertRadiusM} />
+        <AlertBadge feature={feature} />
       </Row>
       {readOnlyReason && <Notice icon={Lock} message={READ_ONLY_MESSAGES[readOnlyReason]} />}
     </Sheet>

@@ -1,7 +1,7 @@
 import type { Placement } from '@wildland/core/editing/draft';
 import { isFixCurrent } from '@wildland/core/location/locationFix';
 import { useRuntime } from '../../runtime/useRuntime';
-import { getLocationStore } from '../location/useOwnFix';
+import { getLocationStore } from '../location/locationStore';
 
 /** Returns a getter for the current GPS position, so that the caller does not re-render on each fix. */
 export function useGetGpsPlacement(): () => Placement | null {

@@ -5,12 +5,14 @@ import { LoadingState } from '../../../ui/LoadingState';
 import { navigateToMap } from '../../../ui/navigation';
 import { Screen } from '../../../ui/Screen';
 import { useCurrentIncident } from '../../incidents/useIncidents';
+import { useGpsWhileFocused } from '../../location/useGpsWhileFocused';
 import { useFeature } from '../useFeature';
 import { FeatureForm } from './FeatureForm';
 
 export function FeatureEditorScreen({ featureId }: { featureId: string }): ReactNode {
   const incident = useCurrentIncident();
   const feature = useFeature(featureId);
+  useGpsWhileFocused();
   // The form saves against the feature as it first showed it, and stays open if a teammate deletes it.
   const [original, setOriginal] = useState(feature);
   if (feature && !original) setOriginal(feature);

@@ -28,6 +28,7 @@ import { AlertRadiusField } from './AlertRadiusField';
 import { ColorField } from './ColorField';
 import { FeatureRecord } from './FeatureRecord';
 import { SymbolField } from './SymbolField';
+import { useAlertExplainer } from './useAlertExplainer';
 
 interface FeatureFormProps {
   original: Feature;
@@ -43,6 +44,7 @@ export function FeatureForm({ original, current }: FeatureFormProps): ReactNode 
   const mapFeatures = useFeatures(original.incidentId) ?? [];
   const deleteFeatures = useDeleteFeatures();
   const editGeometry = useGeometryEditor();
+  const explainAlerts = useAlertExplainer();
   const isReadOnly = readOnlyReason !== null;
 
   const { control, formState, handleSubmit, getValues, setValue } = useForm({
@@ -71,6 +73,7 @@ export function FeatureForm({ original, current }: FeatureFormProps): ReactNode 
 
   const submitForm = handleSubmit(async (fields) => {
     await repository.updateFeature(original, fields);
+    if (fields.alertRadiusM !== null) explainAlerts();
     closeForm();
   });
 

@@ -118,6 +118,14 @@ test('deletes all features that match a filter', async () => {
   await expectFeatures(app, [{ name: 'DP-20' }, { name: 'Perimeter 1' }]);
 });
 
+test('opens Export with the selected features', async () => {
+  await openList();
+
+  await pressControls('Lines', 'Select', 'Select all', 'Export');
+
+  expect(await screen.findByText(/^2 of 4/)).toBeOnTheScreen();
+});
+
 test('moves a selected feature to the personal map', async () => {
   const app = await openList({ features: features.slice(0, 1) });
   await pressControl('Select');

@@ -5,6 +5,7 @@ import { formatNumber } from '@wildland/core/units/quantities';
 import Flame from 'lucide-react-native/icons/flame';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import type { FeatureEdit } from '../../../data/FeatureRepository';
@@ -12,6 +13,7 @@ import { useRuntime } from '../../../runtime/useRuntime';
 import { Button } from '../../../ui/Button';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
+import { useOpenExport } from '../../export/useOpenExport';
 import { useIncidents } from '../../incidents/useIncidents';
 import { READ_ONLY_MESSAGES, useMapContent } from '../../map/useMapContent';
 import { ActionMenu } from '../sheet/ActionMenu';
@@ -31,6 +33,7 @@ export function SelectionActions({
   const { incidentId, readOnlyReason } = useMapContent();
   const deleteFeatures = useDeleteFeatures();
   const showUndoSnackbar = useUndoSnackbar();
+  const openExport = useOpenExport();
   const runSave = useExclusiveSave();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isReadOnly = readOnlyReason !== null;
@@ -75,6 +78,13 @@ export function SelectionActions({
         {readOnlyReason && `\n${READ_ONLY_MESSAGES[readOnlyReason]}`}
       </Text>
       <Row gap="sm" wrap>
+        <Button
+          label="Export"
+          icon={Share}
+          grow
+          disabled={isEmpty}
+          onPress={() => openExport(features.map(({ id }) => id))}
+        />
         <Button
           label={transferLabel}
           icon={FolderInput}

@@ -8,14 +8,17 @@ interface ActionMenuProps {
   title: string;
   subtitle?: string;
   actions: MapAction[];
+  /** A row above the actions. */
+  children?: ReactNode;
   /** Also called before the chosen action runs. */
   onClose: () => void;
 }
 
-export function ActionMenu({ actions, ...sheetProps }: ActionMenuProps): ReactNode {
+export function ActionMenu({ actions, children, ...sheetProps }: ActionMenuProps): ReactNode {
   return (
     <ModalSheet {...sheetProps}>
       <ListGroup>
+        {children}
         {actions.map(({ label, icon, color, disabled, onPress }, index) => (
           <ListRow
             key={index}

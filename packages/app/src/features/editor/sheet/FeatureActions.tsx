@@ -1,8 +1,10 @@
+import { isAlertZone } from '@wildland/core/alerts/alertZones';
 import { getFeatureKind, type Feature } from '@wildland/core/model/feature';
 import { getFeatureTitle } from '@wildland/core/model/featureNames';
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Info from 'lucide-react-native/icons/info';
+import Navigation from 'lucide-react-native/icons/navigation';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Trash from 'lucide-react-native/icons/trash';
@@ -10,6 +12,9 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/layout';
+import { AlertMuteRow } from '../../alerts/AlertMuteRow';
+import { EXPORT_ACTION, useOpenExport } from '../../export/useOpenExport';
+import { useGuideMe } from '../../guideMe/useGuideMe';
 import type { MapAction } from '../../map/moreActions';
 import { useMap } from '../../map/useMap';
 import { useMapContent } from '../../map/useMapContent';
@@ -26,11 +31,13 @@ interface FeatureActionsProps {
 }
 
 export function FeatureActions({ feature, openFeature }: FeatureActionsProps): ReactNode {
-  const { id } = feature;
+  const { id, incidentId } = feature;
   const map = useMap();
   const isReadOnly = useMapContent().readOnlyReason !== null;
   const editGeometry = useGeometryEditor();
   const deleteFeatures = useDeleteFeatures();
+  const guideTo = useGuideMe();
+  const openExport = useOpenExport();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const openEditor = (): void => router.push(`/feature/${id}`);
@@ -46,6 +53,7 @@ export function FeatureActions({ feature, openFeature }: FeatureActionsProps): R
   const menuActions: MapAction[] = [
     ...geometryActions.map((action) => ({ ...action, disabled: isReadOnly })),
     { label: 'Details', icon: Info, onPress: openEditor },
+    { ...EXPORT_ACTION, onPress: () => openExport([id]) },
     {
       label: 'Delete',
       icon: Trash,
@@ -59,6 +67,12 @@ export function FeatureActions({ feature, openFeature }: FeatureActionsProps): R
     <>
       {!isReadOnly && <SymbolShortcuts feature={feature} onSplit={startSplit} />}
       <Row gap="sm">
+        <Button
+          label="Guide me"
+          icon={Navigation}
+          grow
+          onPress={() => guideTo({ type: 'feature', incidentId, featureId: id })}
+        />
         <Button
           label="Edit"
           icon={Pencil}
@@ -78,7 +92,9 @@ export function FeatureActions({ feature, openFeature }: FeatureActionsProps): R
           title={getFeatureTitle(feature)}
           actions={menuActions}
           onClose={() => setIsMenuOpen(false)}
-        />
+        >
+          {isAlertZone(feature) && <AlertMuteRow feature={feature} />}
+        </ActionMenu>
       )}
     </>
   );
