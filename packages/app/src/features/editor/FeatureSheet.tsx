@@ -1,12 +1,13 @@
+import { findLineStatus } from '@wildland/core/editing/lineStatus';
 import type { Feature } from '@wildland/core/model/feature';
 import { getFeatureCategory } from '@wildland/core/model/featureCategory';
 import { getFeatureTitle } from '@wildland/core/model/featureNames';
 import Lock from 'lucide-react-native/icons/lock';
 import { useMemo, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { joinDetails } from '../../ui/joinDetails';
 import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { useMap, useMapScene } from '../map/useMap';
 import { READ_ONLY_MESSAGES, useMapContent } from '../map/useMapContent';
@@ -16,11 +17,13 @@ import { buildHighlightScene } from './scene/highlightScene';
 import { AlertBadge } from './sheet/AlertBadge';
 import { FeatureActions } from './sheet/FeatureActions';
 import { FeatureStats } from './sheet/FeatureStats';
+import { LowSheet } from './sheet/LowSheet';
 import { useKeepInView } from './sheet/useKeepInView';
 import { useAuthorName, useFeature, useFormatTime } from './useFeature';
 import { useClosePanelWhen } from './usePanelGuards';
 
 const MAX_NOTES_LINE_COUNT = 3;
+const MIN_WINDOW_HEIGHT_FOR_CHART = 750;
 
 interface FeatureSheetProps {
   featureId: string;
@@ -33,6 +36,9 @@ function FeatureSummary({ feature, isFramed }: { feature: Feature; isFramed: boo
   const { readOnlyReason } = useMapContent();
   const authorName = useAuthorName(feature);
   const formatTime = useFormatTime();
+  // Control line needs the room for its status buttons. The editor always has the chart.
+  const hasChart =
+    useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_CHART && !findLineStatus(feature);
   useMapScene(
     'zones',
     useMemo(() => buildHighlightScene(feature.geometry), [feature.geometry]),
@@ -40,7 +46,7 @@ function FeatureSummary({ feature, isFramed }: { feature: Feature; isFramed: boo
   useKeepInView(feature.geometry, isFramed);
 
   return (
-    <Sheet
+    <LowSheet
       title={getFeatureTitle(feature)}
       subtitle={joinDetails(
         getFeatureCategory(feature).shortName,
@@ -56,14 +62,14 @@ function FeatureSummary({ feature, isFramed }: { feature: Feature; isFramed: boo
         />
       }
     >
-      <FeatureStats feature={feature} />
+      <FeatureStats feature={feature} hasChart={hasChart} />
       {feature.notes !== '' && <Text numberOfLines={MAX_NOTES_LINE_COUNT}>{feature.notes}</Text>}
       <Row gap="sm" wrap>
         <FeatureSyncBadge feature={feature} />
         <AlertBadge feature={feature} />
       </Row>
       {readOnlyReason && <Notice icon={Lock} message={READ_ONLY_MESSAGES[readOnlyReason]} />}
-    </Sheet>
+    </LowSheet>
   );
 }
 

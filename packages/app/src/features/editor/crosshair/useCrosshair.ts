@@ -6,10 +6,11 @@ import {
   type ScreenOffset,
 } from '@wildland/core/geo/camera';
 import type { Position } from '@wildland/core/model/geometry';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import type { MapState } from '../../map/MapController';
 import { getUncoveredViewport } from '../../map/useCameraRequests';
-import { useMap } from '../../map/useMap';
+import { useMap, useMapEvent, useMapState } from '../../map/useMap';
 
 const MIN_SHEET_CLEARANCE = 36;
 const CAMERA_IDLE_DELAY_MS = 100;
@@ -51,7 +52,20 @@ export function useCrosshair(): CrosshairControls {
   );
 }
 
-export interface Aim {
+/** Aims at `target`, and again whenever the sheet displaces the crosshair, until the user moves the map. */
+export function useInitialAim(target: Position | undefined): void {
+  const crosshair = useCrosshair();
+  const { x, y } = useMapState(useShallow(getCrosshairOffset));
+  const abandonedTargetRef = useRef<Position>(undefined);
+  useMapEvent('gesture', () => {
+    abandonedTargetRef.current = target;
+  });
+  useEffect(() => {
+    if (target && target !== abandonedTargetRef.current) crosshair.aimAt(target);
+  }, [crosshair, target, x, y]);
+}
+
+interface Aim {
   camera: Camera;
   position: Position;
 }

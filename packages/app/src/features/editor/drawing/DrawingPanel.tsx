@@ -11,7 +11,8 @@ import { getPreviewGeometry } from '@wildland/core/editing/shape';
 import type { Position } from '@wildland/core/model/geometry';
 import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/layout';
@@ -19,7 +20,7 @@ import { Sheet } from '../../../ui/Sheet';
 import { useMap, useMapEvent } from '../../map/useMap';
 import { Crosshair } from '../crosshair/Crosshair';
 import { ToolRow } from '../crosshair/ToolRow';
-import { useCrosshair, useIdleAim } from '../crosshair/useCrosshair';
+import { useCrosshair, useIdleAim, useInitialAim } from '../crosshair/useCrosshair';
 import { usePlacementTools } from '../crosshair/usePlacementTools';
 import { getPressToleranceM } from '../pressTolerance';
 import { useMeasurementFormat } from '../useMeasurementFormat';
@@ -31,10 +32,15 @@ import { useDrawingActions } from './useDrawing';
 import { useDrawingTools } from './useDrawingTools';
 import { useFinishDrawing } from './useFinishDrawing';
 
+/** Below this width, icons make the title and the buttons wrap. */
+const MIN_WINDOW_WIDTH_FOR_ICONS = 360;
+
 /** Draws a new line or polygon, reshapes a feature, or measures. */
 export function DrawingPanel({ drawing }: { drawing: Drawing }): ReactNode {
   const { draft, subject } = drawing;
   const { mode, shape } = draft;
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_WINDOW_WIDTH_FOR_ICONS;
   const map = useMap();
   const crosshair = useCrosshair();
   const aim = useIdleAim();
@@ -63,9 +69,7 @@ export function DrawingPanel({ drawing }: { drawing: Drawing }): ReactNode {
   );
 
   const origin = 'origin' in mode ? mode.origin : undefined;
-  useEffect(() => {
-    if (origin) crosshair.aimAt(origin);
-  }, [crosshair, origin]);
+  useInitialAim(origin);
 
   function handleMapPress(position: Position): void {
     setDraft(applyMapPress(draft, position, getPressToleranceM(map.state.getState().camera)));
@@ -73,7 +77,7 @@ export function DrawingPanel({ drawing }: { drawing: Drawing }): ReactNode {
   useMapEvent('press', handleMapPress);
   useMapEvent('longPress', handleMapPress);
 
-  const { hint, ...primaryButton } = getPrompt(mode, target?.type === 'insertVertex');
+  const { hint, label, icon } = getPrompt(mode, target?.type === 'insertVertex');
   const footer = (
     <>
       <ToolRow tools={tools} />
@@ -86,7 +90,8 @@ export function DrawingPanel({ drawing }: { drawing: Drawing }): ReactNode {
           onPress={() => setDraft(undoEdit(draft))}
         />
         <Button
-          {...primaryButton}
+          label={label}
+          icon={hasIcons ? icon : undefined}
           variant="accent"
           grow
           onPress={() =>
@@ -95,7 +100,7 @@ export function DrawingPanel({ drawing }: { drawing: Drawing }): ReactNode {
         />
         <Button
           label={subject.purpose === 'measure' ? 'Save' : 'Done'}
-          icon={Check}
+          icon={hasIcons ? Check : undefined}
           disabled={!canSave}
           onPress={saveDrawing}
         />
@@ -119,7 +124,7 @@ export function DrawingPanel({ drawing }: { drawing: Drawing }): ReactNode {
       <Sheet
         title={getDrawingTitle(drawing)}
         subtitle={hint}
-        leading={<DrawingIcon drawing={drawing} onPress={openPicker} />}
+        leading={hasIcons && <DrawingIcon drawing={drawing} onPress={openPicker} />}
         onClose={discardDrawing}
         footer={footer}
       >

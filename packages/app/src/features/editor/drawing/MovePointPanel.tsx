@@ -3,11 +3,11 @@ import type { Feature } from '@wildland/core/model/feature';
 import { getFeatureTitle } from '@wildland/core/model/featureNames';
 import type { Position } from '@wildland/core/model/geometry';
 import Move from 'lucide-react-native/icons/move';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { useMap } from '../../map/useMap';
 import { FeatureIcon } from '../../symbols/FeatureIcon';
-import { useCrosshair } from '../crosshair/useCrosshair';
+import { useInitialAim } from '../crosshair/useCrosshair';
 import { useFeature } from '../useFeature';
 import { useClosePanelWhen } from '../usePanelGuards';
 import { buildUpdates, useUndoSnackbar } from '../useUndoSnackbar';
@@ -21,9 +21,8 @@ interface MovePointPanelProps {
 export function MovePointPanel({ feature, position }: MovePointPanelProps): ReactNode {
   const { features } = useRuntime();
   const map = useMap();
-  const crosshair = useCrosshair();
   const showUndoSnackbar = useUndoSnackbar();
-  useEffect(() => crosshair.aimAt(position), [crosshair, position]);
+  useInitialAim(position);
   useClosePanelWhen(useFeature(feature.id) === null);
 
   async function savePlacement(placement: Placement): Promise<void> {

@@ -1,17 +1,15 @@
-import { formatCoordinates } from '@wildland/core/coordinates/formatCoordinates';
 import type { Placement } from '@wildland/core/editing/draft';
 import type { Position } from '@wildland/core/model/geometry';
 import type { ReactNode } from 'react';
-import { useSetting } from '../../../runtime/useSetting';
+import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../../ui/Button';
 import { Sheet, type SheetProps } from '../../../ui/Sheet';
-import { Text } from '../../../ui/Text';
 import { useMapEvent, useMapState } from '../../map/useMap';
-import { coordinateFormatSetting } from '../../settings/displaySettings';
 import { Crosshair } from '../crosshair/Crosshair';
 import { ToolRow } from '../crosshair/ToolRow';
 import { getCrosshairPosition, useCrosshair } from '../crosshair/useCrosshair';
 import { usePlacementTools } from '../crosshair/usePlacementTools';
+import { PositionText } from '../PositionText';
 import { useExclusiveSave } from '../useExclusiveSave';
 import { useGetGpsPlacement } from '../useGetGpsPlacement';
 import { useMeasurementFormat } from '../useMeasurementFormat';
@@ -25,9 +23,7 @@ interface PointPanelProps extends Pick<SheetProps, 'title' | 'leading' | 'onClos
 }
 
 function CrosshairCoordinates(): ReactNode {
-  const [format] = useSetting(coordinateFormatSetting);
-  const text = useMapState((state) => formatCoordinates(getCrosshairPosition(state), format));
-  return <Text variant="statValue">{text}</Text>;
+  return <PositionText position={useMapState(useShallow(getCrosshairPosition))} />;
 }
 
 /** Asks for one position, and saves it at once. */

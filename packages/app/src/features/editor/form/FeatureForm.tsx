@@ -105,7 +105,7 @@ export function FeatureForm({ original, current }: FeatureFormProps): ReactNode 
         />
       )}
       <Card>
-        <FeatureStats feature={preview} />
+        <FeatureStats feature={preview} hasChart />
         <Button
           {...getGeometryEditorButton(preview)}
           variant="secondary"

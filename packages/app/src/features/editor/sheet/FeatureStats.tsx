@@ -1,4 +1,3 @@
-import { formatCoordinates } from '@wildland/core/coordinates/formatCoordinates';
 import { getAreaM2, getLengthM } from '@wildland/core/geo/measurements';
 import { getDistanceM } from '@wildland/core/geo/sphere';
 import { isFixCurrent } from '@wildland/core/location/locationFix';
@@ -8,18 +7,21 @@ import { SECOND_MS } from '@wildland/core/time/durations';
 import { formatNumber } from '@wildland/core/units/quantities';
 import type { ReactNode } from 'react';
 import { useNowMs } from '../../../runtime/useNowMs';
-import { useSetting } from '../../../runtime/useSetting';
 import { StatRow, type Stat } from '../../../ui/StatRow';
-import { Text } from '../../../ui/Text';
 import { useOwnFix } from '../../location/useOwnFix';
-import { coordinateFormatSetting } from '../../settings/displaySettings';
 import { ProfileChart } from '../../terrain/ProfileChart';
 import { useElevationProfile, usePointTerrain } from '../../terrain/useTerrain';
+import { PositionText } from '../PositionText';
 import { SelfIntersectionNotice } from '../SelfIntersectionNotice';
 import { useMeasurementFormat } from '../useMeasurementFormat';
 
+interface FeatureStatsProps {
+  feature: NewFeature;
+  /** Whether a line shows its elevation profile. */
+  hasChart: boolean;
+}
+
 function PointStats({ position }: { position: Position }): ReactNode {
-  const [coordinateFormat] = useSetting(coordinateFormatSetting);
   const { getLength, getBearing, getHeight } = useMeasurementFormat();
   const terrain = usePointTerrain(position);
   const fix = useOwnFix();
@@ -35,15 +37,13 @@ function PointStats({ position }: { position: Position }): ReactNode {
   if (terrain) stats.push({ label: 'Elevation', ...getHeight(terrain.elevationM) });
   return (
     <>
-      <Text variant="statValue" selectable>
-        {formatCoordinates(position, coordinateFormat)}
-      </Text>
+      <PositionText position={position} />
       {stats.length > 0 && <StatRow stats={stats} />}
     </>
   );
 }
 
-function LineStats({ feature: { geometry, symbolCode } }: { feature: NewFeature }): ReactNode {
+function LineStats({ feature: { geometry, symbolCode }, hasChart }: FeatureStatsProps): ReactNode {
   const { getLength, getHeight } = useMeasurementFormat();
   const profile = useElevationProfile(geometry);
 
@@ -57,7 +57,7 @@ function LineStats({ feature: { geometry, symbolCode } }: { feature: NewFeature 
   return (
     <>
       <StatRow stats={stats} />
-      <ProfileChart profile={profile} />
+      {hasChart && <ProfileChart profile={profile} />}
     </>
   );
 }
@@ -78,7 +78,7 @@ function PolygonStats({ feature: { geometry } }: { feature: NewFeature }): React
 }
 
 /** The position of a point, the length of a line or the area of a polygon. */
-export function FeatureStats({ feature }: { feature: NewFeature }): ReactNode {
+export function FeatureStats({ feature, hasChart }: FeatureStatsProps): ReactNode {
   const { geometry } = feature;
   if (geometry.type === 'Point') return <PointStats position={geometry.coordinates} />;
   if (geometry.type === 'MultiPoint')
@@ -88,7 +88,7 @@ export function FeatureStats({ feature }: { feature: NewFeature }): ReactNode {
       />
     );
   return getFeatureKind(feature) === 'line' ? (
-    <LineStats feature={feature} />
+    <LineStats feature={feature} hasChart={hasChart} />
   ) : (
     <PolygonStats feature={feature} />
   );

@@ -1,6 +1,7 @@
+import { findLineStatus } from '@wildland/core/editing/lineStatus';
 import { normalizeBearingDeg } from '@wildland/core/geo/sphere';
 import type { Feature, FeatureFields } from '@wildland/core/model/feature';
-import { findFeatureSymbol, findPlannedSymbol } from '@wildland/core/symbols/symbolCatalog';
+import { findFeatureSymbol } from '@wildland/core/symbols/symbolCatalog';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -32,24 +33,18 @@ export function SymbolShortcuts({
     runSave(() => features.updateFeature(feature, fields));
   const rotateSymbol = (angleDeg: number): void =>
     saveFields({ rotationDeg: normalizeBearingDeg(feature.rotationDeg + angleDeg) });
-  const { completedCode } = symbol;
-  const plannedCode = findPlannedSymbol(symbol.code)?.code;
+  const status = findLineStatus(feature);
 
   const actions: MapAction[] = [];
-  if (completedCode)
-    actions.push({
-      label: 'Mark completed',
-      icon: CircleCheck,
-      onPress: () => saveFields({ symbolCode: completedCode }),
-    });
-  if (plannedCode)
-    actions.push({
-      label: 'Mark planned',
-      icon: CircleDashed,
-      onPress: () => saveFields({ symbolCode: plannedCode }),
-    });
-  if (completedCode ?? plannedCode)
-    actions.push({ label: 'Split', icon: Scissors, onPress: onSplit });
+  if (status) {
+    const button = status.isCompleted
+      ? { label: 'Mark planned', icon: CircleDashed }
+      : { label: 'Mark completed', icon: CircleCheck };
+    actions.push(
+      { ...button, onPress: () => saveFields({ symbolCode: status.toggledCode }) },
+      { label: 'Split', icon: Scissors, onPress: onSplit },
+    );
+  }
   if (symbol.isRotatable) {
     actions.push(
       { label: 'Turn left', icon: RotateCcw, onPress: () => rotateSymbol(-ROTATION_STEP_DEG) },

@@ -3,7 +3,7 @@ import { getLengthM } from '@wildland/core/geo/measurements';
 import type { Feature } from '@wildland/core/model/feature';
 import { getCopyName } from '@wildland/core/model/featureNames';
 import Scissors from 'lucide-react-native/icons/scissors';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
@@ -13,14 +13,14 @@ import { useFeatures } from '../../map/useFeatures';
 import { useMap, useMapEvent, useMapScene } from '../../map/useMap';
 import { FeatureIcon } from '../../symbols/FeatureIcon';
 import { Crosshair } from '../crosshair/Crosshair';
-import { useCrosshair, useIdleAim } from '../crosshair/useCrosshair';
+import { useCrosshair, useIdleAim, useInitialAim } from '../crosshair/useCrosshair';
 import { buildHighlightScene } from '../scene/highlightScene';
 import { useExclusiveSave } from '../useExclusiveSave';
 import { useFeature } from '../useFeature';
 import { useMeasurementFormat } from '../useMeasurementFormat';
 import { useClosePanelWhen, useCloseWhenReadOnly } from '../usePanelGuards';
 import { SplitResultSheet } from './SplitResultSheet';
-import { useSplitMarkers } from './useSplitMarkers';
+import { getLineCenter, useSplitMarkers } from './useSplitMarkers';
 
 type OpenFeature = (featureId: string) => void;
 
@@ -48,6 +48,9 @@ function LineSplitter({
   useMapEvent('press', crosshair.aimAt);
   useMapEvent('longPress', crosshair.aimAt);
   useCloseWhenReadOnly();
+
+  const [initialTarget] = useState(() => preview?.position ?? getLineCenter(line.geometry));
+  useInitialAim(initialTarget);
 
   function saveSplit(): void {
     const split = splitLine(line.geometry, crosshair.getPosition());

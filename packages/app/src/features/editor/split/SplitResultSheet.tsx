@@ -1,8 +1,8 @@
+import { findLineStatus } from '@wildland/core/editing/lineStatus';
 import type { LineSplit } from '@wildland/core/editing/splitLine';
 import { getLengthM } from '@wildland/core/geo/measurements';
 import type { Feature } from '@wildland/core/model/feature';
 import { getFeatureCategory } from '@wildland/core/model/featureCategory';
-import { findPlannedSymbol, findSymbol } from '@wildland/core/symbols/symbolCatalog';
 import { formatQuantity } from '@wildland/core/units/quantities';
 import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -45,8 +45,6 @@ export function SplitResultSheet({
   const runSave = useExclusiveSave();
   const mapFeatures = useFeatures(original.incidentId) ?? [];
   const parts = partIds.flatMap((partId) => mapFeatures.find(({ id }) => id === partId) ?? []);
-  const plannedSymbol =
-    findPlannedSymbol(getFeatureCategory(original).code) ?? findSymbol(original.symbolCode);
   useSplitMarkers(split);
   useCloseWhenReadOnly();
 
@@ -70,11 +68,11 @@ export function SplitResultSheet({
       subtitle: joinDetails(getFeatureCategory(part).shortName, lengthText),
       leading: <FeatureIcon feature={part} />,
     };
-    if (!plannedSymbol?.completedCode)
+    const status = findLineStatus(part);
+    if (!status)
       return <ListRow key={part.id} {...rowProps} onPress={() => openFeature(part.id)} />;
 
-    const isCompleted = part.symbolCode === plannedSymbol.completedCode;
-    const symbolCode = isCompleted ? plannedSymbol.code : plannedSymbol.completedCode;
+    const { isCompleted, toggledCode: symbolCode } = status;
     return (
       <ChoiceRow
         key={part.id}
@@ -90,7 +88,7 @@ export function SplitResultSheet({
     <Sheet
       title="Split in two"
       subtitle={
-        plannedSymbol?.completedCode ? 'Check the part that is completed' : 'Open a part to edit it'
+        findLineStatus(original) ? 'Check the part that is completed' : 'Open a part to edit it'
       }
       onClose={map.closePanel}
       footer={
