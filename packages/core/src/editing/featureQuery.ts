@@ -20,7 +20,7 @@ export interface FeatureFilter {
 
 export const NO_FILTER: FeatureFilter = { text: '', kind: null, categoryCode: null };
 
-export interface CategoryGroup {
+interface CategoryGroup {
   category: FeatureCategory;
   features: [Feature, ...Feature[]];
 }

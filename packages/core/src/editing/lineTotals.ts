@@ -3,7 +3,7 @@ import type { NewFeature } from '../model/feature';
 import { findFeatureSymbol, SYMBOLS } from '../symbols/symbolCatalog';
 
 /** The length of one type of control line, such as "Hand Line". */
-export interface LineTotal {
+interface LineTotal {
   typeName: string;
   completedM: number;
   plannedM: number;

@@ -33,7 +33,7 @@ export const projectionSchema = v.pipe(
   ),
 );
 
-export type Projection = v.InferOutput<typeof projectionSchema>;
+type Projection = v.InferOutput<typeof projectionSchema>;
 
 /** `timeMs` dates the declination that corrects a magnetic bearing. */
 export function getProjectedPosition(

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildLine, buildPoint } from '@wildland/core/testing/factories';
 import { buildFeatureChange } from '@wildland/core/testing/syncFactories';
+import { router } from 'expo-router';
 import { featureCollection, incidentCollection } from '../../data/collections';
 import { fillField, pressControl, renderIncidentApp } from '../../testing/renderApp';
 import { server } from '../../testing/testServices';
@@ -97,6 +98,19 @@ test('Guide me starts guidance to the feature', async () => {
 
   expect(await screen.findByText('Straight line, not a route')).toBeOnTheScreen();
   expect(screen.getByText('Waypoint 3')).toBeOnTheScreen();
+});
+
+test.each([
+  ['History', /^\/feature\/.+\/history$/],
+  ['Hand off', /^\/hand-off\/send\?featureIds=./],
+])('the menu opens %s', async (label, expectedPath) => {
+  await selectFeature([waypoint]);
+  const pushRoute = jest.spyOn(router, 'push');
+
+  await pressControls('More actions', label);
+
+  expect(await screen.findByRole('button', { name: 'Back' })).toBeOnTheScreen();
+  expect(pushRoute).toHaveBeenLastCalledWith(expect.stringMatching(expectedPath));
 });
 
 test('rotates a break', async () => {

@@ -2,17 +2,17 @@ import { findLineStatus } from '@wildland/core/editing/lineStatus';
 import type { Feature } from '@wildland/core/model/feature';
 import { getFeatureCategory } from '@wildland/core/model/featureCategory';
 import { getFeatureTitle } from '@wildland/core/model/featureNames';
-import Lock from 'lucide-react-native/icons/lock';
 import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { joinDetails } from '../../ui/joinDetails';
 import { Row } from '../../ui/layout';
-import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { useMap, useMapScene } from '../map/useMap';
-import { READ_ONLY_MESSAGES, useMapContent } from '../map/useMapContent';
+import { useMapContent } from '../map/useMapContent';
 import { FeatureIcon } from '../symbols/FeatureIcon';
+import { FeatureConflictNotice } from '../sync/FeatureConflictNotice';
 import { FeatureSyncBadge } from '../sync/FeatureSyncBadge';
+import { ReadOnlyNotice } from '../sync/ReadOnlyNotice';
 import { buildHighlightScene } from './scene/highlightScene';
 import { AlertBadge } from './sheet/AlertBadge';
 import { FeatureActions } from './sheet/FeatureActions';
@@ -62,13 +62,14 @@ function FeatureSummary({ feature, isFramed }: { feature: Feature; isFramed: boo
         />
       }
     >
+      <FeatureConflictNotice feature={feature} />
       <FeatureStats feature={feature} hasChart={hasChart} />
       {feature.notes !== '' && <Text numberOfLines={MAX_NOTES_LINE_COUNT}>{feature.notes}</Text>}
       <Row gap="sm" wrap>
         <FeatureSyncBadge feature={feature} />
         <AlertBadge feature={feature} />
       </Row>
-      {readOnlyReason && <Notice icon={Lock} message={READ_ONLY_MESSAGES[readOnlyReason]} />}
+      {readOnlyReason && <ReadOnlyNotice reason={readOnlyReason} />}
     </LowSheet>
   );
 }

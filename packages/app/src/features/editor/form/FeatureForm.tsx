@@ -3,7 +3,6 @@ import { buildFeatureFormSchema, getFeatureFormValues } from '@wildland/core/edi
 import { getFeatureKind, type Feature } from '@wildland/core/model/feature';
 import { getFeatureTitle, getNameAfterChange } from '@wildland/core/model/featureNames';
 import { findFeatureSymbol } from '@wildland/core/symbols/symbolCatalog';
-import Lock from 'lucide-react-native/icons/lock';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -18,9 +17,10 @@ import { navigateBack, navigateToMap } from '../../../ui/navigation';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { useFeatures } from '../../map/useFeatures';
-import { READ_ONLY_MESSAGES, useMapContent } from '../../map/useMapContent';
+import { useMapContent } from '../../map/useMapContent';
 import { unitSystemSetting } from '../../settings/displaySettings';
 import { FeatureSyncBadge } from '../../sync/FeatureSyncBadge';
+import { ReadOnlyNotice } from '../../sync/ReadOnlyNotice';
 import { FeatureStats } from '../sheet/FeatureStats';
 import { useDeleteFeatures } from '../useDeleteFeatures';
 import { getGeometryEditorButton, useGeometryEditor } from '../useGeometryEditor';
@@ -97,7 +97,7 @@ export function FeatureForm({ original, current }: FeatureFormProps): ReactNode 
         )
       }
     >
-      {readOnlyReason && <Notice icon={Lock} message={READ_ONLY_MESSAGES[readOnlyReason]} />}
+      {readOnlyReason && <ReadOnlyNotice reason={readOnlyReason} />}
       {!current && (
         <Notice
           tone="warning"

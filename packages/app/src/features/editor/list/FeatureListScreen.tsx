@@ -1,8 +1,11 @@
-import MapPinned from 'lucide-react-native/icons/map-pinned';
+import { router } from 'expo-router';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Chip } from '../../../ui/Chip';
 import { EmptyState } from '../../../ui/EmptyState';
+import { IconButton } from '../../../ui/IconButton';
 import { LoadingState } from '../../../ui/LoadingState';
 import { navigateToMap } from '../../../ui/navigation';
 import { Screen } from '../../../ui/Screen';
@@ -40,7 +43,18 @@ export function FeatureListScreen(): ReactNode {
       title="Features"
       subtitle={incident?.name ?? 'My map'}
       isScrollable={!hasFeatures}
-      headerActions={hasFeatures && selectButton}
+      headerActions={
+        <>
+          {!selectedIds && (
+            <IconButton
+              label="Recently deleted"
+              icon={ArchiveRestore}
+              onPress={() => router.push('/recently-deleted')}
+            />
+          )}
+          {hasFeatures && selectButton}
+        </>
+      }
       footer={
         selectedIds && (
           <SelectionActions features={selectedFeatures} onFinish={() => setSelectedIds(null)} />

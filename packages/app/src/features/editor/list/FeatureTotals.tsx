@@ -2,6 +2,7 @@ import { getLineTotals } from '@wildland/core/editing/lineTotals';
 import { getAreaM2 } from '@wildland/core/geo/measurements';
 import { getFeatureKind, type Feature } from '@wildland/core/model/feature';
 import { getFireAreaM2 } from '@wildland/core/model/fireArea';
+import { sumValues } from '@wildland/core/sumValues';
 import { formatQuantity } from '@wildland/core/units/quantities';
 import { useMemo, type ReactNode } from 'react';
 import { Card } from '../../../ui/Card';
@@ -12,10 +13,6 @@ import { StatRow, type Stat } from '../../../ui/StatRow';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
 import { useMeasurementFormat } from '../useMeasurementFormat';
-
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
 
 /** The fire's area or, where there is no fire perimeter, that of all polygons. */
 function getAreaTotal(features: Feature[]): { label: string; areaM2: number } {

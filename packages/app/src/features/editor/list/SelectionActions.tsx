@@ -5,18 +5,19 @@ import { formatNumber } from '@wildland/core/units/quantities';
 import Flame from 'lucide-react-native/icons/flame';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
-import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import type { FeatureEdit } from '../../../data/FeatureRepository';
 import { useRuntime } from '../../../runtime/useRuntime';
-import { Button } from '../../../ui/Button';
-import { Row } from '../../../ui/layout';
+import { Card } from '../../../ui/Card';
 import { Text } from '../../../ui/Text';
-import { useOpenExport } from '../../export/useOpenExport';
+import { EXPORT_ACTION, useOpenExport } from '../../export/useOpenExport';
 import { useIncidents } from '../../incidents/useIncidents';
+import type { MapAction } from '../../map/moreActions';
 import { READ_ONLY_MESSAGES, useMapContent } from '../../map/useMapContent';
+import { buildHandOffAction } from '../buildHandOffAction';
 import { ActionMenu } from '../sheet/ActionMenu';
+import { ToolRow } from '../ToolRow';
 import { useDeleteFeatures } from '../useDeleteFeatures';
 import { useExclusiveSave } from '../useExclusiveSave';
 import { buildUpdates, useUndoSnackbar } from '../useUndoSnackbar';
@@ -71,37 +72,35 @@ export function SelectionActions({
     });
   }
 
+  const actions: MapAction[] = [
+    { ...EXPORT_ACTION, onPress: () => openExport(features.map(({ id }) => id)) },
+    buildHandOffAction(features),
+    {
+      label: transferLabel,
+      icon: FolderInput,
+      disabled: destinations.length === 0,
+      onPress: () => setIsMenuOpen(true),
+    },
+    {
+      label: 'Delete',
+      icon: Trash,
+      color: 'danger',
+      disabled: isReadOnly,
+      onPress: () => deleteFeatures(features, onFinish),
+    },
+  ];
+
   return (
     <>
       <Text aria-live="polite" variant="label" color="textMuted" align="center">
         {formatNumber(features.length)} selected
         {readOnlyReason && `\n${READ_ONLY_MESSAGES[readOnlyReason]}`}
       </Text>
-      <Row gap="sm" wrap>
-        <Button
-          label="Export"
-          icon={Share}
-          grow
-          disabled={isEmpty}
-          onPress={() => openExport(features.map(({ id }) => id))}
+      <Card variant="flush">
+        <ToolRow
+          tools={actions.map((action) => ({ ...action, disabled: isEmpty || action.disabled }))}
         />
-        <Button
-          label={transferLabel}
-          icon={FolderInput}
-          variant="secondary"
-          grow
-          disabled={isEmpty || destinations.length === 0}
-          onPress={() => setIsMenuOpen(true)}
-        />
-        <Button
-          label="Delete"
-          icon={Trash}
-          variant="dangerMuted"
-          grow
-          disabled={isEmpty || isReadOnly}
-          onPress={() => deleteFeatures(features, onFinish)}
-        />
-      </Row>
+      </Card>
       {isMenuOpen && (
         <ActionMenu
           title={`${transferLabel} to`}

@@ -4,7 +4,7 @@ import type { Position } from '@wildland/core/model/geometry';
 import { buildFeature } from '@wildland/core/testing/factories';
 import { expect, test } from 'vitest';
 import { EMPTY_FEATURE_SOURCES, updateFeatureSources, type FeatureSources } from './featureSources';
-import { buildSplitLayers, buildSplitScene } from './splitFeatureScene';
+import { buildSplitLayers, buildSplitScene, excludeStaleFeatures } from './splitFeatureScene';
 
 const firstFeature = buildFeature({ name: 'First' });
 const otherFeatures = Array.from({ length: 250 }, (_, index) =>
@@ -19,7 +19,7 @@ const initialSources = updateFeatureSources(EMPTY_FEATURE_SOURCES, [
 function getDrawnNames(featureSources: FeatureSources) {
   const { sources, layers } = buildSplitScene(
     featureSources,
-    buildSplitLayers(featureSources.staleIds, 'light'),
+    excludeStaleFeatures(buildSplitLayers('light'), featureSources.staleIds),
     'light',
   );
   const drawnFeatures = layers.flatMap((layer) => {

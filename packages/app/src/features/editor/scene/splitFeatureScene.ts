@@ -7,19 +7,22 @@ import type { FeatureSources } from './featureSources';
 const BULK_SOURCE_ID = 'features-bulk';
 const RECENT_SOURCE_ID = 'features-recent';
 
-function excludeFeatures(layer: SceneLayer, featureIds: string[]): SceneLayer {
-  if (layer.type === 'background' || featureIds.length === 0) return layer;
-  const filter = (layer.filter ?? true) as ExpressionSpecification | boolean;
-  return { ...layer, filter: ['all', filter, ['match', ['get', 'id'], featureIds, false, true]] };
-}
-
 /** Each bulk layer is followed by its recent twin, so an edited polygon stays beneath every symbol. */
-export function buildSplitLayers(staleIds: string[], themeName: ThemeName): SceneLayer[] {
+export function buildSplitLayers(themeName: ThemeName): SceneLayer[] {
   const recentLayers = buildFeatureLayers(RECENT_SOURCE_ID, themeName);
   return buildFeatureLayers(BULK_SOURCE_ID, themeName).flatMap((layer, index) => [
-    excludeFeatures(layer, staleIds),
+    layer,
     ...recentLayers.slice(index, index + 1),
   ]);
+}
+
+export function excludeStaleFeatures(layers: SceneLayer[], staleIds: string[]): SceneLayer[] {
+  if (staleIds.length === 0) return layers;
+  return layers.map((layer) => {
+    if (layer.type === 'background' || layer.source !== BULK_SOURCE_ID) return layer;
+    const filter = (layer.filter ?? true) as ExpressionSpecification | boolean;
+    return { ...layer, filter: ['all', filter, ['match', ['get', 'id'], staleIds, false, true]] };
+  });
 }
 
 export function buildSplitScene(

@@ -2,6 +2,7 @@ import { isAlertZone } from '@wildland/core/alerts/alertZones';
 import { getFeatureKind, type Feature } from '@wildland/core/model/feature';
 import { getFeatureTitle } from '@wildland/core/model/featureNames';
 import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Info from 'lucide-react-native/icons/info';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -18,6 +19,7 @@ import { useGuideMe } from '../../guideMe/useGuideMe';
 import type { MapAction } from '../../map/moreActions';
 import { useMap } from '../../map/useMap';
 import { useMapContent } from '../../map/useMapContent';
+import { buildHandOffAction } from '../buildHandOffAction';
 import { SplitPanel } from '../split/SplitPanel';
 import { useDeleteFeatures } from '../useDeleteFeatures';
 import { getGeometryEditorButton, useGeometryEditor } from '../useGeometryEditor';
@@ -53,6 +55,8 @@ export function FeatureActions({ feature, openFeature }: FeatureActionsProps): R
   const menuActions: MapAction[] = [
     ...geometryActions.map((action) => ({ ...action, disabled: isReadOnly })),
     { label: 'Details', icon: Info, onPress: openEditor },
+    { label: 'History', icon: Clock, onPress: () => router.push(`/feature/${id}/history`) },
+    buildHandOffAction([feature]),
     { ...EXPORT_ACTION, onPress: () => openExport([id]) },
     {
       label: 'Delete',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Column, Row } from '../../../ui/layout';
-import type { MapAction } from '../../map/moreActions';
-import { ToolbarButton } from '../../map/ToolbarButton';
+import { Column, Row } from '../../ui/layout';
+import type { MapAction } from '../map/moreActions';
+import { ToolbarButton } from '../map/ToolbarButton';
 
 export function ToolRow({ tools }: { tools: MapAction[] }): ReactNode {
   return (
