@@ -1,7 +1,7 @@
 import { featureFilter } from '@maplibre/maplibre-gl-style-spec';
 import type { Feature } from '@wildland/core/model/feature';
 import type { Position } from '@wildland/core/model/geometry';
-import { buildFeature } from '@wildland/core/testing/factories';
+import { buildFeature, buildLine } from '@wildland/core/testing/factories';
 import { expect, test } from 'vitest';
 import { EMPTY_FEATURE_SOURCES, updateFeatureSources, type FeatureSources } from './featureSources';
 import { buildSplitLayers, buildSplitScene, excludeStaleFeatures } from './splitFeatureScene';
@@ -75,4 +75,12 @@ test('moves a large geometry to the bulk source, so that later edits do not send
   const { bulkSource, recentSource } = updateFeatureSources(EMPTY_FEATURE_SOURCES, [perimeter]);
 
   expect([bulkSource, recentSource].map(({ data }) => data.features.length)).toEqual([1, 0]);
+});
+
+test('keeps the end markers that a line symbol adds to its geometry', () => {
+  const line = buildFeature({ symbolCode: 'break-line', geometry: buildLine([0, 0], [1, 1]) });
+
+  const { recentSource } = updateFeatureSources(EMPTY_FEATURE_SOURCES, [line]);
+
+  expect(recentSource.data.features[0]?.geometry.type).toBe('GeometryCollection');
 });

@@ -24,10 +24,13 @@ export interface FeatureSources {
 
 function buildSource(features: Feature[]): GeoJsonSource {
   return buildGeoJsonSource(
-    features.map((feature) => ({
-      geometry: splitIntoSimpleLoops(feature.geometry),
-      properties: { ...buildSceneFeature(feature).properties, id: feature.id },
-    })),
+    features.map((feature) => {
+      const { geometry, properties } = buildSceneFeature({
+        ...feature,
+        geometry: splitIntoSimpleLoops(feature.geometry),
+      });
+      return { geometry, properties: { ...properties, id: feature.id } };
+    }),
   );
 }
 
