@@ -20,7 +20,8 @@ function expandWeights(weightedActions: [weight: number, action: Action][]): Act
 }
 
 const NETWORK_ACTIONS = expandWeights([
-  [150, sync.syncDevice],
+  [120, sync.syncDevice],
+  [20, sync.syncDuringOpenForm],
   [20, sync.syncWithDroppedRequest],
   [35, sync.syncWithDroppedResponse],
   [15, sync.syncWithDuplicate],

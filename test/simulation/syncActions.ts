@@ -1,8 +1,9 @@
 import type { SyncResponse } from '@wildland/core/sync/protocol';
 import { overwriteNoticeCollection } from '../../packages/app/src/data/sync/syncCollections';
+import { checkUnsentEdits } from './checkUnsentEdits';
 import type { Action, Scenario } from './scenario';
 import type { SimulatedDevice } from './SimulatedDevice';
-import { deleteFeature, editFeature, handOffFeatures } from './userActions';
+import { deleteFeature, editFeature, handOffFeatures, openForm } from './userActions';
 
 const MAX_REQUESTS_PER_SYNC = 50;
 
@@ -22,7 +23,8 @@ export async function syncDevice(
   sendFirstRequest: Transport = (path, init) => deliverRequest(scenario, path, init),
 ): Promise<void> {
   let requestCount = 0;
-  device.services.network.fetch = (path, init) => {
+  device.services.network.fetch = async (path, init) => {
+    scenario.violations.push(...(await checkUnsentEdits(scenario, device)));
     if (++requestCount === 1) return sendFirstRequest(path, init);
     if (requestCount <= MAX_REQUESTS_PER_SYNC) return deliverRequest(scenario, path, init);
     scenario.violations.push(`${device.name} did not stop sending requests`);
@@ -80,6 +82,24 @@ export const syncWithSlowResponse: Action = (scenario, device) => {
     await runAction(scenario, device).catch((error) => scenario.violations.push(error.stack));
     return response;
   });
+};
+
+/** Another device's edit arrives while a form for the same feature is open. */
+export const syncDuringOpenForm: Action = async (scenario, device) => {
+  await openForm(scenario, device);
+  const otherDevice = scenario.random.pickItem(
+    scenario.devices.filter((other) => other !== device),
+  );
+  const otherFeatures = await otherDevice.readFeatures();
+  const feature = otherFeatures.find(({ id }) => id === device.openForm?.id);
+  if (!feature || scenario.stepIndex < otherDevice.offlineUntilStep) return;
+
+  scenario.recordEvent('pulls during an open form');
+  otherDevice.openForm = feature;
+  await editFeature(scenario, otherDevice);
+  await syncDevice(scenario, otherDevice);
+  await syncDevice(scenario, device);
+  await editFeature(scenario, device);
 };
 
 export const syncWithKill: Action = async (scenario, device) => {

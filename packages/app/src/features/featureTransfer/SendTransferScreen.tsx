@@ -53,8 +53,7 @@ function TransferCode({ bytes, frames }: EncodedTransfer): ReactNode {
           Scan this with the other phone
         </Text>
         <Text color="textMuted" align="center">
-          On its map, tap More, Hand off, then Receive. In sunlight, shade this screen and turn up
-          the brightness.
+          On its map, tap More, Hand off, then Receive. In sunlight, shade this screen.
         </Text>
       </Column>
     </>

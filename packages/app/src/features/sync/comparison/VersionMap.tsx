@@ -14,9 +14,9 @@ import { useMapContent } from '../../map/useMapContent';
 const MAP_HEIGHT = 220;
 const MAX_ZOOM = 15.5;
 
-// The base map is light in the dark theme too.
-const { primary, ownLocation, onPrimary } = COLORS_BY_THEME.light;
-const COLORS_BY_LETTER = { A: primary, B: ownLocation };
+// Map colors, which do not follow the theme. Magenta is neither fire, water nor the user's position.
+const { primary, onPrimary } = COLORS_BY_THEME.light;
+const COLORS_BY_LETTER = { A: primary, B: '#B4238C' };
 
 type Letter = keyof typeof COLORS_BY_LETTER;
 

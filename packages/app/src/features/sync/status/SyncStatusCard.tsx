@@ -71,14 +71,14 @@ const STATUSES: Record<SyncCondition, Status> = {
     icon: CircleCheck,
     tone: 'primary',
     title: 'Up to date',
-    message: 'This device has the latest changes to the map.',
+    message: 'This device has the latest changes.',
   },
 };
 
 function getLastSyncStat(ageMs: number | null): Stat {
   const label = 'Last sync';
   if (ageMs === null) return { label, value: 'Never', unit: '' };
-  if (ageMs < MINUTE_MS) return { label, value: 'Now', unit: '' };
+  if (ageMs < MINUTE_MS) return { label, value: 'Just now', unit: '' };
   return { label, value: formatDuration(ageMs), unit: 'ago' };
 }
 
