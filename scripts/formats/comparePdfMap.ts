@@ -13,9 +13,10 @@ export interface ExpectedPdfMap {
 }
 
 /** Returns a description of each difference. */
-export function comparePdfMap({ pageCount, pages }: PdfMap, expected: ExpectedPdfMap): string[] {
+export function comparePdfMap({ pageLayouts, pages }: PdfMap, expected: ExpectedPdfMap): string[] {
   const page = pages.find(({ pageIndex }) => pageIndex === expected.pageNumber - 1);
   if (!page) return [`page ${expected.pageNumber} has no georeference`];
+  const pageCount = pageLayouts.length;
   if (pageCount !== expected.pageCount) return [`pageCount is ${pageCount}`];
   if (page.rotationDeg !== expected.rotation) return [`rotationDeg is ${page.rotationDeg}`];
 

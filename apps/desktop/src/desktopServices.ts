@@ -11,6 +11,7 @@ import { locationSource } from './locationSource';
 import { MapLibreRenderer } from './map/MapLibreRenderer';
 import { network } from './network';
 import { notifier } from './notifier';
+import { pdfRasterizer } from './pdfRasterizer';
 import { placeSearch } from './placeSearch';
 import { shareSheet } from './shareSheet';
 
@@ -35,6 +36,7 @@ export function createDesktopServices({ apiUrl, storageName }: DesktopOptions): 
     network,
     notifier,
     openDatabaseDriver: () => openIndexedDbDriver(storageName),
+    pdfRasterizer,
     placeSearch,
     secureStorage: createBrowserStorage(storageName),
     shareSheet,

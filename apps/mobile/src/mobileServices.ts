@@ -13,6 +13,7 @@ import { network } from './network';
 import { notifier } from './notifications/notifier';
 import { fileStore } from './offline/fileStore';
 import { mapboxStyles } from './offline/mapboxStyles';
+import { pdfRasterizer } from './pdf/pdfRasterizer';
 import { placeSearch } from './placeSearch';
 import { secureStorage } from './secureStorage';
 import { openSqliteDriver } from './sqliteDriver';
@@ -32,6 +33,7 @@ export function createMobileServices(): Services {
     network,
     notifier,
     openDatabaseDriver: openSqliteDriver,
+    pdfRasterizer,
     placeSearch,
     secureStorage,
     shareSheet,

@@ -9,6 +9,7 @@ import type { LocationSource } from './LocationSource';
 import type { MapRendererProps } from './MapRenderer';
 import type { NativeStyles } from './NativeStyles';
 import type { Notifier } from './Notifier';
+import type { PdfRasterizer } from './PdfRasterizer';
 import type { Purchases } from './Purchases';
 import type { ShareSheet } from './ShareSheet';
 
@@ -22,6 +23,7 @@ export interface Services extends DataServices {
   locationSource: LocationSource;
   nativeStyles: NativeStyles | null;
   notifier: Notifier;
+  pdfRasterizer: PdfRasterizer;
   placeSearch: PlaceSearch;
   shareSheet: ShareSheet;
 }

@@ -6,6 +6,7 @@ import { SimulatedLocationSource } from '../../../../dev/SimulatedLocationSource
 import { FakeFilePicker } from '../../../../test/FakeFilePicker';
 import { createFakePlaceSearch } from '../../../../test/fakePlaceSearch';
 import { RecordingNotifier } from '../../../../test/RecordingNotifier';
+import { RecordingPdfRasterizer } from '../../../../test/RecordingPdfRasterizer';
 import { RecordingShareSheet } from '../../../../test/RecordingShareSheet';
 import { TestClient } from '../../../../test/support/TestClient';
 import { createDataServices } from '../data/testing/dataServices';
@@ -29,6 +30,7 @@ export function createTestServices() {
     locationSource: new SimulatedLocationSource(systemClock),
     nativeStyles: null,
     notifier: new RecordingNotifier(),
+    pdfRasterizer: new RecordingPdfRasterizer(),
     placeSearch: createFakePlaceSearch(),
     shareSheet: new RecordingShareSheet(),
   };

@@ -5,7 +5,7 @@ import { createViewport, readSinglePage } from './testing/pdfFixtures';
 it('samples a 9×9 grid from corner to corner of the map frame', async () => {
   const page = await readSinglePage({ VP: [createViewport({}, [64, 64, 576, 576])] });
 
-  const [report] = inspectPdfMap({ pageCount: 1, pages: [page] }).pages;
+  const [report] = inspectPdfMap({ pageLayouts: [page], pages: [page] }).pages;
 
   expect(report).toMatchObject({ pageIndex: 0, crs: 'EPSG:4326' });
   expect(report?.grid).toHaveLength(81);

@@ -2,13 +2,10 @@ import { ParseSpeeds, PDFDocument, type PDFDict, type PDFPage } from '@cantoo/pd
 import { normalizeBearingDeg } from '../geo/sphere';
 import { createFailure, createSuccess, type Result } from '../result';
 import { intersectBoxes } from './pageGeometry';
-import type { PageBox, PdfMapPage } from './pdfMap';
+import type { PageBox, PageLayout } from './pdfMap';
 import { removeStreams } from './removeStreams';
 
-export interface LoadedPage extends Pick<
-  PdfMapPage,
-  'pageIndex' | 'mediaBox' | 'cropBox' | 'rotationDeg'
-> {
+export interface LoadedPage extends PageLayout {
   dictionary: PDFDict;
 }
 

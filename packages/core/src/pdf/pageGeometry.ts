@@ -1,4 +1,5 @@
 import { isClosedRing } from '../model/geometry';
+import type { AffineMatrix } from './affine';
 import type { PageBox, PagePoint } from './pdfMap';
 
 export function getBoxCorners([left, bottom, right, top]: PageBox): PagePoint[] {
@@ -22,6 +23,17 @@ export function getBoxArea([left, bottom, right, top]: PageBox): number {
 
 export function intersectBoxes(a: PageBox, b: PageBox): PageBox {
   return [Math.max(a[0], b[0]), Math.max(a[1], b[1]), Math.min(a[2], b[2]), Math.min(a[3], b[3])];
+}
+
+/** The matrix with which a box, whose y axis points up, fills a canvas. */
+export function getBoxToCanvas(
+  [left, bottom, right, top]: PageBox,
+  widthPx: number,
+  heightPx: number,
+): AffineMatrix {
+  const scaleX = widthPx / (right - left);
+  const scaleY = heightPx / (top - bottom);
+  return [scaleX, 0, 0, -scaleY, -left * scaleX, top * scaleY];
 }
 
 export function removeClosingPoint(ring: PagePoint[]): PagePoint[] {

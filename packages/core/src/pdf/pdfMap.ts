@@ -16,21 +16,24 @@ export interface MapFrame {
   outline: PagePoint[];
 }
 
-/** A page and its main frame. It is plain JSON, so it can be stored as it is. */
-export interface PdfMapPage extends MapFrame {
+export interface PageLayout {
   pageIndex: number;
   mediaBox: PageBox;
   /** The part of `mediaBox` that a viewer shows. */
   cropBox: PageBox;
   /** How far a viewer turns the page clockwise: 0, 90, 180 or 270. */
   rotationDeg: number;
+}
+
+/** A page and its main frame. It is plain JSON, so it can be stored as it is. */
+export interface PdfMapPage extends PageLayout, MapFrame {
   /** The WGS 84 extent of `outline`. */
   bounds: Bounds;
 }
 
 export interface PdfMap {
-  /** Counts pages without a georeference too. */
-  pageCount: number;
+  /** Every page, also those without a georeference. */
+  pageLayouts: PageLayout[];
   /** The georeferenced pages; never empty. */
   pages: PdfMapPage[];
 }

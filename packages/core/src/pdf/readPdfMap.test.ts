@@ -48,7 +48,7 @@ describe('readPdfMap', () => {
 
   it('lists only the georeferenced pages', async () => {
     expect(await readPdfMap(await createPdf([{}, MAP_PAGE, {}, MAP_PAGE]))).toMatchObject({
-      value: { pageCount: 4, pages: [{ pageIndex: 1 }, { pageIndex: 3 }] },
+      value: { pageLayouts: { length: 4 }, pages: [{ pageIndex: 1 }, { pageIndex: 3 }] },
     });
   });
 

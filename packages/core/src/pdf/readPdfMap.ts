@@ -29,7 +29,8 @@ export async function readPdfMap(bytes: Uint8Array): Promise<Result<PdfMap, PdfM
     else if (page.error !== 'no-georeference') return createFailure(createPdfMapError(page.error));
   }
   if (pages.length === 0) return createFailure(createPdfMapError('no-georeference'));
-  return createSuccess({ pageCount: loadedPages.value.length, pages });
+  const pageLayouts = loadedPages.value.map(({ dictionary, ...layout }) => layout);
+  return createSuccess({ pageLayouts, pages });
 }
 
 function readPage(page: LoadedPage): Result<PdfMapPage, PdfMapErrorKind> {

@@ -4,17 +4,20 @@ import {
   type CsvLayout,
   type CsvMapping,
 } from '@wildland/core/formats/import/csv/csvLayout';
+import { detectBinaryFormat } from '@wildland/core/formats/import/detectFormat';
 import { ImportError } from '@wildland/core/formats/import/ImportError';
 import {
   importFeatures,
   type ImportedFeatures,
 } from '@wildland/core/formats/import/importFeatures';
 import { assertFileSize } from '@wildland/core/formats/import/limits';
+import type { PdfMap } from '@wildland/core/pdf/pdfMap';
 import { createStore } from 'zustand';
 import { memoizePerRuntime } from '../../runtime/runtime';
 import { useRuntime } from '../../runtime/useRuntime';
 import type { SourceFile } from '../../services/FilePicker';
 import type { Services } from '../../services/Services';
+import { readGeoreference } from '../pdfMaps/PdfLibrary';
 import { DownloadError, downloadFile } from './downloadFile';
 import { getFileName } from './fileUris';
 
@@ -37,6 +40,7 @@ export type ImportState =
   | { step: 'failed'; fileName: string; failure: ImportFailure }
   | (LoadedFile & { step: 'transfer' })
   | (LoadedFile & { step: 'columns'; layout: CsvLayout; message?: string })
+  | (LoadedFile & { step: 'pdf'; pdfMap: PdfMap })
   | (LoadedFile & { step: 'preview'; imported: ImportedFeatures });
 
 function describeFailure(error: unknown): ImportFailure {
@@ -130,6 +134,11 @@ class ImportController {
   ): Promise<ImportState> {
     if (isTransferFile(bytes)) return { step: 'transfer', fileName, bytes };
 
+    if (detectBinaryFormat(bytes) === 'pdf') {
+      const pdfMap = await readGeoreference(bytes);
+      if (!pdfMap.ok) throw new ImportError('unsupported-format', pdfMap.error.message);
+      return { step: 'pdf', fileName, bytes, pdfMap: pdfMap.value };
+    }
     const result = await importFeatures(bytes, {
       clock: this.services.clock,
       signal,

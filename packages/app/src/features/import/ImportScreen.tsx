@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { TransferPreviewScreen } from '../featureTransfer/TransferPreviewScreen';
+import { PdfImportStep } from '../pdfMaps/PdfImportStep';
 import { CsvColumnsStep } from './CsvColumnsStep';
 import { FailureStep } from './FailureStep';
 import { useImportController } from './ImportController';
@@ -28,6 +29,8 @@ export function ImportScreen(): ReactNode {
       );
     case 'columns':
       return <CsvColumnsStep file={state} layout={state.layout} message={state.message} />;
+    case 'pdf':
+      return <PdfImportStep {...state} />;
     case 'preview':
       return <PreviewStep file={state} imported={state.imported} />;
   }

@@ -11,6 +11,7 @@ import { LocationHost } from '../location/LocationHost';
 import { OfflineMapsHost } from '../offline/OfflineMapsHost';
 import { IncomingFileListener } from '../import/IncomingFileListener';
 import { OnboardingGate } from '../onboarding/OnboardingGate';
+import { PdfMapsHost } from '../pdfMaps/PdfMapsHost';
 import { SyncAlerts } from '../sync/SyncAlerts';
 import { useAutomaticSync } from '../sync/useAutomaticSync';
 import { HostErrorBanner } from './HostErrorBanner';
@@ -40,6 +41,7 @@ export function AppShell(): ReactNode {
             <SyncAlerts />
             <LocationHost />
             <OfflineMapsHost />
+            <PdfMapsHost />
             <IncomingFileListener />
           </ErrorBoundary>
         </FeedbackProvider>

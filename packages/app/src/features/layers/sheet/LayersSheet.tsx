@@ -16,6 +16,7 @@ import { DownloadSheet } from '../../offline/DownloadSheet';
 import { OfflineMapsRow } from '../../offline/OfflineMapsRow';
 import { ReadinessRow } from '../../offline/ReadinessRow';
 import { useOfflineReadiness } from '../../offline/useOfflineReadiness';
+import { PdfMapSection } from '../../pdfMaps/PdfMapSection';
 import { BaseMapSection } from './BaseMapSection';
 import { OverlaySection } from './OverlaySection';
 
@@ -49,6 +50,7 @@ export function LayersSheet(): ReactNode {
             action={{ label: 'See plans', onPress: () => router.push('/subscription') }}
           />
         )}
+        <PdfMapSection />
         <Section title="Without signal">
           <ListGroup>
             {readiness.status !== 'no_features' && (

@@ -1,0 +1,1 @@
+export { PdfPageScreen as default } from '../../src/features/pdfMaps/PdfPageScreen';

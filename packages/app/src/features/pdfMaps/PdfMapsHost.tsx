@@ -1,0 +1,40 @@
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { useServices } from '../../runtime/useRuntime';
+import { useFeedback } from '../../ui/feedback/useFeedback';
+import { useMapScene } from '../map/useMap';
+import { buildPdfScene } from './pdfScene';
+import { usePdfLibrary, usePdfMaps } from './usePdfMaps';
+
+function useRasterQueue(): void {
+  const { queue } = usePdfLibrary();
+  const { showError } = useFeedback();
+
+  useEffect(() => {
+    void queue.runPendingWork();
+    // The system can end the rasterizer's process while the app is in the background.
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void queue.retryFailures();
+    });
+    return () => subscription.remove();
+  }, [queue]);
+
+  useEffect(
+    () =>
+      queue.state.subscribe(({ failedIds }, previous) => {
+        if (failedIds.length > previous.failedIds.length)
+          showError('A PDF map couldn’t be drawn. Open Layers to try again.');
+      }),
+    [queue, showError],
+  );
+}
+
+/** Rasterizes PDF maps and draws them on the main map, whichever screen is open. */
+export function PdfMapsHost(): ReactNode {
+  const { fileStore, pdfRasterizer } = useServices();
+  const pdfs = usePdfMaps();
+  const scene = useMemo(() => buildPdfScene(pdfs ?? [], fileStore), [pdfs, fileStore]);
+  useMapScene('pdf', scene);
+  useRasterQueue();
+  return pdfRasterizer.Host && <pdfRasterizer.Host />;
+}

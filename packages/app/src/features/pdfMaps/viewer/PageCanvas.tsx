@@ -1,0 +1,127 @@
+import { fitCameraToBounds, type Camera } from '@wildland/core/geo/camera';
+import { getViewportBounds } from '@wildland/core/geo/mapView';
+import { getPageViewBounds } from '@wildland/core/pdf/pageView';
+import type { PageLayout } from '@wildland/core/pdf/pdfMap';
+import FileX from 'lucide-react-native/icons/file-x';
+import Scan from 'lucide-react-native/icons/scan';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useServices } from '../../../runtime/useRuntime';
+import type { MapHandle } from '../../../services/MapRenderer';
+import { EmptyState } from '../../../ui/EmptyState';
+import { IconButton } from '../../../ui/IconButton';
+import { Row } from '../../../ui/layout';
+import { LoadingState } from '../../../ui/LoadingState';
+import { NightFilter } from '../../../ui/NightFilter';
+import { SPACING } from '../../../ui/tokens';
+import { useAnimationDurationMs } from '../../../ui/useAnimationDurationMs';
+import { useColors, useThemeName } from '../../../ui/useTheme';
+import {
+  buildAnchorScene,
+  MAX_MAP_ZOOM,
+  mergeScenes,
+  type MapScene,
+} from '../../map/scene/mapScene';
+import { SHADE_SCENES } from '../../map/scene/shadeScene';
+import type { PageRenderer } from './PageRenderer';
+import { usePageScenes } from './usePageScenes';
+
+const PAGE_PADDING = { top: SPACING.md, right: SPACING.md, bottom: SPACING.md, left: SPACING.md };
+/** The sharp image reaches past the view, to cover a short pan. */
+const DETAIL_PADDING = { top: -60, right: -60, bottom: -60, left: -60 };
+
+interface PageCanvasProps {
+  renderer: PageRenderer;
+  initialLayout: PageLayout;
+  size: { width: number; height: number };
+}
+
+function buildBackdropScene(color: string): MapScene {
+  return {
+    sources: {},
+    layers: [{ id: 'backdrop', type: 'background', paint: { 'background-color': color } }],
+  };
+}
+
+/** Shows one page on a map of its own, which gives it the gestures of the main map. */
+export function PageCanvas({ renderer, initialLayout, size }: PageCanvasProps): ReactNode {
+  const { MapRenderer } = useServices();
+  const { surfaceMuted } = useColors();
+  const themeName = useThemeName();
+  const durationMs = useAnimationDurationMs(250);
+  const handleRef = useRef<MapHandle>(null);
+  // A stored map's record, and so its layout object, changes with each rasterizing step.
+  const [layout] = useState(initialLayout);
+  const [camera, setCamera] = useState<Camera | null>(null);
+  const visibleBounds = useMemo(
+    () => camera && getViewportBounds(camera, { ...size, padding: DETAIL_PADDING }),
+    [camera, size],
+  );
+  const { pageScene, detailScene, hasFailed } = usePageScenes(renderer, layout, visibleBounds);
+  const scene = useMemo(
+    () =>
+      mergeScenes(
+        [
+          buildBackdropScene(surfaceMuted),
+          pageScene,
+          detailScene,
+          buildAnchorScene('page'),
+          SHADE_SCENES[themeName],
+        ].filter((part) => part !== null),
+      ),
+    [surfaceMuted, pageScene, detailScene, themeName],
+  );
+
+  if (hasFailed) {
+    return (
+      <EmptyState
+        icon={FileX}
+        title="Couldn’t show this page"
+        message="Check that the device has free storage, then open it again."
+        isCompact
+      />
+    );
+  }
+  if (!pageScene) return <LoadingState />;
+
+  const pageCamera = fitCameraToBounds(
+    getPageViewBounds(layout),
+    { ...size, padding: PAGE_PADDING },
+    MAX_MAP_ZOOM,
+  );
+  const moveCamera = (target: Partial<Camera>): void =>
+    handleRef.current?.moveCamera(target, durationMs);
+  return (
+    <>
+      <NightFilter style={StyleSheet.absoluteFill}>
+        <MapRenderer
+          ref={handleRef}
+          scene={scene}
+          initialCamera={pageCamera}
+          isInteractive
+          authorization={null}
+          onCameraChange={(newCamera) => setCamera(newCamera)}
+        />
+      </NightFilter>
+      <Row gap="sm" style={styles.buttons}>
+        <IconButton
+          label="Fit page"
+          icon={Scan}
+          variant="floating"
+          onPress={() => moveCamera(pageCamera)}
+        />
+        <IconButton
+          label="Zoom in"
+          icon={ZoomIn}
+          variant="floating"
+          onPress={() => moveCamera({ zoom: (camera ?? pageCamera).zoom + 1 })}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
+});

@@ -1,0 +1,98 @@
+import { describe, expect, test } from 'vitest';
+import { projectPosition } from '../geo/mercator';
+import { countTiles, getTileRange } from '../tiles/tileRanges';
+import { applyMatrix } from './affine';
+import { getBoxCorners } from './pageGeometry';
+import { createPageProjection } from './pageProjection';
+import type { PageBox, PdfMapPage } from './pdfMap';
+import { countRasterSteps, getCompletedZoom, planRasterPage, type RasterPage } from './rasterPage';
+import { buildStepRequest } from './rasterSteps';
+
+/** A sheet at 1:24,000 in UTM, turned 30° from north. By default it is E size. */
+function planSheet(box: PageBox = [0, 0, 3456, 2592], pageCount = 1): RasterPage {
+  const page: PdfMapPage = {
+    pageIndex: 0,
+    mediaBox: box,
+    cropBox: box,
+    rotationDeg: 0,
+    encoding: 'iso32000',
+    crs: { name: 'UTM 11N', definition: 'EPSG:32611' },
+    pageToCrs: [7.332, 4.233, -4.233, 7.332, 280_000, 4_180_000],
+    outline: getBoxCorners(box),
+    bounds: [0, 0, 0, 0],
+  };
+  const { toPosition } = createPageProjection(page);
+  const lons = page.outline.map((point) => toPosition(point)[0]);
+  const lats = page.outline.map((point) => toPosition(point)[1]);
+  page.bounds = [Math.min(...lons), Math.min(...lats), Math.max(...lons), Math.max(...lats)];
+  return planRasterPage(page, toPosition, pageCount);
+}
+
+function listRequests(page: RasterPage) {
+  return Array.from({ length: countRasterSteps(page) }, (_, completedStepCount) =>
+    buildStepRequest('id', { ...page, completedStepCount }),
+  );
+}
+
+describe('a rotated E-size sheet', () => {
+  const page = planSheet();
+  const requests = listRequests(page);
+  const images = requests.flatMap((request) => request.images);
+
+  test('needs no canvas above 2,048 pixels', () => {
+    const extents = images.flatMap((image) => [
+      image.leftPx + image.widthPx,
+      image.topPx + image.heightPx,
+    ]);
+    expect(Math.max(...extents)).toBe(2048);
+  });
+
+  test('ends at over 200 pixels an inch', () => {
+    const [a, b] = requests.at(-1).pageToCanvas;
+    expect(Math.hypot(a, b) * 72).toBeGreaterThan(200);
+  });
+
+  test('gets every tile of its highest zoom', () => {
+    const paths = images
+      .map(({ path }) => path)
+      .filter((path) => path.includes(`/0/${page.maxZoom}/`));
+    expect(new Set(paths).size).toBe(countTiles(getTileRange(page.bounds, page.maxZoom)));
+  });
+
+  test.each([
+    [5, 5],
+    [1700, 1300],
+    [3450, 2580],
+  ])('has the point %d, %d within a pixel of its position', (x, y) => {
+    const mercator = projectPosition(createPageProjection(page).toPosition([x, y]));
+    const [tileX, tileY] = [mercator.x * 2 ** page.maxZoom, mercator.y * 2 ** page.maxZoom];
+    const image = images.find(({ path }) =>
+      path.endsWith(`/${page.maxZoom}/${Math.floor(tileX)}/${Math.floor(tileY)}`),
+    );
+    const { pageToCanvas } = requests.find((request) => request.images.includes(image));
+
+    const [canvasX, canvasY] = applyMatrix(pageToCanvas, [x, y]);
+
+    const errorPx = Math.hypot(
+      canvasX - image.leftPx - (tileX % 1) * 512,
+      canvasY - image.topPx - (tileY % 1) * 512,
+    );
+    expect(errorPx).toBeLessThan(1);
+  });
+
+  test('shows a zoom level only once all its tiles are stored', () => {
+    const zooms = [0, 1, requests.length - 1, requests.length].map((completedStepCount) =>
+      getCompletedZoom({ ...page, completedStepCount }),
+    );
+    expect(zooms).toEqual([null, null, page.maxZoom - 1, page.maxZoom]);
+  });
+});
+
+test('a 200-inch page has at most 1,200 tiles in a zoom level', () => {
+  const { bounds, maxZoom } = planSheet([0, 0, 14_400, 14_400]);
+  expect(countTiles(getTileRange(bounds, maxZoom))).toBeLessThanOrEqual(1200);
+});
+
+test('a map book gets smaller overviews', () => {
+  expect(planSheet([0, 0, 612, 792], 32).overview.heightPx).toBe(512);
+});

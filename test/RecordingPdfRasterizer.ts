@@ -1,0 +1,21 @@
+import type { PdfRasterizer } from '@wildland/app/src/services/PdfRasterizer';
+import type { RasterRequest } from '@wildland/core/pdf/rasterRequest';
+
+/** Draws nothing, because pdf.js needs a browser. */
+export class RecordingPdfRasterizer implements PdfRasterizer {
+  readonly requests: RasterRequest[] = [];
+  openSessionCount = 0;
+  /** Requests fail once this many have succeeded. */
+  maxRequestCount = Infinity;
+
+  openPdf = () => {
+    this.openSessionCount += 1;
+    return {
+      renderImages: async (request: RasterRequest) => {
+        if (this.requests.length >= this.maxRequestCount) throw new Error('Out of memory');
+        this.requests.push(request);
+      },
+      closePdf: () => void (this.openSessionCount -= 1),
+    };
+  };
+}
