@@ -10,7 +10,7 @@ export const PDF_TILE_SIZE_PX = 512;
 const BLOCK_SIZE_TILES = MAX_CANVAS_SIZE_PX / PDF_TILE_SIZE_PX;
 const TARGET_PIXELS_PER_POINT = 300 / 72;
 const MAX_TILE_ZOOM = 20;
-const MAX_TILES_PER_ZOOM = 1200;
+const MAX_TILES_PER_ZOOM = 2500;
 /** The map holds all the overviews of a file in memory, so a map book gets smaller ones. */
 const MAX_OVERVIEW_PIXELS_PER_FILE = 2 * MAX_CANVAS_SIZE_PX ** 2;
 
