@@ -79,7 +79,8 @@ export default defineConfig(
   {
     // APIs that Node and browsers have and Hermes lacks.
     files: ['packages/**', 'apps/mobile/**'],
-    ignores: TEST_FILES,
+    // The PDF rasterizer runs in a WebView.
+    ignores: [...TEST_FILES, '**/pdfMaps/browser/**', '**/PdfWebView.tsx'],
     rules: {
       'no-restricted-globals': [
         'error',

@@ -39,7 +39,10 @@ export function PdfImportStep({
     gcTime: 0,
     onError: showSaveError,
     onSuccess(result) {
-      if (!result.ok) return showError(result.error.message);
+      if (!result.ok) {
+        showError(result.error.message);
+        return;
+      }
       const pdf = result.value;
       zoomToPdf(pdf);
       navigateToMap();
