@@ -5,7 +5,7 @@ import { pressControl } from '../browser/actions';
 import { test } from '../browser/fixtures';
 
 /** A part of the map with no control and no feature on it. */
-const BARE_MAP_AREA = { x: 20, y: 440, width: 200, height: 120 };
+const BARE_MAP_AREA = { x: 60, y: 170, width: 200, height: 100 };
 
 /** 0 for the map's plain background. */
 async function measureMapContrast(page: Page) {

@@ -9,7 +9,6 @@ import {
   type MapTouchEvent,
 } from 'maplibre-gl';
 import { loadStoredFile, STORED_FILE_PROTOCOL } from '../fileStore';
-import { retryFailedTiles } from './retryFailedTiles';
 
 const LONG_PRESS_DURATION_MS = 500;
 
@@ -77,10 +76,13 @@ export function createMap(container: HTMLElement, getProps: GetProps): MapLibreM
     };
     getProps().onCameraChange?.(camera, originalEvent !== undefined);
   });
+  // Failed tiles are expected, and `useFailingTileSets` reports them to the user.
+  map.on('error', (event) => {
+    if (!('tile' in event)) console.error(event.error);
+  });
   for (const type of ['dataloading', 'movestart', 'idle'] as const) {
     map.on(type, () => container.setAttribute('aria-busy', String(type !== 'idle')));
   }
   listenForPresses(map, getProps);
-  retryFailedTiles(map);
   return map;
 }

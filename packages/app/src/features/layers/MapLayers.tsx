@@ -14,9 +14,10 @@ export function MapLayers(): ReactNode {
   const { incidentId } = useMapContent();
   const { overlays } = useLayers(incidentId);
   const plan = useTilePlan(incidentId, useMapView());
-  const { baseScene, overlayScene } = useTileScenes(plan);
+  const { baseScene, overlayScene, contourScene } = useTileScenes(plan);
   useMapScene('base', baseScene);
   useMapScene('overlay', overlayScene);
+  useMapScene('zones', contourScene);
 
   const grid = overlays.find(({ id }) => id === 'grid');
   const rings = overlays.find(({ id }) => id === 'rings');

@@ -54,7 +54,7 @@ export function buildLabeledLineScene(
         source,
         layout: {
           'symbol-placement': 'line',
-          'symbol-spacing': 200,
+          'symbol-spacing': 150,
           'text-field': ['get', 'label'],
           'text-font': MAP_FONT_STACK,
           'text-size': 13,

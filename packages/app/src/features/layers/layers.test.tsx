@@ -205,3 +205,15 @@ test('says so when the provider is down, and keeps the source for its cached til
   expect(await screen.findByText('Map tiles unavailable')).toBeOnTheScreen();
   expect(listTileUrls(map)).toEqual(['/tiles/national-map']);
 });
+
+test('replaces the base map’s source when signal returns, so that failed tiles load', async () => {
+  const { map, services } = await renderDropPointMap();
+  services.network.setIsOnline(false);
+  await screen.findByText('Map tiles unavailable');
+  const [failedSourceId] = Object.keys(map.props.scene.sources);
+
+  services.network.setIsOnline(true);
+
+  await waitFor(() => expect(map.props.scene.sources).not.toHaveProperty(failedSourceId));
+  expect(listTileUrls(map)).toEqual(['/tiles/national-map']);
+});

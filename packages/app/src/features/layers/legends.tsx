@@ -6,6 +6,7 @@ import { Row } from '../../ui/layout';
 import { NightFilter } from '../../ui/NightFilter';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
+import { useColors } from '../../ui/useTheme';
 import { useMapState } from '../map/useMap';
 
 interface LegendProps {
@@ -14,12 +15,15 @@ interface LegendProps {
 }
 
 export function Legend({ entries, isVertical }: LegendProps): ReactNode {
+  const borderColor = useColors().border;
   return (
     <View style={[styles.legend, !isVertical && styles.wrapped]}>
       {entries.map(({ label, color }) => (
         <Row key={label} gap="xs">
           <NightFilter style={styles.swatch}>
-            <View style={[styles.swatch, { backgroundColor: color }]} />
+            <View
+              style={[styles.swatch, { backgroundColor: color, borderColor, borderWidth: 1 }]}
+            />
           </NightFilter>
           <Text variant="caption">{label}</Text>
         </Row>

@@ -7,6 +7,7 @@ import { MAP_FONT_STACK, type MapScene, type SceneLayer } from '../map/scene/map
 const CONTOUR_COLORS = {
   onLightMap: { line: '#7A4E1E', halo: '#F6F2E2' },
   onImagery: { line: '#FFE2A8', halo: '#1E2418' },
+  atNight: { line: '#C81400', halo: '#140000' },
 };
 
 function buildSources(
@@ -62,9 +63,9 @@ export function buildVectorScene(
 export function buildContourScene(
   source: PlannedSource,
   urlTemplate: string,
-  { opacity, isOnImagery }: { opacity: number; isOnImagery: boolean },
+  { opacity, palette }: { opacity: number; palette: keyof typeof CONTOUR_COLORS },
 ): MapScene {
-  const colors = isOnImagery ? CONTOUR_COLORS.onImagery : CONTOUR_COLORS.onLightMap;
+  const colors = CONTOUR_COLORS[palette];
   const data = { source: source.id, 'source-layer': CONTOUR_SOURCE_LAYER };
   return {
     sources: buildSources(source, urlTemplate),

@@ -24,10 +24,27 @@ export interface TilePlan {
   canLoadNativeStyle: boolean;
 }
 
+/**
+ * MapLibre never requests a failed tile again. The returned function gives a network source a new
+ * ID each time its tile set recovers, so that the map replaces it.
+ */
+function useSourceRenewal(failingIds: TileSetId[]): (source: PlannedSource) => PlannedSource {
+  const [history, setHistory] = useState({ failingIds, recoveredIds: [] as TileSetId[] });
+  if (!isEqual(failingIds, history.failingIds)) {
+    const recoveredIds = history.failingIds.filter((id) => !failingIds.includes(id));
+    setHistory({ failingIds, recoveredIds: [...history.recoveredIds, ...recoveredIds] });
+  }
+  return (source) => {
+    const recoveryCount = history.recoveredIds.filter((id) => id === source.tileSetId).length;
+    return source.stored ? source : { ...source, id: `${source.id}-${recoveryCount}` };
+  };
+}
+
 /** Decides which tiles of `view` come from the device. The result is stable while it is equal. */
 export function useTilePlan(incidentId: string | null, view: MapView): TilePlan {
   const layers = useLayers(incidentId);
   const failingIds = useFailingTileSets(incidentId, view);
+  const renewSource = useSourceRenewal(failingIds);
   const regions = useRegions();
 
   const isBaseMapFailing = failingIds.includes(layers.baseMapId);
@@ -41,12 +58,14 @@ export function useTilePlan(incidentId: string | null, view: MapView): TilePlan 
   });
   const plan: TilePlan = {
     baseMapId,
-    baseSources: planBaseMapSources(baseMapId, getContext(layers.baseMapId)),
+    baseSources: planBaseMapSources(baseMapId, getContext(layers.baseMapId)).map(renewSource),
     overlaySources: layers.overlays.flatMap(({ layerId, opacity }) =>
-      layerId ? [{ ...planOverlaySource(layerId, getContext(layerId)), opacity }] : [],
+      layerId ? [{ ...renewSource(planOverlaySource(layerId, getContext(layerId))), opacity }] : [],
     ),
     isBaseMapFailing,
-    canLoadNativeStyle: !isBaseMapFailing || regions.some((region) => region.state === 'ready' && region.baseMapId === baseMapId),
+    canLoadNativeStyle:
+      !isBaseMapFailing ||
+      regions.some((region) => region.state === 'ready' && region.baseMapId === baseMapId),
   };
 
   const [stablePlan, setStablePlan] = useState(plan);

@@ -3,6 +3,7 @@ import { isHostedBaseMap, isImageryBaseMap, TILE_SETS } from '@wildland/core/til
 import { getTileUrlTemplate } from '@wildland/core/tiles/tileLayers';
 import { useMemo } from 'react';
 import { useRuntime } from '../../runtime/useRuntime';
+import { useThemeName } from '../../ui/useTheme';
 import { mergeScenes, type MapScene } from '../map/scene/mapScene';
 import { getTileRepository } from '../offline/offlineRuntime';
 import { buildContourScene, buildRasterScene, buildVectorScene } from './tileScenes';
@@ -10,39 +11,55 @@ import { useHostedUrlTemplate } from './useBaseMapCatalog';
 import { useForestServiceStyle } from './useForestServiceStyle';
 import type { TilePlan } from './useTilePlan';
 
-export function useTileScenes(plan: TilePlan): { baseScene: MapScene; overlayScene: MapScene } {
+interface TileScenes {
+  baseScene: MapScene;
+  overlayScene: MapScene;
+  /** Has the theme's own colors, so it belongs above the shade that dims the other two. */
+  contourScene: MapScene;
+}
+
+function isRasterSource({ tileSetId }: PlannedSource): boolean {
+  return TILE_SETS[tileSetId].type === 'raster';
+}
+
+export function useTileScenes(plan: TilePlan): TileScenes {
   const runtime = useRuntime();
+  const isNightRed = useThemeName() === 'nightRed';
   const hostedUrlTemplate = useHostedUrlTemplate(plan.baseMapId);
   const vectorStyle = useForestServiceStyle(plan.baseMapId === 'forest-service');
 
   return useMemo(() => {
     const { apiUrl, nativeStyles } = runtime.services;
+    const dayPalette = isImageryBaseMap(plan.baseMapId) ? 'onImagery' : 'onLightMap';
+    const palette = isNightRed ? 'atNight' : dayPalette;
 
-    function buildScene(source: PlannedSource & { opacity?: number }): MapScene | [] {
-      const { tileSetId, stored, opacity = 1 } = source;
-      if (isHostedBaseMap(tileSetId)) {
-        return hostedUrlTemplate ? buildRasterScene(source, hostedUrlTemplate) : [];
-      }
-      const urlTemplate = stored
+    function getUrlTemplate({ tileSetId, stored }: PlannedSource): string | undefined {
+      if (isHostedBaseMap(tileSetId)) return hostedUrlTemplate;
+      return stored
         ? getTileRepository(runtime).getUrlTemplate(tileSetId)
         : getTileUrlTemplate(apiUrl, tileSetId);
-      if (TILE_SETS[tileSetId].type === 'raster')
-        return buildRasterScene(source, urlTemplate, opacity);
-      if (tileSetId === 'forest-service') {
-        return vectorStyle ? buildVectorScene(source, urlTemplate, vectorStyle) : [];
+    }
+
+    /** Empty while the source's URL or style is unknown. */
+    function buildScenes(source: PlannedSource & { opacity?: number }): MapScene[] {
+      const { opacity = 1 } = source;
+      const urlTemplate = getUrlTemplate(source);
+      if (!urlTemplate) return [];
+      if (isRasterSource(source)) return [buildRasterScene(source, urlTemplate, opacity)];
+      if (source.tileSetId === 'forest-service') {
+        return vectorStyle ? [buildVectorScene(source, urlTemplate, vectorStyle)] : [];
       }
-      return buildContourScene(source, urlTemplate, {
-        opacity,
-        isOnImagery: isImageryBaseMap(plan.baseMapId),
-      });
+      return [buildContourScene(source, urlTemplate, { opacity, palette })];
     }
 
     const nativeStyleUrl = plan.canLoadNativeStyle && nativeStyles?.styleUrls[plan.baseMapId];
+    const contourSources = plan.overlaySources.filter((source) => !isRasterSource(source));
     return {
       baseScene: nativeStyleUrl
         ? { sources: {}, layers: [], nativeStyleUrl }
-        : mergeScenes(plan.baseSources.flatMap(buildScene)),
-      overlayScene: mergeScenes(plan.overlaySources.flatMap(buildScene)),
+        : mergeScenes(plan.baseSources.flatMap(buildScenes)),
+      overlayScene: mergeScenes(plan.overlaySources.filter(isRasterSource).flatMap(buildScenes)),
+      contourScene: mergeScenes(contourSources.flatMap(buildScenes)),
     };
-  }, [runtime, plan, hostedUrlTemplate, vectorStyle]);
+  }, [runtime, plan, isNightRed, hostedUrlTemplate, vectorStyle]);
 }

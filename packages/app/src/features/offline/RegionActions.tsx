@@ -30,7 +30,7 @@ export function RegionActions({ region }: { region: OfflineRegion }): ReactNode 
   }
 
   function getMainAction(): Action & { icon: IconComponent } {
-    if (state === 'ready') return { label: 'Show on map', icon: MapIcon, onPress: showOnMap };
+    if (state === 'ready') return { label: 'Show', icon: MapIcon, onPress: showOnMap };
     if (isRegionPending(region)) {
       return { label: 'Pause', icon: Pause, onPress: () => runSave(() => manager.pauseRegion(id)) };
     }

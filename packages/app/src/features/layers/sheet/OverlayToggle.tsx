@@ -1,11 +1,14 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, type IconComponent } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { RADIUS, SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { createStyles } from '../../../ui/useTheme';
+
+/** A narrow screen or a large system font gives three or two cells to a row instead of four. */
+const MIN_CELL_WIDTH = 82;
 
 interface OverlayToggleProps {
   label: string;
@@ -24,9 +27,10 @@ export function OverlayToggle({
   onPress,
 }: OverlayToggleProps): ReactNode {
   const styles = useStyles();
+  const minWidth = MIN_CELL_WIDTH * useWindowDimensions().fontScale;
   const color = isOn ? 'onPrimary' : 'text';
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, { minWidth }]}>
       <Touchable
         role="switch"
         aria-label={isLocked ? `${label}, locked` : label}
