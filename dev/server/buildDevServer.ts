@@ -5,6 +5,7 @@ import type { ServerContext, ServerDependencies } from '@wildland/server/context
 import { registerDevBillingRoutes } from './devBillingRoutes';
 import { DevInbox } from './DevInbox';
 import { registerDevRoutes } from './devRoutes';
+import { createFakeLiveFire } from './fakeLiveFire';
 import { FakePaymentGateway } from './FakePaymentGateway';
 import { createDevTiles, type DevTileOptions } from './tiles/devTiles';
 
@@ -30,6 +31,7 @@ export async function buildDevServer(options: DevServerOptions): Promise<ServerC
   const context = await buildServer({
     config,
     clock,
+    liveFireUpstream: createFakeLiveFire(clock),
     mailer,
     paymentGateway,
     tileUpstream: devTiles.tileUpstream,

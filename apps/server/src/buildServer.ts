@@ -7,6 +7,7 @@ import { migrateDatabase } from './db/migrate';
 import { createHttpServer } from './http/createHttpServer';
 import { registerDesktopAppRoutes } from './http/desktopAppRoutes';
 import { registerIncidentRoutes } from './incidents/incidentRoutes';
+import { registerLiveFireRoutes } from './liveFire/liveFireRoutes';
 import { registerHealthRoutes } from './operations/healthRoutes';
 import { registerMetrics } from './operations/metrics';
 import { registerOpenApiRoute } from './operations/openApi';
@@ -40,6 +41,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
   await registerBillingRoutes(context);
   registerIncidentRoutes(context);
   registerSyncRoutes(context);
+  registerLiveFireRoutes(context);
   await registerRealtimeRoutes(context);
   await registerTileRoutes(context);
   await registerDesktopAppRoutes(context);

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { optionalStripeEntries } from './billing/stripe/stripeConfig';
+import { liveFireConfigSchema } from './liveFire/liveFireConfig';
 import { tileConfigSchema } from './tiles/tileConfig';
 
 const portSchema = v.pipe(v.string(), v.digits(), v.transform(Number), v.maxValue(65_535));
@@ -20,6 +21,7 @@ const configSchema = v.object({
   METRICS_TOKEN: v.optional(v.pipe(v.string(), v.minLength(16, 'Expected at least 16 characters'))),
   LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error', 'silent']), 'info'),
   ...tileConfigSchema.entries,
+  ...liveFireConfigSchema.entries,
 });
 
 export type Config = v.InferOutput<typeof configSchema>;

@@ -4,6 +4,7 @@ import type { Pool } from 'pg';
 import type { PaymentGateway } from './billing/paymentGateway';
 import type { Config } from './config';
 import type { Database } from './db/database';
+import type { LiveFireUpstream } from './liveFire/upstream/LiveFireUpstream';
 import type { Mailer } from './mail/mailer';
 import type { TileUpstream } from './tiles/upstream/TileUpstream';
 
@@ -11,6 +12,7 @@ import type { TileUpstream } from './tiles/upstream/TileUpstream';
 export interface ServerDependencies {
   config: Config;
   clock: Clock;
+  liveFireUpstream: LiveFireUpstream;
   mailer: Mailer;
   /** Null on a server with no payment configuration. */
   paymentGateway: PaymentGateway | null;

@@ -3,6 +3,7 @@ import { findStripeConfig } from './billing/stripe/stripeConfig';
 import { createStripeGateway } from './billing/stripe/stripeGateway';
 import { buildServer } from './buildServer';
 import { parseConfig } from './config';
+import { createHttpLiveFireUpstream } from './liveFire/upstream/httpLiveFireUpstream';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { createHttpTileUpstream } from './tiles/upstream/httpTileUpstream';
 
@@ -11,6 +12,7 @@ const stripeConfig = findStripeConfig(config);
 const { server } = await buildServer({
   config,
   clock: systemClock,
+  liveFireUpstream: createHttpLiveFireUpstream(config),
   mailer: createSmtpMailer(config),
   paymentGateway: stripeConfig && createStripeGateway(stripeConfig),
   tileUpstream: createHttpTileUpstream(config),

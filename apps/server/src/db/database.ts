@@ -3,10 +3,16 @@ import type { Pool } from 'pg';
 import type { AuthTables } from '../auth/authTables';
 import type { BillingTables } from '../billing/billingTables';
 import type { IncidentTables } from '../incidents/incidentTables';
+import type { LiveFireTables } from '../liveFire/liveFireTables';
 import type { PositionTables } from '../realtime/positionTables';
 import type { SyncTables } from '../sync/syncTables';
 
-type Tables = AuthTables & BillingTables & IncidentTables & PositionTables & SyncTables;
+type Tables = AuthTables &
+  BillingTables &
+  IncidentTables &
+  LiveFireTables &
+  PositionTables &
+  SyncTables;
 
 /** A connection pool or an open transaction. */
 export type Database = Kysely<Tables>;

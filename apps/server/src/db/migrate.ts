@@ -5,6 +5,7 @@ import { entitlementsSql } from './migrations/0002-entitlements';
 import { syncSql } from './migrations/0003-sync';
 import { incidentsSql } from './migrations/0004-incidents';
 import { positionsSql } from './migrations/0005-positions';
+import { liveFireSql } from './migrations/0006-live-fire';
 
 function defineMigration(statements: string): Migration {
   return {
@@ -21,6 +22,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0003-sync': defineMigration(syncSql),
   '0004-incidents': defineMigration(incidentsSql),
   '0005-positions': defineMigration(positionsSql),
+  '0006-live-fire': defineMigration(liveFireSql),
 };
 
 /** Applies pending migrations under a lock, so replicas can start at the same time. */

@@ -10,6 +10,8 @@ import { LayerBanners } from '../layers/LayerBanners';
 import { LayersButton } from '../layers/LayersButton';
 import { MapAttribution } from '../layers/MapAttribution';
 import { MapLayers } from '../layers/MapLayers';
+import { LiveFireBanners } from '../liveFire/LiveFireBanners';
+import { LiveFireLayers } from '../liveFire/LiveFireLayers';
 import { LocationBanners, LocationButtons, LocationLayers } from '../location/mapParts';
 import { SearchButton } from '../search/SearchButton';
 import { OfflineBanner } from '../sync/OfflineBanner';
@@ -31,6 +33,7 @@ export function MapScreen(): ReactNode {
       <LongPressHandler />
       <CameraMemory key={incident?.id} incidentId={incident?.id ?? null} />
       <MapLayers />
+      <LiveFireLayers />
       <FeatureLayers />
       <LocationLayers />
       <MapLayout
@@ -46,6 +49,7 @@ export function MapScreen(): ReactNode {
             <HiddenFeaturesBanner />
             <LocationBanners />
             <LayerBanners />
+            <LiveFireBanners />
           </>
         }
         captions={

@@ -1,0 +1,38 @@
+import Clock from 'lucide-react-native/icons/clock';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Badge } from '../../ui/Badge';
+import { Row } from '../../ui/layout';
+import type { FeedState } from './useLiveFeed';
+import { FIRE_OVERLAY, HEAT_OVERLAY, useLiveOverlay } from './useLiveOverlay';
+import { WeatherAlertBanner } from './WeatherAlertBanner';
+
+function AgeBadge({ name, state }: { name: string; state: FeedState }): ReactNode {
+  const label = `${name}: ${state.ageText}`;
+  const hasProblem = state.status === 'stale' || state.status === 'unavailable';
+  return hasProblem ? (
+    <Badge icon={TriangleAlert} tone="warning" label={label} />
+  ) : (
+    <Badge icon={Clock} label={label} />
+  );
+}
+
+/** The fire weather alert, and the age of each live overlay that is on. */
+export function LiveFireBanners(): ReactNode {
+  const fires = useLiveOverlay(FIRE_OVERLAY);
+  const heat = useLiveOverlay(HEAT_OVERLAY);
+  return (
+    <>
+      <WeatherAlertBanner />
+      {(fires.isOn || heat.isOn) && (
+        <Row gap="xs" wrap style={styles.badges}>
+          {fires.isOn && <AgeBadge name="NIFC fires" state={fires} />}
+          {heat.isOn && <AgeBadge name="FIRMS heat" state={heat} />}
+        </Row>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ badges: { pointerEvents: 'none' } });

@@ -1,0 +1,100 @@
+import { formatCount } from '@wildland/core/units/quantities';
+import { router } from 'expo-router';
+import Flame from 'lucide-react-native/icons/flame';
+import Satellite from 'lucide-react-native/icons/satellite';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useCapabilities } from '../../runtime/useSession';
+import type { IconComponent } from '../../ui/Icon';
+import { joinDetails } from '../../ui/joinDetails';
+import { Column, Row } from '../../ui/layout';
+import { NightFilter } from '../../ui/NightFilter';
+import { Notice } from '../../ui/Notice';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { RADIUS, SPACING } from '../../ui/tokens';
+import { OverlayToggle } from '../layers/sheet/OverlayToggle';
+import { HEAT_AGE_CLASSES } from './heatScene';
+import { FIRE_OVERLAY, HEAT_OVERLAY, useLiveOverlay, type LiveOverlay } from './useLiveOverlay';
+
+function LiveToggle({ overlay, icon }: { overlay: LiveOverlay; icon: IconComponent }): ReactNode {
+  const { isOn, setIsOn } = useLiveOverlay(overlay);
+  const isLocked = !useCapabilities().canUseOverlays;
+  return (
+    <OverlayToggle
+      label={overlay.name}
+      icon={icon}
+      isOn={isOn}
+      isLocked={isLocked}
+      onPress={() => (isLocked ? router.push('/subscription') : setIsOn(!isOn))}
+    />
+  );
+}
+
+interface OverlayStatusProps {
+  overlay: LiveOverlay;
+  itemName: string;
+  children?: ReactNode;
+}
+
+function OverlayStatus({ overlay, itemName, children }: OverlayStatusProps): ReactNode {
+  const { isOn, copy, status, ageText } = useLiveOverlay(overlay);
+  if (!isOn) return null;
+  if (status === 'unavailable') {
+    return (
+      <Notice
+        tone="warning"
+        message={`${overlay.name} couldn’t be loaded for this area. That doesn’t mean there is no fire.`}
+      />
+    );
+  }
+  return (
+    <Column gap="xs">
+      <Text variant="label">
+        {copy ? `${formatCount(copy.items.length, itemName)} in this area` : overlay.name}
+      </Text>
+      <Text variant="secondary" color={status === 'stale' ? 'warning' : 'textMuted'}>
+        {joinDetails(
+          overlay.credit,
+          copy ? `checked ${ageText}` : ageText,
+          status === 'stale' && 'may be out of date',
+        )}
+      </Text>
+      {children}
+    </Column>
+  );
+}
+
+function HeatLegend(): ReactNode {
+  return (
+    <Row gap="lg" wrap>
+      {HEAT_AGE_CLASSES.map(({ label, color }) => (
+        <Row key={label} gap="xs">
+          <NightFilter style={[styles.swatch, { backgroundColor: color }]} />
+          <Text variant="caption">{label}</Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+/** The live overlays' part of the Layers sheet. */
+export function LiveFireSection(): ReactNode {
+  return (
+    <Section title="Live fire data">
+      <Row align="stretch" style={styles.toggles}>
+        <LiveToggle overlay={FIRE_OVERLAY} icon={Flame} />
+        <LiveToggle overlay={HEAT_OVERLAY} icon={Satellite} />
+      </Row>
+      <OverlayStatus overlay={FIRE_OVERLAY} itemName="reported US fire" />
+      <OverlayStatus overlay={HEAT_OVERLAY} itemName="heat detection">
+        <HeatLegend />
+      </OverlayStatus>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggles: { margin: -SPACING.xs },
+  swatch: { width: 14, height: 14, borderRadius: RADIUS.pill, overflow: 'hidden' },
+});
