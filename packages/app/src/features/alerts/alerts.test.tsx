@@ -97,7 +97,7 @@ test('the log lists a visit with its duration', async () => {
 
 test('warns that alerts need the app open until the user grants the permissions', async () => {
   const { services } = await renderIncidentApp({ features: [SNAG] });
-  await screen.findByText('Alerts work only while the app is open.');
+  await screen.findByText('Alerts need the app kept open.');
 
   await pressControl('Fix');
   await pressControl('Continue');

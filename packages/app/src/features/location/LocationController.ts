@@ -88,8 +88,8 @@ export class LocationController {
     const previousFix = this.store.getState().fix ?? settings.getValue(lastBackgroundFixSetting);
     await this.handleFixes(fixes, previousFix);
 
-    const { fix } = this.store.getState();
-    if (fix) await settings.setValue(lastBackgroundFixSetting, fix);
+    const { fix, isForeground } = this.store.getState();
+    if (fix && !isForeground) await settings.setValue(lastBackgroundFixSetting, fix);
     await this.updateGpsMode();
   }
 

@@ -11,7 +11,7 @@ export interface LocationProblem {
 
 export const FOREGROUND_ONLY_MESSAGES = {
   sharing: 'Sharing works only while the app is open.',
-  alerts: 'Alerts work only while the app is open.',
+  alerts: 'Alerts need the app kept open.',
 };
 
 export const BACKGROUND_SETUP_ACTION: Action = {

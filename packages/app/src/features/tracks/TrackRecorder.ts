@@ -14,6 +14,7 @@ import {
 export class TrackRecorder {
   /** Mirrors the committed recording. */
   readonly state = createStore<{ recording: Recording | null }>(() => ({ recording: null }));
+  private readonly pendingFixes: LocationFix[] = [];
 
   constructor(private readonly runtime: Pick<Runtime, 'clock' | 'documents' | 'features'>) {}
 
@@ -78,9 +79,12 @@ export class TrackRecorder {
     });
   }
 
-  async handleFixes(fixes: LocationFix[]): Promise<void> {
+  async handleFixes(newFixes: LocationFix[]): Promise<void> {
     if (!this.isRecording()) return;
+    this.pendingFixes.push(...newFixes);
     await this.runtime.documents.writeBatch((batch) => {
+      // When a commit takes longer than the interval between fixes, the next one takes them all.
+      const fixes = this.pendingFixes.splice(0);
       const { recording } = this.state.getState();
       if (!recording?.resumedAt) return;
 
