@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { getDestination } from '@wildland/core/geo/sphere';
 import { DEMO_USERS } from '../../dev/demoIncident';
 import { findDemoRoute } from '../../dev/server/seed/demoRoutes';
-import { captureScreen, pressControl } from '../browser/actions';
+import { captureScreen, pressControl, waitForMaps } from '../browser/actions';
 import { test } from '../browser/fixtures';
 import { moveDevice } from '../browser/moveDevice';
 import { DEMO_DEVICE } from './demoDevice';
@@ -23,6 +23,17 @@ test('sharing and heading-up mode', async ({ openDevice }) => {
   await captureScreen(page, 'location-settings');
   await page.goto('/location/background');
   await captureScreen(page, 'location-background');
+});
+
+test('member marker', async ({ openDevice }) => {
+  const page = await openDevice({
+    ...DEMO_DEVICE,
+    position: getDestination(DEMO_USERS.lookout.startPosition, 0, 25),
+  });
+  await pressControl(page, 'Locate me');
+  await waitForMaps(page);
+  await page.getByTestId('map-canvas').click();
+  await captureScreen(page, 'location-member');
 });
 
 test('guide me', async ({ openDevice }) => {

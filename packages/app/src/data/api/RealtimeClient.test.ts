@@ -51,11 +51,11 @@ test('ignores a message type that it does not know', async () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
-test('reconnects within a second after the socket closes', async () => {
+test('reconnects within 9 s after the socket closes', async () => {
   const { clock, openSocket, socket } = await connectClient();
 
   socket.onclose?.({ code: 1006 });
-  await clock.advanceTime(SECOND_MS);
+  await clock.advanceTime(9 * SECOND_MS);
 
   expect(openSocket).toHaveBeenCalledTimes(2);
 });

@@ -6,7 +6,7 @@ import {
   type ClientMessage,
   type ServerMessage,
 } from '@wildland/core/api/realtimeMessages';
-import { getRetryDelayMs } from '@wildland/core/time/backoff';
+import { getReconnectDelayMs } from '@wildland/core/time/backoff';
 import * as v from 'valibot';
 import type { DataServices } from '../dataLayer';
 import type { SessionStore } from '../SessionStore';
@@ -98,7 +98,7 @@ export class RealtimeClient {
     this.failureCount += 1;
     this.cancelTimer = this.services.clock.setTimer(
       () => this.openConnection(),
-      getRetryDelayMs(this.failureCount),
+      getReconnectDelayMs(this.failureCount),
     );
   }
 }

@@ -7,12 +7,12 @@ import type { ReactNode } from 'react';
 import { useSetting } from '../../runtime/useSetting';
 import { Badge } from '../../ui/Badge';
 import { EmptyState } from '../../ui/EmptyState';
+import { GroupedList } from '../../ui/GroupedList';
 import { IconTile } from '../../ui/IconTile';
 import { joinDetails } from '../../ui/joinDetails';
 import { ListRow } from '../../ui/ListRow';
 import { FeatureIcon } from '../symbols/FeatureIcon';
 import { alertLogSetting } from './AlertMonitor';
-import { CardList } from './CardList';
 import { useAlertZones } from './useAlertZones';
 import { useOpenZone } from './useOpenZone';
 
@@ -46,11 +46,9 @@ export function AlertLogList(): ReactNode {
       />
     );
   }
-  return (
-    <CardList
-      items={log}
-      getKey={({ featureId, enteredAt }) => `${featureId}/${enteredAt}`}
-      renderRow={(event) => <AlertLogRow event={event} />}
-    />
-  );
+  const rows = log.map((event) => ({
+    key: `${event.featureId}/${event.enteredAt}`,
+    renderRow: () => <AlertLogRow event={event} />,
+  }));
+  return <GroupedList groups={[{ title: 'Newest first', rows }]} />;
 }

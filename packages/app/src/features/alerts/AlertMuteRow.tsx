@@ -3,7 +3,6 @@ import type { Feature } from '@wildland/core/model/feature';
 import type { ReactNode } from 'react';
 import { useSetting } from '../../runtime/useSetting';
 import { useFeedback } from '../../ui/feedback/useFeedback';
-import { joinDetails } from '../../ui/joinDetails';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { unitSystemSetting } from '../settings/displaySettings';
 import { mutedZoneIdsSetting } from './AlertMonitor';
@@ -12,8 +11,6 @@ import { formatAlertRange } from './alertText';
 interface AlertMuteRowProps {
   feature: Feature;
   title?: string;
-  /** Follows the alert's range in the subtitle. */
-  detail?: string;
   leading?: ReactNode;
 }
 
@@ -21,7 +18,6 @@ interface AlertMuteRowProps {
 export function AlertMuteRow({
   feature,
   title = 'Alert me',
-  detail,
   leading,
 }: AlertMuteRowProps): ReactNode {
   const [mutedIds, setMutedIds] = useSetting(mutedZoneIdsSetting);
@@ -37,7 +33,7 @@ export function AlertMuteRow({
   return (
     <SwitchRow
       title={title}
-      subtitle={joinDetails(formatAlertRange(feature, unitSystem), detail)}
+      subtitle={formatAlertRange(feature, unitSystem)}
       leading={leading}
       isOn={!mutedIds.includes(feature.id)}
       onChange={handleChange}

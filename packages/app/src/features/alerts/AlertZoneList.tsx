@@ -2,14 +2,14 @@ import { getFeatureTitle } from '@wildland/core/model/featureNames';
 import Radar from 'lucide-react-native/icons/radar';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../ui/EmptyState';
+import { GroupedList } from '../../ui/GroupedList';
 import { useIncidents } from '../incidents/useIncidents';
 import { FeatureIcon } from '../symbols/FeatureIcon';
 import { AlertMuteRow } from './AlertMuteRow';
-import { CardList } from './CardList';
 import { useAlertZones } from './useAlertZones';
 
 export function AlertZoneList(): ReactNode {
-  const incidents = useIncidents();
+  const maps = [...(useIncidents() ?? []), { id: null, name: 'My map' }];
   const zones = useAlertZones()
     .map(({ zone }) => zone)
     .sort((a, b) => b.createdAt - a.createdAt);
@@ -22,18 +22,20 @@ export function AlertZoneList(): ReactNode {
       />
     );
   }
-  return (
-    <CardList
-      items={zones}
-      getKey={({ id }) => id}
-      renderRow={(zone) => (
-        <AlertMuteRow
-          feature={zone}
-          title={getFeatureTitle(zone)}
-          detail={incidents?.find(({ id }) => id === zone.incidentId)?.name ?? 'My map'}
-          leading={<FeatureIcon feature={zone} />}
-        />
-      )}
-    />
-  );
+  const groups = maps.map(({ id, name }) => ({
+    title: name,
+    rows: zones
+      .filter(({ incidentId }) => incidentId === id)
+      .map((zone) => ({
+        key: zone.id,
+        renderRow: () => (
+          <AlertMuteRow
+            feature={zone}
+            title={getFeatureTitle(zone)}
+            leading={<FeatureIcon feature={zone} />}
+          />
+        ),
+      })),
+  }));
+  return <GroupedList groups={groups} />;
 }

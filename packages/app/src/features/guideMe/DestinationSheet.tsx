@@ -8,12 +8,10 @@ import { getFeatureTitle } from '@wildland/core/model/featureNames';
 import { getMemberName } from '@wildland/core/model/member';
 import { formatAge } from '@wildland/core/time/formatDuration';
 import Navigation from 'lucide-react-native/icons/navigation';
-import User from 'lucide-react-native/icons/user';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSetting } from '../../runtime/useSetting';
 import { EmptyState } from '../../ui/EmptyState';
-import { IconTile } from '../../ui/IconTile';
 import { joinDetails } from '../../ui/joinDetails';
 import { ListRow } from '../../ui/ListRow';
 import { SearchField } from '../../ui/SearchField';
@@ -25,6 +23,7 @@ import { useDistanceOrigin } from '../coordinates/useDistanceOrigin';
 import { useFeatures } from '../map/useFeatures';
 import { useMap } from '../map/useMap';
 import { useMapContent } from '../map/useMapContent';
+import { Avatar } from '../members/Avatar';
 import { coordinateFormatSetting } from '../settings/displaySettings';
 import { useMarkedMembers } from '../sharing/useReportedMembers';
 import { FeatureIcon } from '../symbols/FeatureIcon';
@@ -68,7 +67,12 @@ export function DestinationSheet(): ReactNode {
       const { member, position, ageMs, freshness } = item.report;
       return (
         <ListRow
-          leading={<IconTile icon={User} tone={freshness === 'live' ? 'primary' : 'warning'} />}
+          leading={
+            <Avatar
+              name={getMemberName(member)}
+              tone={freshness === 'live' ? 'primary' : 'warning'}
+            />
+          }
           title={getMemberName(member)}
           subtitle={joinDetails(origin.formatOffset(position), `Seen ${formatAge(ageMs)}`)}
           onPress={() =>

@@ -1,5 +1,5 @@
-import { expandBounds } from '@wildland/core/alerts/boundsIndex';
 import { getBounds } from '@wildland/core/geo/bounds';
+import { expandBounds } from '@wildland/core/geo/rectangles';
 import { useKeepAwake } from 'expo-keep-awake';
 import { Redirect } from 'expo-router';
 import Car from 'lucide-react-native/icons/car';

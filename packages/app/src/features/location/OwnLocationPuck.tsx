@@ -25,10 +25,13 @@ export function OwnLocationPuck(): ReactNode {
   const isCurrent = fix !== null && isFixCurrent(fix, nowMs);
   const color = isCurrent ? ownLocation : STALE_MARKER_COLOR;
   const headingDeg = isCurrent ? heading?.trueHeadingDeg : undefined;
-  const scene = useMemo(
-    () => fix && buildPuckScene(fix, { color, headingDeg, isNightRed }),
-    [fix, color, headingDeg, isNightRed],
-  );
+  // Depending on the values, not on the fix, spares a stationary device a redraw every second.
+  const [lon, lat] = fix?.position ?? [];
+  const accuracyM = fix?.accuracyM ?? 0;
+  const scene = useMemo(() => {
+    if (lon === undefined || lat === undefined) return null;
+    return buildPuckScene({ position: [lon, lat], accuracyM, color, headingDeg, isNightRed });
+  }, [lon, lat, accuracyM, color, headingDeg, isNightRed]);
   useMapScene('puck', scene);
   return null;
 }

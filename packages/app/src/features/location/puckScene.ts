@@ -1,5 +1,5 @@
 import { getMetersPerPoint } from '@wildland/core/geo/camera';
-import type { LocationFix } from '@wildland/core/location/locationFix';
+import type { Position } from '@wildland/core/model/geometry';
 import markerImages from '../../../generated/markerImages.json';
 import {
   buildGeoJsonSource,
@@ -57,26 +57,30 @@ const PUCK_LAYERS: SceneLayer[] = [
   },
 ];
 
-interface PuckStyle {
+interface Puck {
+  position: Position;
+  accuracyM: number;
   color: string;
   /** Undefined hides the heading cone. */
   headingDeg: number | undefined;
   isNightRed: boolean;
 }
 
-export function buildPuckScene(
-  fix: LocationFix,
-  { color, headingDeg, isNightRed }: PuckStyle,
-): MapScene {
+export function buildPuckScene({
+  position,
+  accuracyM,
+  color,
+  headingDeg,
+  isNightRed,
+}: Puck): MapScene {
   const properties = {
     color,
-    radiusAtZoom0:
-      fix.accuracyM / getMetersPerPoint({ center: fix.position, zoom: 0, bearingDeg: 0 }),
+    radiusAtZoom0: accuracyM / getMetersPerPoint({ center: position, zoom: 0, bearingDeg: 0 }),
     headingImage: isNightRed ? 'heading-night' : 'heading-day',
     ...(headingDeg !== undefined && { headingDeg }),
   };
   const source = buildGeoJsonSource([
-    { geometry: { type: 'Point', coordinates: fix.position }, properties },
+    { geometry: { type: 'Point', coordinates: position }, properties },
   ]);
   return { sources: { [SOURCE_ID]: source }, layers: PUCK_LAYERS, images: markerImages };
 }

@@ -3,8 +3,6 @@ import { useStore } from 'zustand';
 import { useRuntime } from '../../runtime/useRuntime';
 import { getLocationStore, type LocationState } from './locationStore';
 
-export { getLocationStore };
-
 export function useLocationState<Value>(selectValue: (state: LocationState) => Value): Value {
   return useStore(getLocationStore(useRuntime()), selectValue);
 }

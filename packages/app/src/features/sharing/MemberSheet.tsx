@@ -3,11 +3,9 @@ import { getDistanceM } from '@wildland/core/geo/sphere';
 import { getMemberName } from '@wildland/core/model/member';
 import { formatAge } from '@wildland/core/time/formatDuration';
 import Navigation from 'lucide-react-native/icons/navigation';
-import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useSetting } from '../../runtime/useSetting';
 import { Button } from '../../ui/Button';
-import { IconTile } from '../../ui/IconTile';
 import { joinDetails } from '../../ui/joinDetails';
 import { Sheet } from '../../ui/Sheet';
 import { StatRow, type Stat } from '../../ui/StatRow';
@@ -17,6 +15,7 @@ import { useClosePanelWhen } from '../editor/usePanelGuards';
 import { useGuideMe } from '../guideMe/useGuideMe';
 import { useOwnFix } from '../location/useOwnFix';
 import { useMap } from '../map/useMap';
+import { Avatar } from '../members/Avatar';
 import { coordinateFormatSetting } from '../settings/displaySettings';
 import { useReportedMembers } from './useReportedMembers';
 
@@ -51,7 +50,9 @@ export function MemberSheet({ incidentId, userId }: MemberSheetProps): ReactNode
         member.callsign !== null && member.displayName,
         `Seen ${formatAge(ageMs)}`,
       )}
-      leading={<IconTile icon={User} tone={freshness === 'live' ? 'primary' : 'warning'} />}
+      leading={
+        <Avatar name={getMemberName(member)} tone={freshness === 'live' ? 'primary' : 'warning'} />
+      }
       onClose={map.closePanel}
       footer={
         <Button

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { reportPositionEndpoint } from '@wildland/core/api/positionEndpoints';
+import { ORIGIN } from '@wildland/core/testing/locationFactories';
 import { MINUTE_MS } from '@wildland/core/time/durations';
 import { pressControl, renderIncidentApp } from '../../testing/renderApp';
 import { server } from '../../testing/testServices';
@@ -97,6 +98,17 @@ test('markers show callsign and age, gray after 10 min and hidden after 60', asy
       { label: 'FOBS 1 · 3 min', freshness: 'live' },
     ]),
   );
+});
+
+test("pressing a marker shows the member's distance", async () => {
+  const app = await renderIncidentApp();
+  await reportMemberPosition(app.incident, await server.addMember(app.incident, 'editor'));
+  await moveDevice(app, { eastM: 100 });
+  await waitFor(() => expect(getMarkers(app)).toHaveLength(1));
+
+  app.map.pressAt(ORIGIN);
+
+  expect(await screen.findByLabelText('Distance 328 ft')).toBeOnTheScreen();
 });
 
 test('last known positions survive a restart without signal', async () => {
