@@ -23,7 +23,7 @@ test('subscription states', async ({ openDevice, server }) => {
   await page.getByText('Yearly').waitFor();
   await captureScreen(page, 'subscription');
   await pressControl(page, 'Start free trial');
-  await page.getByText('14 days left').waitFor();
+  await page.getByRole('button', { name: '14 days left' }).waitFor();
   await page.goto('/subscription');
   await page.getByText('Yearly').waitFor();
   await captureScreen(page, 'subscription-trial');

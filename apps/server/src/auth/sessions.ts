@@ -26,6 +26,11 @@ export async function createSession(
   userId: string,
   deviceName?: string,
 ): Promise<string> {
+  await db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('expiresAt', '<=', new Date(clock.getTimeMs()))
+    .execute();
   const token = generateToken();
   await db
     .insertInto('sessions')

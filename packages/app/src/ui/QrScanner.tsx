@@ -89,7 +89,7 @@ export function QrScanner({ onScan }: QrScannerProps): ReactNode {
       isCompact
       icon={Camera}
       title="Scanning needs the camera"
-      message="It only reads the code. No picture is saved."
+      message="No picture is saved."
       action={permission ? action : undefined}
     />
   );

@@ -18,11 +18,11 @@ import { useRequest } from '../../ui/feedback/useRequest';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { LoadingState } from '../../ui/LoadingState';
-import { navigateBack } from '../../ui/navigation';
 import { Notice } from '../../ui/Notice';
 import { RequestFailure } from '../../ui/RequestFailure';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
+import { useCloseScreen } from '../../ui/useCloseScreen';
 import { ROLE_LABELS } from '../incidents/incidentText';
 import { Avatar } from '../members/Avatar';
 import { AccountGuard } from './AccountGuard';
@@ -79,6 +79,7 @@ function NewOwnerPicker({ incident, selectedUserId, onSelect }: NewOwnerPickerPr
 function DeletionForm(): ReactNode {
   const runtime = useRuntime();
   const { confirmAction, showToast } = useFeedback();
+  const closeScreen = useCloseScreen();
   const { result, reload } = useEndpointQuery(listSharedIncidentsEndpoint, {});
   const [ownerIdsByIncidentId, setOwnerIdsByIncidentId] = useState<Record<string, string>>({});
 
@@ -91,7 +92,7 @@ function DeletionForm(): ReactNode {
     if (response.ok) {
       await signOut(runtime);
       showToast('Account deleted');
-      navigateBack();
+      closeScreen();
     } else if (response.error === 'new_owner_required') {
       reload();
     }

@@ -9,8 +9,8 @@ import { EmptyState } from '../../ui/EmptyState';
 import { ErrorNotice } from '../../ui/ErrorNotice';
 import { useFeedback } from '../../ui/feedback/useFeedback';
 import { useRequest } from '../../ui/feedback/useRequest';
-import { navigateBack } from '../../ui/navigation';
 import { Screen } from '../../ui/Screen';
+import { useCloseScreen } from '../../ui/useCloseScreen';
 import { AccountGuard } from './AccountGuard';
 import { NewPasswordForm } from './NewPasswordForm';
 import { MAIL_ERROR_MESSAGES } from './ResendCodeButton';
@@ -20,6 +20,7 @@ const TITLE = 'Password';
 function PasswordSteps({ email }: { email: string }): ReactNode {
   const { api } = useRuntime();
   const { showToast } = useFeedback();
+  const closeScreen = useCloseScreen();
   const [isCodeSent, setIsCodeSent] = useState(false);
   const mailRequest = useRequest(async () => {
     const result = await api.callEndpoint(requestMagicLinkEndpoint, { email, purpose: 'password' });
@@ -36,7 +37,7 @@ function PasswordSteps({ email }: { email: string }): ReactNode {
           const result = await api.callEndpoint(setPasswordEndpoint, request);
           if (result.ok) {
             showToast('Password saved');
-            navigateBack();
+            closeScreen();
           }
           return result;
         }}

@@ -17,8 +17,8 @@ import { useRequest } from '../../ui/feedback/useRequest';
 import { FormTextField } from '../../ui/FormTextField';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
-import { navigateBack } from '../../ui/navigation';
 import { Screen } from '../../ui/Screen';
+import { useCloseScreen } from '../../ui/useCloseScreen';
 import { Avatar } from '../members/Avatar';
 import { AccountGuard } from './AccountGuard';
 
@@ -35,6 +35,7 @@ function ProfileForm({ account }: { account: Account }): ReactNode {
   });
   const [displayName, callsign] = useWatch({ control, name: ['displayName', 'callsign'] });
   const shownName = callsign.trim() || displayName.trim() || account.displayName;
+  const closeScreen = useCloseScreen();
   const allowClose = useDiscardGuard(formState.isDirty);
 
   const request = useRequest(async (profile: Profile) => {
@@ -42,7 +43,7 @@ function ProfileForm({ account }: { account: Account }): ReactNode {
     if (result.ok) {
       await session.updateAccount(result.value);
       allowClose();
-      navigateBack();
+      closeScreen();
     }
     return result;
   }, COMMON_ERROR_MESSAGES);

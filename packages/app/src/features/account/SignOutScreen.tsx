@@ -1,79 +1,27 @@
 import { useMutation } from '@tanstack/react-query';
-import { getRecordId } from '@wildland/core/sync/protocol';
 import { formatCount } from '@wildland/core/units/quantities';
 import { router } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import LogOut from 'lucide-react-native/icons/log-out';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useSyncExternalStore, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { getMapPartition } from '../../data/collections';
-import { rejectedEditCollection } from '../../data/sync/syncCollections';
-import { useDocuments } from '../../runtime/useDocuments';
 import { useRuntime } from '../../runtime/useRuntime';
 import { useCapabilities, useSession } from '../../runtime/useSession';
-import { useSetting } from '../../runtime/useSetting';
 import { Button } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { COMMON_ERROR_MESSAGES } from '../../ui/feedback/errorMessages';
 import { useFeedback } from '../../ui/feedback/useFeedback';
 import { ListGroup } from '../../ui/ListGroup';
-import { ListRow } from '../../ui/ListRow';
-import { navigateBack } from '../../ui/navigation';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { getMapName } from '../incidents/incidentText';
-import { currentIncidentIdSetting, useIncident } from '../incidents/useIncidents';
+import { useCloseScreen } from '../../ui/useCloseScreen';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
 import { useIsOffline } from '../sync/useIsOffline';
 import { signOut } from './signOut';
-
-/** The number of records with unsent or rejected edits, by incident id; null for the personal map. */
-function useUnsentCounts(): Map<string | null, number> | undefined {
-  const { outbox } = useRuntime();
-  const entries = useSyncExternalStore(outbox.entries.subscribe, outbox.entries.getDocuments);
-  const rejectedEdits = useDocuments(rejectedEditCollection);
-  if (!rejectedEdits) return undefined;
-
-  const incidentIdsByRecordId = new Map([
-    ...entries.map(({ change }) => [getRecordId(change), change.incidentId] as const),
-    ...rejectedEdits.map((edit) => [edit.featureId, edit.incidentId] as const),
-  ]);
-  const counts = new Map<string | null, number>();
-  for (const incidentId of incidentIdsByRecordId.values()) {
-    counts.set(incidentId, (counts.get(incidentId) ?? 0) + 1);
-  }
-  return counts;
-}
-
-function UnsentMapRow({
-  incidentId,
-  count,
-}: {
-  incidentId: string | null;
-  count: number;
-}): ReactNode {
-  const incident = useIncident(incidentId);
-  const [, setCurrentIncidentId] = useSetting(currentIncidentIdSetting);
-  const subtitle = formatCount(count, 'unsent edit');
-
-  function exportMap(): void {
-    setCurrentIncidentId(incidentId);
-    router.push('/export');
-  }
-
-  if (incident === undefined) return null;
-  if (incident === null && incidentId !== null)
-    return <ListRow title="Deleted incident" subtitle={subtitle} />;
-  return (
-    <ListRow
-      title={getMapName(incident)}
-      subtitle={subtitle}
-      trailing={<Chip label="Export" onPress={exportMap} />}
-    />
-  );
-}
+import { UnsentMapRow } from './UnsentMapRow';
+import { useUnsentCounts } from './useUnsentCounts';
 
 function SyncNowButton(): ReactNode {
   const { sync } = useRuntime();
@@ -104,10 +52,11 @@ export function SignOutScreen(): ReactNode {
   const { account } = useSession();
   const { canSync } = useCapabilities();
   const { confirmAction, showSaveError } = useFeedback();
+  const closeScreen = useCloseScreen();
   const unsentCounts = useUnsentCounts();
   const mutation = useMutation({
     mutationFn: () => signOut(runtime),
-    onSuccess: navigateBack,
+    onSuccess: closeScreen,
     onError: showSaveError,
   });
   // A solo user's maps belong to no account, so a link must not be able to erase them.
@@ -165,7 +114,11 @@ export function SignOutScreen(): ReactNode {
       />
       <ListGroup>
         {Array.from(unsentCounts, ([incidentId, count]) => (
-          <UnsentMapRow key={getMapPartition(incidentId)} incidentId={incidentId} count={count} />
+          <UnsentMapRow
+            key={getMapPartition(incidentId)}
+            incidentId={incidentId}
+            editCount={count}
+          />
         ))}
       </ListGroup>
     </Screen>

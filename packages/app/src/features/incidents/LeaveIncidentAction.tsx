@@ -9,7 +9,7 @@ import { Button } from '../../ui/Button';
 import { ErrorNotice } from '../../ui/ErrorNotice';
 import { useFeedback } from '../../ui/feedback/useFeedback';
 import { useRequest } from '../../ui/feedback/useRequest';
-import { navigateBack } from '../../ui/navigation';
+import { useCloseScreen } from '../../ui/useCloseScreen';
 
 const ERROR_MESSAGES = {
   owner_required: 'You’re now the owner. Make another member the owner, then leave.',
@@ -18,6 +18,7 @@ const ERROR_MESSAGES = {
 export function LeaveIncidentAction({ incident }: { incident: Incident }): ReactNode {
   const runtime = useRuntime();
   const { confirmAction, showToast } = useFeedback();
+  const closeScreen = useCloseScreen();
 
   const request = useRequest(async () => {
     const { api, sync } = runtime;
@@ -30,7 +31,7 @@ export function LeaveIncidentAction({ incident }: { incident: Incident }): React
     if (result.ok) void sync.requestSync();
     else await purgeIncident(runtime, { incidentId: incident.id, reason: 'left' });
     showToast('You left the incident');
-    navigateBack();
+    closeScreen();
     return createSuccess(null);
   }, ERROR_MESSAGES);
 

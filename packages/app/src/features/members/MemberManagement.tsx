@@ -9,8 +9,8 @@ import { useFeedback } from '../../ui/feedback/useFeedback';
 import { useRequest } from '../../ui/feedback/useRequest';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
-import { navigateBack } from '../../ui/navigation';
 import { Section } from '../../ui/Section';
+import { useCloseScreen } from '../../ui/useCloseScreen';
 import { ROLE_LABELS } from '../incidents/incidentText';
 import { MEMBER_ERROR_MESSAGES, removeMember, setMemberRole } from './memberRequests';
 
@@ -23,6 +23,7 @@ const ROLE_CHOICES = [
 export function MemberManagement({ member }: { member: Member }): ReactNode {
   const runtime = useRuntime();
   const { confirmAction, showToast } = useFeedback();
+  const closeScreen = useCloseScreen();
   const name = getMemberName(member);
 
   const roleChange = useRequest(
@@ -33,7 +34,7 @@ export function MemberManagement({ member }: { member: Member }): ReactNode {
     const result = await removeMember(runtime, member);
     if (result.ok) {
       showToast('Member removed');
-      navigateBack();
+      closeScreen();
     }
     return result;
   }, MEMBER_ERROR_MESSAGES);

@@ -77,7 +77,7 @@ export function SharedMapScene(): ReactNode {
   return (
     <SceneFrame shapes={shapes}>
       <SymbolMarker name="Safety Zone" x={18} y={78} />
-      <SymbolMarker name="Drop Point" x={16} y={13} />
+      <SymbolMarker name="Lookout" x={16} y={13} />
       <SceneMarker x={29} y={31}>
         <SceneLabel icon={Radio} text="CREW 7 · now" />
       </SceneMarker>
@@ -102,7 +102,7 @@ export function OfflineScene(): ReactNode {
       </SceneMarker>
       <SymbolMarker name="Spot Fire" x={80} y={22} />
       <SymbolMarker name="Hazard Tree" x={15} y={50} />
-      <SymbolMarker name="Lookout" x={84} y={78} />
+      <SymbolMarker name="Camp" x={84} y={78} />
     </SceneFrame>
   );
 }

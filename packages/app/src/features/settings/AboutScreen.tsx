@@ -11,6 +11,7 @@ import Radio from 'lucide-react-native/icons/radio';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { Illustration } from '../../ui/Illustration';
+import { joinDetails } from '../../ui/joinDetails';
 import { Column } from '../../ui/layout';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
@@ -63,9 +64,9 @@ export function AboutScreen(): ReactNode {
       <ListGroup>
         <ListRow title="Version" value={Constants.expoConfig?.version} />
         <ListRow
-          title="Pocket guide edition"
+          title={joinDetails('Pocket guide', guide.edition)}
           subtitle={GUIDE_SOURCE_LABEL}
-          value={guide.edition}
+
           onPress={() => router.push('/guide/about')}
         />
       </ListGroup>

@@ -38,7 +38,7 @@ export function BenefitList(): ReactNode {
       </ListGroup>
       <Notice
         icon={ShieldCheck}
-        message="Always free: the pocket guide, the National Map, one incident, drawing, guide-me, alerts, field tools, and importing and exporting your features."
+        message="Always free: the pocket guide, the National Map, one incident, drawing, guide-me, alerts, field tools, and feature import and export."
       />
     </Section>
   );

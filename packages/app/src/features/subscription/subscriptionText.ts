@@ -69,7 +69,7 @@ export function describeSubscription(status: BillingStatus, nowMs: number): Subs
   switch (getEntitlementStatus(entitlement, nowMs)) {
     case 'none': {
       const message = 'Share one live map with your crew, on every base map and overlay.';
-      return { title: 'Put your whole crew on the map', message, isProblem: false };
+      return { title: 'Unlock the full map', message, isProblem: false };
     }
     case 'trial': {
       const title = 'Free trial';

@@ -56,7 +56,7 @@ function callPurchases(purchases: Purchases, action: SubscriptionAction): Promis
 }
 
 export function useSubscription(): SubscriptionState {
-  const { api, services, session } = useRuntime();
+  const { api, services, session, sync } = useRuntime();
   const isSignedIn = useSession().token !== null;
   const entitlement = useEntitlement();
   const { showToast } = useFeedback();
@@ -72,6 +72,8 @@ export function useSubscription(): SubscriptionState {
   const request = useRequest(async (action: SubscriptionAction) => {
     const result = await callPurchases(purchases, action);
     if (!result.ok) return result;
+    // A sync in flight would answer with the previous entitlement.
+    void sync.restartSync();
     await session.updateEntitlement(result.value.entitlement);
     await statusQuery.refetch();
 
