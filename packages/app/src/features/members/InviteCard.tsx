@@ -16,11 +16,10 @@ import { Column, Row } from '../../ui/layout';
 import { ModalSheet } from '../../ui/ModalSheet';
 import { QrCode } from '../../ui/QrCode';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { MEMBER_ERROR_MESSAGES, regenerateInviteCode } from './memberRequests';
 
-const THUMBNAIL_SIZE = 96;
+const THUMBNAIL_SIZE = 88;
 
 interface InviteCardProps {
   incident: Incident;
@@ -114,5 +113,5 @@ export function InviteCard({ incident, inviteCode }: InviteCardProps): ReactNode
 
 const styles = StyleSheet.create({
   code: { letterSpacing: 2 },
-  thumbnail: { width: THUMBNAIL_SIZE, margin: -SPACING.xs },
+  thumbnail: { width: THUMBNAIL_SIZE },
 });

@@ -1,5 +1,5 @@
 import { canManageIncident } from '@wildland/core/access/roles';
-import { formatCoordinates } from '@wildland/core/coordinates/formatCoordinates';
+import { formatCoordinateParts } from '@wildland/core/coordinates/formatCoordinates';
 import type { Position } from '@wildland/core/model/geometry';
 import type { Incident } from '@wildland/core/model/incident';
 import { getMemberName, getSecondaryName, type Member } from '@wildland/core/model/member';
@@ -20,6 +20,7 @@ import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/tokens';
 import { useGuideMe } from '../guideMe/useGuideMe';
 import { useMembers, useOpenMap } from '../incidents/useIncidents';
 import { useGpsWhileFocused } from '../location/useGpsWhileFocused';
@@ -51,9 +52,13 @@ function LastPositionCard({ member }: { member: Member }): ReactNode {
         <Text variant="sectionLabel" color="textMuted">
           Last position
         </Text>
-        <Text selectable variant="statValue">
-          {formatCoordinates(location.position, coordinateFormat)}
-        </Text>
+        <Row wrap style={{ columnGap: SPACING.md }}>
+          {formatCoordinateParts(location.position, coordinateFormat).map((part, index) => (
+            <Text key={index} variant="statValue">
+              {part}
+            </Text>
+          ))}
+        </Row>
         <Text variant="secondary" color={location.isReporting ? 'textMuted' : 'warning'}>
           {location.summary}
         </Text>

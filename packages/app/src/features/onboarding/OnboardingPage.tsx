@@ -7,6 +7,9 @@ import { useIsWideLayout } from '../../ui/useIsWideLayout';
 
 // Scenes are laid out at this size and then scaled, so that their parts keep their proportions.
 const SCENE_SIZE = 340;
+const MIN_SCENE_SIZE = 120;
+const CONTROLS_HEIGHT = 190;
+const TEXT_HEIGHT = 210;
 
 export interface OnboardingContent {
   scene: ReactNode;
@@ -17,7 +20,8 @@ export interface OnboardingContent {
 export function OnboardingPage({ scene, title, message }: OnboardingContent): ReactNode {
   const { width, height } = useWindowDimensions();
   const isWide = useIsWideLayout();
-  const size = Math.min(SCENE_SIZE, width - 2 * SPACING.xl, 0.42 * height);
+  const freeHeight = height - CONTROLS_HEIGHT - (isWide ? 0 : TEXT_HEIGHT);
+  const size = Math.max(MIN_SCENE_SIZE, Math.min(SCENE_SIZE, width - 2 * SPACING.xl, freeHeight));
   return (
     <ScrollView contentContainerStyle={[styles.page, isWide && styles.widePage]}>
       <Column align="center" justify="center" style={{ width: size, height: size }}>

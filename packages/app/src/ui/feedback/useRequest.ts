@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Result } from '@wildland/core/result';
+import { Keyboard } from 'react-native';
 import { COMMON_ERROR_MESSAGES } from './errorMessages';
 import { useFeedback } from './useFeedback';
 
@@ -27,6 +28,8 @@ export function useRequest<ErrorCode extends string, Input = void>(
   const messages = { ...COMMON_ERROR_MESSAGES, ...errorMessages };
   return {
     sendRequest(input) {
+      // The keyboard would cover the error.
+      Keyboard.dismiss();
       if (!isPending) mutate(input);
     },
     isPending,
