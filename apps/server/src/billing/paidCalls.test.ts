@@ -1,6 +1,7 @@
 import { getBaseMapUrlsEndpoint } from '@wildland/core/api/baseMapEndpoints';
 import { joinIncidentEndpoint } from '@wildland/core/api/incidentEndpoints';
 import { reportPositionEndpoint } from '@wildland/core/api/positionEndpoints';
+import { fireFeed, heatFeed } from '@wildland/core/liveFire/liveFeeds';
 import { buildIncidentChange } from '@wildland/core/testing/syncFactories';
 import { TILE_LAYER_IDS, TILE_LAYERS } from '@wildland/core/tiles/tileLayers';
 import { getForestServiceStyleEndpoint } from '@wildland/core/tiles/vectorStyle';
@@ -20,7 +21,11 @@ describe.each(['none', 'expired'] as const)('for a member with status %s', (enti
     const incident = await server.createIncident();
     member = await server.addMember(incident, 'editor', { entitlementStatus });
     // Each endpoint ignores the fields of the others.
-    requestBody = { inviteCode: incident.inviteCode, ...buildReport(server, incident.id) };
+    requestBody = {
+      inviteCode: incident.inviteCode,
+      position: [-119.5, 37.7],
+      ...buildReport(server, incident.id),
+    };
   });
 
   test.each([
@@ -28,6 +33,8 @@ describe.each(['none', 'expired'] as const)('for a member with status %s', (enti
     reportPositionEndpoint,
     getBaseMapUrlsEndpoint,
     getForestServiceStyleEndpoint,
+    fireFeed.endpoint,
+    heatFeed.endpoint,
   ])('$path is refused', async (endpoint) => {
     const response = await server.postRequest<object, unknown>(member, endpoint, requestBody);
 

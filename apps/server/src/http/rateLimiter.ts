@@ -12,7 +12,7 @@ interface RateLimit {
   windowMs: number;
 }
 
-export interface RateLimiter {
+interface RateLimiter {
   /** Counts one attempt for `key`, and returns whether it is within the limit. */
   consumeAttempt: (key: string) => Promise<boolean>;
   /** Takes back one attempt, for limits that count only failures. */

@@ -21,7 +21,7 @@ export function OnboardingGate({ children }: { children: ReactNode }): ReactNode
 
   return (
     <>
-      <Column grow aria-hidden={isVisible}>
+      <Column grow collapsable={false} aria-hidden={isVisible}>
         {children}
       </Column>
       {isVisible && <OnboardingScreen onFinish={() => setIsOnboarded(true)} />}

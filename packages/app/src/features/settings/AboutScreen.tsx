@@ -5,6 +5,7 @@ import { TILE_SETS } from '@wildland/core/tiles/baseMaps';
 import { DAY_MS, HOUR_MS } from '@wildland/core/time/durations';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
+import Cloud from 'lucide-react-native/icons/cloud';
 import Flame from 'lucide-react-native/icons/flame';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Radio from 'lucide-react-native/icons/radio';
@@ -33,9 +34,14 @@ const LOCATION_DATA_ROWS = [
   },
   {
     icon: Smartphone,
-    title: 'Alerts, guide-me and place search',
+    title: 'Proximity alerts, guide-me and search',
+    subtitle: 'These run on this device and send nothing.',
+  },
+  {
+    icon: Cloud,
+    title: 'Maps, live fires and weather warnings',
     subtitle:
-      'These run on this device. Loading a map does tell the server or the map’s provider which area you are viewing.',
+      'Loading these tells the server and their provider which area you are viewing or are in.',
   },
 ];
 
@@ -50,6 +56,10 @@ const CREDITS = [
     subtitle: [...new Set(Object.values(TILE_SETS).map(({ attribution }) => attribution))].join(
       '\n',
     ),
+  },
+  {
+    title: 'Live fires and weather',
+    subtitle: 'NIFC / WFIGS, NASA FIRMS, National Weather Service',
   },
   { title: 'Place names', subtitle: 'USGS GNIS, Natural Resources Canada, GeoNames (CC BY 4.0)' },
 ];
