@@ -1,5 +1,6 @@
 /** Packages that ship only ES modules or source, which Babel must compile for Jest. */
 module.exports = [
+  '@mapbox',
   '@openspacelabs',
   '@rnmapbox',
   '@shopify/flash-list',
@@ -16,6 +17,7 @@ module.exports = [
   'htmlparser2',
   'lineclip',
   'lucide-react-native',
+  'pbf',
   'quick-lru',
   'saxen',
   'uuid',

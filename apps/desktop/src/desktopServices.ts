@@ -13,6 +13,7 @@ import { network } from './network';
 import { notifier } from './notifier';
 import { pdfRasterizer } from './pdfRasterizer';
 import { placeSearch } from './placeSearch';
+import { printer } from './printer';
 import { shareSheet } from './shareSheet';
 
 interface DesktopOptions {
@@ -38,6 +39,7 @@ export function createDesktopServices({ apiUrl, storageName }: DesktopOptions): 
     openDatabaseDriver: () => openIndexedDbDriver(storageName),
     pdfRasterizer,
     placeSearch,
+    printer,
     secureStorage: createBrowserStorage(storageName),
     shareSheet,
   };

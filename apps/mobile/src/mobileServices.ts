@@ -14,6 +14,7 @@ import { notifier } from './notifications/notifier';
 import { fileStore } from './offline/fileStore';
 import { mapboxStyles } from './offline/mapboxStyles';
 import { pdfRasterizer } from './pdf/pdfRasterizer';
+import { printer } from './pdf/printer';
 import { placeSearch } from './placeSearch';
 import { secureStorage } from './secureStorage';
 import { openSqliteDriver } from './sqliteDriver';
@@ -35,6 +36,7 @@ export function createMobileServices(): Services {
     openDatabaseDriver: openSqliteDriver,
     pdfRasterizer,
     placeSearch,
+    printer,
     secureStorage,
     shareSheet,
   };

@@ -10,6 +10,7 @@ import type { MapRendererProps } from './MapRenderer';
 import type { NativeStyles } from './NativeStyles';
 import type { Notifier } from './Notifier';
 import type { PdfRasterizer } from './PdfRasterizer';
+import type { Printer } from './Printer';
 import type { Purchases } from './Purchases';
 import type { ShareSheet } from './ShareSheet';
 
@@ -25,5 +26,6 @@ export interface Services extends DataServices {
   notifier: Notifier;
   pdfRasterizer: PdfRasterizer;
   placeSearch: PlaceSearch;
+  printer: Printer;
   shareSheet: ShareSheet;
 }

@@ -7,6 +7,7 @@ import { FakeFilePicker } from '../../../../test/FakeFilePicker';
 import { createFakePlaceSearch } from '../../../../test/fakePlaceSearch';
 import { RecordingNotifier } from '../../../../test/RecordingNotifier';
 import { RecordingPdfRasterizer } from '../../../../test/RecordingPdfRasterizer';
+import { RecordingPrinter } from '../../../../test/RecordingPrinter';
 import { RecordingShareSheet } from '../../../../test/RecordingShareSheet';
 import { TestClient } from '../../../../test/support/TestClient';
 import { createDataServices } from '../data/testing/dataServices';
@@ -32,6 +33,7 @@ export function createTestServices() {
     notifier: new RecordingNotifier(),
     pdfRasterizer: new RecordingPdfRasterizer(),
     placeSearch: createFakePlaceSearch(),
+    printer: new RecordingPrinter(),
     shareSheet: new RecordingShareSheet(),
   };
 }

@@ -6,6 +6,8 @@ import type { PagePoint, PdfMapPage } from './pdfMap';
 import { MAX_CANVAS_SIZE_PX } from './rasterRequest';
 
 export const PDF_TILE_SIZE_PX = 512;
+/** Two pixels a point. The map then requests tiles of one zoom level above its own. */
+export const PDF_TILE_SIZE_PT = PDF_TILE_SIZE_PX / 2;
 
 const BLOCK_SIZE_TILES = MAX_CANVAS_SIZE_PX / PDF_TILE_SIZE_PX;
 const TARGET_PIXELS_PER_POINT = 300 / 72;

@@ -3,6 +3,7 @@ import type { ColorName } from '../../ui/themes';
 import { FEATURE_LIST_ACTION, useMeasureAction } from '../editor/useEditorActions';
 import { TRANSFER_ACTION } from '../featureTransfer/transferAction';
 import { useGuideMeAction } from '../guideMe/useGuideMeAction';
+import { usePrintAction } from '../print/usePrintAction';
 import { useRecordTrackAction } from '../tracks/useRecordTrackAction';
 import { EXPORT_ACTION } from '../export/useOpenExport';
 import { IMPORT_ACTION } from '../import/importAction';
@@ -20,6 +21,7 @@ export function useMoreActions(): MapAction[] {
   return [
     useMeasureAction(),
     useGuideMeAction(),
+    usePrintAction(),
     useRecordTrackAction(),
     FEATURE_LIST_ACTION,
     IMPORT_ACTION,

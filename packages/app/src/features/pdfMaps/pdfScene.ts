@@ -4,11 +4,8 @@ import {
   getTilePathTemplate,
   type ImportedPdf,
 } from '@wildland/core/pdf/importedPdf';
-import { getCompletedZoom, PDF_TILE_SIZE_PX, type RasterPage } from '@wildland/core/pdf/rasterPage';
+import { getCompletedZoom, PDF_TILE_SIZE_PT, type RasterPage } from '@wildland/core/pdf/rasterPage';
 import { mergeScenes, type MapScene, type SceneSource } from '../map/scene/mapScene';
-
-/** Two pixels a point. The map then requests tiles of one zoom level above its own. */
-const TILE_SIZE_PT = PDF_TILE_SIZE_PX / 2;
 
 function buildPageScenes(pdf: ImportedPdf, page: RasterPage, fileStore: FileStore): MapScene[] {
   const { pageIndex, minZoom, bounds } = page;
@@ -36,7 +33,7 @@ function buildPageScenes(pdf: ImportedPdf, page: RasterPage, fileStore: FileStor
   const tiles: SceneSource = {
     type: 'raster',
     tiles: [fileStore.getMapUrl(getTilePathTemplate(pdf.id, pageIndex))],
-    tileSize: TILE_SIZE_PT,
+    tileSize: PDF_TILE_SIZE_PT,
     minzoom: minZoom,
     maxzoom: completedZoom,
     bounds,

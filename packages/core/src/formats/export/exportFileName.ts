@@ -4,7 +4,7 @@ import { getDocumentTitle, type ExportDocument, type ExportFormat } from './expo
 
 const KIND_SUFFIXES: Record<SymbolKind, string> = { point: 'pnt', line: 'lin', polygon: 'pol' };
 
-function toCamelCase(text: string): string {
+export function toCamelCase(text: string): string {
   const words =
     text
       .normalize('NFD')

@@ -1,0 +1,87 @@
+import { getBoundsCenter, getCombinedBounds } from '@wildland/core/geo/bounds';
+import {
+  getMetersPerPoint,
+  getPositionAtOffset,
+  getUncoveredCenter,
+} from '@wildland/core/geo/camera';
+import { getBoundsSizeM } from '@wildland/core/geo/rectangles';
+import type { Bounds, Position } from '@wildland/core/model/geometry';
+import { getPrintLayout, type PageSetup } from '@wildland/core/print/pageSetup';
+import { getNearestScale, getPrintArea } from '@wildland/core/print/printArea';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useVisibleFeatures } from '../editor/useHiddenCategories';
+import { MAX_MAP_ZOOM } from '../map/scene/mapScene';
+import { getUncoveredViewport } from '../map/useCameraRequests';
+import { useMap, useMapState } from '../map/useMap';
+
+/** Leaves room for the symbols and names of the outermost features. */
+const FEATURE_MARGIN_FACTOR = 1.2;
+const MIN_FEATURE_SCALE = 6000;
+
+interface PrintFrame {
+  center: Position;
+  scale: number;
+  bounds: Bounds;
+  /** Null when the scale follows the map's zoom. */
+  fixedScale: number | null;
+  setFixedScale: (scale: number | null) => void;
+  /** Null when the map has no features. */
+  frameFeatures: (() => void) | null;
+}
+
+/** The page on the main map. It is centered in the uncovered area, and the map moves beneath it. */
+export function usePrintFrame(setup: PageSetup): PrintFrame {
+  const map = useMap();
+  const camera = useMapState((state) => state.camera);
+  const size = useMapState((state) => state.size);
+  const sheetInsets = useMapState((state) => state.sheetInsets);
+  const features = useVisibleFeatures();
+  const featureBounds = useMemo(() => getCombinedBounds(features), [features]);
+  const [fixedScale, setFixedScale] = useState<number | null>(null);
+
+  const { frame } = getPrintLayout(setup);
+  const viewport = getUncoveredViewport(size ?? { width: 0, height: 0 }, sheetInsets);
+  const { top, right, bottom, left } = viewport.padding;
+  const screenPointsPerPaperPoint = Math.min(
+    (viewport.width - left - right) / frame.width,
+    (viewport.height - top - bottom) / frame.height,
+  );
+  const center = getPositionAtOffset(camera, getUncoveredCenter(viewport));
+  const scale =
+    fixedScale ?? getNearestScale(getMetersPerPoint(camera) * screenPointsPerPaperPoint);
+  const { bounds } = getPrintArea(frame, center, scale);
+
+  // The sheet covers part of the map once it is laid out, and the page keeps what was in view.
+  const [initialBounds] = useState(bounds);
+  const isSheetLaidOut = sheetInsets.bottom > 0 || sheetInsets.left > 0;
+  useEffect(() => {
+    if (isSheetLaidOut) map.showBounds(initialBounds, MAX_MAP_ZOOM);
+  }, [map, initialBounds, isSheetLaidOut]);
+
+  const showPage = useEffectEvent(() => map.showBounds(bounds, MAX_MAP_ZOOM));
+  useEffect(() => {
+    if (fixedScale !== null) showPage();
+  }, [fixedScale, frame.width, frame.height]);
+
+  function frameBounds(target: Bounds): void {
+    const { widthM, heightM } = getBoundsSizeM(target);
+    const fittingScale = getNearestScale(
+      FEATURE_MARGIN_FACTOR * Math.max(widthM / frame.width, heightM / frame.height),
+    );
+    setFixedScale(null);
+    map.showBounds(
+      getPrintArea(frame, getBoundsCenter(target), Math.max(MIN_FEATURE_SCALE, fittingScale))
+        .bounds,
+      MAX_MAP_ZOOM,
+    );
+  }
+
+  return {
+    center,
+    scale,
+    bounds,
+    fixedScale,
+    setFixedScale,
+    frameFeatures: featureBounds && (() => frameBounds(featureBounds)),
+  };
+}

@@ -1,0 +1,205 @@
+import { createCanvas } from '@napi-rs/canvas';
+import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { describe, expect, test } from 'vitest';
+import { projectPosition } from '../geo/mercator';
+import { getDestination } from '../geo/sphere';
+import type { Position } from '../model/geometry';
+import { parseMapFileName } from '../pdf/mapFileName';
+import { createPageProjection } from '../pdf/pageProjection';
+import { readPdfMap } from '../pdf/readPdfMap';
+import { SYMBOLS } from '../symbols/symbolCatalog';
+import {
+  buildFeature,
+  buildLine,
+  buildPoint,
+  buildPolygon,
+  buildSquareRing,
+} from '../testing/factories';
+import { getTileAt, type Tile } from '../tiles/tileCoordinates';
+import { TILE_LAYERS } from '../tiles/tileLayers';
+import { systemClock } from '../time/clock';
+import { composeMap } from './composeMap';
+import { getPrintFileName, type PrintJob, type PrintLayer } from './printJob';
+import { buildPrintJob, readPrintedPage } from './testing/printFixtures';
+
+const { center: CENTER } = buildPrintJob();
+const NORTHEAST = getDestination(CENTER, 45, 1800);
+const [BLUE, WHITE] = [
+  [0, 0, 255],
+  [255, 255, 255],
+];
+
+function composeJob(overrides: Partial<PrintJob> = {}) {
+  return composeMap(buildPrintJob(overrides), { clock: systemClock });
+}
+
+async function readTexts(overrides?: Partial<PrintJob>) {
+  return (await readPrintedPage((await composeJob(overrides)).bytes)).texts;
+}
+
+async function readProjection(bytes: Uint8Array) {
+  return createPageProjection((await readPdfMap(bytes)).value.pages[0]);
+}
+
+/** Returns a function that gives the printed color where the PDF's georeference puts a position. */
+async function renderJob(overrides: Partial<PrintJob>) {
+  const { bytes } = await composeJob({ hasGrid: false, ...overrides });
+  const { toPagePoint } = await readProjection(bytes);
+  const page = await (await getDocument({ data: bytes, verbosity: 0 }).promise).getPage(1);
+  const viewport = page.getViewport({ scale: 1 });
+  const canvas = createCanvas(viewport.width, viewport.height);
+  await page.render({ canvas, viewport }).promise;
+  return (position: Position) => {
+    const [x, y] = toPagePoint(position);
+    return [
+      ...canvas
+        .getContext('2d')
+        .getImageData(x, viewport.height - y, 1, 1)
+        .data.subarray(0, 3),
+    ];
+  };
+}
+
+function buildBlueLayer(isStored: (tile: Tile) => boolean): PrintLayer {
+  const canvas = createCanvas(4, 4);
+  Object.assign(canvas.getContext('2d'), { fillStyle: 'blue' }).fillRect(0, 0, 4, 4);
+  const bytes = new Uint8Array(canvas.toBuffer('image/png'));
+  return {
+    name: 'Slope',
+    tileSet: TILE_LAYERS.slope,
+    opacity: 1,
+    readStoredTile: async (tile) => (isStored(tile) ? bytes : null),
+  };
+}
+
+function isCenterTile({ z, x, y }: Tile) {
+  const centerTile = getTileAt(projectPosition(CENTER), 15);
+  return z === 15 && x === centerTile.x && y === centerTile.y;
+}
+
+describe('georeference', () => {
+  test('puts 2,000 feet on an inch at 1:24,000', async () => {
+    const { toPagePoint } = await readProjection((await composeJob()).bytes);
+
+    const distancePt = toPagePoint(getDestination(CENTER, 90, 609.6))[0] - toPagePoint(CENTER)[0];
+
+    expect(distancePt).toBeCloseTo(72, 0);
+  });
+
+  test('locates a printed waypoint', async () => {
+    const getColor = await renderJob({
+      features: [buildFeature({ geometry: buildPoint(NORTHEAST), color: '#0000FF' })],
+    });
+
+    expect(getColor(NORTHEAST)).toEqual(BLUE);
+  });
+});
+
+describe('tiles', () => {
+  test('a tile is printed on its own ground', async () => {
+    const getColor = await renderJob({ layers: [buildBlueLayer(isCenterTile)] });
+
+    expect([getColor(CENTER), getColor(NORTHEAST)]).toEqual([BLUE, WHITE]);
+  });
+
+  test('a coarser stored tile replaces a missing one', async () => {
+    const getColor = await renderJob({ layers: [buildBlueLayer(({ z }) => z === 13)] });
+
+    expect(getColor(NORTHEAST)).toEqual(BLUE);
+  });
+
+  test('a gap is reported', async () => {
+    const { warnings } = await composeJob({ layers: [buildBlueLayer(isCenterTile)] });
+
+    expect(warnings).toEqual(['Slope is missing from part of this map.']);
+  });
+
+  test('an overlay that the scale rules out is reported', async () => {
+    const { warnings } = await composeJob({ scale: 500_000, layers: [buildBlueLayer(() => true)] });
+
+    expect(warnings).toEqual(['Slope isn’t shown at this scale.']);
+  });
+});
+
+describe('features', () => {
+  test('a hole in a polygon is not filled', async () => {
+    const geometry = buildPolygon(
+      buildSquareRing([-119.6, 37.7], 0.2),
+      buildSquareRing([-119.52, 37.73], 0.01),
+    );
+    const getColor = await renderJob({
+      features: [buildFeature({ geometry, name: '', color: '#0000FF' })],
+    });
+
+    expect([getColor(CENTER), getColor(NORTHEAST)]).toEqual([WHITE, [204, 204, 255]]);
+  });
+
+  test('the legend can list every symbol', async () => {
+    const geometries = {
+      point: buildPoint(CENTER),
+      line: buildLine(CENTER, NORTHEAST),
+      polygon: buildPolygon(buildSquareRing(CENTER, 0.01)),
+    };
+    const features = SYMBOLS.map(({ kind, code }) =>
+      buildFeature({ geometry: geometries[kind], symbolCode: code }),
+    );
+
+    expect(await readTexts({ features })).toEqual(
+      expect.arrayContaining(SYMBOLS.map(({ name }) => name)),
+    );
+  });
+
+  test('the legend omits a symbol that is off the page', async () => {
+    const features = [buildFeature({ geometry: buildPoint([-118, 37]), symbolCode: 'helispot' })];
+
+    expect(await readTexts({ features })).not.toContain('Helispot');
+  });
+
+  test('names without room are counted', async () => {
+    const { warnings } = await composeJob({
+      features: Array.from({ length: 10 }, () => buildFeature()),
+    });
+
+    expect(warnings).toEqual([expect.stringMatching(/no room for \d names/)]);
+  });
+});
+
+describe('text', () => {
+  test.each([
+    ['incident', /^Ridge 4 .* CA-YNP-000084$/],
+    ['date', /^Aug 15, 2026 +1432 hrs$/],
+    ['author', /^Prepared by Crew 7$/],
+    ['declination', /^Declination 12\.\d° E$/],
+    ['datum', /^Datum WGS 84/],
+  ])('the page has the %s', async (_element, pattern) => {
+    expect(await readTexts()).toContainEqual(expect.stringMatching(pattern));
+  });
+
+  test('the scale bar and grid can be left out', async () => {
+    const texts = await readTexts({ hasGrid: false, hasScaleBar: false });
+
+    expect(texts.join('\n')).not.toMatch(/Scale|Grid/);
+  });
+
+  test.each([
+    [') Tj \\ Q', ') Tj \\ Q'],
+    ['Cañón', 'Cañón'],
+    ['Kīlauea', 'Kilauea'],
+  ])('the title %s prints as %s', async (title, expected) => {
+    expect(await readTexts({ title })).toContain(expected);
+  });
+
+  test('a character that the font lacks is reported', async () => {
+    const { warnings } = await composeJob({ title: 'Ridge 🔥' });
+
+    expect(warnings).toEqual([expect.stringContaining('can’t be printed')]);
+  });
+});
+
+test('the file name is a standard one', () => {
+  expect(parseMapFileName(getPrintFileName(buildPrintJob()))).toMatchObject({
+    incidentId: 'CAYNP000084',
+    createdDate: '2026-08-15',
+    createdTime: '14:32',
+  });
+});

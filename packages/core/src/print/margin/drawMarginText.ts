@@ -1,0 +1,68 @@
+import { format } from 'date-fns/format';
+import { COORDINATE_FORMAT_NAMES, formatCoordinates } from '../../coordinates/formatCoordinates';
+import { getFireAreaM2 } from '../../model/fireArea';
+import type { Grid } from '../../overlays/gridLine';
+import { formatQuantity, getAreaQuantity } from '../../units/quantities';
+import type { PdfCanvas } from '../canvas/PdfCanvas';
+import type { Rectangle } from '../pageSetup';
+import type { PrintJob } from '../printJob';
+
+const DATE_WIDTH_PT = 170;
+const CREDIT_COLOR = '#404040';
+
+function joinParts(parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join('  ·  ');
+}
+
+export function drawHeader(canvas: PdfCanvas, box: Rectangle, job: PrintJob): void {
+  const { title, incident, author, timeMs } = job;
+  const fireAreaM2 = getFireAreaM2(job.features);
+  const subtitle = joinParts([
+    incident?.name !== title && incident?.name,
+    incident?.number,
+    fireAreaM2 !== null && formatQuantity(getAreaQuantity(fireAreaM2, job.unitSystem)),
+  ]);
+  const [firstBaseline, secondBaseline] = [box.y + 14, box.y + 28];
+  const maxWidthPt = box.width - DATE_WIDTH_PT - 10;
+  canvas.drawText(title, [box.x, firstBaseline], { sizePt: 20, isBold: true, maxWidthPt });
+  canvas.drawText(subtitle, [box.x, secondBaseline], { sizePt: 10, maxWidthPt });
+
+  const right = box.x + box.width;
+  const rightStyle = { align: 'right', maxWidthPt: DATE_WIDTH_PT } as const;
+  canvas.drawText(format(timeMs, "MMM d, yyyy  HHmm 'hrs'"), [right, firstBaseline], {
+    ...rightStyle,
+    sizePt: 11,
+    isBold: true,
+  });
+  if (author)
+    canvas.drawText(`Prepared by ${author}`, [right, secondBaseline], { ...rightStyle, sizePt: 9 });
+}
+
+/** `layerWarnings` are printed, so that a missing overlay is not read as empty ground. */
+export function drawCredits(
+  canvas: PdfCanvas,
+  box: Rectangle,
+  job: PrintJob,
+  grid: Grid | null,
+  layerWarnings: string[],
+): void {
+  const { center, coordinateFormat, layers } = job;
+  const sources = new Set(layers.map(({ tileSet }) => tileSet.attribution));
+  const lines = [
+    joinParts([
+      'Datum WGS 84',
+      'Web Mercator',
+      grid?.spacingLabel &&
+        `Grid: ${COORDINATE_FORMAT_NAMES[coordinateFormat]}, every ${grid.spacingLabel}`,
+      `Center ${formatCoordinates(center, coordinateFormat)}`,
+    ]),
+    joinParts([`Sources: ${['field mapping', ...sources].join('; ')}`, ...layerWarnings]),
+  ];
+  lines.forEach((line, index) => {
+    canvas.drawText(line, [box.x, box.y + 20 + index * 9], {
+      sizePt: 7,
+      color: CREDIT_COLOR,
+      maxWidthPt: box.width,
+    });
+  });
+}

@@ -1,0 +1,41 @@
+import { expect, type Page } from '@playwright/test';
+import sharp from 'sharp';
+import { pressControl } from '../browser/actions';
+import { chooseFile, openMoreAction } from '../browser/fileActions';
+import { test } from '../browser/fixtures';
+import { buildSamplePdf, SAMPLE_PDF_NAME } from '../support/pdfSamples';
+
+async function readPixel(page: Page, x: number, y: number) {
+  const screenshot = await page.screenshot({ clip: { x, y, width: 1, height: 1 } });
+  return [...(await sharp(screenshot).removeAlpha().raw().toBuffer())];
+}
+
+test('an imported PDF is drawn on the map with north up', async ({ openDevice, server }) => {
+  const page = await openDevice({ user: (await server.createIncident()).owner });
+  await page.goto('/import');
+  await chooseFile(page, SAMPLE_PDF_NAME, Buffer.from(await buildSamplePdf()));
+
+  await pressControl(page, 'Add PDF map');
+
+  await expect
+    .poll(() => readPixel(page, 140, 310))
+    .toEqual([255, 0, 0].map((value) => expect.closeTo(value, -1)));
+  expect(await readPixel(page, 140, 420)).toEqual(
+    [0, 255, 0].map((value) => expect.closeTo(value, -1)),
+  );
+});
+
+test('printing gives the browser a PDF', async ({ openDevice, server }) => {
+  const page = await openDevice({ user: (await server.createIncident()).owner });
+  await page.route('**/tiles/**', (route) => route.abort());
+  await pressControl(page, 'Map', 'tab');
+  await openMoreAction(page, 'Print');
+  await pressControl(page, 'Preview');
+
+  await pressControl(page, 'Print');
+
+  const content = await page
+    .locator('iframe')
+    .evaluate(async ({ src }: HTMLIFrameElement) => (await fetch(src)).text());
+  expect(content).toMatch(/^%PDF-/);
+});
