@@ -16,7 +16,10 @@ test.each([
     rotationDeg,
   };
 
-  const { pageToCanvas } = buildPageViewRequest(layout, getPageViewBounds(layout), 'page');
+  const { pageToCanvas } = buildPageViewRequest(layout, getPageViewBounds(layout), {
+    path: 'page',
+    sizePx: 2048,
+  });
 
   expect(applyMatrix(pageToCanvas, [10, 120])).toEqual(
     expected.map((value) => expect.closeTo(value)),

@@ -16,14 +16,15 @@ export function getPageViewBounds({ cropBox, rotationDeg }: PageLayout): Bounds 
   return rotationDeg % 180 === 0 ? [0, 0, width, height] : [0, 0, height, width];
 }
 
-/** The request for an image at `path` of `bounds`, which is a part of `getPageViewBounds`. */
+/** `bounds` is a part of `getPageViewBounds`, and `sizePx` is the long side of its image. */
 export function buildPageViewRequest(
   layout: PageLayout,
   bounds: Bounds,
-  path: string,
+  { path, sizePx }: { path: string; sizePx: number },
 ): RasterRequest {
   const [west, south, east, north] = bounds;
-  const pixelsPerDegree = MAX_CANVAS_SIZE_PX / Math.max(east - west, north - south);
+  const pixelsPerDegree =
+    Math.min(sizePx, MAX_CANVAS_SIZE_PX) / Math.max(east - west, north - south);
   const widthPx = Math.max(1, Math.round((east - west) * pixelsPerDegree));
   const heightPx = Math.max(1, Math.round((north - south) * pixelsPerDegree));
   const viewToCanvas = getBoxToCanvas(bounds, widthPx, heightPx);

@@ -4,7 +4,5 @@ import { useOutdatedAge } from './usePdfMaps';
 
 export function OutdatedNotice({ fileName }: { fileName: string }): ReactNode {
   const age = useOutdatedAge(fileName);
-  return (
-    age !== null && <Notice tone="warning" message={`This map is ${age}. Check for a newer one.`} />
-  );
+  return age !== null && <Notice tone="warning" message={`This map is ${age}. Get the latest.`} />;
 }

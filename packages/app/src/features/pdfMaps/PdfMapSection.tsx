@@ -52,6 +52,7 @@ function PdfMapRow({ pdf }: { pdf: ImportedPdf }): ReactNode {
               <IconTile icon={MapIcon} />
             )
           }
+          trailing={null}
           onPress={() => map.openPanel(<PdfMapSheet pdfId={id} />)}
         />
       </Column>

@@ -4,8 +4,12 @@ import type { Rectangle } from '../pageSetup';
 import { getLineLengthPt, sampleLine } from './pagePaths';
 
 const CELL_SIZE_PT = 2;
+const BLOCKED_CELL = 1;
+/** A label crosses a line only when it fits nowhere else. */
+const LINE_CELL = 2;
 const LABEL_STYLE: TextStyle = { sizePt: 7.5, isBold: true, align: 'center', hasHalo: true };
-const LINE_CLEARANCE_PT = 6;
+const LINE_WIDTH_PT = 6;
+const LINE_CLEARANCE_PT = 7;
 const LINE_FRACTIONS = [0.5, 0.3, 0.7, 0.1, 0.9];
 /** In order of preference: below, right, above, left, then the corners. */
 // prettier-ignore
@@ -26,23 +30,46 @@ export class LabelLayer {
     this.occupiedCells = new Uint8Array(this.columnCount * this.rowCount);
   }
 
-  reserveSquare(center: Point, sizePt: number): void {
-    for (const cells of this.listCellRows(center, sizePt, sizePt).rows) cells.fill(1);
+  reserveSymbol(center: Point, sizePt: number): void {
+    for (const cells of this.listCellRows(center, sizePt, sizePt).rows) cells.fill(BLOCKED_CELL);
   }
 
-  /** Draws `text` at least `clearancePt` from the point. Returns false when there is no room. */
-  labelPoint(text: string, [x, y]: Point, clearancePt: number): boolean {
+  /** Call it before `reserveSymbol`, whose cells it would overwrite. */
+  reserveLine(line: Point[]): void {
+    for (const { point } of sampleLine(line, 0, LINE_WIDTH_PT)) {
+      for (const cells of this.listCellRows(point, LINE_WIDTH_PT, LINE_WIDTH_PT).rows)
+        cells.fill(LINE_CELL);
+    }
+  }
+
+  /** Draws `text` once, `clearancePt` from one of `points`. Returns false when there is no room. */
+  labelPoints(text: string, points: Point[], clearancePt: number): boolean {
     const widthPt = this.canvas.typeface.measureWidthPt(text, LABEL_STYLE) + CELL_SIZE_PT;
     const heightPt = LABEL_STYLE.sizePt + 1;
     const gapPt = clearancePt + 0.1;
-    return DIRECTIONS.some(([signX, signY]) => {
-      const center: Point = [x + signX * (gapPt + widthPt / 2), y + signY * (gapPt + heightPt / 2)];
-      const { rows, isInFrame } = this.listCellRows(center, widthPt, heightPt);
-      if (!isInFrame || rows.some((cells) => cells.includes(1))) return false;
-      for (const cells of rows) cells.fill(1);
-      this.canvas.drawText(text, [center[0], center[1] + LABEL_STYLE.sizePt / 3], LABEL_STYLE);
-      return true;
-    });
+    const candidates = points
+      .flatMap(([x, y]) =>
+        DIRECTIONS.map(([signX, signY]): Point => [
+          x + signX * (gapPt + widthPt / 2),
+          y + signY * (gapPt + heightPt / 2),
+        ]),
+      )
+      .map((center) => ({ center, ...this.listCellRows(center, widthPt, heightPt) }))
+      .filter(
+        ({ rows, isInFrame }) => isInFrame && !rows.some((cells) => cells.includes(BLOCKED_CELL)),
+      );
+    const best =
+      candidates.find(({ rows }) => !rows.some((cells) => cells.includes(LINE_CELL))) ??
+      candidates[0];
+    if (!best) return false;
+
+    for (const cells of best.rows) cells.fill(BLOCKED_CELL);
+    this.canvas.drawText(
+      text,
+      [best.center[0], best.center[1] + LABEL_STYLE.sizePt / 3],
+      LABEL_STYLE,
+    );
+    return true;
   }
 
   /** Draws `text` once, beside the longest of `lines`. Returns false when there is no room. */
@@ -51,10 +78,13 @@ export class LabelLayer {
       .map((line) => ({ line, lengthPt: getLineLengthPt(line) }))
       .sort((a, b) => b.lengthPt - a.lengthPt);
     if (!longest) return false;
-    return LINE_FRACTIONS.some((fraction) =>
-      sampleLine(longest.line, fraction * longest.lengthPt).some(({ point }) =>
-        this.labelPoint(text, point, LINE_CLEARANCE_PT),
-      ),
+    const samples = LINE_FRACTIONS.flatMap((fraction) =>
+      sampleLine(longest.line, fraction * longest.lengthPt),
+    );
+    return this.labelPoints(
+      text,
+      samples.map(({ point }) => point),
+      LINE_CLEARANCE_PT,
     );
   }
 

@@ -83,7 +83,10 @@ export async function drawTileLayer(
     await new Promise<void>((resolve) => clock.setTimer(resolve, 0));
     const imageRef = tileSet.type === 'raster' && (await embedTileOnce(loadedTile));
 
-    canvas.beginGroup({ clipPath: formatRectangle(getTileRectangle(tile, area)), opacity });
+    // Viewers leave a hairline along a clip, so an image that fits its tile is not clipped to it.
+    const clipBox =
+      imageRef && loadedTile.tile === tile ? area.frame : getTileRectangle(tile, area);
+    canvas.beginGroup({ clipPath: formatRectangle(clipBox), opacity });
     if (imageRef) canvas.drawImage(imageRef, getTileRectangle(loadedTile.tile, area));
     else drawContours(canvas, area, loadedTile.tile, loadedTile.bytes);
     canvas.endGroup();

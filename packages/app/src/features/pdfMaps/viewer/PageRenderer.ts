@@ -1,6 +1,7 @@
 import type { Bounds } from '@wildland/core/model/geometry';
 import { buildPageViewRequest } from '@wildland/core/pdf/pageView';
 import type { PageLayout } from '@wildland/core/pdf/pdfMap';
+import { Dimensions } from 'react-native';
 import { memoizePerRuntime, type Runtime } from '../../../runtime/runtime';
 import type { PdfSession } from '../../../services/PdfRasterizer';
 import type { MapScene } from '../../map/scene/mapScene';
@@ -14,6 +15,12 @@ export type PdfSource = string | Uint8Array;
 const deleteLeftoverViews = memoizePerRuntime(({ services }) =>
   services.fileStore.deleteDirectory(VIEWS_DIRECTORY),
 );
+
+/** The map has no mipmaps for an image, so one much finer than the screen would look jagged. */
+function getImageSizePx(): number {
+  const { width, height, scale } = Dimensions.get('window');
+  return Math.max(width, height) * scale;
+}
 
 /** Renders parts of one PDF's pages for a viewer, into files that last until it closes. */
 export class PageRenderer {
@@ -50,7 +57,9 @@ export class PageRenderer {
     const id = `page-image-${this.imageCount++}`;
     const path = `${this.directory}/${id}`;
     this.session ??= await this.openSession();
-    await this.session.renderImages(buildPageViewRequest(layout, bounds, path));
+    await this.session.renderImages(
+      buildPageViewRequest(layout, bounds, { path, sizePx: getImageSizePx() }),
+    );
 
     const [west, south, east, north] = bounds;
     const url = this.runtime.services.fileStore.getMapUrl(path);
