@@ -1,4 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
+import { expectAccessibleControls } from './accessibility';
 
 export function pressControl(
   page: Page,
@@ -30,9 +31,10 @@ export async function waitForMaps(page: Page) {
   });
 }
 
-/** Saves screenshots/<variant>/<name>.png. */
+/** Saves screenshots/<variant>/<name>.png, and checks the controls on screen. */
 export async function captureScreen(page: Page, name: string) {
   await page.mouse.move(0, 0);
   await waitForMaps(page);
   await page.screenshot({ path: `screenshots/${test.info().project.name}/${name}.png` });
+  await expectAccessibleControls(page, name);
 }
