@@ -65,7 +65,11 @@ function findAcceptedOutcome(scenario: Scenario, value: SavedValue, author: Auth
   if (isUndeliverable && noticeKeys.length > 0) {
     return 'in history, author removed or feature purged before the notice';
   }
-  return null;
+  // The reviewer's edit is accounted for in its own right.
+  const isRewritten = listReplacements(scenario, value).some(
+    (edit) => archive.acceptedChangeIds.has(edit.changeId) && holdsValue(edit.writtenFields, value),
+  );
+  return isRewritten ? 'put back by a reviewer' : null;
 }
 
 function findUnacceptedOutcome(scenario: Scenario, value: SavedValue, author: AuthorState) {

@@ -47,6 +47,14 @@ test('marks a feature with a conflict record after two edits within 5 s', async 
   ]);
 });
 
+test('keeps only the 5 newest conflict records of a feature', async () => {
+  const { owner, postEdit } = await createIncidentWithFeature(server);
+
+  for (const name of 'ABCDEFG') await postEdit(owner, { name });
+
+  expect(getFeatures(await server.postSync(owner))[0]?.conflicts).toHaveLength(5);
+});
+
 test('only an edit that names a conflict record resolves it', async () => {
   const { owner, editor, postEdit } = await createSharedFeature();
   await postEdit(owner, { name: 'DP-2' });
