@@ -83,3 +83,14 @@ test('a second tab takes over from the first, with its data', async ({ openDevic
   await expect(firstTab.getByText('Your maps are open in another tab')).toBeVisible();
   await expectOnlyFeature(secondTab, 'Waypoint 1');
 });
+
+test('a keyboard shortcut presses its control, except while typing', async ({ openDevice }) => {
+  const page = await openDevice();
+  await pressControl(page, 'Map', 'tab');
+  await expect(page.getByRole('button', { name: 'Mark' })).toBeVisible();
+
+  await page.keyboard.press('/');
+  await page.getByRole('textbox').pressSequentially('Half/Dome');
+
+  await expect(page.getByRole('textbox')).toHaveValue('Half/Dome');
+});

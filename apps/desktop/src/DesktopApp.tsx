@@ -8,12 +8,14 @@ import { Toaster } from 'burnt/web';
 import { useFonts } from 'expo-font';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import type { ReactNode } from 'react';
+import { handleShortcut } from './keyboardShortcuts';
 import { installQrDetector } from './QrDetector';
 import { useTabLock } from './useTabLock';
 
 const { fontFamily, fontSize } = TEXT_STYLES.rowTitle;
 
 installQrDetector();
+addEventListener('keydown', handleShortcut, { capture: true });
 
 function OtherTabScreen({ takeOver }: { takeOver: () => void }): ReactNode {
   useFonts(FONT_ASSETS);

@@ -29,6 +29,7 @@ interface ButtonProps extends Action {
   isLoading?: boolean;
   /** Shares the width of a `Row` with its siblings. */
   grow?: boolean;
+  shortcut?: string;
 }
 
 export function Button({
@@ -39,6 +40,7 @@ export function Button({
   disabled = false,
   isLoading = false,
   grow,
+  shortcut,
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const { background, foreground } = COLORS_BY_VARIANT[variant];
@@ -46,6 +48,7 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
+      shortcut={shortcut}
       disabled={disabled || isLoading}
       onPress={() => onPress()}
       style={[

@@ -16,6 +16,7 @@ interface IconButtonProps {
   /** Set for a toggle. */
   isSelected?: boolean;
   disabled?: boolean;
+  shortcut?: string;
 }
 
 export function IconButton({
@@ -26,6 +27,7 @@ export function IconButton({
   color = 'text',
   isSelected,
   disabled,
+  shortcut,
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
   return (
@@ -33,6 +35,7 @@ export function IconButton({
       aria-label={label}
       aria-selected={isSelected}
       disabled={disabled}
+      shortcut={shortcut}
       onPress={() => onPress()}
       style={[styles.button, styles[variant], isSelected && styles.selected]}
     >

@@ -83,7 +83,7 @@ export function Sheet({
                 </Text>
               )}
             </Column>
-            <IconButton label="Close" icon={X} onPress={onClose} />
+            <IconButton label="Close" shortcut="Escape" icon={X} onPress={onClose} />
           </Row>
         </View>
         {isScrollable ? (

@@ -5,14 +5,17 @@ const OPACITY = { disabled: 0.45, pressed: 0.6, hovered: 0.85 };
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** The key that presses the control on desktop, such as `M` or `Control+Z`. */
+  shortcut?: string;
 }
 
 /** The base of every control: a button that shows its pressed, hovered and disabled states. */
-export function Touchable({ style, disabled, ...props }: TouchableProps): ReactNode {
+export function Touchable({ style, disabled, shortcut, ...props }: TouchableProps): ReactNode {
   const [isHovered, setIsHovered] = useState(false);
   return (
     <Pressable
       role="button"
+      aria-keyshortcuts={shortcut}
       disabled={disabled}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}

@@ -38,6 +38,7 @@ export function EditTools(): ReactNode {
     <>
       <Button
         label="Mark"
+        shortcut="M"
         icon={MapPinPlus}
         variant="accent"
         grow
@@ -46,18 +47,21 @@ export function EditTools(): ReactNode {
       />
       <ToolbarButton
         label="Symbol"
+        shortcut="S"
         icon={Shapes}
         disabled={isReadOnly}
         onPress={() => setIsPickerOpen(true)}
       />
       <ToolbarButton
         label="Line"
+        shortcut="L"
         icon={Spline}
         disabled={isReadOnly}
         onPress={() => drawShape('line')}
       />
       <ToolbarButton
         label="Polygon"
+        shortcut="P"
         icon={Pentagon}
         disabled={isReadOnly}
         onPress={() => drawShape('polygon')}

@@ -11,6 +11,7 @@ interface ToolbarButtonProps extends Action {
   icon: IconComponent;
   color?: ColorName;
   disabled?: boolean;
+  shortcut?: string;
 }
 
 export function ToolbarButton({
@@ -19,9 +20,15 @@ export function ToolbarButton({
   color,
   onPress,
   disabled,
+  shortcut,
 }: ToolbarButtonProps): ReactNode {
   return (
-    <Touchable disabled={disabled} onPress={() => onPress()} style={styles.button}>
+    <Touchable
+      disabled={disabled}
+      shortcut={shortcut}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
       <Icon icon={icon} color={color} />
       <Text variant="caption" color={color} align="center" maxFontSizeMultiplier={1.15}>
         {label}

@@ -13,6 +13,7 @@ export interface MapAction {
   icon: IconComponent;
   color?: ColorName;
   disabled?: boolean;
+  shortcut?: string;
   onPress: () => void;
 }
 

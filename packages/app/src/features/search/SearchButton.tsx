@@ -9,6 +9,7 @@ export function SearchButton(): ReactNode {
   return (
     <IconButton
       label="Search the map"
+      shortcut="/"
       variant="floating"
       icon={Search}
       onPress={() => map.openPanel(<SearchSheet />)}

@@ -84,6 +84,7 @@ export function DrawingPanel({ drawing }: { drawing: Drawing }): ReactNode {
       <Row gap="sm">
         <IconButton
           label="Undo"
+          shortcut="Control+Z"
           icon={Undo2}
           variant="square"
           disabled={draft.appliedSteps.length === 0}
@@ -93,6 +94,7 @@ export function DrawingPanel({ drawing }: { drawing: Drawing }): ReactNode {
           label={label}
           icon={hasIcons ? icon : undefined}
           variant="accent"
+          shortcut="A"
           grow
           onPress={() =>
             target ? setDraft({ ...draft, mode: target }) : placeByHand(crosshair.getPosition())
@@ -102,6 +104,7 @@ export function DrawingPanel({ drawing }: { drawing: Drawing }): ReactNode {
           label={subject.purpose === 'measure' ? 'Save' : 'Done'}
           icon={hasIcons ? Check : undefined}
           disabled={!canSave}
+          shortcut="D"
           onPress={saveDrawing}
         />
       </Row>

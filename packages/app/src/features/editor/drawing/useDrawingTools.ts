@@ -40,6 +40,7 @@ export function useDrawingTools(
   const redoTool = {
     label: 'Redo',
     icon: Redo2,
+    shortcut: 'Control+Y',
     disabled: draft.undoneSteps.length === 0,
     onPress: () => setDraft(redoEdit(draft)),
   };
