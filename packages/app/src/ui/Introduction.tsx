@@ -4,6 +4,7 @@ import { Illustration } from './Illustration';
 import { Column } from './layout';
 import { Text } from './Text';
 import { SPACING } from './tokens';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 /** A picture and a sentence above a short form. */
 export function Introduction({
@@ -13,13 +14,15 @@ export function Introduction({
   icon: IconComponent;
   message: string;
 }): ReactNode {
+  // With the picture, the form's first field would be under the keyboard.
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <Column
       align="center"
       gap="lg"
       style={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm }}
     >
-      <Illustration icon={icon} size={136} />
+      {!isKeyboardVisible && <Illustration icon={icon} size={136} />}
       <Text color="textMuted" align="center">
         {message}
       </Text>
