@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const ES_MODULE_PACKAGES = require('./test/screens/esModulePackages.cjs');
 
 function buildProject(platform) {
@@ -20,5 +21,6 @@ module.exports = {
   globalSetup: './test/screens/startServerProcess.cjs',
   globalTeardown: './test/screens/stopServerProcess.cjs',
   testTimeout: 120_000,
-  workerIdleMemoryLimit: '1500MB',
+  maxWorkers: Math.min(4, availableParallelism()),
+  workerIdleMemoryLimit: '2GB',
 };

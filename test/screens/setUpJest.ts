@@ -23,3 +23,6 @@ globalThis.ReadableStream = ReadableStream;
 performance.markResourceTiming = () => {};
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// React records a stack trace for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
