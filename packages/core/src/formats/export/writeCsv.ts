@@ -1,18 +1,11 @@
 import { geoJSONToWkt } from 'betterknown';
-import Papa from 'papaparse';
 import { getPaths, type Geometry } from '../../model/geometry';
 import { mapItems, type Task } from '../../time/task';
-import { FORMULA_PATTERN } from '../spreadsheetFormulas';
+import { BYTE_ORDER_MARK, writeCsvRow } from '../csvText';
 import { formatTime, getSymbolAttributes } from './eventAttributes';
 import type { ExportDocument, ExportedFeature } from './exportDocument';
 
-// Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
-const BYTE_ORDER_MARK = '\ufeff';
 const FIELD_HEADERS = ['Name', 'Latitude', 'Longitude', 'Notes', 'Color', 'Created', 'WKT'];
-
-function writeRow(cells: unknown[]): string {
-  return `${Papa.unparse([cells], { escapeFormulae: FORMULA_PATTERN })}\r\n`;
-}
 
 /** WKT requires the same dimension for every vertex, so partial elevations are omitted. */
 function writeWkt(geometry: Geometry): string {
@@ -36,7 +29,7 @@ export function* writeCsv({ features }: ExportDocument): Task<string> {
   ];
   const rows = yield* mapItems(features, (feature) => {
     const attributes = getSymbolAttributes(feature);
-    return writeRow([...getFieldCells(feature), ...attributeKeys.map((key) => attributes[key])]);
+    return writeCsvRow([...getFieldCells(feature), ...attributeKeys.map((key) => attributes[key])]);
   });
-  return BYTE_ORDER_MARK + writeRow([...FIELD_HEADERS, ...attributeKeys]) + rows.join('');
+  return BYTE_ORDER_MARK + writeCsvRow([...FIELD_HEADERS, ...attributeKeys]) + rows.join('');
 }
