@@ -4,6 +4,7 @@ import { buildDevServer, type DevServerOptions } from './buildDevServer';
 import { loadEnvironment } from './environment';
 import { createFakeLiveFire, SAMPLE_AREA_ZONE } from './fakeLiveFire';
 import { ensureDatabase, getDevDatabaseName } from './localPostgres';
+import { seedDemoAttachments } from './seed/seedDemoAttachments';
 import { seedDemoIncident } from './seed/seedDemoIncident';
 import { simulateDemoMembers } from './seed/simulateDemoMembers';
 
@@ -19,7 +20,7 @@ export async function startDevServer(options: DevServerOptions): Promise<ServerC
       DATABASE_URL: await ensureDatabase(getDevDatabaseName()),
     },
   });
-  await seedDemoIncident(context);
+  if (await seedDemoIncident(context)) await seedDemoAttachments(context);
   await simulateDemoMembers(context);
   await context.server.listen({ host: context.config.HOST, port: context.config.PORT });
   return context;

@@ -1,4 +1,5 @@
 import { Pool } from 'pg';
+import { registerAttachmentRoutes } from './attachments/attachmentRoutes';
 import { registerAuthRoutes } from './auth/authRoutes';
 import { registerBillingRoutes } from './billing/billingRoutes';
 import type { ServerContext, ServerDependencies } from './context';
@@ -41,6 +42,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
   await registerBillingRoutes(context);
   registerIncidentRoutes(context);
   registerSyncRoutes(context);
+  registerAttachmentRoutes(context);
   registerLiveFireRoutes(context);
   await registerRealtimeRoutes(context);
   await registerTileRoutes(context);

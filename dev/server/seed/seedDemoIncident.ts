@@ -42,10 +42,10 @@ function buildDemoChanges(nowMs: number): Change[] {
   ];
 }
 
-/** Creates the demo accounts and their incident, unless the database has users already. */
-export async function seedDemoIncident(context: ServerContext): Promise<void> {
+/** Creates the demo accounts and their incident. Returns false if the database already has users. */
+export async function seedDemoIncident(context: ServerContext): Promise<boolean> {
   const { db, clock } = context;
-  if (await db.selectFrom('users').select('userId').limit(1).executeTakeFirst()) return;
+  if (await db.selectFrom('users').select('userId').limit(1).executeTakeFirst()) return false;
 
   for (const { role, startPosition, ...user } of Object.values(DEMO_USERS)) {
     const userId = await createDevUser(context, user);
@@ -60,4 +60,5 @@ export async function seedDemoIncident(context: ServerContext): Promise<void> {
         );
     }
   }
+  return true;
 }

@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import type { Pool } from 'pg';
+import type { AttachmentTables } from '../attachments/attachmentTables';
 import type { AuthTables } from '../auth/authTables';
 import type { BillingTables } from '../billing/billingTables';
 import type { IncidentTables } from '../incidents/incidentTables';
@@ -7,7 +8,8 @@ import type { LiveFireTables } from '../liveFire/liveFireTables';
 import type { PositionTables } from '../realtime/positionTables';
 import type { SyncTables } from '../sync/syncTables';
 
-type Tables = AuthTables &
+type Tables = AttachmentTables &
+  AuthTables &
   BillingTables &
   IncidentTables &
   LiveFireTables &

@@ -6,6 +6,7 @@ import { syncSql } from './migrations/0003-sync';
 import { incidentsSql } from './migrations/0004-incidents';
 import { positionsSql } from './migrations/0005-positions';
 import { liveFireSql } from './migrations/0006-live-fire';
+import { attachmentsSql } from './migrations/0007-attachments';
 
 function defineMigration(statements: string): Migration {
   return {
@@ -23,6 +24,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0004-incidents': defineMigration(incidentsSql),
   '0005-positions': defineMigration(positionsSql),
   '0006-live-fire': defineMigration(liveFireSql),
+  '0007-attachments': defineMigration(attachmentsSql),
 };
 
 /** Applies pending migrations under a lock, so replicas can start at the same time. */

@@ -1,5 +1,6 @@
 import { DELETION_RETENTION_MS } from '@wildland/core/sync/retention';
 import { sql } from 'kysely';
+import { deleteAbandonedUploads, eraseAttachments } from '../attachments/deletions';
 import type { Database } from '../db/database';
 import { lockScope, reserveSequences } from './scopes';
 
@@ -43,6 +44,7 @@ async function purgeFeatures(transaction: Database, scopeId: string, cutoff: Dat
     .where('scopeId', '=', scopeId)
     .where('featureId', '=', sql<string>`any(${featureIds})`)
     .execute();
+  await eraseAttachments(transaction, sql`feature_id = any(${featureIds})`);
 }
 
 /** Erases an incident's content. Its row stays, because absent devices still need their removals. */
@@ -52,6 +54,7 @@ async function purgeIncident(transaction: Database, incidentId: string): Promise
   await transaction.updateTable('features').set(ERASED_FEATURE).where(isInIncident).execute();
   await transaction.updateTable('history').set(ERASED_HISTORY).where(isInIncident).execute();
   await transaction.deleteFrom('notices').where(isInIncident).execute();
+  await eraseAttachments(transaction, isInIncident);
   await transaction
     .updateTable('incidents')
     .set({ fields: JSON.stringify({ deleted: true }) })
@@ -75,4 +78,5 @@ export async function purgeDeletedRecords(db: Database, nowMs: number): Promise<
   for (const { scopeId } of await scopesWithDeletions.execute()) {
     await db.transaction().execute((transaction) => purgeFeatures(transaction, scopeId, cutoff));
   }
+  await deleteAbandonedUploads(db, cutoff);
 }

@@ -7,6 +7,7 @@ import { useWindowDimensions } from 'react-native';
 import { joinDetails } from '../../ui/joinDetails';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { PhotosChip } from '../attachments/photos/PhotosChip';
 import { useMap, useMapScene } from '../map/useMap';
 import { useMapContent } from '../map/useMapContent';
 import { FeatureIcon } from '../symbols/FeatureIcon';
@@ -68,6 +69,7 @@ function FeatureSummary({ feature, isFramed }: { feature: Feature; isFramed: boo
       <Row gap="sm" wrap>
         <FeatureSyncBadge feature={feature} />
         <AlertBadge feature={feature} />
+        <PhotosChip featureId={feature.id} />
       </Row>
       {readOnlyReason && <ReadOnlyNotice reason={readOnlyReason} />}
     </LowSheet>

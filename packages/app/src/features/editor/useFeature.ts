@@ -15,7 +15,10 @@ export function useFeature(featureId: string): Feature | null | undefined {
 }
 
 /** Undefined on the personal map, and for an author who is no longer a member. */
-export function useAuthorName({ incidentId, authorId }: Feature): string | undefined {
+export function useAuthorName({
+  incidentId,
+  authorId,
+}: Pick<Feature, 'incidentId' | 'authorId'>): string | undefined {
   const author = useMembers(incidentId).find(({ userId }) => userId === authorId);
   return author && getMemberName(author);
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Column } from '../../ui/layout';
 import { ThemedStatusBar } from '../../ui/Screen';
+import { AttachmentBanners } from '../attachments/AttachmentBanners';
 import { LongPressHandler } from '../coordinates/LongPressHandler';
 import { PositionReadout } from '../coordinates/PositionReadout';
 import { FeatureLayers } from '../editor/FeatureLayers';
@@ -49,6 +50,7 @@ export function MapScreen(): ReactNode {
             <HiddenFeaturesBanner />
             <LocationBanners />
             <LayerBanners />
+            <AttachmentBanners />
             <LiveFireBanners />
           </>
         }

@@ -6,6 +6,7 @@ import { FeedbackProvider } from '../../ui/feedback/FeedbackProvider';
 import { COLORS_BY_THEME } from '../../ui/themes';
 import { ThemeContext } from '../../ui/useTheme';
 import { AccountMonitor } from '../account/AccountMonitor';
+import { AttachmentsHost } from '../attachments/AttachmentsHost';
 import { useRouteThemeName } from '../guide/useRouteThemeName';
 import { LocationHost } from '../location/LocationHost';
 import { OfflineMapsHost } from '../offline/OfflineMapsHost';
@@ -41,6 +42,7 @@ export function AppShell(): ReactNode {
             <SyncAlerts />
             <LocationHost />
             <OfflineMapsHost />
+            <AttachmentsHost />
             <PdfMapsHost />
             <IncomingFileListener />
           </ErrorBoundary>

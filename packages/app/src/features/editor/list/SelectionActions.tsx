@@ -7,10 +7,11 @@ import FolderInput from 'lucide-react-native/icons/folder-input';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import type { FeatureEdit } from '../../../data/FeatureRepository';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { Card } from '../../../ui/Card';
+import { useFeedback } from '../../../ui/feedback/useFeedback';
 import { Text } from '../../../ui/Text';
+import { copyFeatures } from '../../attachments/storage/copyFeatures';
 import { EXPORT_ACTION, useOpenExport } from '../../export/useOpenExport';
 import { useIncidents } from '../../incidents/useIncidents';
 import type { MapAction } from '../../map/moreActions';
@@ -30,7 +31,8 @@ export function SelectionActions({
   features: Feature[];
   onFinish: () => void;
 }): ReactNode {
-  const { features: repository } = useRuntime();
+  const runtime = useRuntime();
+  const { showError } = useFeedback();
   const { incidentId, readOnlyReason } = useMapContent();
   const deleteFeatures = useDeleteFeatures();
   const showUndoSnackbar = useUndoSnackbar();
@@ -53,20 +55,19 @@ export function SelectionActions({
     destinationId: string | null,
     destinationName: string,
   ): Promise<void> {
-    const creations = features.map((feature): FeatureEdit => ({
-      type: 'create',
-      incidentId: destinationId,
-      feature,
-    }));
-    const results = await repository.saveEdits([
-      ...creations,
-      ...buildUpdates(isReadOnly ? [] : features, { deleted: true }),
-    ]);
+    const copies = await copyFeatures(runtime, features, destinationId);
+    if (!copies.ok) {
+      showError('Some photos haven’t downloaded yet. Try again once they have.');
+      return;
+    }
+    const deletions = await runtime.features.saveEdits(
+      buildUpdates(isReadOnly ? [] : features, { deleted: true }),
+    );
     onFinish();
     showUndoSnackbar({
       icon: FolderInput,
       message: `${formatFeatureSet(features)} ${isReadOnly ? 'copied' : 'moved'} to ${destinationName}`,
-      undoEdits: results.flatMap((feature) =>
+      undoEdits: [...copies.value, ...deletions].flatMap((feature) =>
         buildUpdates([feature], { deleted: !feature.deleted }),
       ),
     });

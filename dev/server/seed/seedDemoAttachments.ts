@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import { splitIntoChunks, type Attachment } from '@wildland/core/attachments/attachment';
+import { startUpload, storeChunk } from '@wildland/server/attachments/uploads';
+import type { ServerContext } from '@wildland/server/context';
+import { DEMO_INCIDENT_ID } from '../../demoIncident';
+import { drawDemoPdfMap } from './demoPdfMap';
+import { drawDemoPhoto } from './demoPhoto';
+
+async function uploadAsOwner(
+  context: ServerContext,
+  fields: Pick<Attachment, 'featureId' | 'fileName'>,
+  bytes: Uint8Array,
+): Promise<void> {
+  const { userId } = await context.db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('incidentId', '=', DEMO_INCIDENT_ID)
+    .where('role', '=', 'owner')
+    .executeTakeFirstOrThrow();
+  const attachmentId = randomUUID();
+  await startUpload(context, userId, {
+    ...fields,
+    id: attachmentId,
+    incidentId: DEMO_INCIDENT_ID,
+    authorId: userId,
+    sizeBytes: bytes.length,
+    createdAt: context.clock.getTimeMs(),
+  });
+  for (const [chunkIndex, chunk] of splitIntoChunks(bytes).entries()) {
+    await storeChunk(context.db, userId, { attachmentId, chunkIndex, bytes: Buffer.from(chunk) });
+  }
+}
+
+/** Adds two photos and a shared PDF map to a newly seeded demo incident. */
+export async function seedDemoAttachments(context: ServerContext): Promise<void> {
+  const rows = await context.db.selectFrom('features').select(['featureId', 'fields']).execute();
+  const spotFire = rows.find(({ fields }) => fields?.name === 'Spot 2');
+  if (!spotFire) throw new Error('No demo feature is named "Spot 2"');
+  for (const seed of [1, 2]) {
+    const fields = { featureId: spotFire.featureId, fileName: `Photo ${seed}.jpg` };
+    await uploadAsOwner(context, fields, await drawDemoPhoto(seed));
+  }
+  await uploadAsOwner(
+    context,
+    { featureId: null, fileName: 'Briefing map.pdf' },
+    await drawDemoPdfMap(),
+  );
+}

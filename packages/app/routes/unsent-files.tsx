@@ -1,0 +1,1 @@
+export { UnsentFilesScreen as default } from '../src/features/attachments/UnsentFilesScreen';

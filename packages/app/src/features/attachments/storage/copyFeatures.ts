@@ -1,0 +1,35 @@
+import type { Feature } from '@wildland/core/model/feature';
+import { createFailure, createSuccess, type Result } from '@wildland/core/result';
+import type { Runtime } from '../../../runtime/runtime';
+import { attachmentCollection } from './attachmentCollection';
+import { getAttachmentRepository } from './AttachmentRepository';
+
+/** Copies `features` with their photos to another map, and returns the copies. */
+export async function copyFeatures(
+  runtime: Runtime,
+  features: Feature[],
+  incidentId: string | null,
+): Promise<Result<Feature[], 'photos_downloading'>> {
+  const repository = getAttachmentRepository(runtime);
+  const indexesByFeatureId = new Map<string | null, number>(
+    features.map(({ id }, index) => [id, index]),
+  );
+  const photos = (await runtime.documents.readDocuments(attachmentCollection)).filter(
+    ({ featureId, status }) => indexesByFeatureId.has(featureId) && status !== 'deleting',
+  );
+  if (photos.some(({ status }) => status === 'downloading'))
+    return createFailure('photos_downloading');
+
+  const copies = await runtime.features.saveEdits(
+    features.map((feature) => ({ type: 'create', incidentId, feature })),
+  );
+  for (const [index, copy] of copies.entries()) {
+    for (const photo of photos.filter(
+      ({ featureId }) => indexesByFeatureId.get(featureId) === index,
+    )) {
+      const bytes = await repository.files.readBytes(photo);
+      await repository.addAttachment({ ...photo, incidentId, featureId: copy.id }, bytes);
+    }
+  }
+  return createSuccess(copies);
+}
