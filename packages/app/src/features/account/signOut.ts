@@ -13,12 +13,14 @@ import {
 } from '../../data/sync/syncCollections';
 import type { Runtime } from '../../runtime/runtime';
 import { mutedZoneIdsSetting } from '../alerts/AlertMonitor';
+import { getAttachmentSync } from '../attachments/sync/AttachmentSync';
 import {
   drawingProgressCollection,
   drawingSubjectCollection,
 } from '../editor/drawing/DrawingStore';
 import { guideSessionSetting } from '../guideMe/guideTarget';
 import { currentIncidentIdSetting } from '../incidents/useIncidents';
+import { feedCopyCollection } from '../liveFire/feedCopies';
 import { getLocationController } from '../location/LocationController';
 import { savedCameraSetting } from '../map/savedCamera';
 import { deliveryTimesSetting, pendingRemovalIdsSetting } from '../sharing/sharingSettings';
@@ -28,6 +30,7 @@ const ACCOUNT_COLLECTIONS: Collection<never>[] = [
   drawingProgressCollection,
   drawingSubjectCollection,
   featureCollection,
+  feedCopyCollection,
   incidentCollection,
   memberCollection,
   overwriteNoticeCollection,
@@ -60,6 +63,7 @@ export async function signOut(runtime: Runtime): Promise<void> {
   }
   // With no token, this only waits for a sync in flight to stop writing.
   await sync.restartSync();
+  await getAttachmentSync(runtime).eraseAttachments();
 
   for (const setting of ACCOUNT_SETTINGS) await settings.setValue(setting, setting.defaultValue);
   await session.removeAccount(async (batch) => {

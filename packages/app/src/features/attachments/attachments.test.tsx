@@ -151,3 +151,17 @@ test('a shared PDF map is offered to a teammate, and drawn once downloaded', asy
     expect(map.props.scene.layers.some(({ id }) => id.startsWith('pdf-'))).toBe(true),
   );
 });
+
+test('signing out warns of an unsent photo, and then erases it', async () => {
+  const { services } = await openPhotos();
+  services.network.setIsOnline(false);
+  await pressControl('Take photo');
+  await screen.findByText('Waiting to send');
+  router.push('/account/sign-out');
+
+  await screen.findByText('1 unsent file');
+  await pressControl('Sign out anyway');
+  await pressControl('Erase');
+
+  await waitFor(() => expect(services.fileStore.listPaths('attachments')).toEqual([]));
+});

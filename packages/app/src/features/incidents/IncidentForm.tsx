@@ -16,6 +16,8 @@ interface IncidentFormProps {
   defaultValues: IncidentDetails;
   /** Resolves to the incident's id. */
   saveIncident: (details: IncidentDetails) => Promise<string>;
+  /** Shown below the fields. `fillFields` replaces their values. */
+  renderSuggestions?: (fillFields: (details: IncidentDetails) => void) => ReactNode;
   children?: ReactNode;
 }
 
@@ -23,12 +25,13 @@ export function IncidentForm({
   title,
   defaultValues,
   saveIncident,
+  renderSuggestions,
   children,
 }: IncidentFormProps): ReactNode {
   const { DateInput } = useServices();
   const { runSave } = useFeedback();
   const openMap = useOpenMap();
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const { control, formState, handleSubmit, reset, setFocus } = useForm({
     resolver: valibotResolver(incidentDetailsSchema),
     defaultValues,
   });
@@ -79,6 +82,7 @@ export function IncidentForm({
           </Field>
         )}
       />
+      {renderSuggestions?.((details) => reset(details, { keepDefaultValues: true }))}
       {children}
     </Screen>
   );

@@ -55,3 +55,16 @@ test('the red flag banner opens the full text, also offline', async () => {
   expect(await screen.findByText(/gusts to 40 mph/)).toBeOnTheScreen();
   expect(screen.getByText(/^This may have changed/)).toBeOnTheScreen();
 });
+
+test('a new incident takes the name and perimeter of an official fire', async () => {
+  const { map } = await renderAtFire();
+  map.panTo(RED_FLAG_POSITION);
+  await pressControl('Incidents', 'tab');
+  await pressControl('New incident');
+
+  await pressControl(/^Sentinel/, 'radio');
+  await pressControl('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Sentinel' })).toBeOnTheScreen();
+  await waitFor(() => expect(map.getFeatureNames()).toContain('Sentinel perimeter'));
+});

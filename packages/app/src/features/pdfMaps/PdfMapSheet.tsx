@@ -17,6 +17,7 @@ import { Section } from '../../ui/Section';
 import { Sheet } from '../../ui/Sheet';
 import { Slider } from '../../ui/Slider';
 import { Text } from '../../ui/Text';
+import { SharedMapsLink } from '../attachments/sharedMaps/SharedMapsLink';
 import { useMap } from '../map/useMap';
 import { describePdf } from './describePdf';
 import { MapTitleSheet } from './MapTitleSheet';
@@ -151,6 +152,7 @@ export function PdfMapSheet({ pdfId }: { pdfId: string }): ReactNode {
           onPress={() => router.push(`/pdf-map/${pdf.id}`)}
         />
       </ListGroup>
+      <SharedMapsLink pdf={pdf} />
     </Sheet>
   );
 }

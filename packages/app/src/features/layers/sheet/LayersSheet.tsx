@@ -10,6 +10,8 @@ import { Notice } from '../../../ui/Notice';
 import { Section } from '../../../ui/Section';
 import { Sheet } from '../../../ui/Sheet';
 import { useIsWideLayout } from '../../../ui/useIsWideLayout';
+import { SharedMapsLink } from '../../attachments/sharedMaps/SharedMapsLink';
+import { LiveFireSection } from '../../liveFire/LiveFireSection';
 import { useMap } from '../../map/useMap';
 import { useMapContent } from '../../map/useMapContent';
 import { DownloadSheet } from '../../offline/DownloadSheet';
@@ -43,6 +45,7 @@ export function LayersSheet(): ReactNode {
       >
         <BaseMapSection />
         <OverlaySection />
+        <LiveFireSection />
         {!canUseOverlays && (
           <Notice
             icon={Lock}
@@ -51,6 +54,7 @@ export function LayersSheet(): ReactNode {
           />
         )}
         <PdfMapSection />
+        <SharedMapsLink />
         <Section title="Without signal">
           <ListGroup>
             {readiness.status !== 'no_features' && (
