@@ -17,6 +17,9 @@ import { ListGroup } from '../../ui/ListGroup';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useCloseScreen } from '../../ui/useCloseScreen';
+import { isUnsent } from '../attachments/storage/attachmentCollection';
+import { UnsentFilesRow } from '../attachments/UnsentFilesRow';
+import { useAttachments } from '../attachments/useAttachments';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
 import { useIsOffline } from '../sync/useIsOffline';
 import { signOut } from './signOut';
@@ -54,6 +57,7 @@ export function SignOutScreen(): ReactNode {
   const { confirmAction, showSaveError } = useFeedback();
   const closeScreen = useCloseScreen();
   const unsentCounts = useUnsentCounts();
+  const fileCount = useAttachments()?.filter(isUnsent).length;
   const mutation = useMutation({
     mutationFn: () => signOut(runtime),
     onSuccess: closeScreen,
@@ -61,9 +65,9 @@ export function SignOutScreen(): ReactNode {
   });
   // A solo user's maps belong to no account, so a link must not be able to erase them.
   if (!account && mutation.isIdle) return <NotFoundScreen />;
-  if (!unsentCounts) return null;
+  if (!unsentCounts || fileCount === undefined) return null;
 
-  const unsentCount = [...unsentCounts.values()].reduce((sum, count) => sum + count, 0);
+  const unsentCount = [...unsentCounts.values()].reduce((sum, count) => sum + count, fileCount);
   if (unsentCount === 0) {
     return (
       <Screen
@@ -120,6 +124,7 @@ export function SignOutScreen(): ReactNode {
             editCount={count}
           />
         ))}
+        {fileCount > 0 && <UnsentFilesRow fileCount={fileCount} />}
       </ListGroup>
     </Screen>
   );
