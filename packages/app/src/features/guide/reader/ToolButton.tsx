@@ -1,0 +1,14 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button } from '../../../ui/Button';
+import { TOOLS } from '../../tools/tools';
+
+/** Opens the tool that belongs to a section, if there is one. */
+export function ToolButton({ sectionId }: { sectionId: string }): ReactNode {
+  const tool = Object.values(TOOLS).find(({ guideSectionId }) => guideSectionId === sectionId);
+  return (
+    tool && (
+      <Button label={tool.actionLabel} icon={tool.icon} onPress={() => router.push(tool.path)} />
+    )
+  );
+}

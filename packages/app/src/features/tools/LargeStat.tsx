@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { useThemeName } from '../../ui/useTheme';
+
+export const UNKNOWN_VALUE = '–';
+
+interface LargeStatProps {
+  label: string;
+  /** Undefined when it is not known. */
+  value: string | undefined;
+  unit: string;
+  detail?: string;
+  isHighlighted?: boolean;
+}
+
+/** A calculator's main result. */
+export function LargeStat({
+  label,
+  value,
+  unit,
+  detail,
+  isHighlighted,
+}: LargeStatProps): ReactNode {
+  // The accent color has too little contrast on a white card.
+  const highlightColor = useThemeName() === 'light' ? 'warning' : 'accent';
+  const valueColor = isHighlighted ? highlightColor : 'text';
+  const isKnown = value !== undefined;
+  const description = isKnown ? [label, value, unit, detail] : [label, 'unknown'];
+  return (
+    <Column grow accessible aria-label={description.join(' ').trim()}>
+      <Text variant="sectionLabel" color="textMuted">
+        {label}
+      </Text>
+      <Text variant="display" color={isKnown ? valueColor : 'textMuted'} allowFontScaling={false}>
+        {value ?? UNKNOWN_VALUE}
+        {isKnown && <Text variant="statValue" color="textMuted">{` ${unit}`}</Text>}
+      </Text>
+      {detail !== undefined && <Text variant="readout">{detail}</Text>}
+    </Column>
+  );
+}

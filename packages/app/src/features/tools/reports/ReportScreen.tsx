@@ -1,0 +1,73 @@
+import type { ReportKind } from '@wildland/core/reports/report';
+import { router } from 'expo-router';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import type { ReactNode } from 'react';
+import { Button } from '../../../ui/Button';
+import { useFeedback } from '../../../ui/feedback/useFeedback';
+import { Row } from '../../../ui/layout';
+import { LoadingState } from '../../../ui/LoadingState';
+import { Screen } from '../../../ui/Screen';
+import { GuideButton } from '../GuideButton';
+import { TOOLS } from '../tools';
+import { NotSentNotice } from './NotSentNotice';
+import { ReportForm } from './ReportForm';
+import { ReportTimer } from './ReportTimer';
+import { useOpenReport } from './useOpenReport';
+
+function ReportScreen({ kind }: { kind: ReportKind }): ReactNode {
+  const { report, store } = useOpenReport(kind);
+  const { confirmAction, runSave } = useFeedback();
+
+  async function confirmFinish(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Finish this report?',
+      message: 'It moves to Finished reports, where you can read it but not change it.',
+      confirmLabel: 'Finish',
+    });
+    if (!isConfirmed) return;
+    runSave(async () => {
+      await store.finishReport();
+      router.dismissTo('/tools');
+    });
+  }
+
+  return (
+    <Screen
+      title={TOOLS[kind].title}
+      subtitle="Saved as you type, on this device only"
+      headerActions={<GuideButton tool={TOOLS[kind]} />}
+      footer={
+        report && (
+          <Row gap="lg">
+            <ReportTimer startedAt={report.startedAt} />
+            <Button
+              grow
+              variant="accent"
+              icon={Megaphone}
+              label="Read aloud"
+              onPress={() => router.push(`/tools/reports/${report.id}`)}
+            />
+          </Row>
+        )
+      }
+    >
+      <NotSentNotice kind={kind} />
+      {report ? (
+        <>
+          <ReportForm report={report} store={store} />
+          <Button variant="secondary" label="Finish report" onPress={() => void confirmFinish()} />
+        </>
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  );
+}
+
+export function MedicalReportScreen(): ReactNode {
+  return <ReportScreen kind="medical" />;
+}
+
+export function SizeUpReportScreen(): ReactNode {
+  return <ReportScreen kind="sizeUp" />;
+}

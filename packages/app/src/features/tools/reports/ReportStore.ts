@@ -1,0 +1,77 @@
+import {
+  buildReport,
+  isReportInProgress,
+  reportSchema,
+  type Report,
+  type ReportKind,
+  type ReportLocation,
+} from '@wildland/core/reports/report';
+import * as v from 'valibot';
+import type { Collection } from '../../../data/database/collection';
+import { defineSetting } from '../../../data/SettingsStore';
+import type { Runtime } from '../../../runtime/runtime';
+
+/** A setting changes synchronously, which a controlled text input needs, and is then stored. */
+export const OPEN_REPORT_SETTINGS = {
+  medical: defineSetting('openMedicalReport', v.nullable(reportSchema), null),
+  sizeUp: defineSetting('openSizeUpReport', v.nullable(reportSchema), null),
+};
+
+export const finishedReportCollection: Collection<Report> = {
+  name: 'finishedReports',
+  getId: ({ id }) => id,
+};
+
+/** Changes the one open report of a kind. Reports are never synced. */
+export class ReportStore {
+  constructor(
+    private readonly runtime: Pick<Runtime, 'clock' | 'documents' | 'generateId' | 'settings'>,
+    private readonly kind: ReportKind,
+  ) {}
+
+  /** Continues a report in progress, or else starts a new one. */
+  async openReport(): Promise<void> {
+    const { clock, generateId } = this.runtime;
+    const report = this.getReport();
+    if (report && isReportInProgress(report, clock.getTimeMs())) return;
+    await this.archiveReport();
+    await this.setReport(buildReport(generateId(), this.kind, clock.getTimeMs()));
+  }
+
+  async finishReport(): Promise<void> {
+    await this.archiveReport();
+    await this.setReport(null);
+  }
+
+  setFieldValue(key: string, value: string): Promise<void> {
+    const values = { ...this.getReport()?.values, [key]: value };
+    return this.updateReport({ values, editedAt: this.runtime.clock.getTimeMs() });
+  }
+
+  setLocation(location: ReportLocation): Promise<void> {
+    return this.updateReport({ location, editedAt: this.runtime.clock.getTimeMs() });
+  }
+
+  /** Counts as the user's edit only if `changes` has `editedAt`. */
+  async updateReport(changes: Partial<Report>): Promise<void> {
+    const report = this.getReport();
+    if (report) await this.setReport({ ...report, ...changes });
+  }
+
+  /** A report that was never edited is not kept. */
+  private async archiveReport(): Promise<void> {
+    const report = this.getReport();
+    if (!report?.editedAt) return;
+    await this.runtime.documents.writeBatch((batch) =>
+      batch.putDocument(finishedReportCollection, report),
+    );
+  }
+
+  private getReport(): Report | null {
+    return this.runtime.settings.getValue(OPEN_REPORT_SETTINGS[this.kind]);
+  }
+
+  private setReport(report: Report | null): Promise<void> {
+    return this.runtime.settings.setValue(OPEN_REPORT_SETTINGS[this.kind], report);
+  }
+}

@@ -1,0 +1,64 @@
+import type { ChoiceFieldDefinition, TextFieldDefinition } from '@wildland/core/reports/reportForm';
+import { dequal as isEqual } from 'dequal';
+import { memo, type ReactNode } from 'react';
+import { ChoiceRow } from '../../../ui/ChoiceRow';
+import { ListGroup } from '../../../ui/ListGroup';
+import { TextField } from '../../../ui/TextField';
+import { LabeledControl } from '../../editor/LabeledControl';
+import { LabeledChoice } from '../LabeledChoice';
+
+interface FieldProps<Definition> {
+  field: Definition;
+  value: string;
+  onChange: (key: string, value: string) => void;
+}
+
+/** Pressing the selected option clears it, so that a mistaken finding is not read out. */
+function ChoiceField({ field, value, onChange }: FieldProps<ChoiceFieldDefinition>): ReactNode {
+  const { key, label, options, descriptionsByOption } = field;
+  const toggleOption = (option: string): void => onChange(key, option === value ? '' : option);
+  if (!descriptionsByOption) {
+    const segments = options.map((option) => ({ value: option, label: option }));
+    return <LabeledChoice label={label} options={segments} value={value} onChange={toggleOption} />;
+  }
+  return (
+    <LabeledControl label={label}>
+      <ListGroup>
+        {options.map((option) => (
+          <ChoiceRow
+            key={option}
+            role="radio"
+            title={option}
+            subtitle={descriptionsByOption[option]}
+            isChecked={option === value}
+            onPress={() => toggleOption(option)}
+          />
+        ))}
+      </ListGroup>
+    </LabeledControl>
+  );
+}
+
+/** Memoized, so that a keystroke renders one field instead of the whole form. */
+export const ValueField = memo(function ValueField({
+  field,
+  value,
+  onChange,
+}: FieldProps<TextFieldDefinition | ChoiceFieldDefinition>): ReactNode {
+  if (field.type === 'choice') {
+    return <ChoiceField field={field} value={value} onChange={onChange} />;
+  }
+  return (
+    <TextField
+      label={field.label}
+      hint={field.hint}
+      value={value}
+      multiline={field.type === 'paragraph'}
+      keyboardType={field.type === 'number' ? 'decimal-pad' : 'default'}
+      autoComplete="off"
+      // Autocorrect rewrites call signs and medical abbreviations.
+      autoCorrect={false}
+      onChangeText={(text) => onChange(field.key, text)}
+    />
+  );
+}, isEqual);

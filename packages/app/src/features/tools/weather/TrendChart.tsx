@@ -1,0 +1,91 @@
+import type { Observation } from '@wildland/core/weather/observation';
+import { format } from 'date-fns/format';
+import { useState, type ReactNode } from 'react';
+import Svg, { Circle, Polyline } from 'react-native-svg';
+import { Card } from '../../../ui/Card';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import type { ColorName } from '../../../ui/themes';
+import { useColors } from '../../../ui/useTheme';
+
+const PLOT_HEIGHT = 56;
+const PLOT_MARGIN = 6;
+/** The plot's width on a typical phone, used until it has been measured. */
+const INITIAL_WIDTH = 324;
+/** A smaller range is not stretched to the full height, so that steady weather looks steady. */
+const MIN_VALUE_RANGE = 10;
+
+interface SeriesProps {
+  label: string;
+  unit: string;
+  color: ColorName;
+  /** Newest first. `timeFraction` runs from 0 at the oldest to 1 at the newest. */
+  samples: { timeFraction: number; value: number }[];
+}
+
+function Series({ label, unit, color, samples }: SeriesProps): ReactNode {
+  const stroke = useColors()[color];
+  const [width, setWidth] = useState(INITIAL_WIDTH);
+  const values = samples.map(({ value }) => value);
+  const [min, max] = [Math.min(...values), Math.max(...values)];
+  const scale = (PLOT_HEIGHT - 2 * PLOT_MARGIN) / Math.max(MIN_VALUE_RANGE, max - min);
+  const points = samples.map(({ timeFraction, value }) => ({
+    x: PLOT_MARGIN + timeFraction * (width - 2 * PLOT_MARGIN),
+    y: PLOT_HEIGHT / 2 - (value - (min + max) / 2) * scale,
+  }));
+  return (
+    <Column
+      accessible
+      role="img"
+      aria-label={`${label} trend: ${[...values].reverse().join(', ')} ${unit}`}
+      gap="xs"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || INITIAL_WIDTH)}
+    >
+      <Row justify="space-between">
+        <Text variant="sectionLabel" color={color}>
+          {label}
+        </Text>
+        <Text variant="label">{`Low ${min} · High ${max} ${unit}`}</Text>
+      </Row>
+      <Svg width="100%" height={PLOT_HEIGHT}>
+        <Polyline
+          points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
+          fill="none"
+          stroke={stroke}
+          strokeWidth={2.5}
+        />
+        {points.map(({ x, y }, index) => (
+          <Circle key={index} cx={x} cy={y} r={4} fill={stroke} />
+        ))}
+      </Svg>
+    </Column>
+  );
+}
+
+/** Temperature and humidity against time. `observations` are sorted newest first. */
+export function TrendChart({ observations }: { observations: Observation[] }): ReactNode {
+  const endMs = observations[0]?.timeMs ?? 0;
+  const startMs = observations.at(-1)?.timeMs ?? 0;
+  if (startMs === endMs) return null;
+
+  function listSamples(key: 'dryBulbF' | 'humidityPercent'): SeriesProps['samples'] {
+    return observations.map((observation) => ({
+      timeFraction: (observation.timeMs - startMs) / (endMs - startMs),
+      value: observation[key],
+    }));
+  }
+
+  return (
+    <Card>
+      <Series label="Dry bulb" unit="°F" color="warning" samples={listSamples('dryBulbF')} />
+      <Series label="Humidity" unit="%" color="primary" samples={listSamples('humidityPercent')} />
+      <Row justify="space-between">
+        {[startMs, endMs].map((timeMs) => (
+          <Text key={timeMs} variant="secondary" color="textMuted">
+            {format(timeMs, 'MMM d, HH:mm')}
+          </Text>
+        ))}
+      </Row>
+    </Card>
+  );
+}

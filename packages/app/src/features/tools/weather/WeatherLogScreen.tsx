@@ -1,0 +1,127 @@
+import { DAY_MS } from '@wildland/core/time/durations';
+import type { Observation } from '@wildland/core/weather/observation';
+import { findPreviousObservation } from '@wildland/core/weather/trend';
+import { writeObservationCsv } from '@wildland/core/weather/writeObservationCsv';
+import { format } from 'date-fns/format';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactNode } from 'react';
+import { useRuntime } from '../../../runtime/useRuntime';
+import { Button } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/EmptyState';
+import { useFeedback } from '../../../ui/feedback/useFeedback';
+import { GroupedList } from '../../../ui/GroupedList';
+import { joinDetails } from '../../../ui/joinDetails';
+import { Row } from '../../../ui/layout';
+import { ListRow } from '../../../ui/ListRow';
+import { LoadingState } from '../../../ui/LoadingState';
+import { Screen } from '../../../ui/Screen';
+import { Text } from '../../../ui/Text';
+import { TOOLS } from '../tools';
+import { RadioScriptSheet } from './RadioScriptSheet';
+import { TrendChart } from './TrendChart';
+import { useObservations } from './useObservations';
+
+const TITLE = 'Weather log';
+
+function ObservationRow({
+  observation,
+  onPress,
+}: {
+  observation: Observation;
+  onPress: () => void;
+}): ReactNode {
+  const { timeMs, dryBulbF, humidityPercent, windMph, windDirection, ignitionPercent } =
+    observation;
+  const subtitle = joinDetails(
+    windMph !== null && `${windDirection ?? 'Wind'} ${windMph} mph`,
+    ignitionPercent !== undefined && `Ignition ${ignitionPercent}%`,
+  );
+  return (
+    <ListRow
+      leading={<Text variant="statValue">{format(timeMs, 'HH:mm')}</Text>}
+      title={joinDetails(`${dryBulbF} °F`, `RH ${humidityPercent}%`)}
+      subtitle={subtitle || undefined}
+      onPress={onPress}
+    />
+  );
+}
+
+function groupByDay(observations: Observation[]): [day: string, observations: Observation[]][] {
+  const observationsByDay = new Map<string, Observation[]>();
+  for (const observation of observations) {
+    const day = format(observation.timeMs, 'EEEE, MMM d, yyyy');
+    observationsByDay.set(day, [...(observationsByDay.get(day) ?? []), observation]);
+  }
+  return [...observationsByDay];
+}
+
+function ExportButton({ observations }: { observations: Observation[] }): ReactNode {
+  const { clock, services } = useRuntime();
+  const { showError } = useFeedback();
+
+  function shareCsv(): void {
+    services.shareSheet
+      .shareFile({
+        name: `${format(clock.getTimeMs(), 'yyyyMMdd_HHmm')}_Weather.csv`,
+        mimeType: 'text/csv',
+        bytes: new TextEncoder().encode(writeObservationCsv([...observations].reverse())),
+      })
+      .catch(() => showError('Couldn’t export the log. Try again.'));
+  }
+
+  return <Button grow variant="secondary" icon={Share} label="Export CSV" onPress={shareCsv} />;
+}
+
+export function WeatherLogScreen(): ReactNode {
+  const observations = useObservations();
+  const [selected, setSelected] = useState<Observation | null>(null);
+  const latest = observations?.[0];
+  if (!latest) {
+    return (
+      <Screen title={TITLE}>
+        {observations ? (
+          <EmptyState
+            icon={TOOLS.weather.icon}
+            title="No observations yet"
+            message="Save one on the Weather screen to get a radio script. Two make a trend."
+          />
+        ) : (
+          <LoadingState />
+        )}
+      </Screen>
+    );
+  }
+
+  const groups = groupByDay(observations).map(([title, dayObservations]) => ({
+    title,
+    rows: dayObservations.map((observation) => ({
+      key: observation.id,
+      renderRow: () => (
+        <ObservationRow observation={observation} onPress={() => setSelected(observation)} />
+      ),
+    })),
+  }));
+  const chartedObservations = observations.filter(({ timeMs }) => latest.timeMs - timeMs <= DAY_MS);
+  return (
+    <Screen
+      title={TITLE}
+      isScrollable={false}
+      footer={
+        <Row gap="sm">
+          <ExportButton observations={observations} />
+          <Button grow icon={Megaphone} label="Radio script" onPress={() => setSelected(latest)} />
+        </Row>
+      }
+    >
+      <GroupedList groups={groups} header={<TrendChart observations={chartedObservations} />} />
+      {selected && (
+        <RadioScriptSheet
+          observation={selected}
+          previous={findPreviousObservation(observations, selected.timeMs)}
+          onClose={() => setSelected(null)}
+        />
+      )}
+    </Screen>
+  );
+}

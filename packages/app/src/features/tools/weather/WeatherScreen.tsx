@@ -1,0 +1,99 @@
+import { MINUTE_MS } from '@wildland/core/time/durations';
+import { computeWeather } from '@wildland/core/weather/computeWeather';
+import { findPreviousObservation } from '@wildland/core/weather/trend';
+import {
+  buildDefaultWeatherInput,
+  weatherInputSchema,
+  type WeatherInput,
+} from '@wildland/core/weather/weatherInput';
+import { router } from 'expo-router';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import type { ReactNode } from 'react';
+import * as v from 'valibot';
+import { useNowMs } from '../../../runtime/useNowMs';
+import { useRuntime } from '../../../runtime/useRuntime';
+import { Button } from '../../../ui/Button';
+import { IconButton } from '../../../ui/IconButton';
+import { Screen } from '../../../ui/Screen';
+import { useExclusiveSave } from '../../editor/useExclusiveSave';
+import { LocationNotice } from '../../location/LocationNotice';
+import { NoElevationNotice } from '../../terrain/NoElevationNotice';
+import { usePointTerrain } from '../../terrain/useTerrain';
+import { GuideButton } from '../GuideButton';
+import { TOOLS } from '../tools';
+import { useCurrentFix } from '../useCurrentFix';
+import { defineDraftSetting, useToolDraft } from '../useToolDraft';
+import { ReadingRows } from './ReadingRows';
+import { SiteSection } from './SiteSection';
+import { SunCard } from './SunCard';
+import { observationCollection, useObservations } from './useObservations';
+import { WeatherResults } from './WeatherResults';
+
+const weatherDraftSetting = defineDraftSetting<WeatherInput>(
+  'weatherDraft',
+  v.partial(weatherInputSchema),
+);
+
+function openLog(): void {
+  router.push('/tools/weather-log');
+}
+
+export function WeatherScreen(): ReactNode {
+  const { clock, documents, generateId } = useRuntime();
+  const runExclusiveSave = useExclusiveSave();
+  const nowMs = useNowMs(MINUTE_MS);
+  const position = useCurrentFix()?.position ?? null;
+  const terrain = usePointTerrain(position);
+  const observations = useObservations() ?? [];
+  const { values, updateValues, replaceValues } = useToolDraft(weatherDraftSetting);
+
+  const input = { ...buildDefaultWeatherInput(nowMs, position, terrain ?? null), ...values };
+  const output = computeWeather(input);
+  const { dryBulbF, wetBulbF, windMph, windDirection } = input;
+  const { humidityPercent } = output;
+
+  async function saveObservation(): Promise<void> {
+    if (dryBulbF === null || humidityPercent === undefined) return;
+    const metadata = { id: generateId(), timeMs: clock.getTimeMs(), position };
+    const observation = { ...input, ...output, ...metadata, dryBulbF, humidityPercent };
+    await documents.writeBatch((batch) => batch.putDocument(observationCollection, observation));
+    replaceValues({});
+    openLog();
+  }
+
+  return (
+    <Screen
+      title={TOOLS.weather.title}
+      headerActions={
+        <>
+          <GuideButton tool={TOOLS.weather} />
+          <IconButton label="Weather log" icon={ChartLine} variant="plain" onPress={openLog} />
+        </>
+      }
+      footer={
+        <Button
+          label="Save observation"
+          disabled={humidityPercent === undefined}
+          onPress={() => runExclusiveSave(saveObservation)}
+        />
+      }
+    >
+      <WeatherResults
+        output={output}
+        previous={findPreviousObservation(observations, nowMs)}
+        nowMs={nowMs}
+      />
+      <ReadingRows input={input} latest={observations[0]} onChange={updateValues} />
+      <SiteSection
+        input={input}
+        enteredValues={values}
+        latest={observations[0]}
+        onChange={updateValues}
+        onReset={() => replaceValues({ dryBulbF, wetBulbF, windMph, windDirection })}
+      />
+      <LocationNotice />
+      {terrain === null && <NoElevationNotice />}
+      {position && <SunCard position={position} nowMs={nowMs} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+interface BaseField {
+  key: string;
+  label: string;
+}
+
+export interface TextFieldDefinition extends BaseField {
+  type: 'text' | 'paragraph' | 'number';
+  hint?: string;
+  isHalfWidth?: boolean;
+  /** Data on the device that the form offers as values. */
+  suggestionSource?: 'evacuationSites' | 'polygons' | 'weather';
+}
+
+export interface ChoiceFieldDefinition extends BaseField {
+  type: 'choice';
+  options: string[];
+  descriptionsByOption?: Record<string, string>;
+}
+
+/** Shows `Report.location`. */
+interface LocationFieldDefinition extends BaseField {
+  type: 'location';
+}
+
+export type FieldDefinition = TextFieldDefinition | ChoiceFieldDefinition | LocationFieldDefinition;
+
+export interface SectionDefinition {
+  title: string;
+  /** Shown in the form and in the read-aloud view. */
+  instruction?: string;
+  fields: FieldDefinition[];
+}
