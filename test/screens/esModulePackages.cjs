@@ -18,7 +18,9 @@ module.exports = [
   'lineclip',
   'lucide-react-native',
   'pbf',
+  'polylabel',
   'quick-lru',
   'saxen',
+  'tinyqueue',
   'uuid',
 ];

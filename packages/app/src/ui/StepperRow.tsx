@@ -73,7 +73,7 @@ export function StepperRow({
           />
           <TextInput
             aria-label={`${label}, ${unit}`}
-            variant="sheetTitle"
+            variant={text === '' ? 'body' : 'sheetTitle'}
             value={text}
             placeholder="Enter"
             keyboardType="number-pad"

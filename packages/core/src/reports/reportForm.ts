@@ -6,7 +6,7 @@ interface BaseField {
 export interface TextFieldDefinition extends BaseField {
   type: 'text' | 'paragraph' | 'number';
   hint?: string;
-  isHalfWidth?: boolean;
+  isHalfWidth?: true;
   /** Data on the device that the form offers as values. */
   suggestionSource?: 'evacuationSites' | 'polygons' | 'weather';
 }

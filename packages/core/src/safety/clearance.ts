@@ -15,13 +15,13 @@ export function getClearanceM(geometry: Geometry, position: Position): number {
 /** Searches in an azimuthal equidistant projection, in which a circle on the ground stays round. */
 function findPoleOfInaccessibility(rings: Position[][], origin: Position): Position {
   const projectedRings = rings.map((ring) =>
-    ring.map((position) => {
+    ring.map((position): [eastM: number, northM: number] => {
       const distanceM = getDistanceM(origin, position);
       const bearingRad = getBearingDeg(origin, position) * RADIANS_PER_DEGREE;
       return [distanceM * Math.sin(bearingRad), distanceM * Math.cos(bearingRad)];
     }),
   );
-  const [eastM = 0, northM = 0] = polylabel(projectedRings, PRECISION_M);
+  const [eastM, northM] = polylabel(projectedRings, PRECISION_M);
   const bearingDeg = Math.atan2(eastM, northM) / RADIANS_PER_DEGREE;
   return getDestination(origin, bearingDeg, Math.hypot(eastM, northM));
 }

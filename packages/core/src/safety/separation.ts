@@ -6,8 +6,8 @@ const FLAME_HEIGHT_MULTIPLIER = 4;
 /** Butler's rule. */
 const VEGETATION_HEIGHT_MULTIPLIER = 8;
 
-export const WIND_CLASSES = ['light', 'moderate', 'high'] as const;
-export const BURNING_CONDITIONS = ['low', 'moderate', 'extreme'] as const;
+const WIND_CLASSES = ['light', 'moderate', 'high'] as const;
+const BURNING_CONDITIONS = ['low', 'moderate', 'extreme'] as const;
 /** Divided at slopes of 7.5%, 22.5% and 41%. */
 export const STEEPNESS_CLASSES = ['flat', 'low', 'moderate', 'steep'] as const;
 

@@ -37,5 +37,7 @@ export function buildRadioScript(observation: Observation, previous?: Observatio
     fuelMoisturePercent !== undefined && `Fine dead fuel moisture ${fuelMoisturePercent}%.`,
     ignitionPercent !== undefined &&
       `Probability of ignition ${ignitionPercent}%, ${observation.shading}.`,
+    observation.problem === 'moistureBelowIgnitionTable' &&
+      'Fuel is drier than the ignition table goes.',
   ].filter((sentence) => sentence !== false);
 }

@@ -7,7 +7,7 @@ import { isInAlaska } from './humidity';
 import type { Aspect } from './tableLookups';
 
 export const ASPECTS = ['N', 'E', 'S', 'W'] as const;
-export const SHADINGS = ['unshaded', 'shaded'] as const;
+const SHADINGS = ['unshaded', 'shaded'] as const;
 
 /** Null is a value that is not known. */
 export const weatherInputSchema = v.object({

@@ -4,6 +4,7 @@ import { FEATURE_LIST_ACTION, useMeasureAction } from '../editor/useEditorAction
 import { TRANSFER_ACTION } from '../featureTransfer/transferAction';
 import { useGuideMeAction } from '../guideMe/useGuideMeAction';
 import { usePrintAction } from '../print/usePrintAction';
+import { MEDICAL_ACTION } from '../tools/tools';
 import { useRecordTrackAction } from '../tracks/useRecordTrackAction';
 import { EXPORT_ACTION } from '../export/useOpenExport';
 import { IMPORT_ACTION } from '../import/importAction';
@@ -28,5 +29,6 @@ export function useMoreActions(): MapAction[] {
     IMPORT_ACTION,
     EXPORT_ACTION,
     TRANSFER_ACTION,
+    MEDICAL_ACTION,
   ];
 }

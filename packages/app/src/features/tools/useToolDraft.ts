@@ -21,7 +21,7 @@ export function defineDraftSetting<Values>(
 interface ToolDraft<Values> {
   values: Partial<Values>;
   updateValues: (changes: Partial<Values>) => void;
-  clearValues: () => void;
+  replaceValues: (values: Partial<Values>) => void;
 }
 
 /** A calculator's input, which survives leaving its screen. It never expires while on screen. */
@@ -30,10 +30,14 @@ export function useToolDraft<Values>(setting: DraftSetting<Values>): ToolDraft<V
   const [mountedAt] = useState(() => clock.getTimeMs());
   const [draft, setDraft] = useSetting(setting);
   const { values } = mountedAt - draft.updatedAt < DRAFT_LIFETIME_MS ? draft : setting.defaultValue;
+
+  function replaceValues(newValues: Partial<Values>): void {
+    setDraft({ values: newValues, updatedAt: clock.getTimeMs() });
+  }
+
   return {
     values,
-    updateValues: (changes) =>
-      setDraft({ values: { ...values, ...changes }, updatedAt: clock.getTimeMs() }),
-    clearValues: () => setDraft(setting.defaultValue),
+    replaceValues,
+    updateValues: (changes) => replaceValues({ ...values, ...changes }),
   };
 }

@@ -12,6 +12,7 @@ import { useOwnFix } from '../../location/useOwnFix';
 import { ProfileChart } from '../../terrain/ProfileChart';
 import { useElevationProfile, usePointTerrain } from '../../terrain/useTerrain';
 import { PositionText } from '../PositionText';
+import { WalkingTime } from '../../tools/escapeRoutes/WalkingTime';
 import { SelfIntersectionNotice } from '../SelfIntersectionNotice';
 import { useMeasurementFormat } from '../useMeasurementFormat';
 

@@ -16,6 +16,7 @@ import { ChecklistProgress } from './ChecklistProgress';
 import { ReaderProvider } from './ReaderContext';
 import { ReaderText } from './ReaderText';
 import { SectionBlocks } from './SectionBlocks';
+import { ToolButton } from './ToolButton';
 import { useReadingPosition } from './useReadingPosition';
 import { useRecentSection } from './useRecentSection';
 
@@ -66,6 +67,7 @@ function SectionReader({
         </Column>
         <SectionBlocks section={section} onBlockLayout={handleBlockLayout} />
         <Column gap="lg" style={styles.footer}>
+          <ToolButton sectionId={section.id} />
           <AdjacentSections section={section} />
           <Text variant="secondary" color="textMuted" align="center">
             {GUIDE_SOURCE_LABEL}

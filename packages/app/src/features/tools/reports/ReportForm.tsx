@@ -1,7 +1,7 @@
 import { getFieldValue, type Report } from '@wildland/core/reports/report';
 import type { FieldDefinition } from '@wildland/core/reports/reportForm';
 import { listReportSections } from '@wildland/core/reports/reportSections';
-import { Fragment, useCallback, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFeedback } from '../../../ui/feedback/useFeedback';
 import { Column, Row } from '../../../ui/layout';
@@ -34,7 +34,7 @@ export function ReportForm({ report, store }: { report: Report; store: ReportSto
       return <LocationField label={field.label} location={report.location} store={store} />;
     }
     return (
-      <Fragment>
+      <>
         <ValueField field={field} value={getFieldValue(report, field.key)} onChange={setValue} />
         {field.type !== 'choice' && field.suggestionSource && (
           <FieldSuggestions
@@ -43,7 +43,7 @@ export function ReportForm({ report, store }: { report: Report; store: ReportSto
             onPick={(value) => applySuggestion(field, value)}
           />
         )}
-      </Fragment>
+      </>
     );
   }
 

@@ -6,6 +6,7 @@ import {
   type ReportKind,
   type ReportLocation,
 } from '@wildland/core/reports/report';
+import { dequal as isEqual } from 'dequal/lite';
 import * as v from 'valibot';
 import type { Collection } from '../../../data/database/collection';
 import { defineSetting } from '../../../data/SettingsStore';
@@ -49,7 +50,12 @@ export class ReportStore {
   }
 
   setLocation(location: ReportLocation): Promise<void> {
-    return this.updateReport({ location, editedAt: this.runtime.clock.getTimeMs() });
+    const hasMoved = !isEqual(location.position, this.getReport()?.location?.position);
+    return this.updateReport({
+      location,
+      editedAt: this.runtime.clock.getTimeMs(),
+      ...(hasMoved && { prefilledValues: {} }),
+    });
   }
 
   /** Counts as the user's edit only if `changes` has `editedAt`. */

@@ -1,5 +1,5 @@
 import type { ChoiceFieldDefinition, TextFieldDefinition } from '@wildland/core/reports/reportForm';
-import { dequal as isEqual } from 'dequal';
+import { dequal as isEqual } from 'dequal/lite';
 import { memo, type ReactNode } from 'react';
 import { ChoiceRow } from '../../../ui/ChoiceRow';
 import { ListGroup } from '../../../ui/ListGroup';

@@ -7,7 +7,7 @@ import { Sheet } from '../../../ui/Sheet';
 import { StatRow } from '../../../ui/StatRow';
 import { useFeatures } from '../../map/useFeatures';
 import { useMap, useMapEvent, useMapScene } from '../../map/useMap';
-import { useMapColors } from 'MAPCOLORS';
+import { useMapColors } from '../../map/MapCaption';
 import { useMapContent } from '../../map/useMapContent';
 import { ClearanceNotice } from './ClearanceNotice';
 import { buildSeparationScene } from './separationScene';

@@ -27,7 +27,7 @@ import { ReadingRows } from './ReadingRows';
 import { SiteSection } from './SiteSection';
 import { SunCard } from './SunCard';
 import { observationCollection, useObservations } from './useObservations';
-import { WeatherResults } from './WeatherResults';
+import { WeatherProblemNotice, WeatherResults } from './WeatherResults';
 
 const weatherDraftSetting = defineDraftSetting<WeatherInput>(
   'weatherDraft',
@@ -84,6 +84,7 @@ export function WeatherScreen(): ReactNode {
         nowMs={nowMs}
       />
       <ReadingRows input={input} latest={observations[0]} onChange={updateValues} />
+      {output.problem && <WeatherProblemNotice problem={output.problem} />}
       <SiteSection
         input={input}
         enteredValues={values}

@@ -1,0 +1,1 @@
+export { EscapeRoutesScreen as default } from '../../src/features/tools/escapeRoutes/EscapeRoutesScreen';

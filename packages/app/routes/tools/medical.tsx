@@ -1,0 +1,1 @@
+export { MedicalReportScreen as default } from '../../src/features/tools/reports/ReportScreen';

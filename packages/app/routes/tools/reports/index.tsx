@@ -1,0 +1,1 @@
+export { FinishedReportsScreen as default } from '../../../src/features/tools/reports/FinishedReportsScreen';

@@ -1,0 +1,1 @@
+export { SafetyZoneScreen as default } from '../../src/features/tools/safetyZone/SafetyZoneScreen';

@@ -1,0 +1,1 @@
+export { SizeUpReportScreen as default } from '../../src/features/tools/reports/ReportScreen';

@@ -1,0 +1,1 @@
+export { WeatherLogScreen as default } from '../../src/features/tools/weather/WeatherLogScreen';

@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+import { buildReport } from '@wildland/core/reports/report';
+import { buildPoint, buildPolygon } from '@wildland/core/testing/factories';
+import { getOffsetPosition } from '@wildland/core/testing/locationFactories';
+import { buildRectangleRing } from '@wildland/core/testing/rectangleRing';
+import { DAY_MS, MINUTE_MS } from '@wildland/core/time/durations';
+import { fillField, pressControl, renderApp, renderIncidentApp } from '../../../testing/renderApp';
+import { moveDevice } from '../../location/testing/locationActions';
+import { OPEN_REPORT_SETTINGS } from './ReportStore';
+
+const MEDICAL_URL = '/tools/medical';
+const ORIGIN_LATITUDE = /N 37° 44.214′/;
+
+test('the medical report is two taps from the map, and says that nobody was called', async () => {
+  await renderApp();
+  await pressControl('More');
+  await pressControl('Medical');
+  expect(await screen.findByText(/has not called for help/)).toBeOnTheScreen();
+});
+
+test('typed text survives a restart', async () => {
+  const { restartApp, runtime } = await renderApp({ url: MEDICAL_URL });
+  await fillField('Care provider', 'EMT on Engine 41');
+  await runtime.documents.writeBatch(() => undefined);
+
+  await restartApp(MEDICAL_URL);
+
+  expect(await screen.findByDisplayValue('EMT on Engine 41')).toBeOnTheScreen();
+});
+
+test('the position holds when the device moves, with a warning', async () => {
+  const app = await renderApp({ url: MEDICAL_URL });
+  await moveDevice(app);
+  await screen.findByText(ORIGIN_LATITUDE);
+
+  await moveDevice(app, { northM: 1609 });
+
+  expect(await screen.findByText('You’re now 1 mi from this position.')).toBeOnTheScreen();
+  expect(screen.getByText(ORIGIN_LATITUDE)).toBeOnTheScreen();
+});
+
+test('an old fix is offered with its age instead of being filled in', async () => {
+  const app = await renderApp({ url: MEDICAL_URL });
+  await moveDevice(app, { timeMs: Date.now() - 10 * MINUTE_MS });
+  expect(await screen.findByText('Use fix from 10 min ago')).toBeOnTheScreen();
+  expect(screen.queryByText(ORIGIN_LATITUDE)).toBeNull();
+});
+
+test('helispots are measured from a typed position', async () => {
+  const geometry = buildPoint(getOffsetPosition(1609));
+  const features = [{ name: 'H-3', symbolCode: 'helispot', geometry }];
+  await renderIncidentApp({ url: MEDICAL_URL, features });
+
+  await pressControl('Type it');
+  await fillField('Coordinates', '37.7369, -119.5145');
+  await pressControl('Use these coordinates');
+
+  expect(await screen.findByText('1 mi at 090° true')).toBeOnTheScreen();
+});
+
+test('each patient gets an assessment', async () => {
+  await renderApp({ url: MEDICAL_URL });
+  await fillField('Number of patients', '2');
+  expect(await screen.findByText('3. Patient 2 assessment')).toBeOnTheScreen();
+});
+
+test('a report from yesterday is archived and a new one starts', async () => {
+  const timeMs = Date.now() - DAY_MS;
+  const values = { incidentName: 'Meadow Medical' };
+  const report = { ...buildReport('old', 'medical', timeMs), editedAt: timeMs, values };
+  const { restartApp } = await renderApp({
+    url: MEDICAL_URL,
+    prepareRuntime: ({ settings }) => settings.setValue(OPEN_REPORT_SETTINGS.medical, report),
+  });
+  expect(await screen.findByLabelText('Incident name')).toHaveDisplayValue('');
+
+  await restartApp('/tools/reports/old');
+
+  expect(await screen.findByText('Meadow Medical')).toBeOnTheScreen();
+});
+
+test('a size-up takes its acres from a polygon', async () => {
+  const features = [{ name: 'Spot', geometry: buildPolygon(buildRectangleRing(200, 200)) }];
+  await renderIncidentApp({ url: '/tools/size-up', features });
+  await pressControl('Use a polygon’s acres');
+  await pressControl(/^Spot/);
+  expect(await screen.findByDisplayValue('9.9 acres')).toBeOnTheScreen();
+});

@@ -1,0 +1,20 @@
+import { expect, test } from 'vitest';
+import { buildFeature, buildPoint } from '../testing/factories';
+import { getOffsetPosition, ORIGIN } from '../testing/locationFactories';
+import { findEvacuationSites } from './evacuationSites';
+
+function buildSite(name: string, symbolCode: string, eastM: number) {
+  return buildFeature({ name, symbolCode, geometry: buildPoint(getOffsetPosition(eastM)) });
+}
+
+test('lists the two nearest landing sites, then the nearest drop points', () => {
+  const features = [
+    buildSite('H-1', 'helispot', 3000),
+    buildSite('DP-1', 'drop-point', 50),
+    buildSite('Base', 'helibase', 2000),
+    buildSite('Snag', 'hazard-tree', 10),
+    buildSite('H-2', 'helispot', 1000),
+  ];
+  const names = findEvacuationSites(features, ORIGIN).map(({ feature }) => feature.name);
+  expect(names).toEqual(['H-2', 'Base', 'DP-1']);
+});

@@ -1,0 +1,74 @@
+import { expect, test } from 'vitest';
+import { buildWeatherInput } from '../testing/weatherFactories';
+import { computeWeather } from './computeWeather';
+import { findPressureInHg } from './humidity';
+import { buildDefaultWeatherInput } from './weatherInput';
+
+test('computes all four figures for an August afternoon on a south slope', () => {
+  expect(computeWeather(buildWeatherInput())).toEqual({
+    humidityPercent: 17,
+    dewPointF: 35,
+    fuelMoisturePercent: 3,
+    ignitionPercent: 90,
+  });
+});
+
+test.each([
+  [500, false, 30],
+  [501, false, 29],
+  [6100, false, 25],
+  [6100, true, 23],
+  [11_000, false, 21],
+])('%d ft with isAlaska %s is in the %d inHg band', (elevationFt, isAlaska, expectedInHg) => {
+  expect(findPressureInHg(elevationFt, isAlaska)).toBe(expectedInHg);
+});
+
+test.each([
+  [7, 7],
+  [8, 6],
+  [19, 6],
+  [20, 7],
+])('at hour %d, reference moisture 2 becomes %d', (hour, expectedPercent) => {
+  expect(computeWeather(buildWeatherInput({ hour })).fuelMoisturePercent).toBe(expectedPercent);
+});
+
+test('needs no aspect or slope at night', () => {
+  const input = buildWeatherInput({ hour: 23, aspect: null, slopePercent: null });
+  expect(computeWeather(input).ignitionPercent).toBe(50);
+});
+
+test.each([
+  ['missingReadings', { wetBulbF: null }],
+  ['missingElevation', { elevationFt: null }],
+  ['missingTerrain', { aspect: null }],
+  ['elevationAboveTable', { elevationFt: 11_001 }],
+  ['wetBulbAboveDryBulb', { wetBulbF: 86 }],
+  ['wetBulbTooLow', { wetBulbF: 40 }],
+  ['temperatureBelowMoistureTable', { dryBulbF: 9, wetBulbF: 8 }],
+  ['temperatureBelowIgnitionTable', { dryBulbF: 29, wetBulbF: 25 }],
+  ['moistureBelowIgnitionTable', { dryBulbF: 100, wetBulbF: 56, month: 7, slopePercent: 0 }],
+  ['moistureAboveIgnitionTable', { dryBulbF: 50, wetBulbF: 50, hour: 2 }],
+])('reports %s and no probability of ignition', (expectedProblem, overrides) => {
+  const { problem, ignitionPercent } = computeWeather(buildWeatherInput(overrides));
+  expect([problem, ignitionPercent]).toEqual([expectedProblem, undefined]);
+});
+
+test.each([
+  [44, 'N'],
+  [46, 'E'],
+  [314, 'W'],
+  [316, 'N'],
+  [null, 'S'],
+])('terrain with aspectDeg %s uses the %s row', (aspectDeg, expectedAspect) => {
+  const terrain = { elevationM: 0, slopePercent: 0, slopeDeg: 0, aspectDeg };
+  expect(buildDefaultWeatherInput(0, null, terrain).aspect).toBe(expectedAspect);
+});
+
+test('takes the month and hour from local time, and the bands from the position', () => {
+  const timeMs = new Date(2026, 7, 31, 23, 59).getTime();
+  expect(buildDefaultWeatherInput(timeMs, [-147.7, 64.8], null)).toMatchObject({
+    month: 8,
+    hour: 23,
+    isAlaska: true,
+  });
+});

@@ -1,0 +1,75 @@
+import { expect, type Page } from '@playwright/test';
+import { captureScreen, fillField, pressControl } from '../browser/actions';
+import { enterReadings, enterSeparationInput, test } from '../browser/toolActions';
+
+async function captureFromText(page: Page, text: string, name: string) {
+  await page
+    .getByText(text, { exact: true })
+    .last()
+    .evaluate((element) => element.scrollIntoView());
+  await captureScreen(page, name);
+}
+
+test('reports', async ({ toolsPage: page }) => {
+  await captureScreen(page, 'tools');
+  await pressControl(page, /^Medical Incident Report/);
+  await pressControl(page, 'Red, priority 1', 'radio');
+  await captureScreen(page, 'tools-medical');
+  await fillField(page, 'Injury or illness, and mechanism', 'Head injury, struck by a limb');
+  await pressControl(page, 'Air ambulance', 'radio');
+  await captureFromText(page, 'Evacuation request', 'tools-medical-position');
+  await captureFromText(page, 'Age', 'tools-medical-assessment');
+  await pressControl(page, /H-3/);
+  await captureFromText(page, '4. Evacuation plan', 'tools-medical-evacuation');
+  await pressControl(page, 'Read aloud');
+  await captureScreen(page, 'tools-medical-read-aloud');
+  for (const name of ['Edit', 'Finish report', 'Finish', /^Finished reports/]) {
+    await pressControl(page, name);
+  }
+  await captureScreen(page, 'tools-finished-reports');
+  for (const name of ['Back', /^Size-up report/]) await pressControl(page, name);
+  await captureFromText(page, 'Location', 'tools-size-up');
+});
+
+test('weather', async ({ toolsPage: page }) => {
+  await pressControl(page, /^Weather/);
+  await captureScreen(page, 'tools-weather-empty');
+  for (const dryBulbF of [72, 78, 82]) {
+    await enterReadings(page, dryBulbF, 56);
+    await pressControl(page, 'Save observation');
+    await expect(page.getByRole('heading', { name: 'Weather log' })).toBeVisible();
+    await pressControl(page, 'Back');
+  }
+  await enterReadings(page, 85, 56);
+  await captureScreen(page, 'tools-weather');
+  await pressControl(page, /^Month and time/);
+  for (const name of ['Aug', '1400–1559']) await pressControl(page, name, 'radio');
+  await captureScreen(page, 'tools-weather-time');
+  await pressControl(page, 'Done');
+  await captureFromText(page, 'From your position', 'tools-weather-site');
+  await pressControl(page, 'Weather log');
+  await captureScreen(page, 'tools-weather-log');
+  await pressControl(page, 'Radio script');
+  await captureScreen(page, 'tools-weather-script');
+});
+
+test('escape routes and safety zone', async ({ toolsPage: page }) => {
+  await pressControl(page, /^Escape routes/);
+  await expect(page.getByText('Walk up')).toBeVisible();
+  await captureScreen(page, 'tools-escape-routes');
+  await pressControl(page, /Ridge route/);
+  await captureScreen(page, 'tools-walking-time');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Tools', 'tab');
+  await pressControl(page, /^Safety zone/);
+  await enterSeparationInput(page);
+  for (const name of ['Choose a polygon', /^Clearing/]) await pressControl(page, name);
+  await captureFromText(page, 'Compare with', 'tools-safety-zone-comparison');
+  await pressControl(page, 'Show on map');
+  await captureScreen(page, 'tools-safety-zone-map');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Tools', 'tab');
+  await pressControl(page, /^Safety zone/);
+  await fillField(page, 'Vegetation height, ft', '60');
+  await captureScreen(page, 'tools-safety-zone');
+});
