@@ -4,6 +4,7 @@ import { getOffsetPosition, ORIGIN } from '@wildland/core/testing/locationFactor
 import { buildRectangleRing } from '@wildland/core/testing/rectangleRing';
 import { fillField, pressControl } from './actions';
 import { test as deviceTest } from './fixtures';
+import { moveDevice } from './moveDevice';
 
 const FEATURES = [
   { name: 'H-3', symbolCode: 'helispot', geometry: buildPoint(getOffsetPosition(0, 1290)) },
@@ -31,6 +32,8 @@ export const test = deviceTest.extend<{ toolsPage: Page }>({
       position: ORIGIN,
     });
     await pressControl(page, 'Tools', 'tab');
+    // The emulated GPS repeats no fix, and reports ignore one that is older than 30 s.
+    await moveDevice(page, ORIGIN);
     await provideFixture(page);
   },
 });

@@ -1,6 +1,10 @@
 import { expect, type Page } from '@playwright/test';
+import { ORIGIN } from '@wildland/core/testing/locationFactories';
 import { captureScreen, fillField, pressControl } from '../browser/actions';
+import { moveDevice } from '../browser/moveDevice';
 import { enterReadings, enterSeparationInput, test } from '../browser/toolActions';
+
+test.use({ timezoneId: 'America/Los_Angeles' });
 
 async function captureFromText(page: Page, text: string, name: string) {
   await page
@@ -28,6 +32,7 @@ test('reports', async ({ toolsPage: page }) => {
   }
   await captureScreen(page, 'tools-finished-reports');
   for (const name of ['Back', /^Size-up report/]) await pressControl(page, name);
+  await moveDevice(page, ORIGIN);
   await captureFromText(page, 'Location', 'tools-size-up');
 });
 

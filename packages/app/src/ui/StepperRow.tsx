@@ -8,6 +8,7 @@ import { Column, Row } from './layout';
 import { Text } from './Text';
 import { TextInput } from './TextInput';
 import { SPACING, TARGET_SIZE } from './tokens';
+import { useColors } from './useTheme';
 
 const INPUT_WIDTH = 72;
 
@@ -35,6 +36,7 @@ export function StepperRow({
   initialValue,
   onChange,
 }: StepperRowProps): ReactNode {
+  const colors = useColors();
   const [typedText, setTypedText] = useState('');
 
   function parseValue(text: string): number | null {
@@ -79,6 +81,8 @@ export function StepperRow({
             keyboardType="number-pad"
             returnKeyType="done"
             selectTextOnFocus
+            // The system's highlight is blue, also in night red.
+            selectionColor={colors.border}
             maxFontSizeMultiplier={1.2}
             onChangeText={changeText}
             style={styles.input}

@@ -15,6 +15,8 @@ export interface ChoiceFieldDefinition extends BaseField {
   type: 'choice';
   options: string[];
   descriptionsByOption?: Record<string, string>;
+  /** What IRPG p. 108 says to do at once when the option is chosen. */
+  resuscitationPromptsByOption?: Record<string, string>;
 }
 
 /** Shows `Report.location`. */

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useThemeName } from '../../ui/useTheme';
@@ -28,7 +29,7 @@ export function LargeStat({
   const isKnown = value !== undefined;
   const description = isKnown ? [label, value, unit, detail] : [label, 'unknown'];
   return (
-    <Column grow accessible aria-label={description.join(' ').trim()}>
+    <Column accessible aria-label={description.join(' ').trim()} style={styles.stat}>
       <Text variant="sectionLabel" color="textMuted">
         {label}
       </Text>
@@ -40,3 +41,5 @@ export function LargeStat({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ stat: { minWidth: '47%' } });

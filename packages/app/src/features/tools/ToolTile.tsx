@@ -11,6 +11,8 @@ import { Touchable } from '../../ui/Touchable';
 import { useColors, useThemeName } from '../../ui/useTheme';
 import { TOOLS, type Tool } from './tools';
 
+const MIN_TILE_HEIGHT = 176;
+
 export function ToolTile({ tool, description }: { tool: Tool; description: string }): ReactNode {
   return (
     <Touchable onPress={() => router.push(tool.path)} style={styles.tile}>
@@ -56,6 +58,12 @@ export function MedicalTile({ description }: { description: string }): ReactNode
 
 const styles = StyleSheet.create({
   tile: { flex: 1 },
-  card: { flexGrow: 1 },
-  medical: { gap: SPACING.lg, padding: SPACING.lg, borderRadius: RADIUS.card },
+  card: { flexGrow: 1, minHeight: MIN_TILE_HEIGHT, justifyContent: 'space-between' },
+  medical: {
+    minHeight: MIN_TILE_HEIGHT,
+    justifyContent: 'space-between',
+    gap: SPACING.lg,
+    padding: SPACING.lg,
+    borderRadius: RADIUS.card,
+  },
 });

@@ -59,6 +59,7 @@ function LineStats({ feature: { geometry, symbolCode }, hasChart }: FeatureStats
     <>
       <StatRow stats={stats} />
       {hasChart && <ProfileChart profile={profile} />}
+      <WalkingTime profile={profile} />
     </>
   );
 }

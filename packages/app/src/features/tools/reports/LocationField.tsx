@@ -1,6 +1,6 @@
 import type { Position } from '@wildland/core/model/geometry';
 import type { ReportLocation } from '@wildland/core/reports/report';
-import { formatAge } from '@wildland/core/time/formatDuration';
+import { formatDuration } from '@wildland/core/time/formatDuration';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -80,7 +80,9 @@ export function LocationField({ label, location, store }: LocationFieldProps): R
             <LocationWarning location={location} />
           </>
         ) : (
-          <Text color="textMuted">No GPS fix yet. Your position fills in when there is one.</Text>
+          <Text color="textMuted">
+            Waiting for a GPS fix. Your position fills in when there is one.
+          </Text>
         )}
         <LocationNotice />
         <Row gap="sm" wrap>
@@ -92,7 +94,7 @@ export function LocationField({ label, location, store }: LocationFieldProps): R
               label={
                 currentFix
                   ? 'Use GPS'
-                  : `Use fix from ${formatAge(clock.getTimeMs() - latestFix.timeMs)}`
+                  : `Use fix from ${formatDuration(clock.getTimeMs() - latestFix.timeMs)} ago`
               }
               onPress={() => replaceLocation(latestFix)}
             />

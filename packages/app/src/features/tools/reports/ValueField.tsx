@@ -1,11 +1,19 @@
 import type { ChoiceFieldDefinition, TextFieldDefinition } from '@wildland/core/reports/reportForm';
 import { dequal as isEqual } from 'dequal/lite';
 import { memo, type ReactNode } from 'react';
+import type { Action } from '../../../ui/Button';
 import { ChoiceRow } from '../../../ui/ChoiceRow';
 import { ListGroup } from '../../../ui/ListGroup';
+import { Notice } from '../../../ui/Notice';
 import { TextField } from '../../../ui/TextField';
 import { LabeledControl } from '../../editor/LabeledControl';
+import { openGuideSection } from '../../guide/guideNavigation';
 import { LabeledChoice } from '../LabeledChoice';
+
+const CPR_ACTION: Action = {
+  label: 'CPR steps',
+  onPress: () => openGuideSection('cpr', { blockIndex: 0 }),
+};
 
 interface FieldProps<Definition> {
   field: Definition;
@@ -19,7 +27,13 @@ function ChoiceField({ field, value, onChange }: FieldProps<ChoiceFieldDefinitio
   const toggleOption = (option: string): void => onChange(key, option === value ? '' : option);
   if (!descriptionsByOption) {
     const segments = options.map((option) => ({ value: option, label: option }));
-    return <LabeledChoice label={label} options={segments} value={value} onChange={toggleOption} />;
+    const prompt = field.resuscitationPromptsByOption?.[value];
+    return (
+      <>
+        <LabeledChoice label={label} options={segments} value={value} onChange={toggleOption} />
+        {prompt !== undefined && <Notice tone="danger" message={prompt} action={CPR_ACTION} />}
+      </>
+    );
   }
   return (
     <LabeledControl label={label}>

@@ -64,6 +64,12 @@ test('each patient gets an assessment', async () => {
   expect(await screen.findByText('3. Patient 2 assessment')).toBeOnTheScreen();
 });
 
+test('an absent pulse prompts for CPR', async () => {
+  await renderApp({ url: MEDICAL_URL });
+  await pressControl('Absent', 'radio');
+  expect(await screen.findByText('Start CPR.')).toBeOnTheScreen();
+});
+
 test('a report from yesterday is archived and a new one starts', async () => {
   const timeMs = Date.now() - DAY_MS;
   const values = { incidentName: 'Meadow Medical' };

@@ -21,7 +21,7 @@ function DistanceStat({ radiusFt, ...props }: DistanceStatProps): ReactNode {
 export function SeparationResults({ separation }: { separation: Separation | null }): ReactNode {
   return (
     <Card>
-      <Row gap="sm" align="flex-start">
+      <Row wrap gap="sm" align="flex-start">
         <DistanceStat label="Pocket guide" radiusFt={separation?.guideFt} />
         <DistanceStat isHighlighted label="Research" radiusFt={separation?.researchFt} />
       </Row>

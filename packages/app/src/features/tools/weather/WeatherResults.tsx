@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@wildland/core/time/durations';
 import { formatDuration } from '@wildland/core/time/formatDuration';
 import type { WeatherOutput, WeatherProblem } from '@wildland/core/weather/computeWeather';
 import type { Observation } from '@wildland/core/weather/observation';
@@ -49,14 +50,14 @@ export function WeatherResults({ output, previous, nowMs }: WeatherResultsProps)
   if (previous && humidityPercent !== undefined) {
     const changePercent = humidityPercent - previous.humidityPercent;
     stats.push({
-      label: `RH, ${formatDuration(nowMs - previous.timeMs)}`,
+      label: `RH, ${formatDuration(Math.max(MINUTE_MS, nowMs - previous.timeMs))}`,
       value: `${changePercent > 0 ? '+' : ''}${changePercent}`,
       unit: '%',
     });
   }
   return (
     <Card>
-      <Row gap="md" align="flex-end">
+      <Row align="flex-end">
         <LargeStat label="Humidity" value={humidityPercent?.toString()} unit="%" />
         <LargeStat
           isHighlighted

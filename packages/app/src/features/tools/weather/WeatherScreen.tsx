@@ -17,17 +17,21 @@ import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/Screen';
 import { useExclusiveSave } from '../../editor/useExclusiveSave';
 import { LocationNotice } from '../../location/LocationNotice';
+import { useGpsWhileFocused } from '../../location/useGpsWhileFocused';
+import { useOwnFix } from '../../location/useOwnFix';
 import { NoElevationNotice } from '../../terrain/NoElevationNotice';
 import { usePointTerrain } from '../../terrain/useTerrain';
 import { GuideButton } from '../GuideButton';
 import { TOOLS } from '../tools';
-import { useCurrentFix } from '../useCurrentFix';
 import { defineDraftSetting, useToolDraft } from '../useToolDraft';
 import { ReadingRows } from './ReadingRows';
 import { SiteSection } from './SiteSection';
 import { SunCard } from './SunCard';
 import { observationCollection, useObservations } from './useObservations';
 import { WeatherProblemNotice, WeatherResults } from './WeatherResults';
+
+/** Long enough that losing the GPS under canopy does not blank the results. */
+const MAX_FIX_AGE_MS = 5 * MINUTE_MS;
 
 const weatherDraftSetting = defineDraftSetting<WeatherInput>(
   'weatherDraft',
@@ -42,7 +46,9 @@ export function WeatherScreen(): ReactNode {
   const { clock, documents, generateId } = useRuntime();
   const runExclusiveSave = useExclusiveSave();
   const nowMs = useNowMs(MINUTE_MS);
-  const position = useCurrentFix()?.position ?? null;
+  useGpsWhileFocused();
+  const fix = useOwnFix();
+  const position = fix && nowMs - fix.timeMs <= MAX_FIX_AGE_MS ? fix.position : null;
   const terrain = usePointTerrain(position);
   const observations = useObservations() ?? [];
   const { values, updateValues, replaceValues } = useToolDraft(weatherDraftSetting);
