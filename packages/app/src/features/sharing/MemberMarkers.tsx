@@ -1,4 +1,5 @@
-import { useMemo, type ReactNode } from 'react';
+import { dequal as isEqual } from 'dequal/lite';
+import { useState, type ReactNode } from 'react';
 import { useMapScene } from '../map/useMap';
 import { useMapContent } from '../map/useMapContent';
 import { buildMemberScene } from './memberScene';
@@ -6,7 +7,11 @@ import { useMarkedMembers } from './useReportedMembers';
 
 export function MemberMarkers(): ReactNode {
   const members = useMarkedMembers(useMapContent().incidentId);
-  const scene = useMemo(() => (members.length > 0 ? buildMemberScene(members) : null), [members]);
+  const latestScene = members.length > 0 ? buildMemberScene(members) : null;
+
+  // Ages change on every render, but the map is redrawn only when a position or a label does.
+  const [scene, setScene] = useState(latestScene);
+  if (!isEqual(latestScene, scene)) setScene(latestScene);
   useMapScene('members', scene);
   return null;
 }
