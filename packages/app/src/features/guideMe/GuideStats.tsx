@@ -4,12 +4,16 @@ import type { Guidance } from '@wildland/core/location/guidance';
 import type { Position } from '@wildland/core/model/geometry';
 import { getShortDistanceQuantity } from '@wildland/core/units/quantities';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSetting } from '../../runtime/useSetting';
 import { Card } from '../../ui/Card';
 import { StatRow, type Stat } from '../../ui/StatRow';
 import { useLocationState } from '../location/useOwnFix';
 import { unitSystemSetting } from '../settings/displaySettings';
 import { usePointTerrain } from '../terrain/useTerrain';
+
+/** In a narrower window, the card's padding would wrap the third figure. */
+const MIN_CARD_WINDOW_WIDTH = 360;
 
 export function GuideStats({
   origin,
@@ -18,6 +22,7 @@ export function GuideStats({
   origin: Position;
   guidance: Guidance;
 }): ReactNode {
+  const { width } = useWindowDimensions();
   const [unitSystem] = useSetting(unitSystemSetting);
   const declinationDeg = useLocationState((state) => state.declinationDeg);
   const originTerrain = usePointTerrain(origin);
@@ -33,9 +38,6 @@ export function GuideStats({
     const label = climbM < 0 ? 'Descent' : 'Climb';
     stats.push({ label, ...getShortDistanceQuantity(Math.abs(climbM), unitSystem) });
   }
-  return (
-    <Card>
-      <StatRow stats={stats} />
-    </Card>
-  );
+  const statRow = <StatRow stats={stats} />;
+  return width < MIN_CARD_WINDOW_WIDTH ? statRow : <Card>{statRow}</Card>;
 }

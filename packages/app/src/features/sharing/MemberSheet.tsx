@@ -6,10 +6,10 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { useSetting } from '../../runtime/useSetting';
 import { Button } from '../../ui/Button';
-import { joinDetails } from '../../ui/joinDetails';
 import { Sheet } from '../../ui/Sheet';
 import { StatRow, type Stat } from '../../ui/StatRow';
 import { Text } from '../../ui/Text';
+import { useKeepInView } from '../editor/sheet/useKeepInView';
 import { useMeasurementFormat } from '../editor/useMeasurementFormat';
 import { useClosePanelWhen } from '../editor/usePanelGuards';
 import { useGuideMe } from '../guideMe/useGuideMe';
@@ -17,24 +17,18 @@ import { useOwnFix } from '../location/useOwnFix';
 import { useMap } from '../map/useMap';
 import { Avatar } from '../members/Avatar';
 import { coordinateFormatSetting } from '../settings/displaySettings';
-import { useReportedMembers } from './useReportedMembers';
+import { useReportedMembers, type ReportedMember } from './useReportedMembers';
 
-interface MemberSheetProps {
-  incidentId: string;
-  userId: string;
-}
-
-export function MemberSheet({ incidentId, userId }: MemberSheetProps): ReactNode {
+function ReportSheet({ report }: { report: ReportedMember }): ReactNode {
   const map = useMap();
   const fix = useOwnFix();
   const guideTo = useGuideMe();
   const { getBearing, getLength } = useMeasurementFormat();
   const [coordinateFormat] = useSetting(coordinateFormatSetting);
-  const report = useReportedMembers(incidentId).find(({ member }) => member.userId === userId);
-  useClosePanelWhen(!report);
-  if (!report) return null;
+  useKeepInView({ type: 'Point', coordinates: report.position }, false);
 
   const { member, position, accuracyM, ageMs, freshness } = report;
+  const { incidentId, userId } = member;
   const accuracy = getLength(accuracyM);
   const relativeStats: Stat[] = fix
     ? [
@@ -46,10 +40,7 @@ export function MemberSheet({ incidentId, userId }: MemberSheetProps): ReactNode
   return (
     <Sheet
       title={getMemberName(member)}
-      subtitle={joinDetails(
-        member.callsign !== null && member.displayName,
-        `Seen ${formatAge(ageMs)}`,
-      )}
+      subtitle={`Seen ${formatAge(ageMs)}`}
       leading={
         <Avatar name={getMemberName(member)} tone={freshness === 'live' ? 'primary' : 'warning'} />
       }
@@ -62,7 +53,7 @@ export function MemberSheet({ incidentId, userId }: MemberSheetProps): ReactNode
         />
       }
     >
-      <Text variant="statValue" selectable>
+      <Text variant="readout" selectable>
         {formatCoordinates(position, coordinateFormat)}
       </Text>
       <StatRow
@@ -70,4 +61,15 @@ export function MemberSheet({ incidentId, userId }: MemberSheetProps): ReactNode
       />
     </Sheet>
   );
+}
+
+interface MemberSheetProps {
+  incidentId: string;
+  userId: string;
+}
+
+export function MemberSheet({ incidentId, userId }: MemberSheetProps): ReactNode {
+  const report = useReportedMembers(incidentId).find(({ member }) => member.userId === userId);
+  useClosePanelWhen(!report);
+  return report && <ReportSheet report={report} />;
 }
