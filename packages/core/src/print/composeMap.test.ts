@@ -1,5 +1,7 @@
 import { createCanvas } from '@napi-rs/canvas';
+import Pbf from 'pbf';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { projectPosition } from '../geo/mercator';
 import { getDestination } from '../geo/sphere';
@@ -8,6 +10,7 @@ import { parseMapFileName } from '../pdf/mapFileName';
 import { createPageProjection } from '../pdf/pageProjection';
 import { readPdfMap } from '../pdf/readPdfMap';
 import { SYMBOLS } from '../symbols/symbolCatalog';
+import { CONTOUR_SOURCE_LAYER } from '../terrain/contourIntervals';
 import {
   buildFeature,
   buildLine,
@@ -16,7 +19,7 @@ import {
   buildSquareRing,
 } from '../testing/factories';
 import { getTileAt, type Tile } from '../tiles/tileCoordinates';
-import { TILE_LAYERS } from '../tiles/tileLayers';
+import { TILE_LAYERS, type TileLayerId } from '../tiles/tileLayers';
 import { systemClock } from '../time/clock';
 import { composeMap } from './composeMap';
 import { getPrintFileName, type PrintJob, type PrintLayer } from './printJob';
@@ -60,16 +63,37 @@ async function renderJob(overrides: Partial<PrintJob>) {
   };
 }
 
+function buildLayer(id: TileLayerId, getBytes: (tile: Tile) => Uint8Array | null): PrintLayer {
+  return {
+    name: 'Slope',
+    tileSet: TILE_LAYERS[id],
+    opacity: 1,
+    readStoredTile: async (tile) => getBytes(tile),
+  };
+}
+
 function buildBlueLayer(isStored: (tile: Tile) => boolean): PrintLayer {
   const canvas = createCanvas(4, 4);
   Object.assign(canvas.getContext('2d'), { fillStyle: 'blue' }).fillRect(0, 0, 4, 4);
   const bytes = new Uint8Array(canvas.toBuffer('image/png'));
-  return {
-    name: 'Slope',
-    tileSet: TILE_LAYERS.slope,
-    opacity: 1,
-    readStoredTile: async (tile) => (isStored(tile) ? bytes : null),
-  };
+  return buildLayer('slope', (tile) => (isStored(tile) ? bytes : null));
+}
+
+/** A vector tile with one index contour of 5,000 ft across it. The numbers are protobuf fields. */
+function buildContourTile() {
+  const pbf = new Pbf();
+  pbf.writeMessage(3, () => {
+    pbf.writeStringField(1, CONTOUR_SOURCE_LAYER);
+    pbf.writeMessage(2, () => {
+      pbf.writePackedVarint(2, [0, 0, 1, 1]);
+      pbf.writePackedVarint(4, [9, 0, 4096, 10, 8192, 0]);
+    });
+    pbf.writeStringField(3, 'label');
+    pbf.writeStringField(3, 'isIndex');
+    pbf.writeMessage(4, () => pbf.writeStringField(1, '5,000 ft'));
+    pbf.writeMessage(4, () => pbf.writeBooleanField(7, true));
+  });
+  return pbf.finish();
 }
 
 function isCenterTile({ z, x, y }: Tile) {
@@ -106,6 +130,25 @@ describe('tiles', () => {
     const getColor = await renderJob({ layers: [buildBlueLayer(({ z }) => z === 13)] });
 
     expect(getColor(NORTHEAST)).toEqual(BLUE);
+  });
+
+  test.each([
+    ['srgb', '#0000FF33', [204, 204, 255]],
+    ['b-w', '#00000033', [204, 204, 204]],
+  ])('a translucent %s PNG blends with the paper', async (colorSpace, background, expected) => {
+    const bytes = await sharp({ create: { width: 8, height: 8, channels: 4, background } })
+      .toColorspace(colorSpace)
+      .png({ adaptiveFiltering: true })
+      .toBuffer();
+    const getColor = await renderJob({ layers: [buildLayer('slope', () => bytes)] });
+
+    expect(getColor(NORTHEAST)).toEqual(expected);
+  });
+
+  test('index contours are labeled', async () => {
+    expect(await readTexts({ layers: [buildLayer('contours-us', buildContourTile)] })).toContain(
+      '5,000 ft',
+    );
   });
 
   test('a gap is reported', async () => {

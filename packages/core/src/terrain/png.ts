@@ -3,6 +3,7 @@ import { unzlibSync } from 'fflate';
 const HEADER_CHUNK_OFFSET = 8;
 const CHUNK_OVERHEAD_BYTES = 12;
 const IDAT_CHUNK_TYPE = 0x49444154;
+const TRNS_CHUNK_TYPE = 0x74524e53;
 const CHANNEL_COUNTS_BY_COLOR_TYPE: Partial<Record<number, number>> = { 2: 3, 6: 4 };
 const FILTER = { sub: 1, up: 2, average: 3, paeth: 4 };
 
@@ -13,18 +14,42 @@ interface PngImage {
   pixels: Uint8Array;
 }
 
-function joinDataChunks(bytes: Uint8Array, view: DataView): Uint8Array {
+interface PngFile {
+  width: number;
+  height: number;
+  bitDepth: number;
+  colorType: number;
+  interlace: number;
+  hasTransparentColor: boolean;
+  /** The filtered rows, compressed. */
+  data: Uint8Array;
+}
+
+function joinChunks(bytes: Uint8Array, view: DataView, chunkType: number): Uint8Array {
   const data = new Uint8Array(bytes.length);
   let dataLength = 0;
   for (let offset = HEADER_CHUNK_OFFSET; offset < bytes.length;) {
     const chunkLength = view.getUint32(offset);
-    if (view.getUint32(offset + 4) === IDAT_CHUNK_TYPE) {
+    if (view.getUint32(offset + 4) === chunkType) {
       data.set(bytes.subarray(offset + 8, offset + 8 + chunkLength), dataLength);
       dataLength += chunkLength;
     }
     offset += chunkLength + CHUNK_OVERHEAD_BYTES;
   }
   return data.subarray(0, dataLength);
+}
+
+export function parsePng(bytes: Uint8Array): PngFile {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  return {
+    width: view.getUint32(16),
+    height: view.getUint32(20),
+    bitDepth: view.getUint8(24),
+    colorType: view.getUint8(25),
+    interlace: view.getUint8(28),
+    hasTransparentColor: joinChunks(bytes, view, TRNS_CHUNK_TYPE).length > 0,
+    data: joinChunks(bytes, view, IDAT_CHUNK_TYPE),
+  };
 }
 
 function predictByte(filter: number, left: number, above: number, aboveLeft: number): number {
@@ -67,13 +92,7 @@ function unfilterRows(
  * libraries need Node's zlib or a Latin-1 `TextDecoder`, and the phone has neither.
  */
 export function decodePng(bytes: Uint8Array): PngImage {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  const [width, height] = [view.getUint32(16), view.getUint32(20)];
-  const [bitDepth, colorType, interlace] = [
-    view.getUint8(24),
-    view.getUint8(25),
-    view.getUint8(28),
-  ];
+  const { width, height, bitDepth, colorType, interlace, data } = parsePng(bytes);
   const channelCount = CHANNEL_COUNTS_BY_COLOR_TYPE[colorType];
   if (!channelCount || bitDepth !== 8 || interlace !== 0) {
     throw new Error(
@@ -81,7 +100,7 @@ export function decodePng(bytes: Uint8Array): PngImage {
     );
   }
 
-  const filtered = unzlibSync(joinDataChunks(bytes, view));
+  const filtered = unzlibSync(data);
   const expectedLength = height * (width * channelCount + 1);
   if (filtered.length !== expectedLength) {
     throw new Error(`PNG has ${filtered.length} bytes of pixel data, expected ${expectedLength}`);

@@ -1,4 +1,4 @@
-import type { PDFDocument, PDFRef } from '@cantoo/pdf-lib';
+import type { PDFRef } from '@cantoo/pdf-lib';
 import { intersectBounds } from '../../geo/rectangles';
 import { forEachConcurrently } from '../../offline/forEachConcurrently';
 import { formatTilePath, type Tile } from '../../tiles/tileCoordinates';
@@ -6,6 +6,7 @@ import { detectTileContentType } from '../../tiles/tileFormat';
 import { getTileZoom, isTileSetVisible } from '../../tiles/tileLayers';
 import { countTiles, getTileRange, iterateTiles } from '../../tiles/tileRanges';
 import type { TaskOptions } from '../../time/task';
+import { embedImage } from '../canvas/embedImage';
 import type { PdfCanvas } from '../canvas/PdfCanvas';
 import type { Rectangle } from '../pageSetup';
 import type { PrintArea } from '../printArea';
@@ -42,14 +43,6 @@ async function loadBestTile(layer: PrintLayer, tile: Tile): Promise<LoadedTile |
   const storedTile = await findStoredTile(layer, tile);
   const bytes = storedTile?.tile === tile ? null : await layer.fetchTile?.(tile);
   return bytes ? { tile, bytes } : storedTile;
-}
-
-async function embedImage(pdf: PDFDocument, bytes: Uint8Array): Promise<PDFRef> {
-  const isPng = detectTileContentType(bytes, 'raster') === 'image/png';
-  const image = await (isPng ? pdf.embedPng(bytes) : pdf.embedJpg(bytes));
-  // Otherwise the decoded pixels of every tile stay in memory until the document is saved.
-  await image.embed();
-  return image.ref;
 }
 
 /** Returns a warning for the user when some or all of the layer is missing. */

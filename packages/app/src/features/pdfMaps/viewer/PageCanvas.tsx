@@ -16,14 +16,13 @@ import { LoadingState } from '../../../ui/LoadingState';
 import { NightFilter } from '../../../ui/NightFilter';
 import { SPACING } from '../../../ui/tokens';
 import { useAnimationDurationMs } from '../../../ui/useAnimationDurationMs';
-import { useColors, useThemeName } from '../../../ui/useTheme';
+import { useColors } from '../../../ui/useTheme';
 import {
   buildAnchorScene,
   MAX_MAP_ZOOM,
   mergeScenes,
   type MapScene,
 } from '../../map/scene/mapScene';
-import { SHADE_SCENES } from '../../map/scene/shadeScene';
 import type { PageRenderer } from './PageRenderer';
 import { usePageScenes } from './usePageScenes';
 
@@ -48,7 +47,6 @@ function buildBackdropScene(color: string): MapScene {
 export function PageCanvas({ renderer, initialLayout, size }: PageCanvasProps): ReactNode {
   const { MapRenderer } = useServices();
   const { surfaceMuted } = useColors();
-  const themeName = useThemeName();
   const durationMs = useAnimationDurationMs(250);
   const handleRef = useRef<MapHandle>(null);
   // A stored map's record, and so its layout object, changes with each rasterizing step.
@@ -62,15 +60,11 @@ export function PageCanvas({ renderer, initialLayout, size }: PageCanvasProps): 
   const scene = useMemo(
     () =>
       mergeScenes(
-        [
-          buildBackdropScene(surfaceMuted),
-          pageScene,
-          detailScene,
-          buildAnchorScene('page'),
-          SHADE_SCENES[themeName],
-        ].filter((part) => part !== null),
+        [buildBackdropScene(surfaceMuted), pageScene, detailScene, buildAnchorScene('page')].filter(
+          (part) => part !== null,
+        ),
       ),
-    [surfaceMuted, pageScene, detailScene, themeName],
+    [surfaceMuted, pageScene, detailScene],
   );
 
   if (hasFailed) {
