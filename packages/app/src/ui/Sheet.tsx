@@ -136,5 +136,5 @@ const useStyles = createStyles((colors) => ({
   header: { paddingHorizontal: SPACING.lg, paddingTop: 20, paddingBottom: SPACING.md },
   scrollContent: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   fixedContent: { flex: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
 }));

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Text } from '../../ui/Text';
 import { COLORS_BY_THEME, type Colors } from '../../ui/themes';
+import { SPACING } from '../../ui/tokens';
 import { useThemeName } from '../../ui/useTheme';
 
 /** The colors for marks drawn straight on the base map, which stays light in the dark theme. */
@@ -21,9 +23,20 @@ export function MapCaption({
       variant="caption"
       numberOfLines={2}
       maxFontSizeMultiplier={1.2}
-      style={{ fontSize, color: colors.text, pointerEvents: 'none' }}
+      style={[styles.caption, { fontSize, color: colors.text, backgroundColor: colors.surface }]}
     >
       {text}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  // The backing keeps a caption readable on imagery and overlays.
+  caption: {
+    opacity: 0.8,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: SPACING.xs,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+});

@@ -26,6 +26,6 @@ export function ScaleBar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { pointerEvents: 'none' },
+  container: { alignItems: 'flex-start', pointerEvents: 'none' },
   bar: { height: 6, borderWidth: 2, borderTopWidth: 0 },
 });
