@@ -1,6 +1,11 @@
 import type { Position } from '@wildland/core/model/geometry';
 import type { Colors } from '../../ui/themes';
-import { buildGeoJsonSource, MAP_FONT_STACK, type MapScene } from '../map/scene/mapScene';
+import {
+  buildGeoJsonSource,
+  MAP_FONT_STACK,
+  type MapScene,
+  type SceneLayer,
+} from '../map/scene/mapScene';
 
 interface LabeledLine {
   path: Position[];
@@ -13,12 +18,40 @@ interface LineStyle {
   opacity: number;
 }
 
+type SymbolLayer = Extract<SceneLayer, { type: 'symbol' }>;
+
+/** Draws the `label` property of each feature of `source`. */
+export function buildLabelLayer(
+  source: string,
+  { colors, opacity }: LineStyle,
+  placement?: SymbolLayer['layout'],
+): SymbolLayer {
+  return {
+    id: `${source}-labels`,
+    type: 'symbol',
+    source,
+    layout: {
+      ...placement,
+      'text-field': ['get', 'label'],
+      'text-font': MAP_FONT_STACK,
+      'text-size': 13,
+    },
+    paint: {
+      'text-color': colors.text,
+      'text-halo-color': colors.surface,
+      'text-halo-width': 2,
+      'text-opacity': opacity,
+    },
+  };
+}
+
 /** Labeled reference lines. They are thin, gray and solid, so that none looks like a control line. */
 export function buildLabeledLineScene(
   source: string,
   lines: LabeledLine[],
-  { colors, opacity }: LineStyle,
+  style: LineStyle,
 ): MapScene {
+  const { colors, opacity } = style;
   const data = buildGeoJsonSource(
     lines.map(({ path, label, widthPt }) => ({
       geometry: { type: 'LineString', coordinates: path },
@@ -48,25 +81,7 @@ export function buildLabeledLineScene(
           'line-width': ['get', 'widthPt'],
         },
       },
-      {
-        id: `${source}-labels`,
-        type: 'symbol',
-        source,
-        layout: {
-          'symbol-placement': 'line',
-          'symbol-spacing': 150,
-          'text-field': ['get', 'label'],
-          'text-font': MAP_FONT_STACK,
-          'text-size': 13,
-          'text-max-angle': 90,
-        },
-        paint: {
-          'text-color': colors.text,
-          'text-halo-color': colors.surface,
-          'text-halo-width': 2,
-          'text-opacity': opacity,
-        },
-      },
+      buildLabelLayer(source, style, { 'symbol-placement': 'line', 'symbol-spacing': 200 }),
     ],
   };
 }

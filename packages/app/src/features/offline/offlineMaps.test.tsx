@@ -37,6 +37,7 @@ async function makeIncidentReady() {
   await pressControl('Layers');
   await pressControl('Download');
   await screen.findByText('Ready offline');
+  await pressControl('Close');
   return app;
 }
 

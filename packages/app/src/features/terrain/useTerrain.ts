@@ -15,7 +15,7 @@ import { useIsOffline } from '../sync/useIsOffline';
 /** The previous input's result stays this long, so that figures do not flicker as a point moves. */
 const STALE_RESULT_LIFETIME_MS = 200;
 
-export const getElevationSampler = memoizePerRuntime(
+const getElevationSampler = memoizePerRuntime(
   (runtime) => new ElevationSampler((tile) => loadTile(runtime, 'elevation', tile)),
 );
 
