@@ -19,12 +19,14 @@ test('a downscaled photo and a shared PDF map reach a teammate', async ({ server
 
   await openFeature(ownerPage, 'Snag');
   await pressControl(ownerPage, 'Add photo');
+  const upload = ownerPage.waitForResponse('**/attachments/upload-chunk');
   await addPhotos(ownerPage, await photo.jpeg().toBuffer());
-  await ownerPage.getByText(/Added \d/).waitFor();
+  await upload;
   await importBriefingMap(ownerPage, incident.id);
   await pressControl(ownerPage, 'Share');
 
   await pressControl(viewerPage, 'View');
+  await ownerPage.close();
   await pressControl(viewerPage, 'Download');
   await pressControl(viewerPage, 'Show on map');
   await openFeature(viewerPage, 'Snag');

@@ -45,6 +45,7 @@ test('shared PDF maps', async ({ server, openDevice }) => {
 
   const page = await openDevice({ user: await server.addMember(incident, 'viewer'), incidentName });
   await page.getByText(/^New PDF map/).waitFor();
+  await ownerPage.close();
   await captureScreen(page, 'shared-maps-offer');
   await pressControl(page, 'View');
   await captureScreen(page, 'shared-maps-list');

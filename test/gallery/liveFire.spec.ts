@@ -30,13 +30,13 @@ test('live fire data', async ({ server, openDevice }) => {
   await page.getByText(/couldn’t be loaded/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'live-fire-unavailable');
   await page.unrouteAll();
-  await page.reload();
-  await page.getByText(/^FIRMS heat: .*(now|ago)/).waitFor();
-  await captureScreen(page, 'live-fire-map');
-  await pressControl(page, 'Layers');
+  // Turning the overlay off and on retries at once.
+  await pressControl(page, 'Satellite heat', 'switch');
+  await pressControl(page, 'Satellite heat', 'switch');
   await page.getByText('Under 6 h').scrollIntoViewIfNeeded();
   await captureScreen(page, 'live-fire-layers');
   await pressControl(page, 'Close');
+  await captureScreen(page, 'live-fire-map');
   await pressControl(page, /^Red Flag Warning/);
   await captureScreen(page, 'live-fire-warning');
   await pressControl(page, 'Close');

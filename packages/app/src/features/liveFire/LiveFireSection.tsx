@@ -16,6 +16,7 @@ import { RADIUS, SPACING } from '../../ui/tokens';
 import { OverlayToggle } from '../layers/sheet/OverlayToggle';
 import { HEAT_AGE_CLASSES } from './heatScene';
 import { FIRE_OVERLAY, HEAT_OVERLAY, useLiveOverlay, type LiveOverlay } from './useLiveOverlay';
+import { WeatherAlertStatus } from './WeatherAlertStatus';
 
 function LiveToggle({ overlay, icon }: { overlay: LiveOverlay; icon: IconComponent }): ReactNode {
   const { isOn, setIsOn } = useLiveOverlay(overlay);
@@ -90,6 +91,7 @@ export function LiveFireSection(): ReactNode {
       <OverlayStatus overlay={HEAT_OVERLAY} itemName="heat detection">
         <HeatLegend />
       </OverlayStatus>
+      <WeatherAlertStatus />
     </Section>
   );
 }

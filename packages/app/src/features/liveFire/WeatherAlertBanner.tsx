@@ -1,26 +1,26 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flag from 'lucide-react-native/icons/flag';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Icon } from '../../ui/Icon';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { FLOATING_SHADOW, RADIUS, SPACING, TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { createStyles } from '../../ui/useTheme';
-import { useMap } from '../map/useMap';
 import { describeAlert } from './liveFireText';
 import { useWeatherAlerts } from './useWeatherAlerts';
 import { WeatherAlertSheet } from './WeatherAlertSheet';
 
 export function WeatherAlertBanner(): ReactNode {
   const styles = useStyles();
-  const map = useMap();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { alerts, ageText, nowMs } = useWeatherAlerts();
   const [alert] = alerts;
+  if (isSheetOpen) return <WeatherAlertSheet onClose={() => setIsSheetOpen(false)} />;
   if (!alert) return null;
 
   return (
-    <Touchable style={styles.banner} onPress={() => map.openPanel(<WeatherAlertSheet />)}>
+    <Touchable style={styles.banner} onPress={() => setIsSheetOpen(true)}>
       <Icon icon={Flag} color="onDanger" size={20} />
       <Column grow>
         <Text aria-live="polite" variant="label" color="onDanger">

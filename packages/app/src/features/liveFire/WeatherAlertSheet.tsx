@@ -5,11 +5,10 @@ import type { ReactNode } from 'react';
 import { IconTile } from '../../ui/IconTile';
 import { joinDetails } from '../../ui/joinDetails';
 import { Column } from '../../ui/layout';
+import { ModalSheet } from '../../ui/ModalSheet';
 import { Notice } from '../../ui/Notice';
-import { Sheet } from '../../ui/Sheet';
 import { StatRow, type Stat } from '../../ui/StatRow';
 import { Text } from '../../ui/Text';
-import { useMap } from '../map/useMap';
 import { useWeatherAlerts } from './useWeatherAlerts';
 
 function buildTimeStat(label: string, timeMs: number | null): Stat {
@@ -36,15 +35,15 @@ function AlertDetails({ alert }: { alert: WeatherAlert }): ReactNode {
   );
 }
 
-export function WeatherAlertSheet(): ReactNode {
-  const map = useMap();
+/** Modal, because a panel would replace a drawing in progress. */
+export function WeatherAlertSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { alerts, status, ageText, copy } = useWeatherAlerts();
   return (
-    <Sheet
+    <ModalSheet
       title="Fire weather"
       subtitle={joinDetails('National Weather Service', ageText)}
       leading={<IconTile icon={Flag} tone="danger" />}
-      onClose={map.closePanel}
+      onClose={onClose}
     >
       {status === 'stale' && (
         <Notice
@@ -56,6 +55,6 @@ export function WeatherAlertSheet(): ReactNode {
       {alerts.map((alert) => (
         <AlertDetails key={alert.id} alert={alert} />
       ))}
-    </Sheet>
+    </ModalSheet>
   );
 }
