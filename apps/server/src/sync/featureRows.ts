@@ -35,7 +35,7 @@ export async function writeFeatureRows(
   scopeId: string,
   rows: FeatureRow[],
 ): Promise<void> {
-  const firstSequence = await reserveSequences(transaction, scopeId, rows.length);
+  const firstSequence = await reserveSequences(transaction, scopeId, rows.length, 'features');
   // The JSON columns are sent as text, because `json_to_recordset` refuses NUL in a nested value.
   const values = rows.map((row, index) => ({
     feature_id: row.featureId,

@@ -4,11 +4,12 @@ import type { ServerChange, SyncRequest, SyncResponse } from '@wildland/core/syn
 import { readAccount } from '../auth/accounts';
 import type { Database } from '../db/database';
 import { listUserRemovals } from '../incidents/removals';
-import { isStaleCursor, readEpoch } from './epoch';
+import { isStaleCursor } from './epoch';
 import { readByteCounts } from './featureRows';
 import { getPushedIds, parseChanges } from './parseChanges';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
+import { listScopes, type Scope } from './scopes';
 import type { Sender } from './sender';
 
 /** The user's removals from the incidents that the requesting device still holds. */
@@ -16,11 +17,17 @@ async function readOwnRemovals(
   db: Database,
   userId: string,
   { since, changes }: SyncRequest,
+  scopes: Scope[],
 ): Promise<ServerChange[]> {
-  const { incidentIds } = getPushedIds(changes);
+  const unreadableIds = new Set([
+    ...Object.keys(since.sequences),
+    ...getPushedIds(changes).incidentIds,
+  ]);
+  for (const { scopeId } of scopes) unreadableIds.delete(scopeId);
+  if (unreadableIds.size === 0) return [];
   const removals = await listUserRemovals(db, userId);
   return removals
-    .filter(({ incidentId }) => incidentId in since.sequences || incidentIds.has(incidentId))
+    .filter(({ incidentId }) => unreadableIds.has(incidentId))
     .map((record) => ({ type: 'removal', record }));
 }
 
@@ -49,15 +56,16 @@ export async function handleSync(
   const { userId, receivedAtMs } = sender;
   const { since } = request;
   const account = await readAccount(db, userId);
+  let scopes = await listScopes(db, userId);
   const emptyPush = { account, processedCount: 0, created: [], rejected: [] };
 
   if (!getCapabilities(account.entitlement, receivedAtMs).canSync) {
-    const serverChanges = await readOwnRemovals(db, userId, request);
+    const serverChanges = await readOwnRemovals(db, userId, request, scopes);
     return { ...emptyPush, status: 'paused', serverChanges, cursor: since, hasMore: false };
   }
 
-  const epoch = await readEpoch(db);
-  if (await isStaleCursor(db, userId, since, epoch)) {
+  const epoch = scopes[0]?.epoch ?? since.epoch;
+  if (isStaleCursor(since, scopes)) {
     const cursor = { epoch, sequences: {} };
     return { ...emptyPush, status: 'reset', serverChanges: [], cursor, hasMore: true };
   }
@@ -65,14 +73,15 @@ export async function handleSync(
   const inputs = await limitByRowSize(db, request.changes);
   const { changes, invalid } = parseChanges({ ...request, changes: inputs }, receivedAtMs);
   const { created, rejected } = await pushChanges(db, sender, changes);
-  const page = await pullChanges(db, userId, since, getPushedIds(inputs, created));
+  if (changes.length > 0) scopes = await listScopes(db, userId);
+  const page = await pullChanges(db, { userId, scopes }, since, getPushedIds(inputs, created));
   return {
     status: 'ok',
     account,
     processedCount: inputs.length,
     created,
     rejected: [...invalid, ...rejected],
-    serverChanges: [...page.serverChanges, ...(await readOwnRemovals(db, userId, request))],
+    serverChanges: [...page.serverChanges, ...(await readOwnRemovals(db, userId, request, scopes))],
     cursor: { epoch, sequences: page.sequences },
     hasMore: page.hasMore,
   };

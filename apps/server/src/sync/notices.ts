@@ -31,7 +31,7 @@ export async function appendNotices(
   notices: Notice[],
 ): Promise<void> {
   if (notices.length === 0) return;
-  const firstSequence = await reserveSequences(transaction, scopeId, notices.length);
+  const firstSequence = await reserveSequences(transaction, scopeId, notices.length, 'features');
   const rows = notices.map(({ userId, overwrite }, index) => ({
     userId,
     scopeId,

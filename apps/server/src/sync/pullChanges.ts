@@ -8,7 +8,7 @@ import { listChangedRemovals } from '../incidents/removals';
 import { readFeatureRows, toServerChange } from './featureRows';
 import { readOverwrites } from './notices';
 import type { PushedIds } from './parseChanges';
-import { listScopes, type SequenceRange } from './scopes';
+import type { Scope, SequenceRange } from './scopes';
 
 interface ChangedRow {
   /** Null for a notice. */
@@ -71,7 +71,7 @@ async function readIncidentChanges(
 /** Reads one page of rows changed after `since`, and the current row for each of `pushedIds`. */
 export async function pullChanges(
   db: Database,
-  userId: string,
+  { userId, scopes }: { userId: string; scopes: Scope[] },
   since: SyncCursor,
   pushedIds: PushedIds,
 ): Promise<PulledPage> {
@@ -80,12 +80,14 @@ export async function pullChanges(
   const changedRanges: SequenceRange[] = [];
   const changedRows: ChangedRow[] = [];
 
-  for (const { scopeId, sequence } of await listScopes(db, userId)) {
+  for (const { scopeId, sequence, detailsSequence } of scopes) {
     sequences[scopeId] = sequence;
     const range = { scopeId, afterSequence: since.sequences[scopeId] ?? 0, lastSequence: sequence };
-    if (range.afterSequence === sequence && !pushedIds.incidentIds.has(scopeId)) continue;
+    if (detailsSequence > range.afterSequence || pushedIds.incidentIds.has(scopeId)) {
+      serverChanges.push(...(await readIncidentChanges(db, userId, range)));
+    }
+    if (sequence === range.afterSequence) continue;
     changedRanges.push(range);
-    serverChanges.push(...(await readIncidentChanges(db, userId, range)));
     changedRows.push(...(await listChangedRows(db, userId, range)));
   }
 

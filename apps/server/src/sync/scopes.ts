@@ -1,10 +1,14 @@
+import { sql } from 'kysely';
 import type { Database } from '../db/database';
 
-interface Scope {
+export interface Scope {
   scopeId: string;
   /** Null for the personal map. */
   incidentId: string | null;
   sequence: number;
+  detailsSequence: number;
+  /** The server's epoch, within which `sequence` counts. */
+  epoch: string;
 }
 
 /** The sequence numbers of a scope after `afterSequence`, up to and including `lastSequence`. */
@@ -42,10 +46,15 @@ export async function reserveSequences(
   transaction: Database,
   scopeId: string,
   count: number,
+  usage: 'details' | 'features' = 'details',
 ): Promise<number> {
+  const lastSequence = sql<number>`sequence + ${count}`;
   const { sequence } = await transaction
     .updateTable('scopes')
-    .set((expression) => ({ sequence: expression('sequence', '+', count) }))
+    .set({
+      sequence: lastSequence,
+      detailsSequence: usage === 'details' ? lastSequence : undefined,
+    })
     .where('scopeId', '=', scopeId)
     .returning('sequence')
     .executeTakeFirstOrThrow();
@@ -54,17 +63,12 @@ export async function reserveSequences(
 
 /** The user's personal map and each incident they are a member of. */
 export async function listScopes(db: Database, userId: string): Promise<Scope[]> {
-  const rows = await db
-    .selectFrom('scopes')
-    .select(['scopeId', 'sequence'])
-    .where('scopeId', '=', userId)
-    .unionAll(
-      db
-        .selectFrom('memberships')
-        .innerJoin('scopes', 'scopeId', 'incidentId')
-        .select(['scopeId', 'scopes.sequence'])
-        .where('userId', '=', userId),
+  const { rows } = await sql<Omit<Scope, 'incidentId'>>`
+    SELECT scope_id, sequence, details_sequence, (SELECT epoch FROM sync_epoch)
+    FROM scopes
+    WHERE scope_id = any(
+      ${userId}::uuid || array(SELECT incident_id FROM memberships WHERE user_id = ${userId})
     )
-    .execute();
+  `.execute(db);
   return rows.map((row) => ({ ...row, incidentId: row.scopeId === userId ? null : row.scopeId }));
 }

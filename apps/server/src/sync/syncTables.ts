@@ -12,6 +12,8 @@ export interface SyncTables {
   scopes: {
     scopeId: string;
     sequence: Generated<number>;
+    /** The last sequence number that went to the incident itself, a membership or a removal. */
+    detailsSequence: Generated<number>;
     /** Set from an incident's deletion until its purge. */
     deletedAt: Date | null;
   };

@@ -5,6 +5,7 @@ export const syncSql = `
   CREATE TABLE scopes (
     scope_id uuid PRIMARY KEY,
     sequence integer NOT NULL DEFAULT 0,
+    details_sequence integer NOT NULL DEFAULT 0,
     deleted_at timestamptz
   );
 
