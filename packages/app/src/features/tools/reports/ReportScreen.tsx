@@ -34,7 +34,7 @@ function ReportScreen({ kind }: { kind: ReportKind }): ReactNode {
   return (
     <Screen
       title={TOOLS[kind].title}
-      subtitle="Saved as you type, on this device only"
+      subtitle="Saved on this device only"
       headerActions={<GuideButton tool={TOOLS[kind]} />}
       footer={
         report && (
