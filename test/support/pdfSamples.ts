@@ -2,7 +2,7 @@ import { PDFDocument, PDFName, rgb } from '@cantoo/pdf-lib';
 import type { Bounds } from '@wildland/core/model/geometry';
 
 export const SAMPLE_PDF_NAME = 'ops_arch_e_land_20250812_2105_BearCreek_ORDEF000412_0813day.pdf';
-export const SAMPLE_PDF_BOUNDS: Bounds = [-119.56, 37.7, -119.5, 37.75];
+const SAMPLE_PDF_BOUNDS: Bounds = [-119.56, 37.7, -119.5, 37.75];
 
 /** A Letter page whose map frame is green, with a red northwest quarter. */
 export async function buildSamplePdf({ isGeoreferenced = true, hasCover = false } = {}) {
