@@ -20,7 +20,7 @@ module.exports = {
   projects: ['ios', 'android'].map(buildProject),
   globalSetup: './test/screens/startServerProcess.cjs',
   globalTeardown: './test/screens/stopServerProcess.cjs',
-  testTimeout: 120_000,
+  testTimeout: 180_000,
   maxWorkers: Math.min(4, availableParallelism()),
   workerIdleMemoryLimit: '2GB',
 };

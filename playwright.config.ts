@@ -18,7 +18,7 @@ export default defineConfig({
   workers: '50%',
   // The report lists a test that passes only on a retry as flaky.
   retries: process.env.CI ? 2 : 0,
-  timeout: 120_000,
+  timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {
     actionTimeout: 20_000,

@@ -35,13 +35,14 @@ test('an imported perimeter shows its acres on both devices', async ({ server, o
 
 test('a file dropped on any screen opens its preview', async ({ openDevice }) => {
   const page = await openDevice();
+  await pressControl(page, 'Tools', 'tab');
   const dataTransfer = await page.evaluateHandle((gpx) => {
     const transfer = new DataTransfer();
     transfer.items.add(new File([gpx], 'spots.gpx'));
     return transfer;
   }, buildWaypointsGpx(12));
 
-  await page.getByRole('heading', { name: 'Incidents' }).dispatchEvent('drop', { dataTransfer });
+  await page.getByRole('heading', { name: 'Tools' }).dispatchEvent('drop', { dataTransfer });
 
   await expect(page.getByRole('button', { name: 'Add 12 features' })).toBeVisible();
 });

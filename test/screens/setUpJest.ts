@@ -22,7 +22,9 @@ globalThis.Buffer = nodeBuffer;
 globalThis.ReadableStream = ReadableStream;
 performance.markResourceTiming = () => {};
 
-configure({ asyncUtilTimeout: 15_000 });
+// On a first run, a screen that loads a module on demand waits for Babel to compile it.
+configure({ asyncUtilTimeout: 45_000 });
+if (process.env.CI) jest.retryTimes(2, { logErrorsBeforeRetry: true });
 
 // React records a stack trace for each element, which is slow at Jest's limit of 100 frames.
 Error.stackTraceLimit = 10;

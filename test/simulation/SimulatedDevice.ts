@@ -4,7 +4,7 @@ import { openDataLayer, type DataLayer } from '../../packages/app/src/data/dataL
 import { createDataServices } from '../../packages/app/src/data/testing/dataServices';
 import type { SimulatedServer } from './SimulatedServer';
 
-export class SimulatedWriteError extends Error {}
+class SimulatedWriteError extends Error {}
 
 /** The production data layer on in-memory storage, with a skewed clock and no timers. */
 export class SimulatedDevice {

@@ -4,9 +4,7 @@ import { SECOND_MS } from '@wildland/core/time/durations';
 import * as Location from 'expo-location';
 import { backgroundLocation } from './backgroundLocation';
 import { getPermissionState } from './getPermissionState';
-
-/** On expo-location's scale from 0 (unusable) to 3 (high). */
-const MIN_COMPASS_ACCURACY = 2;
+import { watchCompass } from './watchCompass';
 
 export const locationSource: LocationSource = {
   async getAccess() {
@@ -45,15 +43,7 @@ export const locationSource: LocationSource = {
     return () => subscription.remove();
   },
 
-  async watchCompass(listener) {
-    const subscription = await Location.watchHeadingAsync(({ magHeading, accuracy }) =>
-      listener({
-        magneticHeadingDeg: magHeading,
-        needsCalibration: accuracy < MIN_COMPASS_ACCURACY,
-      }),
-    );
-    return () => subscription.remove();
-  },
+  watchCompass,
 
   background: backgroundLocation,
 };

@@ -10,7 +10,7 @@ export const MAX_VERTEX_COUNT = 500_000;
 
 export const DEFAULT_FEATURE_COLOR = '#1F4D3A';
 
-export const colorSchema = v.pipe(v.string(), v.regex(/^#[\dA-Fa-f]{6}$/));
+const colorSchema = v.pipe(v.string(), v.regex(/^#[\dA-Fa-f]{6}$/));
 
 function countVertices(geometry: Geometry): number {
   return getPaths(geometry).reduce((vertexCount, path) => vertexCount + path.length, 0);

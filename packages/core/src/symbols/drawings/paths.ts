@@ -7,7 +7,7 @@ function formatPoint(x: number, y: number): string {
 }
 
 /** Maps every point of `path`, control points included. */
-export function transformPath(
+function transformPath(
   path: string,
   transformPoint: (x: number, y: number) => [x: number, y: number],
 ): string {
