@@ -15,7 +15,7 @@ function createFile(...pathSegments: string[]) {
   return file;
 }
 
-async function subscribe(initialUrl: string | null, filePicker = createFilePicker()) {
+async function collectIncomingFiles(initialUrl: string | null, filePicker = createFilePicker()) {
   const incomingFiles: SourceFile[] = [];
   jest.mocked(Linking.getInitialURL).mockResolvedValue(initialUrl);
   filePicker.subscribeToIncomingFiles((files) => incomingFiles.push(...files));
@@ -46,7 +46,7 @@ test('returns null when the user cancels', async () => {
 });
 
 test('reports the file that launched the app', async () => {
-  expect(await subscribe(createFile('Inbox', 'Div A.kmz').uri)).toMatchObject([
+  expect(await collectIncomingFiles(createFile('Inbox', 'Div A.kmz').uri)).toMatchObject([
     { name: 'Div A.kmz' },
   ]);
 });
@@ -54,13 +54,13 @@ test('reports the file that launched the app', async () => {
 test('reports the file that launched the app only once', async () => {
   const filePicker = createFilePicker();
   const { uri } = createFile('Inbox', 'a.kmz');
-  await subscribe(uri, filePicker);
+  await collectIncomingFiles(uri, filePicker);
 
-  expect(await subscribe(uri, filePicker)).toEqual([]);
+  expect(await collectIncomingFiles(uri, filePicker)).toEqual([]);
 });
 
 test('reports an Android document that is opened while the app runs', async () => {
-  const incomingFiles = await subscribe(null);
+  const incomingFiles = await collectIncomingFiles(null);
 
   emitUrl('content://com.android.externalstorage.documents/document/primary%3ADownload%2Fir.kmz');
 
@@ -68,7 +68,7 @@ test('reports an Android document that is opened while the app runs', async () =
 });
 
 test('ignores a deep link', async () => {
-  expect(await subscribe('wildland://join?code=K7QM4XHP')).toEqual([]);
+  expect(await collectIncomingFiles('wildland://join?code=K7QM4XHP')).toEqual([]);
 });
 
 test.each([
@@ -76,7 +76,7 @@ test.each([
   ["keeps the user's own file", 'Maps', true],
 ])('%s after reading', async (_description, directoryName, isKept) => {
   const file = createFile(directoryName, 'a.kmz');
-  const [incomingFile] = await subscribe(file.uri);
+  const [incomingFile] = await collectIncomingFiles(file.uri);
 
   await incomingFile?.readBytes();
 

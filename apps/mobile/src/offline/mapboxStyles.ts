@@ -48,7 +48,7 @@ function waitForPack(
 ): Promise<'idle' | 'interrupted'> {
   let silenceTimer: ReturnType<typeof setTimeout> | undefined;
   return new Promise<'idle' | 'interrupted'>((resolve, reject) => {
-    const interrupt = (): void => resolve('interrupted');
+    const interruptDownload = (): void => resolve('interrupted');
     const restartSilenceTimer = (): void => {
       clearTimeout(silenceTimer);
       silenceTimer = setTimeout(() => resolve('idle'), SILENCE_TIMEOUT_MS);
@@ -63,9 +63,9 @@ function waitForPack(
 
     restartSilenceTimer();
     // An abort takes effect only once the pack exists, so that there is something to pause.
-    startPack(region, styleUrl, [handleProgress, interrupt]).then(() => {
-      if (signal.aborted) interrupt();
-      else signal.addEventListener('abort', interrupt);
+    startPack(region, styleUrl, [handleProgress, interruptDownload]).then(() => {
+      if (signal.aborted) interruptDownload();
+      else signal.addEventListener('abort', interruptDownload);
     }, reject);
   }).finally(() => {
     clearTimeout(silenceTimer);

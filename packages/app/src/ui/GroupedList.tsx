@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Row } from './layout';
+import { ListCell } from './ListCell';
 import { Text } from './Text';
 import type { ColorName } from './themes';
-import { RADIUS, SPACING } from './tokens';
-import { createStyles } from './useTheme';
+import { SPACING } from './tokens';
 
 interface GroupRow {
   key: string;
@@ -32,11 +32,10 @@ interface ListItem {
 }
 
 function GroupedListItem({ group, row }: ListItem): ReactNode {
-  const styles = useStyles();
   const isFirst = row === group.rows[0];
   const isLast = row === group.rows.at(-1);
   return (
-    <View>
+    <View style={isLast && styles.spaced}>
       {isFirst && (
         <Row justify="space-between" gap="sm" style={styles.title}>
           <Text role="heading" variant="sectionLabel" color={group.color ?? 'textMuted'}>
@@ -45,16 +44,15 @@ function GroupedListItem({ group, row }: ListItem): ReactNode {
           {group.trailing}
         </Row>
       )}
-      <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+      <ListCell isFirst={isFirst} isLast={isLast}>
         {row.renderRow()}
-      </View>
+      </ListCell>
     </View>
   );
 }
 
 /** Titled cards of rows, like `Section` around `ListGroup`, virtualized for long lists. */
 export function GroupedList({ groups, header, footer }: GroupedListProps): ReactNode {
-  const styles = useStyles();
   return (
     <FlashList
       data={groups.flatMap((group) => group.rows.map((row): ListItem => ({ group, row })))}
@@ -69,24 +67,7 @@ export function GroupedList({ groups, header, footer }: GroupedListProps): React
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   spaced: { paddingBottom: SPACING.lg },
   title: { paddingBottom: SPACING.sm },
-  row: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  lastRow: {
-    marginBottom: SPACING.lg,
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
-  },
-}));
+});

@@ -17,13 +17,13 @@ const sections = [
   buildSection({ id: 'landing', title: 'Landing Areas', blocks: [buildParagraph('Wet it.')] }),
 ];
 
-function search(text: string) {
+function searchGuide(text: string) {
   const serializedSearchIndex = serializeSearchIndex(sections, { landing: 'LZ' });
   return new GuideSearch({ sections, serializedSearchIndex }).search(text);
 }
 
 function searchIds(text: string): string[] {
-  return search(text).map(({ section }) => section.id);
+  return searchGuide(text).map(({ section }) => section.id);
 }
 
 test('ranks a title above a text that repeats the words', () => {
@@ -31,7 +31,7 @@ test('ranks a title above a text that repeats the words', () => {
 });
 
 test('opens a title match at its top, so that no first step is skipped', () => {
-  expect(search('safety zone').map(({ blockIndex }) => blockIndex)).toEqual([0, undefined]);
+  expect(searchGuide('safety zone').map(({ blockIndex }) => blockIndex)).toEqual([0, undefined]);
 });
 
 test('ranks a keyword above a mention in the text', () => {
@@ -39,7 +39,7 @@ test('ranks a keyword above a mention in the text', () => {
 });
 
 test('completes a word that is still being typed', () => {
-  expect(search('torc')).toMatchObject([{ terms: ['torching'] }]);
+  expect(searchGuide('torc')).toMatchObject([{ terms: ['torching'] }]);
 });
 
 test('finds a plural by its singular', () => {
@@ -80,7 +80,7 @@ test('matches a single letter against titles only', () => {
 test.each(['p 6', 'p6', 'P. 6', 'pg 6', 'page 6 '])(
   'opens "%s" at the top of that page',
   (text) => {
-    expect(search(text)).toMatchObject([{ section: { id: 'escape' }, blockIndex: 1 }]);
+    expect(searchGuide(text)).toMatchObject([{ section: { id: 'escape' }, blockIndex: 1 }]);
   },
 );
 
@@ -91,7 +91,7 @@ test('finds a page by its roman numeral', () => {
 test.each(['', '  ', '(*', 'p 999', 'constructor', 'x'.repeat(100_000)])(
   'finds nothing for an empty or unknown query (%#)',
   (text) => {
-    expect(search(text)).toEqual([]);
+    expect(searchGuide(text)).toEqual([]);
   },
 );
 

@@ -11,15 +11,15 @@ import { getFeatureCategory } from '@wildland/core/model/featureCategory';
 import { formatCount } from '@wildland/core/units/quantities';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSetting } from '../../../runtime/useSetting';
 import { Chip } from '../../../ui/Chip';
 import { EmptyState } from '../../../ui/EmptyState';
 import { joinDetails } from '../../../ui/joinDetails';
 import { Column, Row } from '../../../ui/layout';
+import { ListCell } from '../../../ui/ListCell';
 import { Text } from '../../../ui/Text';
-import { RADIUS, SPACING } from '../../../ui/tokens';
-import { createStyles } from '../../../ui/useTheme';
+import { SPACING } from '../../../ui/tokens';
 import { useDistanceOrigin, type DistanceOrigin } from '../../coordinates/useDistanceOrigin';
 import { featureOrderSetting } from '../editorSettings';
 import { FeatureRow } from '../FeatureRow';
@@ -48,7 +48,6 @@ export function FeatureList({
   selectedIds,
   onSelectionChange,
 }: FeatureListProps): ReactNode {
-  const styles = useStyles();
   const showFeature = useShowFeature();
   const formatTime = useFormatTime();
   const [hiddenCodes] = useHiddenCategories();
@@ -75,13 +74,7 @@ export function FeatureList({
 
   function renderRow({ item: feature, index }: { item: Feature; index: number }): ReactElement {
     return (
-      <View
-        style={[
-          styles.row,
-          index === 0 && styles.firstRow,
-          index === matches.length - 1 && styles.lastRow,
-        ]}
-      >
+      <ListCell isFirst={index === 0} isLast={index === matches.length - 1}>
         <FeatureRow
           feature={feature}
           value={
@@ -93,7 +86,7 @@ export function FeatureList({
           isChecked={selectedIds?.has(feature.id)}
           onPress={() => (selectedIds ? toggleFeature(feature) : showFeature(feature))}
         />
-      </View>
+      </ListCell>
     );
   }
 
@@ -146,19 +139,7 @@ export function FeatureList({
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.lg },
   header: { paddingBottom: SPACING.sm },
-  row: {
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-}));
+});
