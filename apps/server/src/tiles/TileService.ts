@@ -12,7 +12,10 @@ import type { TileCache } from './TileCache';
 import type { TileResult, TileUpstream } from './upstream/TileUpstream';
 
 // The worker is TypeScript in development, and JavaScript in the production bundle.
-const RENDER_WORKER_URL = new URL(`./render/renderWorker${extname(import.meta.url)}`, import.meta.url).href;
+const RENDER_WORKER_URL = new URL(
+  `./render/renderWorker${extname(import.meta.url)}`,
+  import.meta.url,
+).href;
 
 /** Produces each layer's tiles, by proxying a provider or by rendering on a worker thread. */
 export class TileService {

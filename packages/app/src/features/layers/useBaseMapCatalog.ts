@@ -39,9 +39,7 @@ function useStoredResponse<Response>(
 
 export function useOfferedBaseMapIds(): BaseMapId[] {
   const { baseMapIds } = useStoredResponse(listBaseMapsEndpoint, baseMapListSetting, true);
-  return BASE_MAP_IDS.filter(
-    (id) => !isHostedBaseMap(id) || baseMapIds.includes(id),
-  );
+  return BASE_MAP_IDS.filter((id) => !isHostedBaseMap(id) || baseMapIds.includes(id));
 }
 
 /** The tile URL template of a hosted base map; undefined for another, and until it is known. */

@@ -35,14 +35,12 @@ export function drawContours(
   for (let index = 0; index < layer.length; index++) {
     const contour = layer.feature(index);
     const { isIndex, label } = contour.properties;
-    const paths = contour
-      .loadGeometry()
-      .map((path) =>
-        path.map(({ x, y }) => ({
-          x: (tile.x + x / layer.extent) / tileCount,
-          y: (tile.y + y / layer.extent) / tileCount,
-        })),
-      );
+    const paths = contour.loadGeometry().map((path) =>
+      path.map(({ x, y }) => ({
+        x: (tile.x + x / layer.extent) / tileCount,
+        y: (tile.y + y / layer.extent) / tileCount,
+      })),
+    );
     const lines = clipLines(
       paths.map((path) => convertMercatorPath(path, area)),
       area.frame,
