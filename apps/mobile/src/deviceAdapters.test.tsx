@@ -7,6 +7,11 @@ import { DateInput } from './DateInput';
 import { network } from './network';
 import { secureStorage } from './secureStorage';
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(),
   getNetworkStateAsync: jest.fn(),
@@ -68,14 +73,13 @@ describe('SQLite driver', () => {
 
 test('the date input reports the chosen day in local time', () => {
   const onChange = jest.fn();
-  const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
   render(<DateInput label="Start date" value="2026-08-13" onChange={onChange} />);
 
   fireEvent.press(screen.getByRole('button', { name: 'Start date' }));
   const picker =
     Platform.OS === 'ios'
       ? screen.UNSAFE_getByType(DateTimePicker).props
-      : openDialog.mock.lastCall[0];
+      : DateTimePickerAndroid.open.mock.lastCall[0];
   act(() => picker.onValueChange({}, new Date(2026, 7, 11, 23, 30)));
 
   expect(onChange).toHaveBeenCalledWith('2026-08-11');

@@ -14,30 +14,40 @@ export interface Stat extends Quantity {
 export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
   const styles = useStyles();
   return (
-    <Row gap="md" align="stretch" wrap>
-      {stats.map(({ label, value, unit }, index) => (
-        <View
-          key={label}
-          accessible
-          aria-label={`${label} ${value} ${unit}`.trim()}
-          style={[styles.stat, index > 0 && styles.divided]}
-        >
-          <Text variant="sectionLabel" color="textMuted">
-            {label}
-          </Text>
-          <Text variant="statValue">
-            {value}
-            <Text variant="secondary" color="textMuted">
-              {unit && ` ${unit}`}
+    <View style={styles.container}>
+      <Row gap="md" align="stretch" wrap style={styles.row}>
+        {stats.map(({ label, value, unit }) => (
+          <View
+            key={label}
+            accessible
+            aria-label={`${label} ${value} ${unit}`.trim()}
+            style={styles.stat}
+          >
+            <Text variant="sectionLabel" color="textMuted">
+              {label}
             </Text>
-          </Text>
-        </View>
-      ))}
-    </Row>
+            <Text variant="statValue">
+              {value}
+              <Text variant="secondary" color="textMuted">
+                {unit && ` ${unit}`}
+              </Text>
+            </Text>
+          </View>
+        ))}
+      </Row>
+    </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  stat: { flexGrow: 1, minWidth: 68 },
-  divided: { borderLeftWidth: 1, borderColor: colors.border, paddingLeft: SPACING.md },
+  // Each figure has a divider before it, and the container clips the first one of each line.
+  container: { overflow: 'hidden' },
+  row: { marginLeft: -SPACING.md - 1 },
+  stat: {
+    flexGrow: 1,
+    minWidth: 68,
+    borderLeftWidth: 1,
+    borderColor: colors.border,
+    paddingLeft: SPACING.md,
+  },
 }));

@@ -1,3 +1,4 @@
+import type { Feature } from '@wildland/core/model/feature';
 import { getFireAreaM2 } from '@wildland/core/model/fireArea';
 import type { Incident } from '@wildland/core/model/incident';
 import { formatInviteCode } from '@wildland/core/model/inviteCode';
@@ -27,6 +28,12 @@ import { IncidentOptionsButton } from './IncidentOptionsButton';
 import { formatMemberCount, ROLE_LABELS, STATUS_LABELS } from './incidentText';
 import { useMembers, useOpenMap } from './useIncidents';
 
+/** At the card's size, symbols and their labels would hide the fire's shape. */
+function selectPreviewFeatures(features: Feature[]): Feature[] {
+  const shapes = features.filter(({ geometry }) => geometry.type !== 'Point');
+  return shapes.length > 0 ? shapes : features;
+}
+
 /** The incident that leads the list, with a picture of its map. */
 export function IncidentCard({ incident }: { incident: Incident }): ReactNode {
   const openMap = useOpenMap();
@@ -35,12 +42,13 @@ export function IncidentCard({ incident }: { incident: Incident }): ReactNode {
   const [unitSystem] = useSetting(unitSystemSetting);
   const dayNumber = differenceInCalendarDays(useNowMs(MINUTE_MS), parseISO(incident.startDate)) + 1;
   const areaM2 = useMemo(() => getFireAreaM2(features ?? []), [features]);
+  const previewFeatures = useMemo(() => features && selectPreviewFeatures(features), [features]);
   const isActive = incident.status === 'active';
 
   return (
     <Card variant="flush">
       <Touchable onPress={() => openMap(incident.id)}>
-        <MapPreview incidentId={incident.id} features={features} height={168} />
+        <MapPreview incidentId={incident.id} features={previewFeatures} height={168} />
         <Column gap="xs" style={styles.details}>
           <Row gap="sm" justify="space-between">
             <Text variant="sheetTitle" numberOfLines={2}>

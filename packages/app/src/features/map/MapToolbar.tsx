@@ -55,5 +55,5 @@ export function MapToolbar(): ReactNode {
 
 const styles = StyleSheet.create({
   toolbar: { padding: 6, gap: 6 },
-  gridCell: { width: '25%', paddingVertical: SPACING.xs },
+  gridCell: { width: '33.3%', paddingVertical: SPACING.xs },
 });

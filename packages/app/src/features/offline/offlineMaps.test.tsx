@@ -64,7 +64,10 @@ test('after an offline restart the map draws stored tiles and marks where they e
 
   await waitFor(() => expect(listLabels(map, 'coverage-edges')).toContain('Offline map ends'));
   expect(listTileUrls(map)).toContain('file:///documents/tiles/national-map');
-  expect(screen.queryByText('Map tiles unavailable')).toBeNull();
+  // The timeout is shorter than the time after which the banner hides itself.
+  await waitFor(() => expect(screen.queryByText('Map tiles unavailable')).not.toBeOnTheScreen(), {
+    timeout: 4000,
+  });
 });
 
 test('a long press reads slope from stored tiles when offline', async () => {
