@@ -1,4 +1,19 @@
+import { createHash } from 'node:crypto';
+import { mkdirSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { execa, type Options } from 'execa';
+
+/** Metro caches absolute paths in the temporary directory, so each checkout needs its own. */
+function createTemporaryDirectory(): string {
+  const checkoutHash = createHash('sha256')
+    .update(import.meta.dirname)
+    .digest('hex')
+    .slice(0, 12);
+  const directory = join(tmpdir(), `wildland-expo-${checkoutHash}`);
+  mkdirSync(directory, { recursive: true });
+  return directory;
+}
 
 /** Runs the Expo CLI in `projectDirectory`, without its requests to Expo's servers. */
 export async function runExpo(
@@ -14,6 +29,7 @@ export async function runExpo(
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_TYPESCRIPT_SETUP: '1',
+      TMPDIR: createTemporaryDirectory(),
       ...options.env,
     },
   });
