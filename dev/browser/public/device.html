@@ -9,7 +9,7 @@
   </head>
   <body>
     <iframe title="App" allow="camera; clipboard-write"></iframe>
-    <aside id="dev-panel"><p>Building the app. The first start takes about a minute.</p></aside>
+    <aside id="dev-panel"><p>Building the app. The first start takes a minute or two.</p></aside>
     <script>
       document.querySelector('iframe').src = `${location.origin}/${location.hash.slice(2)}`;
     </script>

@@ -28,8 +28,8 @@ const FULL_ACCESS: LocationAccess = {
 };
 
 const ACCESS_PRESETS: Record<string, Partial<LocationAccess>> = {
-  'While using': { background: 'prompt' },
   Always: {},
+  'While using': { background: 'prompt' },
   'Always denied': { background: 'denied' },
   'Approximate only': { isPrecise: false },
   'Not asked yet': { foreground: 'prompt', background: 'prompt' },

@@ -32,6 +32,7 @@ export function createDevDevice(name: string): DevDevice {
   );
 
   const locationSource = new SimulatedLocationSource(desktopServices.clock);
+  locationSource.access.background = 'granted';
   locationSource.walkRoute([(user ?? DEMO_USERS.engine).startPosition]);
 
   const services: Services = {

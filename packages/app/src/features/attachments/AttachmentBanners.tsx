@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
+import { useSession } from '../../runtime/useSession';
 import { Banner } from '../../ui/Banner';
 import { useMapContent } from '../map/useMapContent';
 import { useAttachments } from './useAttachments';
@@ -11,10 +12,15 @@ import { useAttachments } from './useAttachments';
 /** Offers the open incident's new PDF maps, and reports files that the server refused. */
 export function AttachmentBanners(): ReactNode {
   const { incidentId } = useMapContent();
+  const { account } = useSession();
   const attachments = useAttachments() ?? [];
   const rejectedCount = attachments.filter(({ status }) => status === 'rejected').length;
+  // A map is not news to the person who shared it from another device.
   const [offer, ...otherOffers] = attachments.filter(
-    (attachment) => attachment.status === 'offered' && attachment.incidentId === incidentId,
+    (attachment) =>
+      attachment.status === 'offered' &&
+      attachment.incidentId === incidentId &&
+      attachment.authorId !== account?.userId,
   );
 
   return (
