@@ -4,7 +4,7 @@ import { SECOND_MS } from '@wildland/core/time/durations';
 import { formatDuration } from '@wildland/core/time/formatDuration';
 import { formatQuantity, getShortDistanceQuantity } from '@wildland/core/units/quantities';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useNowMs } from '../../runtime/useNowMs';
 import { useSetting } from '../../runtime/useSetting';
 import { Card } from '../../ui/Card';
@@ -18,11 +18,15 @@ import { coordinateFormatSetting, unitSystemSetting } from '../settings/displayS
 import { usePointTerrain } from '../terrain/useTerrain';
 import { OwnPositionCard } from './OwnPositionCard';
 
+/** In a narrower window, the full-size coordinates would wrap inside the longitude. */
+const MIN_FULL_SIZE_WINDOW_WIDTH = 350;
+
 /** The user's position with its accuracy and age, or the map's center when there is no fix. */
 export function PositionReadout(): ReactNode {
   const map = useMap();
   const [format] = useSetting(coordinateFormatSetting);
   const [unitSystem] = useSetting(unitSystemSetting);
+  const isNarrow = useWindowDimensions().width < MIN_FULL_SIZE_WINDOW_WIDTH;
   const fix = useOwnFix();
   const terrain = usePointTerrain(fix?.position ?? null);
   const nowMs = useNowMs(5 * SECOND_MS);
@@ -45,7 +49,9 @@ export function PositionReadout(): ReactNode {
         onPress={() => map.openPanel(<OwnPositionCard />)}
         style={styles.button}
       >
-        <Text variant="readout">{coordinates}</Text>
+        <Text variant="readout" style={isNarrow && styles.narrowCoordinates}>
+          {coordinates}
+        </Text>
         <Text variant="secondary" color={isCurrent ? 'textMuted' : 'warning'}>
           {details}
         </Text>
@@ -55,6 +61,7 @@ export function PositionReadout(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  narrowCoordinates: { fontSize: 16 },
   button: {
     minHeight: TARGET_SIZE.primary,
     justifyContent: 'center',

@@ -18,14 +18,17 @@ export function MapToolbar(): ReactNode {
   const { readOnlyReason } = useMapContent();
   const moreActions = useMoreActions();
   const [isExpanded, setIsExpanded] = useState(false);
+  const [gridHeight, setGridHeight] = useState(0);
+  // The grid covers the controls above it, which a short window has no room to move up.
+  const marginTop = isExpanded ? -gridHeight : 0;
   useMapEvent('gesture', () => setIsExpanded(false));
 
   return (
-    <Card variant="floating" style={styles.toolbar}>
+    <Card variant="floating" style={[styles.toolbar, { marginTop }]}>
       {readOnlyReason && <Notice icon={Lock} message={READ_ONLY_MESSAGES[readOnlyReason]} />}
       {isExpanded && (
         <>
-          <Row wrap>
+          <Row wrap onLayout={(event) => setGridHeight(event.nativeEvent.layout.height)}>
             {moreActions.map((action) => (
               <View key={action.label} style={styles.gridCell}>
                 <ToolbarButton
