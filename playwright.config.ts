@@ -6,8 +6,8 @@ const PHONE = { viewport: { width: 390, height: 844 } };
 const SCREENSHOT_VARIANTS = {
   light: PHONE,
   dark: { ...PHONE, colorScheme: 'dark' },
-  night: { ...PHONE, colorScheme: 'dark', isNightRed: true },
-  small: { viewport: { width: 320, height: 568 } },
+  night: { ...PHONE, colorScheme: 'dark', settingLabel: 'Night red' },
+  small: { viewport: { width: 320, height: 568 }, settingLabel: 'Largest' },
   landscape: { viewport: { width: 844, height: 390 } },
   desktop: { viewport: { width: 1440, height: 900 }, deviceScaleFactor: 1 },
 } as const;

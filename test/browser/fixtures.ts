@@ -19,17 +19,18 @@ interface DeviceOptions extends BrowserContextOptions {
 }
 
 interface Fixtures {
-  isNightRed: boolean;
+  /** The label of a choice on the Settings screen that each device selects first. */
+  settingLabel: string | null;
   server: TestClient;
   /** Opens the production desktop app with storage of its own. */
   openDevice: (options?: DeviceOptions) => Promise<Page>;
 }
 
 export const test = baseTest.extend<Fixtures>({
-  isNightRed: [false, { option: true }],
+  settingLabel: [null, { option: true }],
   server: new TestClient(process.env.TEST_SERVER_URL, systemClock),
 
-  async openDevice({ browser, server, isNightRed }, provideFixture) {
+  async openDevice({ browser, server, settingLabel }, provideFixture) {
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
 
@@ -49,9 +50,9 @@ export const test = baseTest.extend<Fixtures>({
 
       await page.goto('/incidents');
       if (user) await signIn(page, user);
-      if (isNightRed) {
+      if (settingLabel) {
         await pressControl(page, 'Settings', 'tab');
-        await pressControl(page, 'Night red', 'radio');
+        await pressControl(page, settingLabel, 'radio');
         await pressControl(page, 'Incidents', 'tab');
       }
       if (incidentName) await page.getByRole('button', { name: incidentName }).click();

@@ -5,6 +5,7 @@ import {
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 import { SPACING, TEXT_STYLES, type TextVariant } from './tokens';
+import { useScaledTextProps } from './useFontScale';
 import { useColors, useThemeName } from './useTheme';
 
 export interface TextInputProps extends NativeTextInputProps {
@@ -13,22 +14,30 @@ export interface TextInputProps extends NativeTextInputProps {
 }
 
 /** A themed input with no outline. `TextField` and `SearchField` wrap it. */
-export function TextInput({ variant = 'body', style, ...props }: TextInputProps): ReactNode {
+export function TextInput({
+  variant = 'body',
+  style,
+  maxFontSizeMultiplier,
+  ...props
+}: TextInputProps): ReactNode {
   const colors = useColors();
   // iOS misplaces the text of a single-line input that has a line height.
   const { fontFamily, fontSize } = TEXT_STYLES[variant];
+  const scaledProps = useScaledTextProps({
+    style: [
+      styles.input,
+      props.multiline && styles.multiline,
+      { fontFamily, fontSize, color: colors.text },
+      style,
+    ],
+    maxFontSizeMultiplier,
+  });
   return (
     <NativeTextInput
       keyboardAppearance={useThemeName() === 'light' ? 'light' : 'dark'}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
-      maxFontSizeMultiplier={2}
-      style={[
-        styles.input,
-        props.multiline && styles.multiline,
-        { fontFamily, fontSize, color: colors.text },
-        style,
-      ]}
+      {...scaledProps}
       {...props}
     />
   );

@@ -9,7 +9,12 @@ import { CoordinateFormatSection } from '../coordinates/CoordinateFormatSection'
 import { LocationSettingsSection } from '../location/LocationSettingsSection';
 import { OfflineMapsRow } from '../offline/OfflineMapsRow';
 import { AccountSection, ProfileSection } from './accountSections';
-import { northReferenceSetting, themeSetting, unitSystemSetting } from './displaySettings';
+import {
+  fontScaleSetting,
+  northReferenceSetting,
+  themeSetting,
+  unitSystemSetting,
+} from './displaySettings';
 import { SegmentedSetting } from './SegmentedSetting';
 
 const THEME_OPTIONS = [
@@ -17,6 +22,12 @@ const THEME_OPTIONS = [
   { value: 'light', label: 'Light' },
   { value: 'dark', label: 'Dark' },
   { value: 'nightRed', label: 'Night red' },
+] as const;
+
+const TEXT_SIZE_OPTIONS = [
+  { value: 1, label: 'Standard' },
+  { value: 1.3, label: 'Large' },
+  { value: 2, label: 'Largest' },
 ] as const;
 
 const UNIT_OPTIONS = [
@@ -38,6 +49,7 @@ export function SettingsScreen(): ReactNode {
         <OfflineMapsRow />
       </ListGroup>
       <SegmentedSetting title="Theme" setting={themeSetting} options={THEME_OPTIONS} />
+      <SegmentedSetting title="Text size" setting={fontScaleSetting} options={TEXT_SIZE_OPTIONS} />
       <SegmentedSetting title="Units" setting={unitSystemSetting} options={UNIT_OPTIONS} />
       <SegmentedSetting title="Bearings" setting={northReferenceSetting} options={NORTH_OPTIONS} />
       <CoordinateFormatSection />

@@ -13,6 +13,8 @@ export const themeSetting = defineSetting(
   'system',
 );
 
+export const fontScaleSetting = defineSetting('fontScale', v.picklist([1, 1.3, 2]), 1);
+
 export const unitSystemSetting = defineSetting('unitSystem', v.picklist(UNIT_SYSTEMS), 'us');
 
 export const coordinateFormatSetting = defineSetting(

@@ -49,6 +49,16 @@ describe('onboarding', () => {
   });
 });
 
+test('Largest doubles the size of body text and leaves the system no further scale', async () => {
+  await renderApp({ url: '/settings' });
+
+  await pressControl('Largest', 'radio');
+  await screen.findByRole('radio', { name: 'Largest', checked: true });
+
+  expect(screen.getByText('Metric')).toHaveStyle({ fontSize: 34, lineHeight: 44 });
+  expect(screen.getByText('Metric')).toHaveProp('maxFontSizeMultiplier', 1);
+});
+
 test.each(['Night red', 'Metric', 'Magnetic north', 'UTM'])(
   'the choice %s survives a restart',
   async (name) => {

@@ -2,8 +2,10 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { useSetting } from '../../runtime/useSetting';
 import { FeedbackProvider } from '../../ui/feedback/FeedbackProvider';
 import { COLORS_BY_THEME } from '../../ui/themes';
+import { AppFontScaleContext } from '../../ui/useFontScale';
 import { ThemeContext } from '../../ui/useTheme';
 import { AccountMonitor } from '../account/AccountMonitor';
 import { AttachmentsHost } from '../attachments/AttachmentsHost';
@@ -13,6 +15,7 @@ import { OfflineMapsHost } from '../offline/OfflineMapsHost';
 import { IncomingFileListener } from '../import/IncomingFileListener';
 import { OnboardingGate } from '../onboarding/OnboardingGate';
 import { PdfMapsHost } from '../pdfMaps/PdfMapsHost';
+import { fontScaleSetting } from '../settings/displaySettings';
 import { SyncAlerts } from '../sync/SyncAlerts';
 import { useAutomaticSync } from '../sync/useAutomaticSync';
 import { HostErrorBanner } from './HostErrorBanner';
@@ -21,6 +24,7 @@ import { renderInErrorBoundary } from './RecoveryScreen';
 /** The theme, the navigation stack, and everything that runs whichever screen is open. */
 export function AppShell(): ReactNode {
   const themeName = useRouteThemeName();
+  const [fontScale] = useSetting(fontScaleSetting);
   const { background } = COLORS_BY_THEME[themeName];
   // The navigator's and the window's own backgrounds show during transitions and rotation.
   const navigationTheme = useMemo(() => {
@@ -32,22 +36,24 @@ export function AppShell(): ReactNode {
 
   return (
     <ThemeContext value={themeName}>
-      <ThemeProvider value={navigationTheme}>
-        <FeedbackProvider>
-          <OnboardingGate>
-            <Stack screenOptions={{ headerShown: false }} screenLayout={renderInErrorBoundary} />
-          </OnboardingGate>
-          <ErrorBoundary FallbackComponent={HostErrorBanner}>
-            <AccountMonitor />
-            <SyncAlerts />
-            <LocationHost />
-            <OfflineMapsHost />
-            <AttachmentsHost />
-            <PdfMapsHost />
-            <IncomingFileListener />
-          </ErrorBoundary>
-        </FeedbackProvider>
-      </ThemeProvider>
+      <AppFontScaleContext value={fontScale}>
+        <ThemeProvider value={navigationTheme}>
+          <FeedbackProvider>
+            <OnboardingGate>
+              <Stack screenOptions={{ headerShown: false }} screenLayout={renderInErrorBoundary} />
+            </OnboardingGate>
+            <ErrorBoundary FallbackComponent={HostErrorBanner}>
+              <AccountMonitor />
+              <SyncAlerts />
+              <LocationHost />
+              <OfflineMapsHost />
+              <AttachmentsHost />
+              <PdfMapsHost />
+              <IncomingFileListener />
+            </ErrorBoundary>
+          </FeedbackProvider>
+        </ThemeProvider>
+      </AppFontScaleContext>
     </ThemeContext>
   );
 }

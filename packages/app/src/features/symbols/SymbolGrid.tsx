@@ -5,6 +5,7 @@ import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useFontScale } from '../../ui/useFontScale';
 import { createStyles } from '../../ui/useTheme';
 import { SymbolIcon } from './SymbolIcon';
 
@@ -19,7 +20,8 @@ interface SymbolGridProps {
 
 export function SymbolGrid({ symbols, selectedCode, onSelect }: SymbolGridProps): ReactNode {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const fittingCount = Math.floor(width / (MIN_COLUMN_WIDTH * fontScale));
   const pointColumnCount = Math.max(2, Math.min(MAX_COLUMN_COUNT, fittingCount));
   return (

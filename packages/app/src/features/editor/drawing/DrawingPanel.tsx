@@ -17,6 +17,7 @@ import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/layout';
 import { Sheet } from '../../../ui/Sheet';
+import { useFontScale } from '../../../ui/useFontScale';
 import { useMap, useMapEvent } from '../../map/useMap';
 import { Crosshair } from '../crosshair/Crosshair';
 import { useCrosshair, useIdleAim, useInitialAim } from '../crosshair/useCrosshair';
@@ -39,7 +40,8 @@ const MIN_WINDOW_WIDTH_FOR_ICONS = 360;
 export function DrawingPanel({ drawing }: { drawing: Drawing }): ReactNode {
   const { draft, subject } = drawing;
   const { mode, shape } = draft;
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const hasIcons = width / fontScale >= MIN_WINDOW_WIDTH_FOR_ICONS;
   const map = useMap();
   const crosshair = useCrosshair();

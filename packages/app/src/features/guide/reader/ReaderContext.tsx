@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSetting } from '../../../runtime/useSetting';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../../ui/tokens';
+import { useFontScale } from '../../../ui/useFontScale';
 import { fontStepSetting } from '../guideSettings';
 import { getTypography, type Typography } from '../typography';
 
@@ -34,7 +35,8 @@ interface ReaderProviderProps {
 /** Computes once what every block needs, since a section can have over a thousand table cells. */
 export function ReaderProvider({ highlightedText = '', children }: ReaderProviderProps): ReactNode {
   const [fontStep] = useSetting(fontStepSetting);
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { left, right } = useSafeAreaInsets();
   const contentWidth = Math.min(width - left - right, MAX_CONTENT_WIDTH) - 2 * SPACING.lg;
   const reader = useMemo((): Reader => {

@@ -1,10 +1,11 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconComponent } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { RADIUS, SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
+import { useFontScale } from '../../../ui/useFontScale';
 import { createStyles } from '../../../ui/useTheme';
 
 /** A narrow screen or a large system font gives three or two cells to a row instead of four. */
@@ -27,7 +28,7 @@ export function OverlayToggle({
   onPress,
 }: OverlayToggleProps): ReactNode {
   const styles = useStyles();
-  const minWidth = MIN_CELL_WIDTH * useWindowDimensions().fontScale;
+  const minWidth = MIN_CELL_WIDTH * useFontScale();
   const color = isOn ? 'onPrimary' : 'text';
   return (
     <View style={[styles.cell, { minWidth }]}>
