@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { Icon } from '../../ui/Icon';
 import { joinDetails } from '../../ui/joinDetails';
 import { Column, Row } from '../../ui/layout';
@@ -25,7 +25,7 @@ export function AlertBanner(): ReactNode {
   const { top } = useSafeAreaInsets();
   const { alerts } = useLocationController();
   const [alert, ...olderAlerts] = useStore(alerts.state, (state) => state.raisedAlerts);
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const openZone = useOpenZone();
   if (!alert) return null;
 

@@ -4,7 +4,7 @@ import { format } from 'date-fns/format';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { Badge } from '../../ui/Badge';
 import { EmptyState } from '../../ui/EmptyState';
 import { GroupedList } from '../../ui/GroupedList';
@@ -36,7 +36,7 @@ function AlertLogRow({ event }: { event: AlertEvent }): ReactNode {
 }
 
 export function AlertLogList(): ReactNode {
-  const [log] = useSetting(alertLogSetting);
+  const log = useSettingValue(alertLogSetting);
   if (log.length === 0) {
     return (
       <EmptyState

@@ -1,7 +1,7 @@
 import { isAlertZone } from '@wildland/core/alerts/alertZones';
 import type { Feature } from '@wildland/core/model/feature';
 import type { ReactNode } from 'react';
-import { useSetting } from '../../runtime/useSetting';
+import { useSetting, useSettingValue } from '../../runtime/useSetting';
 import { useFeedback } from '../../ui/feedback/useFeedback';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { unitSystemSetting } from '../settings/displaySettings';
@@ -21,7 +21,7 @@ export function AlertMuteRow({
   leading,
 }: AlertMuteRowProps): ReactNode {
   const [mutedIds, setMutedIds] = useSetting(mutedZoneIdsSetting);
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const { showToast } = useFeedback();
   if (!isAlertZone(feature)) return null;
 

@@ -1,7 +1,7 @@
 import type { AlertZone } from '@wildland/core/alerts/alertZones';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { useLocationController } from '../location/useLocationController';
 import { mutedZoneIdsSetting } from './AlertMonitor';
 
@@ -13,7 +13,7 @@ export interface ZoneStatus {
 /** The alert zones of the personal map and all active incidents. */
 export function useAlertZones(): ZoneStatus[] {
   const zones = useStore(useLocationController().alerts.state, (state) => state.zones);
-  const [mutedIds] = useSetting(mutedZoneIdsSetting);
+  const mutedIds = useSettingValue(mutedZoneIdsSetting);
   return useMemo(
     () => zones.map((zone) => ({ zone, isMuted: mutedIds.includes(zone.id) })),
     [zones, mutedIds],

@@ -5,7 +5,7 @@ import { getShortDistanceQuantity } from '@wildland/core/units/quantities';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactNode } from 'react';
 import { useNowMs } from '../../runtime/useNowMs';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { StatRow } from '../../ui/StatRow';
@@ -29,7 +29,7 @@ export function OwnPositionCard(): ReactNode {
   const map = useMap();
   const latestFix = useOwnFix();
   const [fix, setFix] = useState(latestFix);
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const nowMs = useNowMs(SECOND_MS);
 
   const updateButton = latestFix && (

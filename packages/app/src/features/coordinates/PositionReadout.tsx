@@ -6,7 +6,7 @@ import { formatQuantity, getShortDistanceQuantity } from '@wildland/core/units/q
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useNowMs } from '../../runtime/useNowMs';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { Card } from '../../ui/Card';
 import { joinDetails } from '../../ui/joinDetails';
 import { Text } from '../../ui/Text';
@@ -24,8 +24,8 @@ const MIN_FULL_SIZE_WINDOW_WIDTH = 350;
 /** The user's position with its accuracy and age, or the map's center when there is no fix. */
 export function PositionReadout(): ReactNode {
   const map = useMap();
-  const [format] = useSetting(coordinateFormatSetting);
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const format = useSettingValue(coordinateFormatSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const isNarrow = useWindowDimensions().width < MIN_FULL_SIZE_WINDOW_WIDTH;
   const fix = useOwnFix();
   const terrain = usePointTerrain(fix?.position ?? null);

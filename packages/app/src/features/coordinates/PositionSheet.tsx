@@ -4,7 +4,7 @@ import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { joinDetails } from '../../ui/joinDetails';
@@ -49,7 +49,7 @@ export function PositionSheet({
   const markWaypoint = useMarkWaypoint();
   const guideTo = useGuideMe();
   const { readOnlyReason } = useMapContent();
-  const [format] = useSetting(coordinateFormatSetting);
+  const format = useSettingValue(coordinateFormatSetting);
   const [isEnlarged, setIsEnlarged] = useState(false);
   usePositionMarker(position);
   const isTyped = captureMethod === 'typed';

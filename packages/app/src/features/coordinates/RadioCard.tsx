@@ -4,7 +4,7 @@ import {
 } from '@wildland/core/coordinates/formatCoordinates';
 import type { Position } from '@wildland/core/model/geometry';
 import { useState, type ReactNode } from 'react';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { joinDetails } from '../../ui/joinDetails';
 import { Row } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -37,7 +37,7 @@ export function RadioCard({
   onClose,
   children,
 }: RadioCardProps): ReactNode {
-  const [defaultFormat] = useSetting(coordinateFormatSetting);
+  const defaultFormat = useSettingValue(coordinateFormatSetting);
   const [format, setFormat] = useState(defaultFormat);
   return (
     <Sheet

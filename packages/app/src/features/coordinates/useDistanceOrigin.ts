@@ -4,7 +4,7 @@ import { isFixCurrent } from '@wildland/core/location/locationFix';
 import type { Position } from '@wildland/core/model/geometry';
 import { useState } from 'react';
 import { useRuntime } from '../../runtime/useRuntime';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { useOwnFix } from '../location/useOwnFix';
 import { useMap } from '../map/useMap';
 import { unitSystemSetting } from '../settings/displaySettings';
@@ -21,7 +21,7 @@ export interface DistanceOrigin {
 /** The user's position while it is current and near the map, or else the map's center on mount. */
 export function useDistanceOrigin(): DistanceOrigin {
   const { clock } = useRuntime();
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const [mapCenter] = useState(useMap().state.getState().camera.center);
   const fix = useOwnFix();
   const isUserNearby =

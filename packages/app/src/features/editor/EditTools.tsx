@@ -4,7 +4,7 @@ import Pentagon from 'lucide-react-native/icons/pentagon';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Spline from 'lucide-react-native/icons/spline';
 import { useState, type ReactNode } from 'react';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { Button } from '../../ui/Button';
 import { ToolbarButton } from '../map/ToolbarButton';
 import { useMap } from '../map/useMap';
@@ -21,7 +21,7 @@ export function EditTools(): ReactNode {
   const isReadOnly = useMapContent().readOnlyReason !== null;
   const markWaypoint = useMarkWaypoint();
   const { startDrawing } = useDrawingActions();
-  const [lastSymbolCodes] = useSetting(lastSymbolCodesSetting);
+  const lastSymbolCodes = useSettingValue(lastSymbolCodesSetting);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function drawShape(kind: 'line' | 'polygon', symbolCode = lastSymbolCodes[kind]): void {

@@ -4,7 +4,7 @@ import {
 } from '@wildland/core/coordinates/formatCoordinates';
 import type { Position } from '@wildland/core/model/geometry';
 import type { ReactNode } from 'react';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
@@ -12,7 +12,7 @@ import { coordinateFormatSetting } from '../settings/displaySettings';
 
 /** Wraps between latitude and longitude, never within one. */
 export function PositionText({ position }: { position: Position }): ReactNode {
-  const [format] = useSetting(coordinateFormatSetting);
+  const format = useSettingValue(coordinateFormatSetting);
   return (
     <Row
       accessible

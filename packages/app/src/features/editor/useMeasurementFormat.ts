@@ -14,7 +14,7 @@ import {
   type UnitSystem,
 } from '@wildland/core/units/quantities';
 import { useRuntime } from '../../runtime/useRuntime';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { joinDetails } from '../../ui/joinDetails';
 import { northReferenceSetting, unitSystemSetting } from '../settings/displaySettings';
 
@@ -42,8 +42,8 @@ export interface MeasurementFormat {
 /** Formats measurements in the user's units and north reference. */
 export function useMeasurementFormat(): MeasurementFormat {
   const { clock } = useRuntime();
-  const [unitSystem] = useSetting(unitSystemSetting);
-  const [northReference] = useSetting(northReferenceSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
+  const northReference = useSettingValue(northReferenceSetting);
 
   function getFirelineLength(lengthM: number): Quantity {
     return unitSystem === 'us'

@@ -7,7 +7,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useNowMs } from '../../runtime/useNowMs';
 import { useServices } from '../../runtime/useRuntime';
-import { useSetting } from '../../runtime/useSetting';
+import { useSetting, useSettingValue } from '../../runtime/useSetting';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useFeedback } from '../../ui/feedback/useFeedback';
@@ -122,7 +122,7 @@ function ExportForm({ incident, features, initialIds, mapChoiceRow }: ExportForm
 }
 
 export function ExportScreen(): ReactNode {
-  const [currentIncidentId] = useSetting(currentIncidentIdSetting);
+  const currentIncidentId = useSettingValue(currentIncidentIdSetting);
   const [chosenIncidentId, setChosenIncidentId] = useState(currentIncidentId);
   const requestedIds = useRequestedFeatureIds();
   const incident = useIncident(chosenIncidentId);

@@ -1,6 +1,6 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactNode } from 'react';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
@@ -9,8 +9,8 @@ import { bookmarksSetting, recentSectionIdsSetting } from './guideSettings';
 import { SectionGroup } from './SectionGroup';
 
 export function BookmarksScreen(): ReactNode {
-  const [bookmarks] = useSetting(bookmarksSetting);
-  const [recentSectionIds] = useSetting(recentSectionIdsSetting);
+  const bookmarks = useSettingValue(bookmarksSetting);
+  const recentSectionIds = useSettingValue(recentSectionIdsSetting);
   const bookmarkedSections = findSections(bookmarks);
   const recentSections = findSections(recentSectionIds);
   return (

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
@@ -14,7 +14,7 @@ import { SectionGroup } from './SectionGroup';
 import { Shortcuts } from './Shortcuts';
 
 export function GuideContents(): ReactNode {
-  const [recentSectionIds] = useSetting(recentSectionIdsSetting);
+  const recentSectionIds = useSettingValue(recentSectionIdsSetting);
   const lastSections = findSections(recentSectionIds).slice(0, 1);
   return (
     <ScrollView

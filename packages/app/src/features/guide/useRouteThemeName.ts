@@ -1,6 +1,5 @@
 import { usePathname } from 'expo-router';
-import { useStore } from 'zustand';
-import { useRuntime } from '../../runtime/useRuntime';
+import { useSettingValue } from '../../runtime/useSetting';
 import type { ThemeName } from '../../ui/themes';
 import { useAppThemeName } from '../settings/displaySettings';
 import { schemeSetting } from './guideSettings';
@@ -10,8 +9,7 @@ import { schemeSetting } from './guideSettings';
  * scheme while it is open. Night red for the app always wins, to protect night vision.
  */
 export function useRouteThemeName(): ThemeName {
-  const { settings } = useRuntime();
-  const scheme = useStore(settings.state, () => settings.getValue(schemeSetting));
+  const scheme = useSettingValue(schemeSetting);
   const appThemeName = useAppThemeName();
   const isGuideOpen = usePathname().split('/')[1] === 'guide';
   return isGuideOpen && scheme !== 'app' && appThemeName !== 'nightRed' ? scheme : appThemeName;

@@ -10,7 +10,7 @@ import { formatAge } from '@wildland/core/time/formatDuration';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { EmptyState } from '../../ui/EmptyState';
 import { joinDetails } from '../../ui/joinDetails';
 import { ListRow } from '../../ui/ListRow';
@@ -37,7 +37,7 @@ export function DestinationSheet(): ReactNode {
   const { incidentId } = useMapContent();
   const members = useMarkedMembers(incidentId);
   const origin = useDistanceOrigin();
-  const [coordinateFormat] = useSetting(coordinateFormatSetting);
+  const coordinateFormat = useSettingValue(coordinateFormatSetting);
   const [text, setText] = useState('');
 
   // The order is fixed when the sheet opens, so that rows do not move under a finger.

@@ -8,7 +8,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useNowMs } from '../../runtime/useNowMs';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
@@ -40,7 +40,7 @@ export function GuideInstruments({ guidance }: { guidance: Guidance | null }): R
   const heading = useHeading(1);
   const needsCalibration = useLocationState(({ compass }) => compass?.needsCalibration);
   const nowMs = useNowMs(5 * SECOND_MS);
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const [dialSize, setDialSize] = useState(MIN_DIAL_SIZE);
   const isWide = useIsWideLayout();
 

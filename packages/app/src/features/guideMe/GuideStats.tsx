@@ -5,7 +5,7 @@ import type { Position } from '@wildland/core/model/geometry';
 import { getShortDistanceQuantity } from '@wildland/core/units/quantities';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { Card } from '../../ui/Card';
 import { StatRow, type Stat } from '../../ui/StatRow';
 import { useLocationState } from '../location/useOwnFix';
@@ -23,7 +23,7 @@ export function GuideStats({
   guidance: Guidance;
 }): ReactNode {
   const { width } = useWindowDimensions();
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const declinationDeg = useLocationState((state) => state.declinationDeg);
   const originTerrain = usePointTerrain(origin);
   const destinationTerrain = usePointTerrain(guidance.destination);

@@ -10,7 +10,7 @@ import {
 } from '@wildland/core/units/quantities';
 import Flame from 'lucide-react-native/icons/flame';
 import { memo, type ReactNode } from 'react';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
@@ -39,7 +39,7 @@ export const FeatureSummaryCard = memo(function FeatureSummaryCard({
   features,
   mapHeight,
 }: FeatureSummaryCardProps): ReactNode {
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const fireArea = formatFireArea(features, unitSystem);
   const stats = Object.entries(KIND_LABELS).map(([kind, label]) => ({
     label,

@@ -4,7 +4,7 @@ import { formatCount } from '@wildland/core/units/quantities';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { Button } from '../../ui/Button';
 import { useFeedback } from '../../ui/feedback/useFeedback';
 import { ListGroup } from '../../ui/ListGroup';
@@ -35,7 +35,7 @@ export function PreviewStep({
   file: LoadedFile;
   imported: ImportedFeatures;
 }): ReactNode {
-  const [currentIncidentId] = useSetting(currentIncidentIdSetting);
+  const currentIncidentId = useSettingValue(currentIncidentIdSetting);
   const [chosenIncidentId, setChosenIncidentId] = useState(currentIncidentId);
   const chosenIncident = useIncident(chosenIncidentId);
   const incident = chosenIncident && canEditFeature(chosenIncident) ? chosenIncident : null;

@@ -7,7 +7,7 @@ import FileCheck from 'lucide-react-native/icons/file-check';
 import { createStore } from 'zustand';
 import { memoizePerRuntime } from '../../runtime/runtime';
 import { useRuntime } from '../../runtime/useRuntime';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { useFeedback } from '../../ui/feedback/useFeedback';
 import { joinDetails } from '../../ui/joinDetails';
 import { useOpenMap } from '../incidents/useIncidents';
@@ -50,7 +50,7 @@ export function useSaveImport(): (request: ImportRequest, options: TaskOptions) 
   const openMap = useOpenMap();
   const undoImport = useUndoImport();
   const { showSnackbar } = useFeedback();
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
 
   return async (request, options) => {
     const { incidentId } = request;

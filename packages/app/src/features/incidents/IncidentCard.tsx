@@ -11,7 +11,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNowMs } from '../../runtime/useNowMs';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { joinDetails } from '../../ui/joinDetails';
@@ -39,7 +39,7 @@ export function IncidentCard({ incident }: { incident: Incident }): ReactNode {
   const openMap = useOpenMap();
   const features = useFeatures(incident.id);
   const members = useMembers(incident.id);
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const dayNumber = differenceInCalendarDays(useNowMs(MINUTE_MS), parseISO(incident.startDate)) + 1;
   const areaM2 = useMemo(() => getFireAreaM2(features ?? []), [features]);
   const previewFeatures = useMemo(() => features && selectPreviewFeatures(features), [features]);

@@ -5,7 +5,7 @@ import * as v from 'valibot';
 import { getMapPartition, incidentCollection, memberCollection } from '../../data/collections';
 import { defineSetting } from '../../data/SettingsStore';
 import { useDocuments } from '../../runtime/useDocuments';
-import { useSetting } from '../../runtime/useSetting';
+import { useSetting, useSettingValue } from '../../runtime/useSetting';
 import { navigateToMap } from '../../ui/navigation';
 
 const NO_MEMBERS: Member[] = [];
@@ -37,7 +37,7 @@ export function useIncident(incidentId: string | null): Incident | null | undefi
 
 /** Null for the personal map; undefined while loading. */
 export function useCurrentIncident(): Incident | null | undefined {
-  const [incidentId] = useSetting(currentIncidentIdSetting);
+  const incidentId = useSettingValue(currentIncidentIdSetting);
   return useIncident(incidentId);
 }
 

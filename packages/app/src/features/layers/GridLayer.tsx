@@ -2,7 +2,7 @@ import { getMetersPerPoint } from '@wildland/core/geo/camera';
 import { buildGrid } from '@wildland/core/overlays/grid';
 import type { Grid } from '@wildland/core/overlays/gridLine';
 import { useMemo, type ReactNode } from 'react';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { useMapColors } from '../map/MapCaption';
 import { useMapScene } from '../map/useMap';
 import { coordinateFormatSetting } from '../settings/displaySettings';
@@ -14,7 +14,7 @@ const MIN_LINE_SPACING_PT = 90;
 /** The grid of the main map's view, in the user's coordinate format. */
 export function useGrid(): Grid {
   const { bounds, camera } = useMapView();
-  const [format] = useSetting(coordinateFormatSetting);
+  const format = useSettingValue(coordinateFormatSetting);
   return useMemo(
     () => buildGrid(bounds, format, MIN_LINE_SPACING_PT * getMetersPerPoint(camera)),
     [bounds, format, camera],

@@ -2,7 +2,7 @@ import { canUseBaseMap, FREE_BASE_MAP_ID, type BaseMapId } from '@wildland/core/
 import type { TileLayerId } from '@wildland/core/tiles/tileLayers';
 import { useMemo } from 'react';
 import { useCapabilities } from '../../runtime/useSession';
-import { useSetting } from '../../runtime/useSetting';
+import { useSetting, useSettingValue } from '../../runtime/useSetting';
 import { unitSystemSetting } from '../settings/displaySettings';
 import { defineLayerSetting, type LayerSettings } from './layerSettings';
 import { getOverlayLayerId, OVERLAY_IDS, OVERLAYS, type OverlayId } from './overlays';
@@ -27,7 +27,7 @@ export function useLayers(incidentId: string | null): Layers {
   const [settings, setSettings] = useSetting(
     useMemo(() => defineLayerSetting(incidentId), [incidentId]),
   );
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const capabilities = useCapabilities();
   const overlayIds = capabilities.canUseOverlays ? settings.overlayIds : [];
 

@@ -5,7 +5,7 @@ import { MINUTE_MS } from '@wildland/core/time/durations';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { useMemo, type ReactNode } from 'react';
 import { useNowMs } from '../../runtime/useNowMs';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import type { Colors } from '../../ui/themes';
 import { useColors } from '../../ui/useTheme';
 import { buildLabeledLineScene } from '../layers/labeledLineScene';
@@ -29,7 +29,7 @@ function buildCoverageScene(copies: (FeedCopy | null)[], colors: Colors): MapSce
 
 export function LiveFireLayers(): ReactNode {
   const colors = useColors();
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const minuteMs = startOfMinute(useNowMs(MINUTE_MS)).getTime();
   const fires = useLiveOverlay(FIRE_OVERLAY).copy;
   const heat = useLiveOverlay(HEAT_OVERLAY).copy;

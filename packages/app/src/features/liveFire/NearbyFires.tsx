@@ -4,7 +4,7 @@ import type { OfficialFire } from '@wildland/core/liveFire/liveFireItems';
 import { formatDistanceAndDirection } from '@wildland/core/location/bearings';
 import { useState, type ReactNode } from 'react';
 import { useCapabilities } from '../../runtime/useSession';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { ChoiceRow } from '../../ui/ChoiceRow';
 import { joinDetails } from '../../ui/joinDetails';
 import { ListGroup } from '../../ui/ListGroup';
@@ -34,7 +34,7 @@ interface NearbyFiresProps {
 
 function NearbyFireList({ selectedFire, onSelect }: NearbyFiresProps): ReactNode {
   useGpsWhileFocused();
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const [mapCenter] = useState(useMap().state.getState().camera.center);
   const fix = useOwnFix();
   const origin = fix?.position ?? mapCenter;

@@ -7,7 +7,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
 import { useNowMs } from '../../runtime/useNowMs';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { Badge } from '../../ui/Badge';
 import { joinDetails } from '../../ui/joinDetails';
 import { unitSystemSetting } from '../settings/displaySettings';
@@ -17,7 +17,7 @@ import { useOwnFix } from './useOwnFix';
 export function GpsBadge(): ReactNode {
   const fix = useOwnFix();
   const nowMs = useNowMs(SECOND_MS);
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   if (!fix) return <Badge tone="warning" icon={LocateOff} label="No GPS fix" />;
 
   const isGood = isFixCurrent(fix, nowMs) && fix.accuracyM <= MAX_TRACK_ACCURACY_M;

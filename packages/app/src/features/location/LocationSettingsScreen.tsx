@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { ListGroup } from '../../ui/ListGroup';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
@@ -10,7 +10,7 @@ import { SharingSwitchRow } from '../sharing/SharingSwitchRow';
 import { PermissionRows } from './PermissionRows';
 
 export function LocationSettingsScreen(): ReactNode {
-  const [sharedIds] = useSetting(sharedIncidentIdsSetting);
+  const sharedIds = useSettingValue(sharedIncidentIdsSetting);
   const sharedIncidents = useIncidents()?.filter(({ id }) => sharedIds.includes(id)) ?? [];
   return (
     <Screen title="Location and sharing">

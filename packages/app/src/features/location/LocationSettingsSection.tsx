@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Radio from 'lucide-react-native/icons/radio';
 import type { ReactNode } from 'react';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
@@ -13,7 +13,7 @@ import { sharingIntervalSetting } from '../sharing/sharingSettings';
 
 /** The Settings tab's rows for location. */
 export function LocationSettingsSection(): ReactNode {
-  const [intervalS] = useSetting(sharingIntervalSetting);
+  const intervalS = useSettingValue(sharingIntervalSetting);
   const armedCount = useAlertZones().filter(({ isMuted }) => !isMuted).length;
   return (
     <Section title="Location">

@@ -3,7 +3,7 @@ import { formatQuantity, getDistanceQuantity } from '@wildland/core/units/quanti
 import { getScaleBarDistanceM } from '@wildland/core/units/scaleBar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { unitSystemSetting } from '../settings/displaySettings';
 import { MapCaption, useMapColors } from './MapCaption';
 import { useMapState } from './useMap';
@@ -11,7 +11,7 @@ import { useMapState } from './useMap';
 const MAX_WIDTH = 110;
 
 export function ScaleBar(): ReactNode {
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const metersPerPoint = useMapState(({ camera }) =>
     Number(getMetersPerPoint(camera).toPrecision(3)),
   );

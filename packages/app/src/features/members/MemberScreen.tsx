@@ -11,7 +11,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useSession } from '../../runtime/useSession';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
@@ -36,7 +36,7 @@ function LastPositionCard({ member }: { member: Member }): ReactNode {
   const map = useMap();
   const openMap = useOpenMap();
   const guideTo = useGuideMe();
-  const [coordinateFormat] = useSetting(coordinateFormatSetting);
+  const coordinateFormat = useSettingValue(coordinateFormatSetting);
   const location = useMemberLocations(incidentId).get(userId);
   useGpsWhileFocused();
 

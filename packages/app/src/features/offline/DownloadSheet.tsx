@@ -5,7 +5,7 @@ import { BASE_MAP_NAMES } from '@wildland/core/tiles/baseMaps';
 import { getFileSizeQuantity } from '@wildland/core/units/fileSize';
 import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { Button } from '../../ui/Button';
 import { useFeedback } from '../../ui/feedback/useFeedback';
 import { Row } from '../../ui/layout';
@@ -40,7 +40,7 @@ export function DownloadSheet(): ReactNode {
   const { planRegion, startDownload } = useRegionPlanner(incident);
   const { bounds, frameIncident } = useFramedBounds();
   const { showSnackbar } = useFeedback();
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const [chosenMaxZoom, setChosenMaxZoom] = useState<RegionContent['maxZoom']>();
   const freeBytes = useFreeBytes();
   const isOffline = useIsOffline();

@@ -7,7 +7,7 @@ import Download from 'lucide-react-native/icons/download';
 import Pause from 'lucide-react-native/icons/pause';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import type { IconComponent } from '../../ui/Icon';
@@ -39,7 +39,7 @@ const BADGES_BY_STATE: Record<OfflineRegion['state'], { icon: IconComponent; ton
 };
 
 export function RegionCard({ region }: { region: OfflineRegion }): ReactNode {
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const { name, state, error } = region;
   const isUnfinished = state !== 'ready' && state !== 'deleting';
 

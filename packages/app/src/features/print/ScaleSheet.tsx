@@ -5,7 +5,7 @@ import {
   type UnitSystem,
 } from '@wildland/core/units/quantities';
 import type { ReactNode } from 'react';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { ChoiceRow } from '../../ui/ChoiceRow';
 import { ListGroup } from '../../ui/ListGroup';
 import { ModalSheet } from '../../ui/ModalSheet';
@@ -23,7 +23,7 @@ interface ScaleSheetProps {
 }
 
 export function ScaleSheet({ fixedScale, onChange, onClose }: ScaleSheetProps): ReactNode {
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const { label, lengthM } = PAPER_UNITS[unitSystem];
   return (
     <ModalSheet title="Scale" onClose={onClose}>

@@ -2,9 +2,8 @@ import { COORDINATE_FORMATS } from '@wildland/core/coordinates/formatCoordinates
 import { UNIT_SYSTEMS } from '@wildland/core/units/quantities';
 import { useColorScheme } from 'react-native';
 import * as v from 'valibot';
-import { useStore } from 'zustand';
 import { defineSetting } from '../../data/SettingsStore';
-import { useRuntime } from '../../runtime/useRuntime';
+import { useSettingValue } from '../../runtime/useSetting';
 import { THEME_NAMES, type ThemeName } from '../../ui/themes';
 
 export const themeSetting = defineSetting(
@@ -30,8 +29,7 @@ export const northReferenceSetting = defineSetting(
 );
 
 export function useAppThemeName(): ThemeName {
-  const { settings } = useRuntime();
-  const theme = useStore(settings.state, () => settings.getValue(themeSetting));
+  const theme = useSettingValue(themeSetting);
   const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return theme === 'system' ? systemTheme : theme;
 }

@@ -4,7 +4,7 @@ import { getMemberName } from '@wildland/core/model/member';
 import { formatAge } from '@wildland/core/time/formatDuration';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { StatRow, type Stat } from '../../ui/StatRow';
@@ -24,7 +24,7 @@ function ReportSheet({ report }: { report: ReportedMember }): ReactNode {
   const fix = useOwnFix();
   const guideTo = useGuideMe();
   const { getBearing, getLength } = useMeasurementFormat();
-  const [coordinateFormat] = useSetting(coordinateFormatSetting);
+  const coordinateFormat = useSettingValue(coordinateFormatSetting);
   useKeepInView({ type: 'Point', coordinates: report.position }, false);
 
   const { member, position, accuracyM, ageMs, freshness } = report;

@@ -1,6 +1,6 @@
 import Radio from 'lucide-react-native/icons/radio';
 import type { ReactNode } from 'react';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { IconButton } from '../../ui/IconButton';
 import { useMap } from '../map/useMap';
 import { useMapContent } from '../map/useMapContent';
@@ -11,7 +11,7 @@ import { SharingSheet } from './SharingSheet';
 export function ShareButton(): ReactNode {
   const map = useMap();
   const { incident } = useMapContent();
-  const [sharedIds] = useSetting(sharedIncidentIdsSetting);
+  const sharedIds = useSettingValue(sharedIncidentIdsSetting);
   if (incident?.status !== 'active') return null;
 
   return (

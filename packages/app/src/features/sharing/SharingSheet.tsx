@@ -5,7 +5,7 @@ import Radio from 'lucide-react-native/icons/radio';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useCapabilities, useSession } from '../../runtime/useSession';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconTile } from '../../ui/IconTile';
 import { ListGroup } from '../../ui/ListGroup';
@@ -21,7 +21,7 @@ import { SharingSwitchRow } from './SharingSwitchRow';
 function SharingControls({ incidentId }: { incidentId: string }): ReactNode {
   const { token } = useSession();
   const { canShare } = useCapabilities();
-  const [sharedIds] = useSetting(sharedIncidentIdsSetting);
+  const sharedIds = useSettingValue(sharedIncidentIdsSetting);
   const isLimited = useIsForegroundOnly() && sharedIds.includes(incidentId);
 
   if (token === null) {

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@wildland/core/time/durations';
 import { formatDuration } from '@wildland/core/time/formatDuration';
 import type { ReactNode } from 'react';
 import { useNowMs } from '../../runtime/useNowMs';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { useFeedback } from '../../ui/feedback/useFeedback';
 import type { ListRowProps } from '../../ui/ListRow';
 import { SwitchRow } from '../../ui/SwitchRow';
@@ -22,9 +22,9 @@ function useSharingStatus(
   incidentId: string,
   isOn: boolean,
 ): Pick<ListRowProps, 'subtitle' | 'subtitleColor'> {
-  const [deliveryTimes] = useSetting(deliveryTimesSetting);
-  const [pendingRemovalIds] = useSetting(pendingRemovalIdsSetting);
-  const [intervalS] = useSetting(sharingIntervalSetting);
+  const deliveryTimes = useSettingValue(deliveryTimesSetting);
+  const pendingRemovalIds = useSettingValue(pendingRemovalIdsSetting);
+  const intervalS = useSettingValue(sharingIntervalSetting);
   const nowMs = useNowMs(SECOND_MS);
 
   if (pendingRemovalIds.includes(incidentId)) {
@@ -55,7 +55,7 @@ export function SharingSwitchRow({
   const { showSaveError } = useFeedback();
   const ensureLocation = useEnsureLocation();
   const explainBackgroundLocation = useBackgroundExplainer();
-  const [sharedIds] = useSetting(sharedIncidentIdsSetting);
+  const sharedIds = useSettingValue(sharedIncidentIdsSetting);
   const isOn = sharedIds.includes(incidentId);
   const status = useSharingStatus(incidentId, isOn);
 

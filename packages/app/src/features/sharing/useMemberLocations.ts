@@ -3,7 +3,7 @@ import type { Position } from '@wildland/core/model/geometry';
 import { MINUTE_MS } from '@wildland/core/time/durations';
 import { formatAge, formatDuration } from '@wildland/core/time/formatDuration';
 import { useSession } from '../../runtime/useSession';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { joinDetails } from '../../ui/joinDetails';
 import { useOwnFix } from '../location/useOwnFix';
 import { unitSystemSetting } from '../settings/displaySettings';
@@ -26,7 +26,7 @@ function formatReportAge(ageMs: number, isReporting: boolean): string {
 /** Last known positions by user id. A member who does not share has no entry. */
 export function useMemberLocations(incidentId: string): Map<string, MemberLocation> {
   const ownUserId = useSession().account?.userId;
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const fix = useOwnFix();
 
   return new Map(

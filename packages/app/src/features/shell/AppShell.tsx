@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { FeedbackProvider } from '../../ui/feedback/FeedbackProvider';
 import { COLORS_BY_THEME } from '../../ui/themes';
 import { AppFontScaleContext } from '../../ui/useFontScale';
@@ -24,7 +24,7 @@ import { renderInErrorBoundary } from './RecoveryScreen';
 /** The theme, the navigation stack, and everything that runs whichever screen is open. */
 export function AppShell(): ReactNode {
   const themeName = useRouteThemeName();
-  const [fontScale] = useSetting(fontScaleSetting);
+  const fontScale = useSettingValue(fontScaleSetting);
   const { background } = COLORS_BY_THEME[themeName];
   // The navigator's and the window's own backgrounds show during transitions and rotation.
   const navigationTheme = useMemo(() => {

@@ -2,7 +2,7 @@ import { formatCompassPoint } from '@wildland/core/location/bearings';
 import type { Position } from '@wildland/core/model/geometry';
 import { formatNumber, getShortDistanceQuantity } from '@wildland/core/units/quantities';
 import type { ReactNode } from 'react';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { StatRow } from '../../ui/StatRow';
 import { unitSystemSetting } from '../settings/displaySettings';
 import { NoElevationNotice } from './NoElevationNotice';
@@ -17,7 +17,7 @@ const LOADING_STATS = ['Elevation', 'Slope', 'Aspect'].map((label) => ({
 /** The elevation, slope and aspect of the ground at `position`. */
 export function PointTerrainStats({ position }: { position: Position }): ReactNode {
   const terrain = usePointTerrain(position);
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   if (terrain === undefined) return <StatRow stats={LOADING_STATS} />;
   if (terrain === null) return <NoElevationNotice />;
 

@@ -7,7 +7,7 @@ import {
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { RADIUS, TEXT_STYLES } from '../../ui/tokens';
@@ -22,7 +22,7 @@ const INITIAL_WIDTH = 358;
 function Chart({ profile }: { profile: ElevationProfile }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const [width, setWidth] = useState(INITIAL_WIDTH);
   const layout = useMemo(() => layOutProfile(profile, width), [profile, width]);
   const [startLabel, endLabel] = [profile.start, profile.end].map(({ elevationM }) =>

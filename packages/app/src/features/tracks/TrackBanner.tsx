@@ -6,7 +6,7 @@ import { formatQuantity, getDistanceQuantity } from '@wildland/core/units/quanti
 import Footprints from 'lucide-react-native/icons/footprints';
 import { useMemo, type ReactNode } from 'react';
 import { useNowMs } from '../../runtime/useNowMs';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { IconButton } from '../../ui/IconButton';
 import { joinDetails } from '../../ui/joinDetails';
 import { ActivityBanner } from '../location/ActivityBanner';
@@ -20,7 +20,7 @@ import { usePauseAction, useRecording, useTrackPaths } from './useTrack';
 function ActiveTrackBanner({ recording }: { recording: Recording }): ReactNode {
   const map = useMap();
   const nowMs = useNowMs(SECOND_MS);
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const pauseAction = usePauseAction(recording);
   const paths = useTrackPaths();
   const line = useMemo(() => buildTrackLine(paths), [paths]);

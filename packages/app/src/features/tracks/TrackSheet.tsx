@@ -7,7 +7,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import { useMemo, type ReactNode } from 'react';
 import { useNowMs } from '../../runtime/useNowMs';
 import { useServices } from '../../runtime/useRuntime';
-import { useSetting } from '../../runtime/useSetting';
+import { useSettingValue } from '../../runtime/useSetting';
 import { Button } from '../../ui/Button';
 import { useFeedback } from '../../ui/feedback/useFeedback';
 import { IconTile } from '../../ui/IconTile';
@@ -31,7 +31,7 @@ function ActiveTrackSheet({ recording }: { recording: Recording }): ReactNode {
   const { background } = useServices().locationSource;
   const { runSave } = useFeedback();
   const nowMs = useNowMs(SECOND_MS);
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const pauseAction = usePauseAction(recording);
   const paths = useTrackPaths();
   const stats = useMemo(

@@ -5,7 +5,7 @@ import type { Position } from '@wildland/core/model/geometry';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useRuntime } from '../../../runtime/useRuntime';
-import { useSetting } from '../../../runtime/useSetting';
+import { useSettingValue } from '../../../runtime/useSetting';
 import { Button } from '../../../ui/Button';
 import { FormTextField } from '../../../ui/FormTextField';
 import { Column, Row } from '../../../ui/layout';
@@ -37,8 +37,8 @@ interface ProjectionSheetProps {
 
 export function ProjectionSheet({ origins, onPlace, onClose }: ProjectionSheetProps): ReactNode {
   const { clock } = useRuntime();
-  const [unitSystem] = useSetting(unitSystemSetting);
-  const [northReference] = useSetting(northReferenceSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
+  const northReference = useSettingValue(northReferenceSetting);
   const [origin, setOrigin] = useState(origins[0]?.value ?? null);
   const { control, handleSubmit } = useForm({
     resolver: valibotResolver(projectionSchema),

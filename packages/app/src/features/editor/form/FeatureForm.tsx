@@ -7,7 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useRuntime } from '../../../runtime/useRuntime';
-import { useSetting } from '../../../runtime/useSetting';
+import { useSettingValue } from '../../../runtime/useSetting';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { useDiscardGuard } from '../../../ui/feedback/useDiscardGuard';
@@ -40,7 +40,7 @@ export function FeatureForm({ original, current }: FeatureFormProps): ReactNode 
   const { features: repository } = useRuntime();
   const { runSave } = useFeedback();
   const { readOnlyReason } = useMapContent();
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const mapFeatures = useFeatures(original.incidentId) ?? [];
   const deleteFeatures = useDeleteFeatures();
   const editGeometry = useGeometryEditor();

@@ -12,7 +12,7 @@ import { formatCount } from '@wildland/core/units/quantities';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSetting } from '../../../runtime/useSetting';
+import { useSettingValue } from '../../../runtime/useSetting';
 import { Chip } from '../../../ui/Chip';
 import { EmptyState } from '../../../ui/EmptyState';
 import { joinDetails } from '../../../ui/joinDetails';
@@ -51,7 +51,7 @@ export function FeatureList({
   const showFeature = useShowFeature();
   const formatTime = useFormatTime();
   const [hiddenCodes] = useHiddenCategories();
-  const [order] = useSetting(featureOrderSetting);
+  const order = useSettingValue(featureOrderSetting);
   const [filter, setFilter] = useState<FeatureFilter>(NO_FILTER);
   // The origin is fixed when the list opens, so that rows do not swap under a finger.
   const [origin] = useState(useDistanceOrigin());

@@ -3,15 +3,15 @@ import type { Feature } from '@wildland/core/model/feature';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
-import { useSetting } from '../../../runtime/useSetting';
+import { useSettingValue } from '../../../runtime/useSetting';
 import { Badge } from '../../../ui/Badge';
 import { mutedZoneIdsSetting } from '../../alerts/AlertMonitor';
 import { formatAlertRange } from '../../alerts/alertText';
 import { unitSystemSetting } from '../../settings/displaySettings';
 
 export function AlertBadge({ feature }: { feature: Feature }): ReactNode {
-  const [unitSystem] = useSetting(unitSystemSetting);
-  const [mutedIds] = useSetting(mutedZoneIdsSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
+  const mutedIds = useSettingValue(mutedZoneIdsSetting);
   if (!isAlertZone(feature)) return <Badge icon={BellOff} label="No alert" />;
   if (mutedIds.includes(feature.id)) return <Badge icon={BellOff} label="Alert muted" />;
   return (

@@ -2,7 +2,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import type { ReactNode } from 'react';
 import { useRuntime } from '../../../runtime/useRuntime';
-import { useSetting } from '../../../runtime/useSetting';
+import { useSettingValue } from '../../../runtime/useSetting';
 import { useFeedback } from '../../../ui/feedback/useFeedback';
 import { IconButton } from '../../../ui/IconButton';
 import { bookmarksSetting } from '../guideSettings';
@@ -11,7 +11,7 @@ import { toggleValue } from './toggleValue';
 export function BookmarkButton({ sectionId }: { sectionId: string }): ReactNode {
   const { settings } = useRuntime();
   const { runSave } = useFeedback();
-  const [bookmarks] = useSetting(bookmarksSetting);
+  const bookmarks = useSettingValue(bookmarksSetting);
   const isBookmarked = bookmarks.includes(sectionId);
   return (
     <IconButton

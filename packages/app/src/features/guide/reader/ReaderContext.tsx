@@ -2,7 +2,7 @@ import { extractTerms } from '@wildland/core/guide/terms';
 import { createContext, use, useMemo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSetting } from '../../../runtime/useSetting';
+import { useSettingValue } from '../../../runtime/useSetting';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../../ui/tokens';
 import { useFontScale } from '../../../ui/useFontScale';
 import { fontStepSetting } from '../guideSettings';
@@ -34,7 +34,7 @@ interface ReaderProviderProps {
 
 /** Computes once what every block needs, since a section can have over a thousand table cells. */
 export function ReaderProvider({ highlightedText = '', children }: ReaderProviderProps): ReactNode {
-  const [fontStep] = useSetting(fontStepSetting);
+  const fontStep = useSettingValue(fontStepSetting);
   const { width } = useWindowDimensions();
   const fontScale = useFontScale();
   const { left, right } = useSafeAreaInsets();

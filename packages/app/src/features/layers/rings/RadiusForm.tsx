@@ -7,7 +7,7 @@ import {
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useSetting } from '../../../runtime/useSetting';
+import { useSettingValue } from '../../../runtime/useSetting';
 import { Chip } from '../../../ui/Chip';
 import { FormTextField } from '../../../ui/FormTextField';
 import { IconButton } from '../../../ui/IconButton';
@@ -15,7 +15,7 @@ import { Row } from '../../../ui/layout';
 import { unitSystemSetting } from '../../settings/displaySettings';
 
 export function RadiusForm({ onAdd }: { onAdd: (radius: RingRadius) => void }): ReactNode {
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const units = RADIUS_UNITS[unitSystem];
   const { control, handleSubmit, resetField } = useForm({
     resolver: valibotResolver(radiusFormSchema),

@@ -3,7 +3,7 @@ import { getFeatureTitle } from '@wildland/core/model/featureNames';
 import type { Position } from '@wildland/core/model/geometry';
 import { getDefaultRadii, type RingRadius } from '@wildland/core/overlays/ringRadius';
 import { useMemo } from 'react';
-import { useSetting } from '../../../runtime/useSetting';
+import { useSettingValue } from '../../../runtime/useSetting';
 import { useOwnFix } from '../../location/useOwnFix';
 import { useFeatures } from '../../map/useFeatures';
 import { useMapContent } from '../../map/useMapContent';
@@ -20,7 +20,7 @@ interface RingCenter {
 export function useRings(): { center: RingCenter; radii: RingRadius[] } {
   const { incidentId } = useMapContent();
   const { ringCenter, ringRadii } = useLayers(incidentId).settings;
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const ownPosition = useOwnFix()?.position ?? null;
   const features = useFeatures(incidentId);
 

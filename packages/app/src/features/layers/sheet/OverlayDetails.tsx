@@ -9,7 +9,7 @@ import { getContourInterval } from '@wildland/core/terrain/contourIntervals';
 import { isTileSetVisible, TILE_LAYERS } from '@wildland/core/tiles/tileLayers';
 import { formatNumber } from '@wildland/core/units/quantities';
 import type { ReactNode } from 'react';
-import { useSetting } from '../../../runtime/useSetting';
+import { useSettingValue } from '../../../runtime/useSetting';
 import { joinDetails } from '../../../ui/joinDetails';
 import { ListGroup } from '../../../ui/ListGroup';
 import { ListRow } from '../../../ui/ListRow';
@@ -24,7 +24,7 @@ import { RingsSheet } from '../rings/RingsSheet';
 import { useRings } from '../rings/useRings';
 
 function ContourDetails(): ReactNode {
-  const [unitSystem] = useSetting(unitSystemSetting);
+  const unitSystem = useSettingValue(unitSystemSetting);
   const zoom = useMapState(({ camera }) => Math.floor(camera.zoom));
   const interval = `${formatNumber(getContourInterval(zoom, unitSystem))} ${unitSystem === 'us' ? 'ft' : 'm'}`;
   const isVisible = isTileSetVisible(TILE_LAYERS[`contours-${unitSystem}`], zoom);
@@ -36,7 +36,7 @@ function ContourDetails(): ReactNode {
 }
 
 function GridDetails(): ReactNode {
-  const [format] = useSetting(coordinateFormatSetting);
+  const format = useSettingValue(coordinateFormatSetting);
   const { spacingLabel } = useGrid();
   return (
     <Text variant="caption" color="textMuted">

@@ -4,7 +4,7 @@ import { getFeatureKind, type FeatureFields } from '@wildland/core/model/feature
 import { getFeatureCategory } from '@wildland/core/model/featureCategory';
 import { getPaths } from '@wildland/core/model/geometry';
 import { formatCount, formatNumber, formatQuantity } from '@wildland/core/units/quantities';
-import { useSetting } from '../../../runtime/useSetting';
+import { useSettingValue } from '../../../runtime/useSetting';
 import { useMeasurementFormat } from '../../editor/useMeasurementFormat';
 import { coordinateFormatSetting } from '../../settings/displaySettings';
 
@@ -24,7 +24,7 @@ function formatAttributes({ attributes }: FeatureFields): string {
 /** The fields that a user can tell two versions apart by, in the user's units. */
 export function useFieldDescriptions(isPoint: boolean): FieldDescription[] {
   const { getArea, getLength } = useMeasurementFormat();
-  const [coordinateFormat] = useSetting(coordinateFormatSetting);
+  const coordinateFormat = useSettingValue(coordinateFormatSetting);
 
   function formatGeometry({ geometry, symbolCode }: FeatureFields): string {
     if (geometry.type === 'Point') {

@@ -5,7 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useDocuments } from '../../../runtime/useDocuments';
-import { useSetting } from '../../../runtime/useSetting';
+import { useSettingValue } from '../../../runtime/useSetting';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/layout';
@@ -65,8 +65,8 @@ function FinishedReportScreen({ report }: { report: Report }): ReactNode {
 
 export function ReadReportScreen(): ReactNode {
   const { reportId } = useLocalSearchParams();
-  const [medicalReport] = useSetting(OPEN_REPORT_SETTINGS.medical);
-  const [sizeUpReport] = useSetting(OPEN_REPORT_SETTINGS.sizeUp);
+  const medicalReport = useSettingValue(OPEN_REPORT_SETTINGS.medical);
+  const sizeUpReport = useSettingValue(OPEN_REPORT_SETTINGS.sizeUp);
   const finishedReports = useDocuments(finishedReportCollection);
 
   const openReport = [medicalReport, sizeUpReport].find((report) => report?.id === reportId);

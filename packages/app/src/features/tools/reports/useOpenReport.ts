@@ -2,7 +2,7 @@ import type { Report, ReportKind } from '@wildland/core/reports/report';
 import { buildTerrainValues } from '@wildland/core/reports/sizeUpForm';
 import { useEffect, useMemo, useState } from 'react';
 import { useRuntime } from '../../../runtime/useRuntime';
-import { useSetting } from '../../../runtime/useSetting';
+import { useSettingValue } from '../../../runtime/useSetting';
 import { useFeedback } from '../../../ui/feedback/useFeedback';
 import { usePointTerrain } from '../../terrain/useTerrain';
 import { OPEN_REPORT_SETTINGS, ReportStore } from './ReportStore';
@@ -12,7 +12,7 @@ export function useOpenReport(kind: ReportKind): { report: Report | null; store:
   const runtime = useRuntime();
   const { showSaveError } = useFeedback();
   const store = useMemo(() => new ReportStore(runtime, kind), [runtime, kind]);
-  const [storedReport] = useSetting(OPEN_REPORT_SETTINGS[kind]);
+  const storedReport = useSettingValue(OPEN_REPORT_SETTINGS[kind]);
   const [isOpen, setIsOpen] = useState(false);
   const report = isOpen ? storedReport : null;
   const terrain = usePointTerrain(kind === 'sizeUp' ? (report?.location?.position ?? null) : null);
