@@ -6,6 +6,9 @@ import type { ColorPair } from './themes';
 import { RADIUS, SPACING, TARGET_SIZE } from './tokens';
 import { Touchable } from './Touchable';
 import { useColors } from './useTheme';
+import { useIsNarrowLayout } from './useWindowClass';
+
+const MAX_LABEL_FONT_SCALE = 1.5;
 
 const COLORS_BY_VARIANT = {
   primary: { background: 'primary', foreground: 'onPrimary' },
@@ -43,6 +46,7 @@ export function Button({
   shortcut,
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  const isNarrow = useIsNarrowLayout();
   const { background, foreground } = COLORS_BY_VARIANT[variant];
   return (
     <Touchable
@@ -58,8 +62,13 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
-      {icon && !isLoading && <Icon icon={icon} color={foreground} size={22} />}
-      <Text variant="button" color={foreground} align="center">
+      {icon && !isLoading && !isNarrow && <Icon icon={icon} color={foreground} size={22} />}
+      <Text
+        variant="button"
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

@@ -5,11 +5,12 @@ import { buildContourPaths } from './contourPaths';
 import { Icon, type IconComponent } from './Icon';
 import { RADIUS } from './tokens';
 import { createStyles, useColors } from './useTheme';
+import { useIsShortLayout } from './useWindowClass';
 
 const CONTOUR_PATHS = buildContourPaths(16);
 const INDEX_CONTOUR_INTERVAL = 4;
 
-/** An icon on a disc of contour lines. */
+/** An icon on a disc of contour lines. It gives way to the text in a short window. */
 export function Illustration({
   icon,
   size = 200,
@@ -19,6 +20,8 @@ export function Illustration({
 }): ReactNode {
   const styles = useStyles();
   const { primary } = useColors();
+  const isShort = useIsShortLayout();
+  if (isShort) return null;
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
       <Svg viewBox="0 0 100 100" width={size} height={size} style={StyleSheet.absoluteFill}>

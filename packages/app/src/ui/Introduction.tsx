@@ -5,6 +5,7 @@ import { Column } from './layout';
 import { Text } from './Text';
 import { SPACING } from './tokens';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { useIsNarrowLayout } from './useWindowClass';
 
 /** A picture and a sentence above a short form. */
 export function Introduction({
@@ -16,6 +17,13 @@ export function Introduction({
 }): ReactNode {
   // With the picture, the form's first field would be under the keyboard.
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isNarrow = useIsNarrowLayout();
+  if (isNarrow)
+    return (
+      <Text variant="secondary" color="textMuted">
+        {message}
+      </Text>
+    );
   return (
     <Column
       align="center"

@@ -7,6 +7,7 @@ import { Text } from './Text';
 import type { ColorName } from './themes';
 import { SPACING, TARGET_SIZE } from './tokens';
 import { Touchable } from './Touchable';
+import { useIsNarrowLayout } from './useWindowClass';
 
 export interface ListRowProps {
   title: string;
@@ -35,12 +36,14 @@ export function ListRow({
   onPress,
   disabled,
 }: ListRowProps): ReactNode {
+  const isNarrow = useIsNarrowLayout();
+  const rowStyle = [styles.row, isNarrow && styles.narrowRow];
   const content = (
     <>
-      {icon && <Icon icon={icon} color={titleColor} />}
+      {icon && !isNarrow && <Icon icon={icon} color={titleColor} />}
       {leading}
-      <Column grow>
-        <Text variant="rowTitle" color={titleColor} numberOfLines={2}>
+      <Column grow style={isNarrow && styles.narrowText}>
+        <Text variant="rowTitle" color={titleColor} numberOfLines={isNarrow ? 4 : 2}>
           {title}
         </Text>
         {subtitle !== undefined && (
@@ -48,8 +51,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {value !== undefined && isNarrow && <Text color="textMuted">{value}</Text>}
       </Column>
-      {value !== undefined && (
+      {value !== undefined && !isNarrow && (
         <Text color="textMuted" align="right" style={styles.value}>
           {value}
         </Text>
@@ -57,11 +61,13 @@ export function ListRow({
       {trailing}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Touchable onPress={() => onPress()} disabled={disabled} style={styles.row}>
+    <Touchable onPress={() => onPress()} disabled={disabled} style={rowStyle}>
       {content}
-      {trailing === undefined && <Icon icon={ChevronRight} color="textMuted" size={20} />}
+      {trailing === undefined && !isNarrow && (
+        <Icon icon={ChevronRight} color="textMuted" size={20} />
+      )}
     </Touchable>
   );
 }
@@ -75,5 +81,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
+  // A trailing control that does not fit beside the text moves below it.
+  narrowRow: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    rowGap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+  },
+  narrowText: { minWidth: '60%' },
   value: { maxWidth: '50%' },
 });

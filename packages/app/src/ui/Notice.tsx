@@ -10,6 +10,7 @@ import { TONES, type Tone } from './themes';
 import { RADIUS, SPACING, TARGET_SIZE } from './tokens';
 import { Touchable } from './Touchable';
 import { useColors } from './useTheme';
+import { useIsNarrowLayout } from './useWindowClass';
 
 interface NoticeProps {
   message: string;
@@ -22,19 +23,32 @@ interface NoticeProps {
 export function Notice({ message, tone = 'neutral', icon, action }: NoticeProps): ReactNode {
   const { background, foreground } = TONES[tone];
   const isProblem = tone === 'danger' || tone === 'warning';
+  const isNarrow = useIsNarrowLayout();
   return (
-    <Row gap="md" style={[styles.notice, { backgroundColor: useColors()[background] }]}>
-      <Icon icon={icon ?? (isProblem ? CircleAlert : Info)} color={foreground} size={20} />
+    <Row
+      gap="md"
+      style={[
+        styles.notice,
+        isNarrow && styles.narrowNotice,
+        { backgroundColor: useColors()[background] },
+      ]}
+    >
+      {!isNarrow && (
+        <Icon icon={icon ?? (isProblem ? CircleAlert : Info)} color={foreground} size={20} />
+      )}
       <Text
         role={isProblem ? 'alert' : undefined}
         variant="secondary"
         color={foreground}
-        style={styles.message}
+        style={[styles.message, !isNarrow && styles.inlineMessage]}
       >
         {message}
       </Text>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
+        <Touchable
+          onPress={() => action.onPress()}
+          style={[styles.action, !isNarrow && styles.inlineAction]}
+        >
           <Text variant="label" color={foreground} style={styles.actionLabel}>
             {action.label}
           </Text>
@@ -46,12 +60,14 @@ export function Notice({ message, tone = 'neutral', icon, action }: NoticeProps)
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: SPACING.md, borderRadius: RADIUS.tile },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  narrowNotice: { flexDirection: 'column', alignItems: 'flex-start', gap: 0 },
+  message: { paddingVertical: SPACING.md },
+  inlineMessage: { flex: 1 },
   action: {
     minWidth: TARGET_SIZE.minimum,
-    maxWidth: '35%',
     minHeight: TARGET_SIZE.minimum,
     justifyContent: 'center',
   },
+  inlineAction: { maxWidth: '35%' },
   actionLabel: { textAlign: 'center', textDecorationLine: 'underline' },
 });

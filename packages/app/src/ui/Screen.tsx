@@ -10,6 +10,7 @@ import { navigateBack } from './navigation';
 import { Text } from './Text';
 import { MAX_CONTENT_WIDTH, SPACING, type TextVariant } from './tokens';
 import { createStyles, useThemeName } from './useTheme';
+import { useIsShortLayout } from './useWindowClass';
 
 interface ScreenProps {
   title: string;
@@ -19,7 +20,7 @@ interface ScreenProps {
   /** A tab's first screen: a large title, no Back button, and the tab bar below. */
   isTab?: boolean;
   headerActions?: ReactNode;
-  /** Stays at the bottom, above the keyboard. */
+  /** Stays at the bottom, above the keyboard. In a short window it follows the content. */
   footer?: ReactNode;
   /** False when `children` scroll by themselves, as a FlashList does. */
   isScrollable?: boolean;
@@ -53,6 +54,8 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isShort = useIsShortLayout();
+  const isFooterFixed = !(isShort && isScrollable);
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -65,7 +68,12 @@ export function Screen({
       <Column grow style={safeArea}>
         <Row
           gap={isTab ? 'sm' : 'xs'}
-          style={[styles.column, styles.header, !isTab && styles.stackHeader]}
+          style={[
+            styles.column,
+            styles.header,
+            isShort && styles.shortHeader,
+            !isTab && styles.stackHeader,
+          ]}
         >
           {!isTab && (
             <IconButton label="Back" icon={ChevronLeft} variant="plain" onPress={navigateBack} />
@@ -88,11 +96,14 @@ export function Screen({
             contentContainerStyle={[styles.column, styles.scrollContent]}
           >
             {children}
+            {footer && !isFooterFixed ? <View style={styles.scrollingFooter}>{footer}</View> : null}
           </ScrollView>
         ) : (
           <View style={[styles.column, styles.fixedContent]}>{children}</View>
         )}
-        {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+        {footer && isFooterFixed ? (
+          <View style={[styles.column, styles.footer]}>{footer}</View>
+        ) : null}
       </Column>
     </KeyboardAvoidingView>
   );
@@ -107,8 +118,10 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACING.lg,
   },
   header: { minHeight: 72, paddingVertical: SPACING.md },
+  shortHeader: { minHeight: 56, paddingVertical: SPACING.xs },
   stackHeader: { paddingLeft: SPACING.xs },
   scrollContent: { flexGrow: 1, gap: SPACING.lg, paddingBottom: SPACING.lg },
   fixedContent: { flex: 1, gap: SPACING.md },
+  scrollingFooter: { marginTop: 'auto', gap: SPACING.sm },
   footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
 }));

@@ -18,7 +18,7 @@ export function Section({
 }: SectionProps): ReactNode {
   return (
     <Column gap="sm">
-      <Row justify="space-between" gap="sm">
+      <Row justify="space-between" gap="sm" wrap>
         <Text role="heading" variant="sectionLabel" color={color}>
           {title}
         </Text>

@@ -9,6 +9,7 @@ import { Text } from './Text';
 import { TextInput } from './TextInput';
 import { SPACING, TARGET_SIZE } from './tokens';
 import { useColors } from './useTheme';
+import { useIsNarrowLayout } from './useWindowClass';
 
 const INPUT_WIDTH = 72;
 
@@ -37,6 +38,7 @@ export function StepperRow({
   onChange,
 }: StepperRowProps): ReactNode {
   const colors = useColors();
+  const isNarrow = useIsNarrowLayout();
   const [typedText, setTypedText] = useState('');
 
   function parseValue(text: string): number | null {
@@ -58,8 +60,8 @@ export function StepperRow({
   const text = parseValue(typedText) === value ? typedText : String(value ?? '');
   return (
     <Column gap="xs" style={styles.row}>
-      <Row gap="xs">
-        <Column grow>
+      <Row gap="xs" justify="flex-end" wrap={isNarrow}>
+        <Column grow style={isNarrow && styles.narrowLabel}>
           <Text variant="rowTitle">{label}</Text>
           <Text variant="secondary" color="textMuted">
             {unit}
@@ -107,6 +109,7 @@ export function StepperRow({
 
 const styles = StyleSheet.create({
   row: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingVertical: SPACING.sm },
+  narrowLabel: { minWidth: '100%' },
   controls: { width: 2 * TARGET_SIZE.primary + INPUT_WIDTH },
   input: { paddingHorizontal: 0, textAlign: 'center' },
 });

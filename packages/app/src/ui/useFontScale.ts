@@ -6,9 +6,15 @@ export const MAX_FONT_SCALE = 2;
 /** The factor of the app's own Text size setting, which multiplies the system's font scale. */
 export const AppFontScaleContext = createContext(1);
 
+/** Limits the scale of all text inside it, such as controls that would otherwise cover the map. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
 /** The factor by which body text is enlarged, for layouts that depend on it. */
 export function useFontScale(): number {
-  return Math.min(MAX_FONT_SCALE, useWindowDimensions().fontScale * use(AppFontScaleContext));
+  return Math.min(
+    use(MaxFontScaleContext),
+    useWindowDimensions().fontScale * use(AppFontScaleContext),
+  );
 }
 
 type ScalingProps = Pick<TextProps, 'style' | 'allowFontScaling' | 'maxFontSizeMultiplier'>;
@@ -19,7 +25,8 @@ export function useScaledTextProps({
   allowFontScaling = true,
   maxFontSizeMultiplier,
 }: ScalingProps): ScalingProps {
-  const maxScale = allowFontScaling ? (maxFontSizeMultiplier ?? MAX_FONT_SCALE) : 1;
+  const ownMaxScale = allowFontScaling ? (maxFontSizeMultiplier ?? MAX_FONT_SCALE) : 1;
+  const maxScale = Math.min(use(MaxFontScaleContext), ownMaxScale);
   const scale = Math.min(use(AppFontScaleContext), maxScale);
   return {
     style: scale === 1 ? style : scaleFontSize(style, scale),

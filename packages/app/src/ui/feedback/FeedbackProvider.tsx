@@ -6,6 +6,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner, type BannerProps } from '../Banner';
 import { SPACING } from '../tokens';
+import { MaxFontScaleContext } from '../useFontScale';
 import { useThemeName } from '../useTheme';
 import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
 import { FeedbackContext, type Feedback } from './useFeedback';
@@ -14,6 +15,7 @@ const SNACKBAR_DURATION_MS = 7000;
 const TOAST_DURATION_S = 3;
 // Clears the tab bar and, above it, the map's toolbar or a screen's footer.
 const SNACKBAR_BOTTOM_OFFSET = 152;
+const MAX_SNACKBAR_FONT_SCALE = 1.4;
 const SAVE_ERROR_MESSAGE = 'Couldn’t save. Check that this device has free space, then try again.';
 
 function Snackbar({
@@ -28,7 +30,10 @@ function Snackbar({
   }
   return (
     <View style={[styles.snackbar, { bottom }]}>
-      <Banner {...bannerProps} action={action && { label: action.label, onPress: runAction }} />
+      <MaxFontScaleContext value={MAX_SNACKBAR_FONT_SCALE}>
+        {' '}
+        <Banner {...bannerProps} action={action && { label: action.label, onPress: runAction }} />
+      </MaxFontScaleContext>
     </View>
   );
 }
