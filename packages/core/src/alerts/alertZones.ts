@@ -1,6 +1,7 @@
 import { getBounds } from '../geo/bounds';
+import { getSearchBounds } from '../geo/rectangles';
 import { getFeatureKind, type Feature } from '../model/feature';
-import { createBoundsIndex, expandBounds, type BoundsIndex } from './boundsIndex';
+import { createBoundsIndex, type BoundsIndex } from './boundsIndex';
 
 export type AlertZone = Feature & { alertRadiusM: number };
 
@@ -12,6 +13,6 @@ export function isAlertZone(feature: Feature): feature is AlertZone {
 
 export function indexAlertZones(zones: AlertZone[]): BoundsIndex<AlertZone> {
   return createBoundsIndex(zones, (zone) =>
-    expandBounds(getBounds(zone.geometry), zone.alertRadiusM),
+    getSearchBounds(getBounds(zone.geometry), zone.alertRadiusM),
   );
 }

@@ -1,5 +1,4 @@
 import Flatbush from 'flatbush';
-import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo/sphere';
 import type { Bounds } from '../model/geometry';
 
 export interface BoundsIndex<Item> {
@@ -20,15 +19,4 @@ export function createBoundsIndex<Item extends object>(
   return {
     findIntersecting: (bounds) => tree.search(...bounds).flatMap((index) => items[index] ?? []),
   };
-}
-
-/** Bounds that contain every position within `distanceM` of the given bounds. */
-export function expandBounds([west, south, east, north]: Bounds, distanceM: number): Bounds {
-  const latPadding = distanceM / METERS_PER_DEGREE;
-  const polewardLat = Math.min(90, Math.max(-south, north) + latPadding);
-  const lonPadding = latPadding / Math.cos(polewardLat * RADIANS_PER_DEGREE);
-  const crossesAntimeridian = west - lonPadding < -180 || east + lonPadding > 180;
-  return crossesAntimeridian
-    ? [-180, south - latPadding, 180, north + latPadding]
-    : [west - lonPadding, south - latPadding, east + lonPadding, north + latPadding];
 }

@@ -1,12 +1,13 @@
 import * as v from 'valibot';
 import { getBounds } from '../geo/bounds';
+import { getSearchBounds } from '../geo/rectangles';
 import type { Segment } from '../geo/segmentCrossing';
 import { isFixGap, type LocationFix } from '../location/locationFix';
 import { getFeatureTitle } from '../model/featureNames';
 import { idSchema, timestampSchema } from '../model/primitives';
 import { MINUTE_MS } from '../time/durations';
 import type { AlertZone } from './alertZones';
-import { expandBounds, type BoundsIndex } from './boundsIndex';
+import { type BoundsIndex } from './boundsIndex';
 import { doesSegmentPassNear, isPositionNear } from './proximity';
 
 const DEBOUNCE_MS = 5 * MINUTE_MS;
@@ -67,7 +68,7 @@ function findTransitions({ zoneIndex, log, previousFix, fix }: AlertInput): {
 
   const enteredZones: AlertZone[] = [];
   const exitedIds = new Set(occupiedIds);
-  for (const zone of zoneIndex.findIntersecting(expandBounds(segmentBounds, exitMarginM))) {
+  for (const zone of zoneIndex.findIntersecting(getSearchBounds(segmentBounds, exitMarginM))) {
     const { id, geometry, alertRadiusM } = zone;
     if (occupiedIds.includes(id)) {
       if (isPositionNear(geometry, fix.position, alertRadiusM + exitMarginM)) exitedIds.delete(id);

@@ -1,9 +1,10 @@
 import { getBounds } from '../geo/bounds';
 import { containsPosition, getNearestPoint } from '../geo/nearestPoint';
+import { getSearchBounds } from '../geo/rectangles';
 import { doSegmentsCross, type Segment } from '../geo/segmentCrossing';
 import { getDistanceM } from '../geo/sphere';
 import { getPaths, getPolygons, type Geometry, type Position } from '../model/geometry';
-import { createBoundsIndex, expandBounds, type BoundsIndex } from './boundsIndex';
+import { createBoundsIndex, type BoundsIndex } from './boundsIndex';
 
 const SEGMENTS_PER_CHUNK = 16;
 
@@ -42,7 +43,7 @@ function getChunkIndex(geometry: Geometry): BoundsIndex<PathChunk> {
 
 function findNearbyPaths(geometry: Geometry, [lon, lat]: Position, radiusM: number): Position[][] {
   return getChunkIndex(geometry)
-    .findIntersecting(expandBounds([lon, lat, lon, lat], radiusM))
+    .findIntersecting(getSearchBounds([lon, lat, lon, lat], radiusM))
     .map(({ path }) => path);
 }
 

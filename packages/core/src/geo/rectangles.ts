@@ -52,25 +52,33 @@ export function subtractBounds(bounds: Bounds, covers: Bounds[]): Bounds[] {
   );
 }
 
-function getMetersPerLonDegree(bounds: Bounds): number {
-  return METERS_PER_DEGREE * Math.cos(getBoundsCenter(bounds)[1] * RADIANS_PER_DEGREE);
+function getMetersPerLonDegree(lat: number): number {
+  return METERS_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
 }
 
 export function getBoundsSizeM(bounds: Bounds): { widthM: number; heightM: number } {
   return {
-    widthM: (bounds[2] - bounds[0]) * getMetersPerLonDegree(bounds),
+    widthM: (bounds[2] - bounds[0]) * getMetersPerLonDegree(getBoundsCenter(bounds)[1]),
     heightM: (bounds[3] - bounds[1]) * METERS_PER_DEGREE,
   };
 }
 
-/** Adds `marginM` on each side, up to the antimeridian and the poles. */
+/** Adds at least `marginM` on each side, up to the antimeridian and the poles. */
 export function expandBounds(bounds: Bounds, marginM: number): Bounds {
-  const lonMargin = marginM / getMetersPerLonDegree(bounds);
-  const latMargin = marginM / METERS_PER_DEGREE;
+  const south = Math.max(-90, bounds[1] - marginM / METERS_PER_DEGREE);
+  const north = Math.min(90, bounds[3] + marginM / METERS_PER_DEGREE);
+  const lonMargin = marginM / getMetersPerLonDegree(Math.max(-south, north));
   return [
     Math.max(-180, bounds[0] - lonMargin),
-    Math.max(-90, bounds[1] - latMargin),
+    south,
     Math.min(180, bounds[2] + lonMargin),
-    Math.min(90, bounds[3] + latMargin),
+    north,
   ];
+}
+
+/** Bounds that contain every position within `distanceM` of `bounds`, also across the antimeridian. */
+export function getSearchBounds(bounds: Bounds, distanceM: number): Bounds {
+  const expanded = expandBounds(bounds, distanceM);
+  const reachesAntimeridian = expanded[0] === -180 || expanded[2] === 180;
+  return reachesAntimeridian ? [-180, expanded[1], 180, expanded[3]] : expanded;
 }
