@@ -1,6 +1,10 @@
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Action } from './Button';
+import { FontScaleLimit } from './FontScaleLimit';
 import { Icon, type IconComponent } from './Icon';
+import { IconButton } from './IconButton';
 import { Row } from './layout';
 import { Text } from './Text';
 import { FLOATING_SHADOW, RADIUS, SPACING, TARGET_SIZE } from './tokens';
@@ -10,48 +14,88 @@ import { createStyles } from './useTheme';
 export interface BannerProps {
   message: string;
   icon?: IconComponent;
-  /** Short text at the end, such as a count. */
+  /** Short text after the message, such as a count. */
   detail?: string;
   action?: Action;
 }
 
+interface BannerHandlers {
+  /** Makes the message a button. */
+  onPress?: () => void;
+  /** Adds a Dismiss button. */
+  onClose?: () => void;
+}
+
 /** A message that floats over the map or a screen. */
-export function Banner({ message, icon, detail, action }: BannerProps): ReactNode {
+export function Banner({
+  message,
+  icon,
+  detail,
+  action,
+  onPress,
+  onClose,
+}: BannerProps & BannerHandlers): ReactNode {
   const styles = useStyles();
-  return (
-    <Row gap="sm" style={styles.banner}>
+  const content = (
+    <>
       {icon && <Icon icon={icon} color="accent" size={20} />}
-      <Text aria-live="polite" variant="label" color="onBanner" style={styles.message}>
-        {message}
-      </Text>
-      {detail !== undefined && (
-        <Text variant="secondary" color="onBanner">
-          {detail}
+      <Row grow wrap justify="space-between" style={styles.text}>
+        <Text aria-live="polite" variant="label" color="onBanner">
+          {message}
         </Text>
-      )}
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="button" color="accent">
-            {action.label}
+        {detail ? (
+          <Text variant="caption" color="onBanner">
+            {detail}
           </Text>
-        </Touchable>
-      )}
-    </Row>
+        ) : null}
+      </Row>
+    </>
+  );
+  return (
+    <FontScaleLimit>
+      <Row style={[styles.banner, !onClose && styles.endPadding]}>
+        {onPress ? (
+          <Touchable onPress={() => onPress()} style={styles.content}>
+            {content}
+          </Touchable>
+        ) : (
+          <View style={styles.content}>{content}</View>
+        )}
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <Text variant="button" color="accent" align="center">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+        {onClose && (
+          <IconButton label="Dismiss" icon={X} variant="plain" color="onBanner" onPress={onClose} />
+        )}
+      </Row>
+    </FontScaleLimit>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  banner: {
-    paddingHorizontal: SPACING.lg,
+  banner: { borderRadius: RADIUS.card, backgroundColor: colors.banner, boxShadow: FLOATING_SHADOW },
+  endPadding: { paddingRight: SPACING.sm },
+  content: {
+    flex: 1,
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.md,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.card,
-    backgroundColor: colors.banner,
-    boxShadow: FLOATING_SHADOW,
   },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  text: { columnGap: SPACING.sm },
   action: {
-    minWidth: TARGET_SIZE.primary,
+    minWidth: TARGET_SIZE.minimum,
+    maxWidth: '40%',
     minHeight: TARGET_SIZE.primary,
-    alignItems: 'flex-end',
     justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.tile,
   },
 }));

@@ -5,7 +5,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
 import { useSession } from '../../runtime/useSession';
-import { Banner } from '../../ui/Banner';
+import { MapNotice } from '../map/notices/MapNotice';
 import { useMapContent } from '../map/useMapContent';
 import { useAttachments } from './useAttachments';
 
@@ -26,7 +26,7 @@ export function AttachmentBanners(): ReactNode {
   return (
     <>
       {offer && incidentId !== null && (
-        <Banner
+        <MapNotice
           icon={MapIcon}
           message={
             otherOffers.length > 0
@@ -37,7 +37,7 @@ export function AttachmentBanners(): ReactNode {
         />
       )}
       {rejectedCount > 0 && (
-        <Banner
+        <MapNotice
           icon={CloudAlert}
           message={`${formatCount(rejectedCount, 'file')} couldn’t be sent`}
           action={{ label: 'Review', onPress: () => router.push('/unsent-files') }}

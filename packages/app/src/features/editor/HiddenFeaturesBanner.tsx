@@ -1,7 +1,7 @@
 import { formatCount } from '@wildland/core/units/quantities';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
-import { Banner } from '../../ui/Banner';
+import { MapNotice } from '../map/notices/MapNotice';
 import { useFeatures } from '../map/useFeatures';
 import { useMapContent } from '../map/useMapContent';
 import { useHiddenCategories, useVisibleFeatures } from './useHiddenCategories';
@@ -13,7 +13,7 @@ export function HiddenFeaturesBanner(): ReactNode {
   const [, setHiddenCodes] = useHiddenCategories();
   if (hiddenCount === 0) return null;
   return (
-    <Banner
+    <MapNotice
       icon={EyeOff}
       message={`${formatCount(hiddenCount, 'feature')} hidden`}
       action={{ label: 'Show all', onPress: () => setHiddenCodes([]) }}

@@ -3,7 +3,7 @@ import { SECOND_MS } from '@wildland/core/time/durations';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useRuntime } from '../../runtime/useRuntime';
-import { Banner } from '../../ui/Banner';
+import { MapNotice } from '../map/notices/MapNotice';
 import { useMapContent } from '../map/useMapContent';
 import { useRegions } from '../offline/useRegions';
 import { useFailingTileSets } from './useFailingTileSets';
@@ -17,7 +17,7 @@ function TimedBanner(): ReactNode {
   const { clock } = useRuntime();
   const [isVisible, setIsVisible] = useState(true);
   useEffect(() => clock.setTimer(() => setIsVisible(false), DISPLAY_DURATION_MS), [clock]);
-  return isVisible && <Banner icon={ImageOff} message="Map tiles unavailable" />;
+  return isVisible && <MapNotice icon={ImageOff} message="Map tiles unavailable" />;
 }
 
 /** Appears when a layer fails and no downloaded region makes up for it. */

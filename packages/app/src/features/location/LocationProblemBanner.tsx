@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../runtime/useRuntime';
 import { useSettingValue } from '../../runtime/useSetting';
-import { Banner } from '../../ui/Banner';
 import { useAlertZones } from '../alerts/useAlertZones';
-import { useMapState } from '../map/useMap';
+import { MapNotice } from '../map/notices/MapNotice';
 import { sharedIncidentIdsSetting } from '../sharing/sharingSettings';
 import {
   BACKGROUND_SETUP_ACTION,
@@ -47,6 +46,5 @@ function useActiveProblem(): LocationProblem | null {
 /** Warns on the map when something that the user relies on is on but cannot work. */
 export function LocationProblemBanner(): ReactNode {
   const problem = useActiveProblem();
-  const hasPanel = useMapState(({ panel }) => panel !== null);
-  return problem && !hasPanel && <Banner icon={LocateOff} {...problem} />;
+  return problem && <MapNotice icon={LocateOff} {...problem} />;
 }

@@ -5,8 +5,6 @@ import { MemberMarkers } from '../sharing/MemberMarkers';
 import { ShareButton } from '../sharing/ShareButton';
 import { TrackBanner } from '../tracks/TrackBanner';
 import { LocateButton } from './LocateButton';
-import { LocationProblemBanner } from './LocationProblemBanner';
-import { MapCompass } from './MapCompass';
 import { OwnLocationPuck } from './OwnLocationPuck';
 
 export function LocationLayers(): ReactNode {
@@ -22,10 +20,8 @@ export function LocationLayers(): ReactNode {
 export function LocationBanners(): ReactNode {
   return (
     <>
-      <LocationProblemBanner />
       <GuideBanner />
       <TrackBanner />
-      <MapCompass />
     </>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { memoizePerRuntime } from '../../runtime/runtime';
 import type { SheetInsets } from '../../ui/Sheet';
+import { NoticeStore } from './notices/NoticeStore';
 import { savedCameraSetting } from './savedCamera';
 import type { MapScene } from './scene/mapScene';
 
@@ -52,6 +53,7 @@ type HandlerLists = { [Name in keyof MapEvents]: ((value: MapEvents[Name]) => vo
 /** The state and commands of the main map. It can be used from any screen. */
 export class MapController {
   readonly state: StoreApi<MapState>;
+  readonly notices = new NoticeStore();
   private readonly handlers: HandlerLists = {
     press: [],
     longPress: [],

@@ -7,13 +7,18 @@ import { PositionReadout } from '../coordinates/PositionReadout';
 import { FeatureLayers } from '../editor/FeatureLayers';
 import { HiddenFeaturesBanner } from '../editor/HiddenFeaturesBanner';
 import { useCurrentIncident } from '../incidents/useIncidents';
-import { LayerBanners } from '../layers/LayerBanners';
 import { LayersButton } from '../layers/LayersButton';
 import { MapAttribution } from '../layers/MapAttribution';
 import { MapLayers } from '../layers/MapLayers';
-import { LiveFireBanners } from '../liveFire/LiveFireBanners';
+import { SlopeLegendCard } from '../layers/SlopeLegendCard';
+import { TileErrorBanner } from '../layers/TileErrorBanner';
+import { LiveFireAgeBadges } from '../liveFire/LiveFireAgeBadges';
 import { LiveFireLayers } from '../liveFire/LiveFireLayers';
+import { WeatherAlertBanner } from '../liveFire/WeatherAlertBanner';
+import { LocationProblemBanner } from '../location/LocationProblemBanner';
+import { MapCompass } from '../location/MapCompass';
 import { LocationBanners, LocationButtons, LocationLayers } from '../location/mapParts';
+import { DownloadBanner } from '../offline/DownloadBanner';
 import { SearchButton } from '../search/SearchButton';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { CameraMemory } from './CameraMemory';
@@ -21,6 +26,7 @@ import { IncidentHeader } from './IncidentHeader';
 import { MapCanvas } from './MapCanvas';
 import { MapLayout } from './MapLayout';
 import { MapToolbar } from './MapToolbar';
+import { NoticeBanner } from './notices/NoticeBanner';
 import { ScaleBar } from './ScaleBar';
 
 export function MapScreen(): ReactNode {
@@ -37,6 +43,13 @@ export function MapScreen(): ReactNode {
       <LiveFireLayers />
       <FeatureLayers />
       <LocationLayers />
+      {/* Of notices that appear together, the last one is shown first. */}
+      <DownloadBanner />
+      <AttachmentBanners />
+      <HiddenFeaturesBanner />
+      <OfflineBanner />
+      <TileErrorBanner />
+      <LocationProblemBanner />
       <MapLayout
         header={
           <>
@@ -46,12 +59,12 @@ export function MapScreen(): ReactNode {
         }
         banners={
           <>
-            <OfflineBanner />
-            <HiddenFeaturesBanner />
+            <WeatherAlertBanner />
             <LocationBanners />
-            <LayerBanners />
-            <AttachmentBanners />
-            <LiveFireBanners />
+            <NoticeBanner />
+            <LiveFireAgeBadges />
+            <SlopeLegendCard />
+            <MapCompass />
           </>
         }
         captions={

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
-import { Banner } from '../../ui/Banner';
+import { MapNotice } from '../map/notices/MapNotice';
 import { useIsOffline } from '../sync/useIsOffline';
 import { formatProgress } from './regionText';
 import { useRegionSelector } from './useRegions';
@@ -13,7 +13,7 @@ export function DownloadBanner(): ReactNode {
   const isOffline = useIsOffline();
   if (!region || isOffline) return null;
   return (
-    <Banner
+    <MapNotice
       icon={Download}
       message="Downloading maps"
       detail={formatProgress(region)}

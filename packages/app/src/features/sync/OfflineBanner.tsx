@@ -1,6 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
-import { Banner } from '../../ui/Banner';
+import { MapNotice } from '../map/notices/MapNotice';
 import { useMapContent } from '../map/useMapContent';
 import { useIsOffline } from './useIsOffline';
 import { formatPendingCount, usePendingCount } from './usePendingCount';
@@ -10,7 +10,7 @@ export function OfflineBanner(): ReactNode {
   const isOffline = useIsOffline();
   if (!isOffline) return null;
   return (
-    <Banner
+    <MapNotice
       icon={CloudOff}
       message="Offline — changes saved locally."
       detail={pendingCount > 0 ? formatPendingCount(pendingCount) : undefined}

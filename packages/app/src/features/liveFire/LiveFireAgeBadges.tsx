@@ -6,7 +6,6 @@ import { Badge } from '../../ui/Badge';
 import { Row } from '../../ui/layout';
 import type { FeedState } from './useLiveFeed';
 import { FIRE_OVERLAY, HEAT_OVERLAY, useLiveOverlay } from './useLiveOverlay';
-import { WeatherAlertBanner } from './WeatherAlertBanner';
 
 function AgeBadge({ name, state }: { name: string; state: FeedState }): ReactNode {
   const label = `${name}: ${state.ageText}`;
@@ -18,20 +17,16 @@ function AgeBadge({ name, state }: { name: string; state: FeedState }): ReactNod
   );
 }
 
-/** The fire weather alert, and the age of each live overlay that is on. */
-export function LiveFireBanners(): ReactNode {
+/** The age of each live overlay that is on. */
+export function LiveFireAgeBadges(): ReactNode {
   const fires = useLiveOverlay(FIRE_OVERLAY);
   const heat = useLiveOverlay(HEAT_OVERLAY);
+  if (!fires.isOn && !heat.isOn) return null;
   return (
-    <>
-      <WeatherAlertBanner />
-      {(fires.isOn || heat.isOn) && (
-        <Row gap="xs" wrap style={styles.badges}>
-          {fires.isOn && <AgeBadge name="NIFC fires" state={fires} />}
-          {heat.isOn && <AgeBadge name="FIRMS heat" state={heat} />}
-        </Row>
-      )}
-    </>
+    <Row gap="xs" wrap style={styles.badges}>
+      {fires.isOn && <AgeBadge name="NIFC fires" state={fires} />}
+      {heat.isOn && <AgeBadge name="FIRMS heat" state={heat} />}
+    </Row>
   );
 }
 
