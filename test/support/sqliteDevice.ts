@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { replaceSqliteRows } from '../../packages/app/src/data/database/replaceSqliteRows';
 import { databaseSchema } from '../../packages/app/src/data/database/schema';
 import { openDataLayer, type DataLayer } from '../../packages/app/src/data/dataLayer';
 import { createDataServices } from '../../packages/app/src/data/testing/dataServices';
@@ -11,6 +12,6 @@ export function openSqliteDevice(apiUrl: string, databasePath: string): Promise<
   const adapter = new SQLiteAdapter({ schema: databaseSchema, dbName: databasePath });
   return openDataLayer({
     ...createDataServices(apiUrl),
-    openDatabaseDriver: async () => ({ adapter }),
+    openDatabaseDriver: async () => ({ adapter, replaceRows: replaceSqliteRows }),
   });
 }

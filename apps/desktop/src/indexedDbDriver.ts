@@ -1,4 +1,5 @@
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
+import { replaceLokiRows } from '@wildland/app/src/data/database/replaceLokiRows';
 import { databaseSchema, type DatabaseDriver } from '@wildland/app/src/data/database/schema';
 
 interface LokiDatabase {
@@ -29,7 +30,10 @@ export async function openIndexedDbDriver(storageName: string): Promise<Database
       onSetUpError: reject,
     });
     adapter.unsafeExecute(
-      { loki: (loki: LokiDatabase) => resolve({ adapter, flushWrites: () => saveDatabase(loki) }) },
+      {
+        loki: (loki: LokiDatabase) =>
+          resolve({ adapter, replaceRows: replaceLokiRows, flushWrites: () => saveDatabase(loki) }),
+      },
       (result) => {
         if ('error' in result) reject(result.error);
       },

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { geometrySchema, getPaths, type Geometry } from './geometry';
+import { countVertices, geometrySchema, getPaths } from './geometry';
 import { counterSchema, idSchema, singleLineTextSchema, timestampSchema } from './primitives';
 
 // Together these limits keep one feature below the sync request limit, so it cannot block an outbox.
@@ -12,16 +12,12 @@ export const DEFAULT_FEATURE_COLOR = '#1F4D3A';
 
 const colorSchema = v.pipe(v.string(), v.regex(/^#[\dA-Fa-f]{6}$/));
 
-function countVertices(geometry: Geometry): number {
-  return getPaths(geometry).reduce((vertexCount, path) => vertexCount + path.length, 0);
-}
-
 /** The editable content of a feature. Sync merges concurrent edits one field at a time. */
 export const featureFieldsSchema = v.object({
   geometry: v.pipe(
     geometrySchema,
     v.check(
-      (geometry) => countVertices(geometry) <= MAX_VERTEX_COUNT,
+      (geometry) => countVertices(getPaths(geometry)) <= MAX_VERTEX_COUNT,
       'A shape can have at most 500,000 points.',
     ),
   ),

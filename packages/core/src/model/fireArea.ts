@@ -2,7 +2,7 @@ import { getCoveredAreaM2 } from '../geo/coveredArea';
 import { getAreaM2 } from '../geo/measurements';
 import { findRingCrossings } from '../geo/ringCrossings';
 import type { NewFeature } from './feature';
-import { getPolygons, type Geometry } from './geometry';
+import { countVertices, getPolygons, type Geometry } from './geometry';
 
 export const PERIMETER_SYMBOL_CODE = 'wildfire-daily-fire-perimeter';
 
@@ -15,7 +15,7 @@ const unionCache = new WeakMap<Geometry, { perimeters: Geometry[]; areaM2: numbe
 function getUnionAreaM2(perimeters: Geometry[]): number {
   const polygons = perimeters.flatMap(getPolygons);
   const rings = polygons.flat();
-  const vertexCount = rings.reduce((count, ring) => count + ring.length, 0);
+  const vertexCount = countVertices(rings);
   return getCoveredAreaM2(
     polygons,
     vertexCount > MAX_VERTEX_COUNT_FOR_CROSSINGS ? [] : findRingCrossings(rings).latitudes,

@@ -76,6 +76,10 @@ export function getPaths(geometry: Geometry): Position[][] {
   }
 }
 
+export function countVertices(paths: Position[][]): number {
+  return paths.reduce((vertexCount, path) => vertexCount + path.length, 0);
+}
+
 /** Returns each polygon as its outer ring followed by its holes; empty for points and lines. */
 export function getPolygons(geometry: Geometry): Position[][][] {
   if (geometry.type === 'Polygon') return [geometry.coordinates];

@@ -7,6 +7,7 @@ import { afterAll, describe, expect, test, vi } from 'vitest';
 import { createMemoryDriver } from '../testing/dataServices';
 import { encodeDocument } from './chunks';
 import { DocumentStore } from './DocumentStore';
+import { replaceSqliteRows } from './replaceSqliteRows';
 import { databaseSchema } from './schema';
 
 const notes = { name: 'notes', getId: (note) => note.id, getPartition: (note) => note.group };
@@ -15,6 +16,10 @@ afterAll(() => rmSync(directory, { recursive: true }));
 
 function buildNote(overrides = {}) {
   return { id: 'first', group: 'a', text: 'Text', ...overrides };
+}
+
+function buildNotes(count) {
+  return Array.from({ length: count }, (_, index) => buildNote({ id: `${index}` }));
 }
 
 function putNotes(store, ...documents) {
@@ -27,7 +32,7 @@ async function createSqliteDriver() {
     dbName: join(directory, randomUUID()),
   });
   await adapter.initializingPromise;
-  return { adapter };
+  return { adapter, replaceRows: replaceSqliteRows };
 }
 
 describe.each([
@@ -77,13 +82,36 @@ describe.each([
 
   test('replaces more documents than fit in one query', async () => {
     const store = await createStore();
-    const documents = Array.from({ length: 2500 }, (_, index) => buildNote({ id: `${index}` }));
+    const documents = buildNotes(2500);
     await putNotes(store, ...documents);
 
     await putNotes(store, ...documents);
 
     expect(await store.readDocuments(notes)).toHaveLength(2500);
   });
+});
+
+test('keeps each SQLite statement within the 999 parameters of Android 11', async () => {
+  const driver = await createSqliteDriver();
+  const execute = vi.spyOn(driver.adapter, 'unsafeExecute');
+
+  await putNotes(new DocumentStore(driver), ...buildNotes(1000));
+
+  const [{ sqls }] = execute.mock.lastCall;
+  expect(Math.max(...sqls.map(([, parameters]) => parameters.length))).toBe(999);
+});
+
+test('keeps the stored document when SQLite fails to insert its replacement', async () => {
+  const driver = await createSqliteDriver();
+  const store = new DocumentStore(driver);
+  await putNotes(store, buildNote());
+  const trigger = `CREATE TRIGGER fail_insert BEFORE INSERT ON document_chunks
+    BEGIN SELECT raise(FAIL, 'Disk full'); END`;
+  await new Promise((resolve) => driver.adapter.unsafeExecute({ sqls: [[trigger, []]] }, resolve));
+
+  await expect(putNotes(store, buildNote({ text: 'Edited' }))).rejects.toThrow('Disk full');
+
+  expect(await store.readDocuments(notes)).toEqual([buildNote()]);
 });
 
 test('keeps every row under 1 MB', () => {

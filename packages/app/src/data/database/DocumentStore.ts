@@ -1,5 +1,6 @@
+import type { IndexedColumn } from './chunkQueries';
 import { decodeDocuments } from './chunks';
-import { ChunkTable, type IndexedColumn } from './ChunkTable';
+import { ChunkTable } from './ChunkTable';
 import { getStorageKey, type Collection } from './collection';
 import { LiveQuery } from './LiveQuery';
 import type { DatabaseDriver } from './schema';

@@ -1,4 +1,10 @@
-import { appSchema, Model, tableSchema, type DatabaseAdapter } from '@nozbe/watermelondb';
+import {
+  appSchema,
+  Model,
+  tableSchema,
+  type Database,
+  type DatabaseAdapter,
+} from '@nozbe/watermelondb';
 
 export const CHUNK_TABLE = 'document_chunks';
 
@@ -41,6 +47,8 @@ export class ChunkModel extends Model {
 export interface DatabaseDriver {
   /** An adapter created with `databaseSchema`. */
   adapter: DatabaseAdapter;
+  /** Replaces all rows of `documentKeys` with `rows`, atomically. */
+  replaceRows: (database: Database, documentKeys: string[], rows: ChunkRow[]) => Promise<void>;
   /** Resolves once earlier writes would survive a restart. Omitted where each commit does. */
   flushWrites?: () => Promise<void>;
 }

@@ -4,6 +4,7 @@ import logger from '@nozbe/watermelondb/utils/common/logger';
 import { systemClock } from '@wildland/core/time/clock';
 import { TestNetwork } from '../../../../../test/support/TestNetwork';
 import type { SecureStorage } from '../../services/SecureStorage';
+import { replaceLokiRows } from '../database/replaceLokiRows';
 import { databaseSchema, type DatabaseDriver } from '../database/schema';
 
 logger.silence();
@@ -15,7 +16,7 @@ export function createMemoryDriver(): DatabaseDriver {
     useIncrementalIndexedDB: false,
     extraLokiOptions: { autosave: false },
   });
-  return { adapter };
+  return { adapter, replaceRows: replaceLokiRows };
 }
 
 function createMemoryStorage(): SecureStorage {
