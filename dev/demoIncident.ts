@@ -4,6 +4,8 @@ import type { DevUser } from './devEndpoints';
 
 export const DEMO_INCIDENT_ID = '7c1f6f0e-52d4-4c57-9a3b-0d6e5b1a2c40';
 
+export const DEMO_INCIDENT = { name: 'Granite Creek', number: 'CA-SNF-000412' };
+
 /** A demo account, named for its position on the incident. */
 export interface DemoUser extends DevUser {
   /** Null for an account that has not joined the demo incident. */

@@ -1,16 +1,24 @@
+import { getAreaM2 } from '@wildland/core/geo/measurements';
 import { containsPoint } from '@wildland/core/geo/rectangles';
-import { getDestination } from '@wildland/core/geo/sphere';
+import {
+  getBearingDeg,
+  getDestination,
+  getDistanceM,
+  RADIANS_PER_DEGREE,
+} from '@wildland/core/geo/sphere';
 import type {
   HeatDetection,
   OfficialFire,
   WeatherAlert,
 } from '@wildland/core/liveFire/liveFireItems';
-import type { Bounds, Position } from '@wildland/core/model/geometry';
+import type { Bounds, Geometry, Position } from '@wildland/core/model/geometry';
 import type { Clock } from '@wildland/core/time/clock';
 import { DAY_MS, HOUR_MS } from '@wildland/core/time/durations';
 import { SQUARE_METERS_PER_ACRE } from '@wildland/core/units/quantities';
 import type { LiveFireUpstream } from '@wildland/server/liveFire/upstream/LiveFireUpstream';
 import { startOfHour } from 'date-fns/startOfHour';
+import { OPEN_EDGE } from './seed/demoFeatures';
+import { findDemoRoute } from './seed/demoRoutes';
 
 /** A fire under a red flag warning, away from the demo incident and from most tests' positions. */
 export const RED_FLAG_POSITION: Position = [-119.585, 37.705];
@@ -19,69 +27,89 @@ export const SAMPLE_AREA_ZONE: Bounds = [-119.7, 37.65, -119.4, 37.85];
 
 const RED_FLAG_ZONE: Bounds = [-119.605, 37.685, -119.565, 37.715];
 const OUTLINE_VERTEX_COUNT = 90;
+/** As a fraction of the distance from a fire's origin to its edge. */
+const SPREAD_PER_HOUR = 0.016;
+const PERIMETER_AGE_HOURS = 14;
+const SATELLITE_PASS_AGES_HOURS = [28, 14, 2];
+const DETECTIONS_PER_PASS = 6;
 
-const FIRES: (Pick<OfficialFire, 'name' | 'number' | 'position' | 'containedPercent'> & {
-  radiusM: number;
-})[] = [
+interface FakeFire extends Pick<OfficialFire, 'name' | 'number' | 'position' | 'containedPercent'> {
+  outline: Position[];
+  /** The part of `outline` that is still spreading. */
+  activeEdge: Position[];
+}
+
+/** A lobed outline of about `radiusM` around `position`, spreading to the northeast. */
+function buildLobedShape(
+  position: Position,
+  radiusM: number,
+): Pick<FakeFire, 'position' | 'outline' | 'activeEdge'> {
+  const outline = Array.from({ length: OUTLINE_VERTEX_COUNT + 1 }, (_, index) => {
+    const bearingDeg = ((index * 360) / OUTLINE_VERTEX_COUNT) % 360;
+    const angle = bearingDeg * RADIANS_PER_DEGREE;
+    const scale =
+      1 + 0.2 * Math.cos(2 * angle - 0.6) + 0.1 * Math.sin(5 * angle) + 0.04 * Math.sin(13 * angle);
+    return getDestination(position, bearingDeg, radiusM * scale);
+  });
+  return { position, outline, activeEdge: outline.slice(0, OUTLINE_VERTEX_COUNT / 3) };
+}
+
+const FIRES: FakeFire[] = [
   {
     name: 'Granite Creek',
     number: 'CA-SNF-000412',
-    position: [-119.5005, 37.7365],
     containedPercent: 35,
-    radiusM: 620,
+    position: [-119.5005, 37.7345],
+    outline: findDemoRoute('Granite Creek perimeter'),
+    activeEdge: OPEN_EDGE,
   },
   {
     name: 'Sentinel',
     number: 'CA-YNP-000087',
-    position: RED_FLAG_POSITION,
     containedPercent: 10,
-    radiusM: 480,
+    ...buildLobedShape(RED_FLAG_POSITION, 600),
   },
   {
     name: 'Snow Flat',
     number: 'CA-YNP-000091',
-    position: [-119.54, 37.775],
     containedPercent: null,
-    radiusM: 150,
+    ...buildLobedShape([-119.54, 37.775], 190),
   },
 ];
 
-function getEdgePosition(center: Position, radiusM: number, bearingDeg: number): Position {
-  const angle = (bearingDeg * Math.PI) / 180;
-  const scale =
-    1 + 0.2 * Math.cos(2 * angle - 0.6) + 0.1 * Math.sin(5 * angle) + 0.04 * Math.sin(13 * angle);
-  return getDestination(center, bearingDeg, radiusM * scale);
+/** Where a point of the fire's present edge was `ageHours` ago. */
+function getPastPosition(fire: FakeFire, edgePosition: Position, ageHours: number): Position {
+  const distanceM = getDistanceM(fire.position, edgePosition) * (1 - ageHours * SPREAD_PER_HOUR);
+  return getDestination(fire.position, getBearingDeg(fire.position, edgePosition), distanceM);
 }
 
 function buildFires(nowMs: number): OfficialFire[] {
-  return FIRES.map(({ radiusM, ...fire }) => {
-    const ring = Array.from({ length: OUTLINE_VERTEX_COUNT + 1 }, (_, index) =>
-      getEdgePosition(fire.position, radiusM, ((index * 360) / OUTLINE_VERTEX_COUNT) % 360),
-    );
+  return FIRES.map((fire) => {
+    const { outline, activeEdge, ...fields } = fire;
+    const ring = outline.map((position) => getPastPosition(fire, position, PERIMETER_AGE_HOURS));
+    const geometry: Geometry = { type: 'Polygon', coordinates: [ring] };
     return {
-      ...fire,
+      ...fields,
       id: fire.number,
       isPrescribed: false,
-      acres: Math.round((Math.PI * radiusM ** 2) / SQUARE_METERS_PER_ACRE),
+      acres: Math.round(getAreaM2(geometry) / SQUARE_METERS_PER_ACRE),
       discoveredAt: nowMs - 2 * DAY_MS,
-      perimeter: {
-        geometry: { type: 'Polygon', coordinates: [ring] },
-        mappedAt: nowMs - 14 * HOUR_MS,
-      },
+      perimeter: { geometry, mappedAt: nowMs - PERIMETER_AGE_HOURS * HOUR_MS },
     };
   });
 }
 
-/** Three satellite passes, each farther toward the head of the fire. */
 function buildDetections(nowMs: number): HeatDetection[] {
-  return FIRES.flatMap(({ position, radiusM }) =>
-    [26, 14, 2].flatMap((ageHours, passIndex) =>
-      [-5, 25, 55, 90].map((bearingDeg) => ({
-        position: getEdgePosition(position, radiusM * (0.3 + 0.5 * passIndex), bearingDeg),
+  return FIRES.flatMap((fire) => {
+    const stride = Math.ceil(fire.activeEdge.length / DETECTIONS_PER_PASS);
+    const edgePositions = fire.activeEdge.filter((_, index) => index % stride === 0);
+    return SATELLITE_PASS_AGES_HOURS.flatMap((ageHours) =>
+      edgePositions.map((position) => ({
+        position: getPastPosition(fire, position, ageHours),
         detectedAt: nowMs - ageHours * HOUR_MS,
       })),
-    ),
-  );
+    );
+  });
 }
 
 function buildWarning(nowMs: number): WeatherAlert {

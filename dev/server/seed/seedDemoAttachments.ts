@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { splitIntoChunks, type Attachment } from '@wildland/core/attachments/attachment';
+import type { PrintLayer } from '@wildland/core/print/printJob';
+import { TILE_LAYERS } from '@wildland/core/tiles/tileLayers';
 import { startUpload, storeChunk } from '@wildland/server/attachments/uploads';
 import type { ServerContext } from '@wildland/server/context';
 import { DEMO_INCIDENT_ID } from '../../demoIncident';
 import { drawDemoPdfMap } from './demoPdfMap';
 import { drawDemoPhoto } from './demoPhoto';
+
+/** Each further level would quadruple the tiles that the first start has to render. */
+const BASE_MAP_ZOOM = 14;
 
 async function uploadAsOwner(
   context: ServerContext,
@@ -31,6 +36,18 @@ async function uploadAsOwner(
   }
 }
 
+function buildBaseMapLayer({ tileUpstream }: ServerContext): PrintLayer {
+  return {
+    name: 'National Map',
+    tileSet: { ...TILE_LAYERS['national-map'], maxZoom: BASE_MAP_ZOOM },
+    opacity: 1,
+    async readStoredTile(tile) {
+      const result = await tileUpstream.fetchTile('national-map', tile);
+      return result.ok ? result.value : null;
+    },
+  };
+}
+
 /** Adds two photos and a shared PDF map to a newly seeded demo incident. */
 export async function seedDemoAttachments(context: ServerContext): Promise<void> {
   const rows = await context.db.selectFrom('features').select(['featureId', 'fields']).execute();
@@ -40,9 +57,6 @@ export async function seedDemoAttachments(context: ServerContext): Promise<void>
     const fields = { featureId: spotFire.featureId, fileName: `Photo ${seed}.jpg` };
     await uploadAsOwner(context, fields, await drawDemoPhoto(seed));
   }
-  await uploadAsOwner(
-    context,
-    { featureId: null, fileName: 'Briefing map.pdf' },
-    await drawDemoPdfMap(),
-  );
+  const pdf = await drawDemoPdfMap([buildBaseMapLayer(context)]);
+  await uploadAsOwner(context, { featureId: null, fileName: 'Briefing map.pdf' }, pdf);
 }

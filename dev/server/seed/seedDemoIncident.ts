@@ -6,7 +6,7 @@ import type { ServerContext } from '@wildland/server/context';
 import { addMember } from '@wildland/server/incidents/memberships';
 import { pushChanges } from '@wildland/server/sync/pushChanges';
 import { formatISO } from 'date-fns/formatISO';
-import { DEMO_INCIDENT_ID, DEMO_USERS } from '../../demoIncident';
+import { DEMO_INCIDENT, DEMO_INCIDENT_ID, DEMO_USERS } from '../../demoIncident';
 import { createDevUser } from '../devRoutes';
 import { DEMO_FEATURES } from './demoFeatures';
 
@@ -20,13 +20,7 @@ function buildDemoChanges(nowMs: number): Change[] {
       type: 'incident',
       changeId: randomUUID(),
       updatedAt: startMs,
-      fields: {
-        name: 'Granite Creek',
-        number: 'CA-SNF-000412',
-        startDate,
-        status: 'active',
-        deleted: false,
-      },
+      fields: { ...DEMO_INCIDENT, startDate, status: 'active', deleted: false },
     },
     ...DEMO_FEATURES.map((feature, index): Change => {
       const updatedAt = nowMs - (DEMO_FEATURES.length - index) * 23 * MINUTE_MS;
