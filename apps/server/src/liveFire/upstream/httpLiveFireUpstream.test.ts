@@ -61,6 +61,14 @@ describe('NIFC', () => {
     ]);
   });
 
+  test('a unique fire identifier becomes an incident number', async () => {
+    const properties = { UniqueFireIdentifier: '2026-CASNF-001391' };
+
+    const [fire] = await fetchFires([{ geometry: POINT, properties }], []);
+
+    expect(fire?.number).toBe('CA-SNF-001391');
+  });
+
   test('a ring that simplification collapsed is dropped from its perimeter', async () => {
     const geometry = { type: 'MultiPolygon', coordinates: [[RING], [RING.slice(0, 2)]] };
 

@@ -71,6 +71,11 @@ function mergePolygons(geometries: Geometry[]): Geometry | null {
   );
 }
 
+/** Converts "2026-CASNF-001391" to "CA-SNF-001391", the form on a resource order. */
+function formatIncidentNumber(uniqueFireIdentifier: string): string {
+  return uniqueFireIdentifier.replace(/^\d{4}-([A-Z]{2})(?=[A-Z\d]+-)/, '$1-');
+}
+
 /** Null for a record with no location. */
 function parseFire(feature: ArcgisFeature): OfficialFire | null {
   if (!feature.geometry) return null;
@@ -84,7 +89,7 @@ function parseFire(feature: ArcgisFeature): OfficialFire | null {
   return {
     id: fields.IrwinID.replace(/[{}]/g, '').toLowerCase() || position.join(),
     name: fields.IncidentName || fields.poly_IncidentName || 'Unnamed fire',
-    number: fields.UniqueFireIdentifier,
+    number: formatIncidentNumber(fields.UniqueFireIdentifier),
     isPrescribed: fields.IncidentTypeCategory === 'RX',
     position,
     acres: fields.IncidentSize ?? fields.poly_GISAcres,

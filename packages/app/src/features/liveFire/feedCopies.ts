@@ -1,5 +1,10 @@
 import { containsPoint } from '@wildland/core/geo/rectangles';
-import { getCoverage, snapToGrid, type LiveFeed } from '@wildland/core/liveFire/liveFeeds';
+import {
+  FEED_REFRESH_INTERVAL_MS,
+  getCoverage,
+  snapToGrid,
+  type LiveFeed,
+} from '@wildland/core/liveFire/liveFeeds';
 import type { Position } from '@wildland/core/model/geometry';
 import type { Collection } from '../../data/database/collection';
 import type { DataLayer } from '../../data/dataLayer';
@@ -25,21 +30,27 @@ function compareNewestFirst(a: FeedCopy, b: FeedCopy): number {
   return b.fetchedAt - a.fetchedAt;
 }
 
-/** The copy for the grid point of `position`, or else the newest one that covers it. */
+/**
+ * The newest copy that covers `position`. The one for its own grid point is preferred only while
+ * it is as recent, so that an old copy never hides a warning that was received nearby.
+ */
 export function findCopy<Item>(
   feed: LiveFeed<Item>,
   copies: FeedCopy[],
   position: Position,
 ): FeedCopy<Item> | null {
-  const gridKey = snapToGrid(feed, position).join();
   const coveringCopies = (copies as FeedCopy<Item>[])
     .filter(({ gridPoint }) => containsPoint(getCoverage(feed, gridPoint), position))
     .sort(compareNewestFirst);
-  return (
-    coveringCopies.find(({ gridPoint }) => gridPoint.join() === gridKey) ??
-    coveringCopies[0] ??
-    null
+  const [newestCopy] = coveringCopies;
+  if (!newestCopy) return null;
+
+  const gridKey = snapToGrid(feed, position).join();
+  const exactCopy = coveringCopies.find(
+    ({ gridPoint, fetchedAt }) =>
+      gridPoint.join() === gridKey && newestCopy.fetchedAt - fetchedAt <= FEED_REFRESH_INTERVAL_MS,
   );
+  return exactCopy ?? newestCopy;
 }
 
 /** Stores the server's copy and resolves to true. A failed request changes nothing. */
