@@ -12,7 +12,7 @@ import {
   uploadChunkEndpoint,
 } from '@wildland/core/attachments/attachmentEndpoints';
 import { DELETION_RETENTION_MS } from '@wildland/core/sync/retention';
-import { buildIncidentChange } from '@wildland/core/testing/syncFactories';
+import { buildFeatureChange, buildIncidentChange } from '@wildland/core/testing/syncFactories';
 import { describe, expect, test } from 'vitest';
 import { purgeDeletedRecords } from '../sync/purge';
 import { createIncidentWithFeature } from '../sync/testing/syncFixtures';
@@ -122,6 +122,25 @@ test('a photo cannot name a feature of another map', async () => {
   const response = await startUpload({ id: randomUUID(), incidentId: null });
 
   expect(response.body).toEqual({ code: 'feature_missing' });
+});
+
+describe('an unfinished upload that is moved to a personal map', () => {
+  async function moveUpload(role: 'author' | 'editor') {
+    const { incident, owner, startUpload, uploadChunk } = await startPhotoUpload(2 * CHUNK_BYTES);
+    await uploadChunk(CHUNK_BYTES);
+    const user = role === 'author' ? owner : await server.addMember(incident, role);
+    const copy = buildFeatureChange({ incidentId: null });
+    await server.postSync(user, { changes: [copy] });
+    return startUpload({ incidentId: null, featureId: copy.featureId }, user);
+  }
+
+  test('starts again for its author', async () => {
+    expect((await moveUpload('author')).body).toEqual({ receivedChunkCount: 0 });
+  });
+
+  test('is refused for another member', async () => {
+    expect((await moveUpload('editor')).body).toEqual({ code: 'forbidden' });
+  });
 });
 
 test('a repeated chunk is counted once', async () => {

@@ -1,5 +1,5 @@
 import {
-  CHUNK_BYTES,
+  getChunkBytes,
   getChunkCount,
   MAX_MAP_ATTACHMENT_BYTES,
   MAX_MAP_ATTACHMENT_COUNT,
@@ -42,6 +42,21 @@ async function fitsQuota(db: Database, scopeId: string, sizeBytes: number): Prom
   );
 }
 
+/** A device moves an unsent photo to a copy of its feature, and its upload then starts again. */
+async function deleteMovedUpload(
+  db: Database,
+  userId: string,
+  { attachmentId, featureId }: { attachmentId: string; featureId: string | null },
+): Promise<void> {
+  await db
+    .deleteFrom('attachments')
+    .where('attachmentId', '=', attachmentId)
+    .where('authorId', '=', userId)
+    .where('status', '=', 'uploading')
+    .where('featureId', '!=', featureId)
+    .execute();
+}
+
 export function startUpload(
   { db, clock }: ServerContext,
   userId: string,
@@ -51,6 +66,7 @@ export function startUpload(
   return db.transaction().execute(async (transaction) => {
     if (!(await canEditScope(transaction, scopeId, userId))) return createFailure('forbidden');
     await lockScope(transaction, scopeId);
+    await deleteMovedUpload(transaction, userId, { attachmentId, featureId });
 
     const row = await findAttachmentRow(transaction, attachmentId);
     if (row) {
@@ -94,8 +110,7 @@ export function storeChunk(
     if (row.status !== 'uploading' || chunkIndex !== row.receivedChunkCount) {
       return createSuccess({ receivedChunkCount: row.receivedChunkCount });
     }
-    const expectedBytes = Math.min(CHUNK_BYTES, row.sizeBytes - chunkIndex * CHUNK_BYTES);
-    if (bytes.length !== expectedBytes) return createFailure('wrong_chunk_size');
+    if (bytes.length !== getChunkBytes(row, chunkIndex)) return createFailure('wrong_chunk_size');
 
     const receivedChunkCount = chunkIndex + 1;
     const isComplete = receivedChunkCount === getChunkCount(row);

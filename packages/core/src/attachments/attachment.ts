@@ -46,6 +46,13 @@ export function getChunkCount({ sizeBytes }: Pick<Attachment, 'sizeBytes'>): num
   return Math.ceil(sizeBytes / CHUNK_BYTES);
 }
 
+export function getChunkBytes(
+  { sizeBytes }: Pick<Attachment, 'sizeBytes'>,
+  chunkIndex: number,
+): number {
+  return Math.min(CHUNK_BYTES, sizeBytes - chunkIndex * CHUNK_BYTES);
+}
+
 export function splitIntoChunks(bytes: Uint8Array): Uint8Array[] {
   return Array.from({ length: getChunkCount({ sizeBytes: bytes.length }) }, (_, index) =>
     bytes.slice(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES),

@@ -1,10 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
+import { attachmentCollection } from '../../data/attachmentCollection';
 import { incidentCollection } from '../../data/collections';
 import { useDocuments } from '../../runtime/useDocuments';
 import { useRuntime } from '../../runtime/useRuntime';
 import { useFeedback } from '../../ui/feedback/useFeedback';
 import { recoverCameraPhoto } from './photos/addPhotos';
-import { attachmentCollection } from './storage/attachmentCollection';
 import { removeOrphans } from './storage/removeOrphans';
 import { getAttachmentSync } from './sync/AttachmentSync';
 

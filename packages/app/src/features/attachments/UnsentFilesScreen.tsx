@@ -5,6 +5,7 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { isUnsent, type LocalAttachment } from '../../data/attachmentCollection';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
@@ -15,7 +16,6 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { RADIUS } from '../../ui/tokens';
 import { PhotoImage } from './photos/PhotoImage';
-import { isUnsent, type LocalAttachment } from './storage/attachmentCollection';
 import { useAttachmentActions } from './useAttachmentActions';
 import { useAttachmentRepository, useAttachments, useTransferText } from './useAttachments';
 
@@ -46,7 +46,7 @@ function UnsentFileCard({ attachment }: { attachment: LocalAttachment }): ReactN
               label="Try again"
               icon={RefreshCw}
               variant="square"
-              onPress={() => runSave(() => repository.setStatus(attachment.id, 'uploading'))}
+              onPress={() => runSave(() => repository.setStatus(attachment, 'uploading'))}
             />
           )}
           <IconButton

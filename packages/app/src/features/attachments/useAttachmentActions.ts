@@ -1,8 +1,8 @@
 import { isPhoto } from '@wildland/core/attachments/attachment';
+import { isUnsent, type LocalAttachment } from '../../data/attachmentCollection';
 import { useRuntime } from '../../runtime/useRuntime';
 import { useFeedback } from '../../ui/feedback/useFeedback';
 import { getPhotoFileName } from './photos/photoFileName';
-import { isUnsent, type LocalAttachment } from './storage/attachmentCollection';
 import { useAttachmentRepository } from './useAttachments';
 
 interface AttachmentActions {

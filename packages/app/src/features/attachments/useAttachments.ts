@@ -1,14 +1,14 @@
 import { getChunkCount } from '@wildland/core/attachments/attachment';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useDocuments } from '../../runtime/useDocuments';
-import { useRuntime } from '../../runtime/useRuntime';
-import { useCapabilities } from '../../runtime/useSession';
 import {
   attachmentCollection,
   type AttachmentProblem,
   type LocalAttachment,
-} from './storage/attachmentCollection';
+} from '../../data/attachmentCollection';
+import { useDocuments } from '../../runtime/useDocuments';
+import { useRuntime } from '../../runtime/useRuntime';
+import { useCapabilities } from '../../runtime/useSession';
 import { getAttachmentRepository, type AttachmentRepository } from './storage/AttachmentRepository';
 import { getAttachmentSync } from './sync/AttachmentSync';
 

@@ -4,10 +4,10 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { LocalAttachment } from '../../../data/attachmentCollection';
 import { Icon } from '../../../ui/Icon';
 import { NightFilter } from '../../../ui/NightFilter';
 import { createStyles } from '../../../ui/useTheme';
-import type { LocalAttachment } from '../storage/attachmentCollection';
 import { useAttachmentRepository } from '../useAttachments';
 
 interface PhotoImageProps {

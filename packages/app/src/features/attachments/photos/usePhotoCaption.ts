@@ -1,6 +1,6 @@
+import type { LocalAttachment } from '../../../data/attachmentCollection';
 import { joinDetails } from '../../../ui/joinDetails';
 import { useAuthorName, useFormatTime } from '../../editor/useFeature';
-import type { LocalAttachment } from '../storage/attachmentCollection';
 
 /** Who added the photo, and when. */
 export function usePhotoCaption(photo: LocalAttachment): string {

@@ -7,6 +7,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Scan from 'lucide-react-native/icons/scan';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { isUnsent, type LocalAttachment } from '../../../data/attachmentCollection';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { useFeedback } from '../../../ui/feedback/useFeedback';
@@ -19,7 +20,6 @@ import { Text } from '../../../ui/Text';
 import { useAuthorName, useFormatTime } from '../../editor/useFeature';
 import { OutdatedNotice } from '../../pdfMaps/OutdatedNotice';
 import { usePdfLibrary, useZoomToPdf } from '../../pdfMaps/usePdfMaps';
-import { isUnsent, type LocalAttachment } from '../storage/attachmentCollection';
 import { useAttachmentActions } from '../useAttachmentActions';
 import { useAttachmentRepository, useTransferText } from '../useAttachments';
 
@@ -36,7 +36,7 @@ function SharedMapButton({ sharedMap, localPdf }: SharedMapProps): ReactNode {
   const { runSave } = useFeedback();
 
   function changeStatus(status: LocalAttachment['status']): void {
-    runSave(() => repository.setStatus(sharedMap.id, status));
+    runSave(() => repository.setStatus(sharedMap, status));
   }
 
   function showPdf(pdf: ImportedPdf): void {

@@ -37,10 +37,10 @@ export function SharedMapsScreen({ incident }: { incident: Incident }): ReactNod
   const canEdit = canEditFeature(incident);
 
   // Seeing a map here answers its offer, which removes the banner.
-  const offerId = sharedMaps?.find(({ status }) => status === 'offered')?.id;
+  const offer = sharedMaps?.find(({ status }) => status === 'offered');
   useEffect(() => {
-    if (offerId) repository.setStatus(offerId, 'synced').catch(showSaveError);
-  }, [repository, offerId, showSaveError]);
+    if (offer) repository.setStatus(offer, 'synced').catch(showSaveError);
+  }, [repository, offer, showSaveError]);
   if (!sharedMaps || !pdfs) return null;
 
   const unsharedPdfs = pdfs.filter(

@@ -1,9 +1,9 @@
 import { isPhoto } from '@wildland/core/attachments/attachment';
 import { getPdfSourcePath, type ImportedPdf } from '@wildland/core/pdf/importedPdf';
 import { useMutation } from '@tanstack/react-query';
+import type { LocalAttachment } from '../../../data/attachmentCollection';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { useFeedback } from '../../../ui/feedback/useFeedback';
-import type { LocalAttachment } from '../storage/attachmentCollection';
 import { useAttachmentRepository, useAttachments } from '../useAttachments';
 
 export function isSameFile(pdf: ImportedPdf, sharedMap: LocalAttachment): boolean {

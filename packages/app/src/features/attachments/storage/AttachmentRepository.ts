@@ -1,11 +1,11 @@
 import { attachmentSchema, type Attachment } from '@wildland/core/attachments/attachment';
 import * as v from 'valibot';
-import { memoizePerRuntime, type Runtime } from '../../../runtime/runtime';
 import {
   attachmentCollection,
   type AttachmentProblem,
   type LocalAttachment,
-} from './attachmentCollection';
+} from '../../../data/attachmentCollection';
+import { memoizePerRuntime, type Runtime } from '../../../runtime/runtime';
 import { AttachmentFiles } from './AttachmentFiles';
 
 type NewAttachment = Pick<Attachment, 'incidentId' | 'featureId' | 'fileName' | 'createdAt'>;
@@ -38,24 +38,24 @@ export class AttachmentRepository {
     }
   }
 
-  /** Does nothing once the attachment is deleted, so a transfer that ends cannot undo a deletion. */
+  /** Does nothing if the attachment has since been deleted, or moved to a copy of its feature. */
   setStatus(
-    attachmentId: string,
+    { id, featureId }: Attachment,
     status: LocalAttachment['status'],
     problem?: AttachmentProblem,
   ): Promise<void> {
     const { documents } = this.runtime;
     return documents.writeBatch(async (batch) => {
-      const attachment = await documents.readDocument(attachmentCollection, attachmentId);
-      if (!attachment || attachment.status === 'deleting') return;
+      const attachment = await documents.readDocument(attachmentCollection, id);
+      if (attachment?.featureId !== featureId || attachment.status === 'deleting') return;
       batch.putDocument(attachmentCollection, { ...attachment, status, problem });
     });
   }
 
   /** Deletes the attachment for every member. */
-  async deleteAttachment({ id }: Attachment): Promise<void> {
-    await this.setStatus(id, 'deleting');
-    await this.files.deleteChunks(id);
+  async deleteAttachment(attachment: Attachment): Promise<void> {
+    await this.setStatus(attachment, 'deleting');
+    await this.files.deleteChunks(attachment.id);
   }
 
   /** Removes the attachment from this device only. */

@@ -1,7 +1,7 @@
 import type { Feature } from '@wildland/core/model/feature';
 import { createFailure, createSuccess, type Result } from '@wildland/core/result';
+import { attachmentCollection } from '../../../data/attachmentCollection';
 import type { Runtime } from '../../../runtime/runtime';
-import { attachmentCollection } from './attachmentCollection';
 import { getAttachmentRepository } from './AttachmentRepository';
 
 /** Copies `features` with their photos to another map, and returns the copies. */

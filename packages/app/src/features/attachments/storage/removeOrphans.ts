@@ -1,6 +1,10 @@
+import {
+  attachmentCollection,
+  isUnsent,
+  type LocalAttachment,
+} from '../../../data/attachmentCollection';
 import { featureCollection, incidentCollection } from '../../../data/collections';
 import type { Runtime } from '../../../runtime/runtime';
-import { attachmentCollection, isUnsent, type LocalAttachment } from './attachmentCollection';
 import { getAttachmentRepository } from './AttachmentRepository';
 
 async function isOrphan(

@@ -5,9 +5,9 @@ import {
 } from '@wildland/core/attachments/attachmentEndpoints';
 import { getRetryDelayMs } from '@wildland/core/time/backoff';
 import { createStore } from 'zustand/vanilla';
+import { attachmentCollection, type LocalAttachment } from '../../../data/attachmentCollection';
 import { takeDocuments } from '../../../data/database/takeDocuments';
 import { memoizePerRuntime, type Runtime } from '../../../runtime/runtime';
-import { attachmentCollection, type LocalAttachment } from '../storage/attachmentCollection';
 import { getAttachmentRepository } from '../storage/AttachmentRepository';
 import { applyAttachmentList } from './applyAttachmentList';
 import { runDownloadStep } from './downloadStep';

@@ -1,7 +1,7 @@
 import { isPhoto } from '@wildland/core/attachments/attachment';
 import type { AttachmentList } from '@wildland/core/attachments/attachmentEndpoints';
+import { attachmentCollection, isUnsent } from '../../../data/attachmentCollection';
 import type { Runtime } from '../../../runtime/runtime';
-import { attachmentCollection, isUnsent } from '../storage/attachmentCollection';
 import { getAttachmentRepository } from '../storage/AttachmentRepository';
 
 export async function applyAttachmentList(runtime: Runtime, list: AttachmentList): Promise<void> {
@@ -26,7 +26,7 @@ export async function applyAttachmentList(runtime: Runtime, list: AttachmentList
       await repository.removeLocalCopy(id);
     } else if (isMember && isPhoto(attachment) && status === 'synced') {
       // Neither listed nor deleted: the server was restored from a backup older than the photo.
-      await repository.setStatus(id, 'uploading');
+      await repository.setStatus(attachment, 'uploading');
     } else if (!isUnsent(attachment) && status !== 'deleting') {
       await repository.removeLocalCopy(id);
     }

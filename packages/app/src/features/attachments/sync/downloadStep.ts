@@ -7,11 +7,11 @@ import { RequestError, type Transfer } from './transfer';
 
 async function finishDownload({ runtime, attachment }: Transfer): Promise<void> {
   const repository = getAttachmentRepository(runtime);
-  if (isPhoto(attachment)) return repository.setStatus(attachment.id, 'synced');
+  if (isPhoto(attachment)) return repository.setStatus(attachment, 'synced');
 
   const bytes = await repository.files.readBytes(attachment);
   const result = await getPdfLibrary(runtime).addPdf({ fileName: attachment.fileName, bytes });
-  await repository.setStatus(attachment.id, 'synced', result.ok ? undefined : 'unreadable');
+  await repository.setStatus(attachment, 'synced', result.ok ? undefined : 'unreadable');
   await repository.files.deleteChunks(attachment.id);
 }
 

@@ -1,5 +1,5 @@
+import type { LocalAttachment } from '../../../data/attachmentCollection';
 import type { Runtime } from '../../../runtime/runtime';
-import type { LocalAttachment } from '../storage/attachmentCollection';
 
 /**
  * The input of one step. A step makes at most one request, and resolves to the index of the next

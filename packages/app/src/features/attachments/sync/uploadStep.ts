@@ -1,5 +1,5 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { getChunkCount, isPhoto } from '@wildland/core/attachments/attachment';
+import { getChunkBytes, getChunkCount, isPhoto } from '@wildland/core/attachments/attachment';
 import {
   startUploadEndpoint,
   uploadChunkEndpoint,
@@ -19,30 +19,37 @@ async function startUpload({ runtime, attachment, signal }: Transfer): Promise<n
     case 'forbidden':
     case 'feature_missing':
     case 'quota_exceeded':
-      await repository.setStatus(attachment.id, 'rejected', result.error);
+      await repository.setStatus(attachment, 'rejected', result.error);
       return undefined;
     default:
       throw new RequestError(result.error);
   }
 }
 
-export async function runUploadStep(transfer: Transfer): Promise<number | undefined> {
-  const { runtime, attachment, chunkIndex, signal } = transfer;
+async function uploadChunk(
+  { runtime, attachment, signal }: Transfer,
+  chunkIndex: number,
+): Promise<number | undefined> {
   const repository = getAttachmentRepository(runtime);
-  if (chunkIndex === undefined) return startUpload(transfer);
-  if (chunkIndex >= getChunkCount(attachment)) {
-    await repository.setStatus(attachment.id, 'synced');
-    if (!isPhoto(attachment)) await repository.files.deleteChunks(attachment.id);
-    return undefined;
-  }
-
   const chunk = await repository.files.readChunk(attachment.id, chunkIndex);
-  if (!chunk) {
-    await repository.setStatus(attachment.id, 'rejected', 'unreadable');
+  // No retry repairs a damaged file, and retrying would block every other transfer.
+  if (chunk?.length !== getChunkBytes(attachment, chunkIndex)) {
+    await repository.setStatus(attachment, 'rejected', 'unreadable');
     return undefined;
   }
   const body = { attachmentId: attachment.id, chunkIndex, base64: toBase64(chunk) };
   const result = await runtime.api.callEndpoint(uploadChunkEndpoint, body, signal);
   if (!result.ok) throw new RequestError(result.error);
   return result.value.receivedChunkCount;
+}
+
+export async function runUploadStep(transfer: Transfer): Promise<number | undefined> {
+  const { runtime, attachment, chunkIndex } = transfer;
+  if (chunkIndex === undefined) return startUpload(transfer);
+  if (chunkIndex < getChunkCount(attachment)) return uploadChunk(transfer, chunkIndex);
+
+  const repository = getAttachmentRepository(runtime);
+  await repository.setStatus(attachment, 'synced');
+  if (!isPhoto(attachment)) await repository.files.deleteChunks(attachment.id);
+  return undefined;
 }

@@ -1,5 +1,5 @@
 import type { Attachment } from '@wildland/core/attachments/attachment';
-import type { Collection } from '../../../data/database/collection';
+import type { Collection } from './database/collection';
 
 export type AttachmentProblem = 'forbidden' | 'feature_missing' | 'quota_exceeded' | 'unreadable';
 
