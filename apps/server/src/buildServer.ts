@@ -1,8 +1,8 @@
-import { Pool } from 'pg';
 import { registerAttachmentRoutes } from './attachments/attachmentRoutes';
 import { registerAuthRoutes } from './auth/authRoutes';
 import { registerBillingRoutes } from './billing/billingRoutes';
 import type { ServerContext, ServerDependencies } from './context';
+import { createPool } from './db/connections';
 import { createDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { createHttpServer } from './http/createHttpServer';
@@ -16,20 +16,12 @@ import { registerRealtimeRoutes } from './realtime/realtimeRoutes';
 import { registerSyncRoutes } from './sync/syncRoutes';
 import { registerTileRoutes } from './tiles/tileRoutes';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
-
 /** Migrates the database and registers every route. The caller starts `server` listening. */
 export async function buildServer(dependencies: ServerDependencies): Promise<ServerContext> {
   const { config } = dependencies;
   const server = await createHttpServer(config);
 
-  const pool = new Pool({
-    connectionString: config.DATABASE_URL,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
-  pool.on('error', (error) => server.log.warn(`Idle database connection failed: ${error.message}`));
-  // A connection that fails while in use rejects its query, and unhandled would also end the process.
-  pool.on('connect', (client) => client.on('error', () => undefined));
+  const pool = createPool(config.DATABASE_URL, server.log);
   const db = createDatabase(pool);
   server.addHook('onClose', () => db.destroy());
   await migrateDatabase(db);

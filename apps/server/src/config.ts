@@ -14,7 +14,7 @@ const configSchema = v.object({
   /** The exported desktop app, for this server to serve. */
   DESKTOP_APP_DIRECTORY: v.optional(v.string()),
   /** The number of reverse proxies in front of the server, for reading the client's IP address. */
-  TRUSTED_PROXY_COUNT: v.optional(v.pipe(v.string(), v.digits(), v.transform(Number)), '0'),
+  TRUSTED_PROXY_COUNT: v.optional(v.pipe(v.string(), v.digits(), v.transform(Number))),
   SMTP_URL: v.pipe(v.string(), v.regex(/^smtps?:\/\//, 'Expected an smtp:// or smtps:// URL')),
   MAIL_FROM: v.pipe(v.string(), v.includes('@', 'Expected an email address')),
   ...optionalStripeEntries,

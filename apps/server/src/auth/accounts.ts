@@ -1,6 +1,7 @@
 import { getDefaultDisplayName, type Account } from '@wildland/core/model/account';
 import type { Insertable } from 'kysely';
 import { readEntitlement } from '../billing/entitlements';
+import { batchReads, groupRowsByKey } from '../db/batchReads';
 import type { Database } from '../db/database';
 import { createScope } from '../sync/scopes';
 import type { AuthTables } from './authTables';
@@ -33,11 +34,20 @@ export async function ensureUser(db: Database, email: string): Promise<string> {
   return userId ?? createUser(db, { email, displayName: getDefaultDisplayName(email) });
 }
 
-export async function readAccount(db: Database, userId: string): Promise<Account> {
-  const user = await db
+const readUserRows = batchReads(async (db, userIds: readonly string[]) => {
+  const rows = await db
     .selectFrom('users')
-    .select(['userId', 'email', 'displayName', 'callsign'])
-    .where('userId', '=', userId)
-    .executeTakeFirstOrThrow();
-  return { ...user, entitlement: await readEntitlement(db, userId) };
+    .select(['userId as key', 'email', 'displayName', 'callsign'])
+    .where('userId', 'in', userIds)
+    .execute();
+  return groupRowsByKey(userIds, rows);
+});
+
+export async function readAccount(db: Database, userId: string): Promise<Account> {
+  const [[user], entitlement] = await Promise.all([
+    readUserRows(db, userId),
+    readEntitlement(db, userId),
+  ]);
+  if (!user) throw new Error(`No user has userId ${userId}`);
+  return { userId, ...user, entitlement };
 }

@@ -3,6 +3,7 @@ import type { Clock } from '@wildland/core/time/clock';
 import { DAY_MS } from '@wildland/core/time/durations';
 import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
+import { batchReads, groupRowsByKey } from '../db/batchReads';
 import type { Database } from '../db/database';
 import { publishEvent } from '../realtime/events';
 import { generateToken, hashToken } from './tokens';
@@ -50,16 +51,22 @@ export async function refreshSession(
     .execute();
 }
 
-export function findSession(
+const readSessionRows = batchReads(async (db, tokenHashes: readonly string[]) => {
+  const rows = await db
+    .selectFrom('sessions')
+    .select(['tokenHash as key', 'sessionId', 'userId', 'expiresAt'])
+    .where('tokenHash', 'in', tokenHashes)
+    .execute();
+  return groupRowsByKey(tokenHashes, rows);
+});
+
+export async function findSession(
   { db, clock }: ServerContext,
   token: string,
 ): Promise<Session | undefined> {
-  return db
-    .selectFrom('sessions')
-    .select(['sessionId', 'userId'])
-    .where('tokenHash', '=', hashToken(token))
-    .where('expiresAt', '>', new Date(clock.getTimeMs()))
-    .executeTakeFirst();
+  const [row] = await readSessionRows(db, hashToken(token));
+  if (!row || row.expiresAt.getTime() <= clock.getTimeMs()) return undefined;
+  return { sessionId: row.sessionId, userId: row.userId };
 }
 
 export async function findRequestSession(

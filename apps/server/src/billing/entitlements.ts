@@ -1,21 +1,26 @@
 import { getCapabilities, type Capabilities } from '@wildland/core/access/capabilities';
 import { NO_ENTITLEMENT, type Entitlement } from '@wildland/core/model/entitlement';
 import type { ServerContext } from '../context';
+import { batchReads, groupRowsByKey } from '../db/batchReads';
 import type { Database } from '../db/database';
 import { publishEvent } from '../realtime/events';
 import type { EntitlementSource } from './billingTables';
 
-/** Of the user's entitlements from each source, the one that lasts longest. */
-export async function readEntitlement(db: Database, userId: string): Promise<Entitlement> {
-  const row = await db
+const readEntitlementRows = batchReads(async (db, userIds: readonly string[]) => {
+  const rows = await db
     .selectFrom('entitlements')
-    .select(['status', 'productId', 'expiresAt'])
-    .where('userId', '=', userId)
+    .select(['userId as key', 'status', 'productId', 'expiresAt'])
+    .where('userId', 'in', userIds)
     .where('status', '!=', 'none')
     .orderBy((expression) => expression('status', '=', 'expired'))
     .orderBy('expiresAt', (order) => order.desc().nullsFirst())
-    .limit(1)
-    .executeTakeFirst();
+    .execute();
+  return groupRowsByKey(userIds, rows);
+});
+
+/** Of the user's entitlements from each source, the one that lasts longest. */
+export async function readEntitlement(db: Database, userId: string): Promise<Entitlement> {
+  const [row] = await readEntitlementRows(db, userId);
   return row ? { ...row, expiresAt: row.expiresAt?.getTime() ?? null } : NO_ENTITLEMENT;
 }
 

@@ -1,9 +1,10 @@
 import fastifyCompress from '@fastify/compress';
 import fastifyCors from '@fastify/cors';
 import fastifyHelmet, { type FastifyHelmetOptions } from '@fastify/helmet';
-import fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
+import fastify, { type FastifyInstance } from 'fastify';
 import type { Config } from '../config';
 import { handleRequestError } from './errorHandler';
+import { RequestLogController, serializeRequest } from './requestLogging';
 
 const CORS_PREFLIGHT_MAX_AGE_S = 7200;
 
@@ -27,16 +28,15 @@ const SECURITY_HEADERS: FastifyHelmetOptions = {
   referrerPolicy: { policy: 'strict-origin' },
 };
 
-/** Logs the route's pattern, because a URL can hold a sign-in token or a map position. */
-function serializeRequest(request: FastifyRequest): { method: string; url: string | undefined } {
-  return { method: request.method, url: request.routeOptions.url };
-}
-
 /** A server with logging, error handling, security headers and compression, and no routes. */
 export async function createHttpServer(config: Config): Promise<FastifyInstance> {
+  const proxyCount = config.TRUSTED_PROXY_COUNT;
   const server = fastify({
     logger: { level: config.LOG_LEVEL, serializers: { req: serializeRequest } },
-    trustProxy: (_address, hopIndex) => hopIndex < config.TRUSTED_PROXY_COUNT,
+    logController: new RequestLogController(),
+    // If a local proxy were not trusted, every client would share its address and its rate limits.
+    trustProxy:
+      proxyCount === undefined ? 'loopback' : (_address, hopIndex) => hopIndex < proxyCount,
     // Imported attributes can have these keys, and refusing the request would block the outbox.
     onProtoPoisoning: 'remove',
     onConstructorPoisoning: 'remove',

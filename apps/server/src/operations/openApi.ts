@@ -45,18 +45,23 @@ function describeOperation({ endpoint, requiresSession }: DocumentedEndpoint): o
   };
 }
 
-/** Serves `/openapi.json`, which describes every endpoint registered after this call. */
-export function registerOpenApiRoute({ server }: ServerContext): void {
-  const endpoints: DocumentedEndpoint[] = [];
-  server.addHook('onRoute', ({ config }) => {
-    if (config?.documentation) endpoints.push(config.documentation);
-  });
-  server.get('/openapi.json', () => ({
+function buildDocument(endpoints: DocumentedEndpoint[]): object {
+  return {
     openapi: '3.1.0',
     info: { title: `${APP_NAME} API`, version: '1' },
     components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     paths: Object.fromEntries(
       endpoints.map((item) => [item.endpoint.path, { post: describeOperation(item) }]),
     ),
-  }));
+  };
+}
+
+/** Serves `/openapi.json`, which describes every endpoint registered after this call. */
+export function registerOpenApiRoute({ server }: ServerContext): void {
+  const endpoints: DocumentedEndpoint[] = [];
+  server.addHook('onRoute', ({ config }) => {
+    if (config?.documentation) endpoints.push(config.documentation);
+  });
+  let document: object | undefined;
+  server.get('/openapi.json', () => (document ??= buildDocument(endpoints)));
 }

@@ -3,6 +3,7 @@ import { getCapabilities } from '@wildland/core/access/capabilities';
 import {
   CLOSE_CODES,
   clientMessageSchema,
+  HEARTBEAT_INTERVAL_MS,
   type ServerMessage,
 } from '@wildland/core/api/realtimeMessages';
 import type { PositionReport } from '@wildland/core/location/livePosition';
@@ -15,7 +16,7 @@ import { listScopes } from '../sync/scopes';
 import { getRoomName } from './events';
 import type { PositionBatcher } from './PositionBatcher';
 import { PositionFeed } from './PositionFeed';
-import { listVisiblePositions } from './positionStore';
+import { listRetainedPositions } from './positionStore';
 import type { RoomRegistry } from './RoomRegistry';
 
 const AUTHENTICATION_TIMEOUT_MS = 30 * SECOND_MS;
@@ -28,8 +29,8 @@ const messageTextSchema = v.pipe(v.string(), v.parseJson(), clientMessageSchema)
 export class DeviceConnection {
   private readonly positionFeed: PositionFeed;
   private token: string | null = null;
-  /** Who reports positions on this socket, and to which incidents; null without that access. */
-  private sender: { userId: string; incidentIds: (string | null)[] } | null = null;
+  /** The socket's user and the incidents where they share positions; null without that access. */
+  private access: { userId: string; incidentIds: string[] } | null = null;
   private isAwaitingPong = false;
   private messageCountSinceHeartbeat = 0;
   private taskQueue = Promise.resolve();
@@ -48,6 +49,7 @@ export class DeviceConnection {
     const authenticationTimer = setTimeout(() => {
       if (this.token === null) this.socket.terminate();
     }, AUTHENTICATION_TIMEOUT_MS);
+    const heartbeatTimer = setInterval(() => this.sendHeartbeat(), HEARTBEAT_INTERVAL_MS);
 
     this.socket.on('message', (data: Buffer) => this.handleMessage(data.toString()));
     this.socket.on('pong', () => {
@@ -56,6 +58,7 @@ export class DeviceConnection {
     });
     this.socket.on('close', () => {
       clearTimeout(authenticationTimer);
+      clearInterval(heartbeatTimer);
       this.cancelAccessCheck?.();
       this.rooms.removeConnection(this);
     });
@@ -70,8 +73,14 @@ export class DeviceConnection {
     this.resendSkippedPositions();
   }
 
+  /** Never rejects: a failure ends the connection. */
+  queueRoomReload(): Promise<void> {
+    this.queueTask(() => this.reloadRooms());
+    return this.taskQueue;
+  }
+
   /** Ends the connection if the previous heartbeat was not answered. */
-  sendHeartbeat(): void {
+  private sendHeartbeat(): void {
     if (this.isAwaitingPong) {
       this.socket.terminate();
       return;
@@ -80,10 +89,6 @@ export class DeviceConnection {
     this.messageCountSinceHeartbeat = 0;
     this.socket.ping();
     this.sendMessage({ type: 'heartbeat' });
-  }
-
-  queueRoomReload(): void {
-    this.queueTask(() => this.reloadRooms());
   }
 
   /** Tasks run one at a time, so that an older query result cannot replace a newer one. */
@@ -113,7 +118,7 @@ export class DeviceConnection {
     const message = result.success ? result.output : null;
     if (message?.type === 'authenticate' && this.token === null) {
       this.token = message.token;
-      this.queueRoomReload();
+      void this.queueRoomReload();
     } else if (message?.type === 'position' && this.token !== null) {
       const { type, ...report } = message;
       this.handlePositionReport(report);
@@ -124,8 +129,8 @@ export class DeviceConnection {
 
   /** A report without access is dropped silently: the device may not yet know that it lost it. */
   private handlePositionReport(report: PositionReport): void {
-    if (!this.sender?.incidentIds.includes(report.incidentId)) return;
-    this.batcher.addPosition({ ...report, userId: this.sender.userId });
+    if (!this.access?.incidentIds.includes(report.incidentId)) return;
+    this.batcher.addPosition({ ...report, userId: this.access.userId });
   }
 
   private async reloadRooms(): Promise<void> {
@@ -140,16 +145,19 @@ export class DeviceConnection {
     // The user's own room comes first, so that a change made during the queries below is not missed.
     const { userId } = session;
     this.rooms.setRooms(this, [getRoomName(null, userId)]);
-    const entitlement = await readEntitlement(db, userId);
-    const incidentIds = (await listScopes(db, userId)).map(({ incidentId }) => incidentId);
+    const [entitlement, scopes] = await Promise.all([
+      readEntitlement(db, userId),
+      listScopes(db, userId),
+    ]);
     if (!this.isOpen()) return;
 
     const { canShare } = getCapabilities(entitlement, clock.getTimeMs());
     if (canShare) {
-      const roomNames = incidentIds.map((incidentId) => getRoomName(incidentId, userId));
+      const roomNames = scopes.map(({ incidentId }) => getRoomName(incidentId, userId));
       this.rooms.setRooms(this, roomNames);
     }
-    this.sender = canShare ? { userId, incidentIds } : null;
+    const incidentIds = scopes.flatMap(({ incidentId }) => incidentId ?? []);
+    this.access = canShare ? { userId, incidentIds } : null;
     this.scheduleAccessCheck(canShare ? entitlement.expiresAt : null);
     this.sendMessage({ type: 'subscribed' });
     await this.sendPositionSnapshot();
@@ -160,13 +168,13 @@ export class DeviceConnection {
     const { clock } = this.context;
     const delayMs = Math.min((expiresAt ?? Infinity) - clock.getTimeMs(), ACCESS_CHECK_INTERVAL_MS);
     this.cancelAccessCheck?.();
-    this.cancelAccessCheck = clock.setTimer(() => this.queueRoomReload(), delayMs);
+    this.cancelAccessCheck = clock.setTimer(() => void this.queueRoomReload(), delayMs);
   }
 
   private async sendPositionSnapshot(): Promise<void> {
-    if (!this.sender) return;
-    const { userId } = this.sender;
-    await this.positionFeed.sendSnapshot(() => listVisiblePositions(this.context, userId));
+    if (!this.access) return;
+    const { incidentIds } = this.access;
+    await this.positionFeed.sendSnapshot(() => listRetainedPositions(this.context, incidentIds));
   }
 
   private resendSkippedPositions(): void {

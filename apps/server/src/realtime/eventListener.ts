@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@wildland/core/time/durations';
 import { Client } from 'pg';
 import type { ServerContext } from '../context';
+import { getConnectionConfig } from '../db/connections';
 import { EVENT_CHANNEL, type ReplicaEvent } from './events';
 
 const RECONNECT_DELAY_MS = SECOND_MS;
@@ -25,12 +26,16 @@ export async function listenForEvents(
 
   function scheduleReconnect(): void {
     reconnectTimer = setTimeout(() => {
-      openConnection().then(onReconnect, logConnectionError);
+      openConnection().then(onReconnect, (error: unknown) => {
+        logConnectionError(error);
+        // A standby accepts the connection and refuses LISTEN. Ending it schedules the next attempt.
+        void client.end();
+      });
     }, RECONNECT_DELAY_MS);
   }
 
   async function openConnection(): Promise<void> {
-    client = new Client({ connectionString: config.DATABASE_URL, keepAlive: true });
+    client = new Client(getConnectionConfig(config.DATABASE_URL));
     client.on('error', logConnectionError);
     client.on('end', scheduleReconnect);
     client.on('notification', ({ payload }) => {

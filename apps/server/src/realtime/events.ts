@@ -8,11 +8,15 @@ export const EVENT_CHANNEL = 'realtime_events';
 // A serialized position is at most 215 bytes.
 const MAX_POSITIONS_PER_EVENT = 35;
 
+export type RoomPosition = Omit<LivePosition, 'incidentId'>;
+
+export type PositionMessage = Extract<ServerMessage, { type: 'position' | 'position-removed' }>;
+
 /** An event that every replica receives. PostgreSQL limits its JSON to 8,000 bytes. */
 export type ReplicaEvent =
   | { type: 'room-message'; roomName: string; message: ServerMessage }
-  /** Like `room-message`, but a slow socket skips it. */
-  | { type: 'position-update'; roomName: string; message: ServerMessage }
+  /** Like `room-message`, but a busy replica delays it and a slow socket skips it. */
+  | { type: 'position-update'; roomName: string; message: PositionMessage }
   /** The user's sessions, memberships or entitlement changed, so their rooms must be reloaded. */
   | { type: 'access-changed'; userId: string };
 
@@ -21,13 +25,20 @@ export function getRoomName(incidentId: string | null, userId: string): string {
   return incidentId === null ? `user:${userId}` : getIncidentRoomName(incidentId);
 }
 
-function getIncidentRoomName(incidentId: string): string {
+export function getIncidentRoomName(incidentId: string): string {
   return `incident:${incidentId}`;
 }
 
+async function publishEvents(db: Database, events: ReplicaEvent[]): Promise<void> {
+  const payloads = events.map((event) => JSON.stringify(event));
+  await sql`
+    SELECT pg_notify(${EVENT_CHANNEL}, payload) FROM unnest(${payloads}::text[]) AS payload
+  `.execute(db);
+}
+
 /** Inside a transaction, the event is delivered on commit and discarded on rollback. */
-export async function publishEvent(db: Database, event: ReplicaEvent): Promise<void> {
-  await sql`SELECT pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(event)})`.execute(db);
+export function publishEvent(db: Database, event: ReplicaEvent): Promise<void> {
+  return publishEvents(db, [event]);
 }
 
 export function publishIncidentChanged(db: Database, incidentId: string): Promise<void> {
@@ -38,33 +49,31 @@ export function publishIncidentChanged(db: Database, incidentId: string): Promis
   });
 }
 
-export async function publishPositions(db: Database, livePositions: LivePosition[]): Promise<void> {
-  const positionsByIncident = new Map<string, Omit<LivePosition, 'incidentId'>[]>();
+function buildPositionEvent(message: PositionMessage): ReplicaEvent {
+  return { type: 'position-update', roomName: getIncidentRoomName(message.incidentId), message };
+}
+
+export function publishPositions(db: Database, livePositions: LivePosition[]): Promise<void> {
+  const positionsByIncident = new Map<string, RoomPosition[]>();
   for (const { incidentId, ...position } of livePositions) {
     const roomPositions = positionsByIncident.get(incidentId) ?? [];
     roomPositions.push(position);
     positionsByIncident.set(incidentId, roomPositions);
   }
 
+  const events: ReplicaEvent[] = [];
   for (const [incidentId, roomPositions] of positionsByIncident) {
-    for (let start = 0; start < roomPositions.length; start += MAX_POSITIONS_PER_EVENT) {
-      const positions = roomPositions.slice(start, start + MAX_POSITIONS_PER_EVENT);
-      await publishEvent(db, {
-        type: 'position-update',
-        roomName: getIncidentRoomName(incidentId),
-        message: { type: 'position', incidentId, positions },
-      });
+    while (roomPositions.length > 0) {
+      const positions = roomPositions.splice(0, MAX_POSITIONS_PER_EVENT);
+      events.push(buildPositionEvent({ type: 'position', incidentId, positions }));
     }
   }
+  return publishEvents(db, events);
 }
 
 export function publishPositionRemoved(
   db: Database,
   { incidentId, userId }: Pick<LivePosition, 'incidentId' | 'userId'>,
 ): Promise<void> {
-  return publishEvent(db, {
-    type: 'position-update',
-    roomName: getIncidentRoomName(incidentId),
-    message: { type: 'position-removed', incidentId, userId },
-  });
+  return publishEvent(db, buildPositionEvent({ type: 'position-removed', incidentId, userId }));
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   removePositionEndpoint,
   reportPositionEndpoint,
@@ -10,7 +11,7 @@ import { writeEntitlement } from '../billing/entitlements';
 import { setUpTestServer, type TestUser } from '../testing/TestServer';
 import { connectSocket } from '../testing/testSocket';
 import { publishEvent, publishPositions } from './events';
-import { listVisiblePositions, purgeExpiredPositions, savePositions } from './positionStore';
+import { listRetainedPositions, purgeExpiredPositions, savePositions } from './positionStore';
 
 const server = setUpTestServer();
 
@@ -23,8 +24,8 @@ function storePosition(user: TestUser, report: PositionReport) {
   return savePositions(server.db, [{ ...report, userId: user.userId }]);
 }
 
-function listPositions(user: TestUser) {
-  return listVisiblePositions(server.context, user.userId);
+function listPositions(incident: { id: string }) {
+  return listRetainedPositions(server.context, [incident.id]);
 }
 
 test('broadcasts a socket report under the user id of its session', async () => {
@@ -78,17 +79,9 @@ test('splits a batch of the longest possible positions to fit NOTIFY payloads', 
   const socket = await connectSocket(server, incident.owner);
   const longest = 0.0000012345678901234567;
   const reading = { lat: -longest, lon: -longest, accuracyM: longest, headingDeg: longest };
-  const position = { ...buildReport(incident, reading), userId: incident.owner.userId };
+  const buildPosition = () => ({ ...buildReport(incident, reading), userId: randomUUID() });
 
-  await server.db.transaction().execute((transaction) =>
-    publishPositions(
-      transaction,
-      Array.from({ length: 70 }, (_, index) => ({
-        ...position,
-        timestamp: position.timestamp - index,
-      })),
-    ),
-  );
+  await publishPositions(server.db, Array.from({ length: 70 }, buildPosition));
 
   const messages = [await socket.readMessage('position'), await socket.readMessage('position')];
   expect(messages.flatMap(({ positions }) => positions)).toHaveLength(70);
@@ -114,7 +107,7 @@ test('keeps the stored position when an older fix arrives late', async () => {
 
   await storePosition(incident.owner, { ...report, lat: 1, timestamp: report.timestamp - 1 });
 
-  expect(await listPositions(incident.owner)).toMatchObject([report]);
+  expect(await listPositions(incident)).toMatchObject([report]);
 });
 
 test('clamps a future timestamp to the present', async () => {
@@ -124,7 +117,7 @@ test('clamps a future timestamp to the present', async () => {
 
   await server.postRequest(incident.owner, reportPositionEndpoint, report);
 
-  expect(await listPositions(incident.owner)).toMatchObject([{ timestamp: nowMs }]);
+  expect(await listPositions(incident)).toMatchObject([{ timestamp: nowMs }]);
 });
 
 test('removes the stored position and notifies the room when sharing is turned off', async () => {
@@ -135,7 +128,7 @@ test('removes the stored position and notifies the room when sharing is turned o
   await server.postRequest(incident.owner, removePositionEndpoint, { incidentId: incident.id });
 
   expect((await socket.readMessage('position-removed')).userId).toBe(incident.owner.userId);
-  expect(await listPositions(incident.owner)).toEqual([]);
+  expect(await listPositions(incident)).toEqual([]);
 });
 
 test('ignores a report that was in flight when sharing was turned off', async () => {
@@ -145,7 +138,7 @@ test('ignores a report that was in flight when sharing was turned off', async ()
 
   await storePosition(incident.owner, report);
 
-  expect(await listPositions(incident.owner)).toEqual([]);
+  expect(await listPositions(incident)).toEqual([]);
 });
 
 test('stores the rest of a batch that holds the position of a former member', async () => {
@@ -157,7 +150,7 @@ test('stores the rest of a batch that holds the position of a former member', as
     userIds.map((userId) => ({ ...buildReport(incident), userId })),
   );
 
-  expect(await listPositions(incident.owner)).toMatchObject([{ userId: incident.owner.userId }]);
+  expect(await listPositions(incident)).toMatchObject([{ userId: incident.owner.userId }]);
 });
 
 test('refuses an HTTP report from a user outside the incident', async () => {
@@ -212,7 +205,7 @@ test('drops socket reports from the moment the subscription expires', async () =
   socket.sendMessage({ type: 'position', ...buildReport(incident) });
   await server.postRequest(incident.owner, reportPositionEndpoint, buildReport(incident));
 
-  expect(await listPositions(incident.owner)).toMatchObject([{ userId: incident.owner.userId }]);
+  expect(await listPositions(incident)).toMatchObject([{ userId: incident.owner.userId }]);
 });
 
 test('purges a position after 24 h and keeps a newer one', async () => {

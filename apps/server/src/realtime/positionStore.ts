@@ -1,9 +1,10 @@
 import { POSITION_RETENTION_MS, type LivePosition } from '@wildland/core/location/livePosition';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
+import { batchReads, groupRowsByKey } from '../db/batchReads';
 import type { Database } from '../db/database';
 import { publishPositionRemoved, publishPositions } from './events';
-import type { PositionTables } from './positionTables';
+import type { PositionReading, PositionTables } from './positionTables';
 
 function parsePositionRows(rows: PositionTables['positions'][]): LivePosition[] {
   return rows.flatMap(({ incidentId, userId, reading }) =>
@@ -66,19 +67,34 @@ export async function removePosition(
   });
 }
 
-/** The retained positions on every incident of which `userId` is a member. */
-export async function listVisiblePositions(
-  { db, clock }: ServerContext,
-  userId: string,
-): Promise<LivePosition[]> {
+const readIncidentPositions = batchReads(async (db, incidentIds: readonly string[]) => {
+  // One row for each incident, because the cost of a result is mostly its number of rows.
   const rows = await db
-    .selectFrom('memberships')
-    .innerJoin('positions', 'positions.incidentId', 'memberships.incidentId')
-    .selectAll('positions')
-    .where('memberships.userId', '=', userId)
-    .where('recordedAt', '>', new Date(clock.getTimeMs() - POSITION_RETENTION_MS))
+    .selectFrom('positions')
+    .select([
+      'incidentId as key',
+      sql<[string, PositionReading][]>`json_agg(json_build_array(user_id, reading))`.as('entries'),
+    ])
+    .where('incidentId', 'in', incidentIds)
+    .where('reading', 'is not', null)
+    .groupBy('incidentId')
     .execute();
-  return parsePositionRows(rows);
+  return groupRowsByKey(incidentIds, rows);
+});
+
+/** The positions on `incidentIds` that are within the retention period. */
+export async function listRetainedPositions(
+  { db, clock }: ServerContext,
+  incidentIds: string[],
+): Promise<LivePosition[]> {
+  const positions = await Promise.all(
+    incidentIds.map(async (incidentId) => {
+      const [row] = await readIncidentPositions(db, incidentId);
+      return row?.entries.map(([userId, reading]) => ({ incidentId, userId, ...reading })) ?? [];
+    }),
+  );
+  const minTimestamp = clock.getTimeMs() - POSITION_RETENTION_MS;
+  return positions.flat().filter(({ timestamp }) => timestamp > minTimestamp);
 }
 
 export async function purgeExpiredPositions({ db, clock }: ServerContext): Promise<void> {

@@ -6,7 +6,8 @@ import { buildPositionReport } from '@wildland/core/location/livePosition';
 import { buildFix } from '@wildland/core/testing/locationFactories';
 import { buildFeatureChange } from '@wildland/core/testing/syncFactories';
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { Client } from 'pg';
+import { expect, test, vi } from 'vitest';
 import { setUpTestServer } from '../testing/TestServer';
 import { connectSocket, openSocket } from '../testing/testSocket';
 
@@ -124,13 +125,29 @@ test('closes a socket that exceeds the message rate limit', async () => {
   expect(await socket.closeCode).toBe(CLOSE_CODES.rateLimited);
 });
 
-test('makes devices pull after the event listener reconnects', async () => {
-  const socket = await connectSocket(server, await server.createUser());
-
-  await sql`
+function disconnectEventListener() {
+  return sql`
     SELECT pg_terminate_backend(pid) FROM pg_stat_activity
     WHERE datname = current_database() AND query LIKE 'LISTEN%'
   `.execute(server.db);
+}
+
+test('makes devices pull after the event listener reconnects', async () => {
+  const socket = await connectSocket(server, await server.createUser());
+
+  await disconnectEventListener();
+
+  expect(await socket.readMessage('subscribed')).toEqual({ type: 'subscribed' });
+});
+
+test('reconnects the event listener again when LISTEN is refused', async ({ onTestFinished }) => {
+  const socket = await connectSocket(server, await server.createUser());
+  await disconnectEventListener();
+
+  const query = vi
+    .spyOn(Client.prototype, 'query')
+    .mockRejectedValueOnce(new Error('cannot execute LISTEN during recovery'));
+  onTestFinished(() => query.mockRestore());
 
   expect(await socket.readMessage('subscribed')).toEqual({ type: 'subscribed' });
 });

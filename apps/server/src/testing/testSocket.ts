@@ -13,10 +13,13 @@ export async function openSocket(server: { url: string }) {
   onTestFinished(() => socket.terminate());
   const messageEvents = on(socket, 'message');
   const closeCode = new Promise<number>((resolve) => socket.once('close', resolve));
+  const receivedTexts: string[] = [];
+  socket.on('message', (data: Buffer) => receivedTexts.push(data.toString()));
   await once(socket, 'open');
 
   return {
     closeCode,
+    receivedTexts,
     sendText: (text: string) => socket.send(text),
     sendMessage: (message: ClientMessage) => socket.send(JSON.stringify(message)),
     /** Returns the next message of `type`, skipping those of other types. */
