@@ -9,7 +9,7 @@ interface CodeAttempt {
   ipAddress: string;
 }
 
-/** Consumes a mailed code within the rate limits. Only wrong codes count toward the address's limit. */
+/** Consumes a mailed code within the rate limits. Only wrong codes count toward them. */
 export async function verifyMailedCode(
   context: ServerContext,
   limiters: AuthLimiters,
@@ -17,6 +17,6 @@ export async function verifyMailedCode(
 ): Promise<Result<null, 'invalid_code' | 'rate_limited'>> {
   if (!(await limiters.code.consumeAttempt(email, ipAddress))) return createFailure('rate_limited');
   if (!(await consumeCode(context, email, code))) return createFailure('invalid_code');
-  await limiters.code.refundAttempt(email);
+  await limiters.code.refundAttempt(email, ipAddress);
   return createSuccess(null);
 }

@@ -48,7 +48,7 @@ export function registerPasswordRoutes(context: ServerContext, limiters: AuthLim
     const isVerified = await verifyPassword(body.password, user?.passwordHash ?? null);
     if (!user || !isVerified) return createFailure('invalid_credentials');
 
-    await limiters.password.refundAttempt(body.email);
+    await limiters.password.refundAttempt(body.email, ipAddress);
     return createSuccess(await signInUser(context, user.userId, body.deviceName));
   });
 

@@ -45,17 +45,30 @@ export function createRateLimiter(pool: Pool, limit: RateLimit): RateLimiter {
 export interface CallerRateLimiter {
   /** Counts one attempt, and returns whether both `key` and `ipAddress` are within their limits. */
   consumeAttempt: (key: string, ipAddress: string) => Promise<boolean>;
-  refundAttempt: RateLimiter['refundAttempt'];
+  /** Takes back one attempt from both limits. */
+  refundAttempt: (key: string, ipAddress: string) => Promise<void>;
 }
 
 /** Applies `limit` to each key, and a far higher limit to each IP address. */
-export function createCallerRateLimiter(pool: Pool, limit: RateLimit): CallerRateLimiter {
+export function createCallerRateLimiter(
+  pool: Pool,
+  limit: RateLimit,
+  ipLimit = IP_LIMIT,
+): CallerRateLimiter {
   const keyLimiter = createRateLimiter(pool, limit);
-  const ipLimiter = createRateLimiter(pool, { ...IP_LIMIT, name: `${limit.name}-ip` });
+  const ipLimiter = createRateLimiter(pool, { ...ipLimit, name: `${limit.name}-ip` });
 
   return {
-    consumeAttempt: async (key, ipAddress) =>
-      (await ipLimiter.consumeAttempt(ipAddress)) && keyLimiter.consumeAttempt(key),
-    refundAttempt: keyLimiter.refundAttempt,
+    async consumeAttempt(key, ipAddress) {
+      if (!(await ipLimiter.consumeAttempt(ipAddress))) return false;
+      if (await keyLimiter.consumeAttempt(key)) return true;
+      // Otherwise one device that keeps retrying would use up the limit of its whole camp.
+      await ipLimiter.refundAttempt(ipAddress);
+      return false;
+    },
+    async refundAttempt(key, ipAddress) {
+      await keyLimiter.refundAttempt(key);
+      await ipLimiter.refundAttempt(ipAddress);
+    },
   };
 }

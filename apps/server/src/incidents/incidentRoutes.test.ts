@@ -67,7 +67,7 @@ test('refuses an unknown code', async () => {
   expect(response).toEqual({ status: 404, body: { code: 'unknown_invite_code' } });
 });
 
-test('refuses a valid code after 20 attempts', async () => {
+test('refuses a valid code after 20 wrong ones', async () => {
   const incident = await server.createIncident();
   const user = await server.createUser();
   await Promise.all(Array.from({ length: 20 }, () => postJoin(user, '22222222')));

@@ -59,7 +59,10 @@ export function registerIncidentRoutes(context: ServerContext): void {
     const record = await db
       .transaction()
       .execute((transaction) => joinIncident(transaction, userId, body.inviteCode));
-    return record ? createSuccess(record) : createFailure('unknown_invite_code');
+    if (!record) return createFailure('unknown_invite_code');
+
+    await joinLimiter.refundAttempt(userId, ipAddress);
+    return createSuccess(record);
   });
 
   registerEndpoint(context, regenerateInviteCodeEndpoint, ({ body, session: { userId } }) =>
