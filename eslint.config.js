@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
+import { PHONE_RULES } from './scripts/phone/eslintRules.js';
 
 const TEST_FILES = [
   '**/*.test.{ts,tsx}',
@@ -77,34 +78,10 @@ export default defineConfig(
   restrictImports('apps', []),
   restrictImports('apps/server', [UI_IMPORTS]),
   {
-    // APIs that Node and browsers have and Hermes lacks.
-    files: ['packages/**', 'apps/mobile/**'],
+    files: ['{packages,apps/mobile}/**/*.{ts,tsx}'],
     // The PDF rasterizer runs in a WebView.
     ignores: [...TEST_FILES, '**/pdfMaps/browser/**', '**/PdfWebView.tsx'],
-    rules: {
-      'no-restricted-globals': [
-        'error',
-        'Buffer',
-        'CompressionStream',
-        'DOMParser',
-        'WebAssembly',
-        'crypto',
-        'document',
-        'localStorage',
-        'navigator',
-        'window',
-      ],
-      'no-restricted-properties': [
-        'error',
-        { property: 'toSorted' },
-        { object: 'Object', property: 'groupBy' },
-        { object: 'Map', property: 'groupBy' },
-        { object: 'Array', property: 'fromAsync' },
-        { object: 'Promise', property: 'withResolvers' },
-        { object: 'AbortSignal', property: 'any' },
-        { object: 'AbortSignal', property: 'timeout' },
-      ],
-    },
+    rules: PHONE_RULES,
   },
   {
     files: [...TEST_FILES, '**/*.{js,cjs}'],

@@ -29,3 +29,5 @@ await writeIcon('icon.png', BACKGROUND + drawFlame(1.1));
 await writeIcon('icon-background.png', BACKGROUND);
 // Android crops an adaptive icon to its central two thirds.
 await writeIcon('icon-foreground.png', drawFlame(0.75));
+// Android draws only the alpha channel of a notification icon, at 24 dp.
+await writeIcon('icon-notification.png', drawFlame(1.5));

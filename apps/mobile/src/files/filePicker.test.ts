@@ -59,6 +59,15 @@ test('reports the file that launched the app only once', async () => {
   expect(await collectIncomingFiles(uri, filePicker)).toEqual([]);
 });
 
+test('reports the file that launches a new Android activity in a running process', async () => {
+  const filePicker = createFilePicker();
+  await collectIncomingFiles(null, filePicker);
+
+  const incomingFiles = await collectIncomingFiles(createFile('Maps', 'b.kmz').uri, filePicker);
+
+  expect(incomingFiles).toMatchObject([{ name: 'b.kmz' }]);
+});
+
 test('reports an Android document that is opened while the app runs', async () => {
   const incomingFiles = await collectIncomingFiles(null);
 

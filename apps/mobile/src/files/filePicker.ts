@@ -21,7 +21,8 @@ function openFile(uri: string, name: string): SourceFile {
 }
 
 export function createFilePicker(): FilePicker {
-  let isInitialUrlHandled = false;
+  // Android can launch a new activity, with a new initial URL, in a process that is still running.
+  let handledInitialUrl: string | null = null;
   return {
     async pickFile() {
       // No type filter: the platforms lack types for several map formats, and would disable them.
@@ -34,8 +35,10 @@ export function createFilePicker(): FilePicker {
         if (url && isFileUri(url)) listener([openFile(url, getFileName(url))]);
       }
 
-      if (!isInitialUrlHandled) void Linking.getInitialURL().then(handleUrl);
-      isInitialUrlHandled = true;
+      void Linking.getInitialURL().then((url) => {
+        if (url !== handledInitialUrl) handleUrl(url);
+        handledInitialUrl = url;
+      });
       const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
       return () => subscription.remove();
     },

@@ -5,6 +5,7 @@ import { locationSource } from './locationSource';
 import { buildLocationObject, DENIED, GRANTED, resetLocationMock } from './testing/mockLocation';
 
 jest.mock('expo-location');
+jest.mock('expo-sensors', () => ({}));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
 const location = jest.mocked(Location);
@@ -41,7 +42,7 @@ test('delivers foreground fixes until unsubscribed', async () => {
   });
   const listener = jest.fn();
 
-  const unsubscribe = await locationSource.watchFixes(listener);
+  const unsubscribe = await locationSource.watchFixes(listener, jest.fn());
   unsubscribe();
 
   expect(listener).toHaveBeenCalledWith({
@@ -51,6 +52,15 @@ test('delivers foreground fixes until unsubscribed', async () => {
     timeMs: 1000,
   });
   expect(subscription.remove).toHaveBeenCalled();
+});
+
+test('reports the error that ends the fixes on iOS', async () => {
+  const onError = jest.fn();
+  await locationSource.watchFixes(jest.fn(), onError);
+
+  location.watchPositionAsync.mock.lastCall?.[2]?.('kCLErrorDenied');
+
+  expect(onError).toHaveBeenCalled();
 });
 
 test('starts background updates that continue while stationary and name what is running', async () => {

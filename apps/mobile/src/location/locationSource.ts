@@ -26,7 +26,7 @@ export const locationSource: LocationSource = {
     await Location.requestForegroundPermissionsAsync();
   },
 
-  async watchFixes(listener) {
+  async watchFixes(listener, onError) {
     const subscription = await Location.watchPositionAsync(
       {
         accuracy: Location.Accuracy.Highest,
@@ -39,6 +39,7 @@ export const locationSource: LocationSource = {
         const fix = parseLocationFix(location);
         if (fix) listener(fix);
       },
+      onError,
     );
     return () => subscription.remove();
   },

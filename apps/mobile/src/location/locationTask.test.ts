@@ -18,6 +18,7 @@ import { locationSource } from './locationSource';
 import { buildLocationObject, DENIED, resetLocationMock } from './testing/mockLocation';
 
 jest.mock('expo-location');
+jest.mock('expo-sensors', () => ({}));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
@@ -79,7 +80,7 @@ async function createLockedPhone({ isSharing = false } = {}) {
     return positions.map(({ timestamp }) => (timestamp - START_MS) / SECOND_MS);
   }
 
-  return { services, runtime, runTask, readSharedTimesS };
+  return { incident, services, runtime, runTask, readSharedTimesS };
 }
 
 test('sends the latest fix of a batch over HTTP with the token from the locked keychain', async () => {
@@ -149,6 +150,18 @@ test('remembers across processes that it is inside a zone', async () => {
   await runTask([[900, 70]]);
 
   expect(services.notifier.notifications).toHaveLength(1);
+});
+
+test('alerts for a zone that a teammate adds while the app is closed', async () => {
+  const { incident, services, runTask } = await createLockedPhone();
+  await runTask([[0, 900]]);
+  await server.addFeatures(incident, [
+    { name: 'Mine shaft', geometry: buildPoint(getOffsetPosition(900)), alertRadiusM: 50 },
+  ]);
+
+  for (const timeS of [120, 125]) await runTask([[timeS, 900]]);
+
+  expect(services.notifier.notifications).toMatchObject([{ title: 'Proximity alert: Mine shaft' }]);
 });
 
 test('appends each fix of each batch to the track', async () => {

@@ -1,5 +1,5 @@
 import './testing/mockMapboxModule';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import {
   buildAnchorScene,
   buildGeoJsonSource,
@@ -7,9 +7,10 @@ import {
   mergeScenes,
   type MapScene,
 } from '@wildland/app/src/features/map/scene/mapScene';
-import type { MapRendererProps } from '@wildland/app/src/services/MapRenderer';
+import type { MapHandle, MapRendererProps } from '@wildland/app/src/services/MapRenderer';
 import { File } from 'expo-file-system';
-import { NativeModules } from 'react-native';
+import { createRef } from 'react';
+import { NativeModules, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createMapRenderer } from './createMapRenderer';
 
@@ -33,7 +34,7 @@ function buildMap(
   Renderer = MapboxRenderer,
 ) {
   return (
-    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+    <SafeAreaInsetsContext value={{ top: 50, right: 0, bottom: 0, left: 0 }}>
       <Renderer
         scene={mergeScenes(scenes)}
         initialCamera={{ center: [-119.5, 37.7], zoom: 13, bearingDeg: 0 }}
@@ -46,9 +47,13 @@ function buildMap(
 }
 
 /** The library creates its native views only after the first layout. */
+function layOutMap() {
+  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
+}
+
 function renderMap(scenes: MapScene[], props: Partial<MapRendererProps> = {}) {
   render(buildMap(scenes, props));
-  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
+  layOutMap();
 }
 
 /** The library's native views whose names match `pattern`, in the order in which they mount. */
@@ -201,4 +206,32 @@ test('reports a long press on a repeated copy of the world within ±180°', () =
   listNativeViews(/MapView$/)[0].props.onLongPress({ nativeEvent: { payload } });
 
   expect(onLongPress).toHaveBeenCalledWith([-119.5, 37.7]);
+});
+
+test('applies a camera movement that precedes the first layout', () => {
+  const ref = createRef<MapHandle>();
+  render(buildMap([], { ref }));
+  act(() => ref.current?.moveCamera({ zoom: 16, bearingDeg: 0 }, 400));
+
+  layOutMap();
+
+  expect(NativeModules.RNMBXCameraModule.updateCameraStop).toHaveBeenCalledWith(
+    expect.anything(),
+    expect.objectContaining({ zoom: 16, heading: 0, duration: 400 }),
+  );
+});
+
+test('turns off Mapbox telemetry', () => {
+  NativeModules.RNMBXModule.setTelemetryEnabled.mockClear();
+
+  renderMap([]);
+
+  expect(NativeModules.RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
+});
+
+test('adds the status bar to the position of the logo only on Android', () => {
+  renderMap([]);
+
+  const expectedTop = Platform.OS === 'android' ? 126 : 76;
+  expect(listNativeViews(/MapView$/)[0].props.logoPosition.top).toBe(expectedTop);
 });

@@ -1,17 +1,19 @@
-import { addCustomHeader, Camera, MapView, removeCustomHeader } from '@rnmapbox/maps';
-import { MAP_BACKGROUND_LAYER, MAX_MAP_ZOOM } from '@wildland/app/src/features/map/scene/mapScene';
+import { addCustomHeader, MapView, removeCustomHeader, setTelemetryEnabled } from '@rnmapbox/maps';
+import { MAP_BACKGROUND_LAYER } from '@wildland/app/src/features/map/scene/mapScene';
 import type { MapRendererProps, TileAuthorization } from '@wildland/app/src/services/MapRenderer';
 import { SPACING } from '@wildland/app/src/ui/tokens';
 import { normalizeBearingDeg, normalizeSignedDeg } from '@wildland/core/geo/sphere';
 import type { Position } from '@wildland/core/model/geometry';
-import { useImperativeHandle, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useImperativeHandle, useLayoutEffect, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { installGlyphs } from './glyphs';
+import { MapboxCamera, type CameraMovement } from './MapboxCamera';
 import { MapboxScene } from './MapboxScene';
 
 // Mapbox's terms require its logo and attribution to be visible, so they sit below the map's header.
 const HEADER_CLEARANCE = 76;
+const LOGO_WIDTH = 92;
 
 function parsePosition([lon = 0, lat = 0]: number[]): Position {
   return [normalizeSignedDeg(lon), lat];
@@ -27,6 +29,13 @@ function applyAuthorization(authorization: TileAuthorization | null): void {
   addCustomHeader('Authorization', `Bearer ${authorization.token}`, { urlRegexp });
 }
 
+function useLogoPosition(isInteractive: boolean): { top: number; left: number } {
+  const insets = useSafeAreaInsets();
+  if (!isInteractive) return { top: SPACING.sm, left: SPACING.md };
+  // iOS measures the position from the safe area, and Android from the edge of the map.
+  return { top: HEADER_CLEARANCE + (Platform.OS === 'ios' ? 0 : insets.top), left: SPACING.md };
+}
+
 export function MapboxRenderer({
   ref,
   scene,
@@ -37,9 +46,8 @@ export function MapboxRenderer({
   onPress,
   onLongPress,
 }: MapRendererProps): ReactNode {
-  const cameraRef = useRef<Camera>(null);
-  const insets = useSafeAreaInsets();
-  const top = isInteractive ? insets.top + HEADER_CLEARANCE : SPACING.sm;
+  const [latestMovement, setLatestMovement] = useState<CameraMovement | null>(null);
+  const logoPosition = useLogoPosition(isInteractive);
   const [styleJson] = useState(() =>
     JSON.stringify({
       version: 8,
@@ -50,19 +58,13 @@ export function MapboxRenderer({
   );
 
   useLayoutEffect(() => applyAuthorization(authorization), [authorization]);
+  useEffect(() => {
+    // By default the SDK sends the device's location to Mapbox. The setting covers every map.
+    if (isInteractive) setTelemetryEnabled(false);
+  }, [isInteractive]);
   useImperativeHandle(
     ref,
-    () => ({
-      moveCamera({ center, zoom, bearingDeg }, animationDuration) {
-        cameraRef.current?.setCamera({
-          centerCoordinate: center,
-          zoomLevel: zoom,
-          heading: bearingDeg,
-          animationDuration,
-          animationMode: animationDuration > 0 ? 'easeTo' : 'moveTo',
-        });
-      },
-    }),
+    () => ({ moveCamera: (camera, durationMs) => setLatestMovement({ camera, durationMs }) }),
     [],
   );
 
@@ -79,8 +81,8 @@ export function MapboxRenderer({
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={isInteractive}
-      logoPosition={{ top, left: SPACING.md }}
-      attributionPosition={{ top, left: 104 }}
+      logoPosition={logoPosition}
+      attributionPosition={{ ...logoPosition, left: logoPosition.left + LOGO_WIDTH }}
       onCameraChanged={({ properties: { center, zoom, heading }, gestures }) =>
         onCameraChange?.(
           { center: parsePosition(center), zoom, bearingDeg: normalizeBearingDeg(heading) },
@@ -90,15 +92,7 @@ export function MapboxRenderer({
       onPress={({ geometry }) => onPress?.(parsePosition(geometry.coordinates))}
       onLongPress={({ geometry }) => onLongPress?.(parsePosition(geometry.coordinates))}
     >
-      <Camera
-        ref={cameraRef}
-        maxZoomLevel={MAX_MAP_ZOOM}
-        defaultSettings={{
-          centerCoordinate: initialCamera.center,
-          zoomLevel: initialCamera.zoom,
-          heading: initialCamera.bearingDeg,
-        }}
-      />
+      <MapboxCamera initialCamera={initialCamera} latestMovement={latestMovement} />
       <MapboxScene scene={scene} />
     </MapView>
   );

@@ -46,7 +46,7 @@ const MapboxImages = memo(function MapboxImages({
 }, isEqual);
 
 /** Translates `scene` into components, each after those that it refers to. */
-export function MapboxScene({ scene }: { scene: MapScene }): ReactNode {
+export const MapboxScene = memo(function MapboxScene({ scene }: { scene: MapScene }): ReactNode {
   const fontStack = scene.nativeStyleUrl ? MAPBOX_STYLE_FONT_STACK : MAP_FONT_STACK;
   return (
     <>
@@ -62,4 +62,4 @@ export function MapboxScene({ scene }: { scene: MapScene }): ReactNode {
       ))}
     </>
   );
-}
+});

@@ -107,6 +107,16 @@ test.each([
   expect((await result).ok).toBe(expectedOk);
 });
 
+test('does not pause a pack after reading its status, which Android rejects', async () => {
+  const { result, setStatus } = await startDownload({ hasPack: true });
+  setStatus(60);
+  nativeModule.pausePackDownload.mockRejectedValue(new Error('Offline pack already cancelled'));
+
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(await result).toEqual({ ok: false, error: 'unavailable' });
+});
+
 test('pauses the pack when aborted', async () => {
   const { region, result, controller } = await startDownload();
 

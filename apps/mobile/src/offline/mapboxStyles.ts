@@ -83,10 +83,15 @@ export const mapboxStyles: NativeStyles = {
 
     const outcome = await waitForPack(region, styleUrl, options);
     const pack = await offlineManager.getPack(region.id);
-    const status = outcome === 'idle' ? await pack?.status() : undefined;
-    if (status?.percentage === 100) return createSuccess(status.completedResourceSize);
-    await pack?.pause();
-    return createFailure('unavailable');
+    if (outcome === 'interrupted') {
+      await pack?.pause();
+      return createFailure('unavailable');
+    }
+    // This call discards the native download handle, after which Android rejects `pause`.
+    const status = await pack?.status();
+    return status?.percentage === 100
+      ? createSuccess(status.completedResourceSize)
+      : createFailure('unavailable');
   },
 
   deleteStyle: (region) => offlineManager.deletePack(region.id),

@@ -34,14 +34,20 @@ export interface BackgroundLocation {
   stopUpdates: () => Promise<void>;
 }
 
+/** Resolves to a function that unsubscribes. No reading follows a call to `onError`. */
+type WatchSensor<Reading> = (
+  listener: (reading: Reading) => void,
+  onError: () => void,
+) => Promise<() => void>;
+
 export interface LocationSource {
   getAccess: () => Promise<LocationAccess>;
   /** Requests the "while using" permission. `getAccess` reports the outcome. */
   requestPermission: () => Promise<void>;
-  /** Delivers about one fix a second in the foreground. Resolves to a function that unsubscribes. */
-  watchFixes: (listener: (fix: LocationFix) => void) => Promise<() => void>;
+  /** Delivers about one fix a second in the foreground. */
+  watchFixes: WatchSensor<LocationFix>;
   /** `listener` is never called on a device without a compass. */
-  watchCompass: (listener: (reading: CompassReading) => void) => Promise<() => void>;
+  watchCompass: WatchSensor<CompassReading>;
   /** Null in a browser, which gives a page no location in the background. */
   background: BackgroundLocation | null;
 }

@@ -5,3 +5,6 @@ import { NativeModules } from 'react-native';
 NativeModules.RNMBXModule.EventTypes.CameraChanged = 'camerachanged';
 NativeModules.RNMBXModule.addCustomHeaderWithOptions = jest.fn();
 NativeModules.RNMBXModule.removeCustomHeader = jest.fn();
+
+// The camera sends its commands to a view's tag, which the test renderer does not assign.
+jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);

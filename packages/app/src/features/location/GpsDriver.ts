@@ -3,6 +3,7 @@ import type { LocationFix } from '@wildland/core/location/locationFix';
 import { dequal as isEqual } from 'dequal/lite';
 import type { BackgroundOptions, LocationSource } from '../../services/LocationSource';
 import type { GpsMode } from './gpsMode';
+import { SensorSubscription } from './SensorSubscription';
 
 interface GpsListeners {
   onFix: (fix: LocationFix) => void;
@@ -12,33 +13,26 @@ interface GpsListeners {
 
 /** Starts and stops the platform's subscriptions so that they match a `GpsMode`. */
 export class GpsDriver {
-  private stopFixes: (() => void) | null = null;
-  private stopCompass: (() => void) | null = null;
+  private readonly fixSubscription: SensorSubscription;
+  private readonly compassSubscription: SensorSubscription;
   /** Undefined at first, because an earlier process may have left updates running. */
   private backgroundOptions: BackgroundOptions | null | undefined;
 
   constructor(
     private readonly source: LocationSource,
-    private readonly listeners: GpsListeners,
-  ) {}
+    { onFix, onCompassReading }: GpsListeners,
+  ) {
+    this.fixSubscription = new SensorSubscription((onError) => source.watchFixes(onFix, onError));
+    this.compassSubscription = new SensorSubscription(
+      (onError) => source.watchCompass(onCompassReading, onError),
+      () => onCompassReading(null),
+    );
+  }
 
-  /** Calls must not overlap. After a rejection, the next call retries what failed. */
+  /** Calls must not overlap. Each one restarts whatever has failed since the previous one. */
   async applyMode(mode: GpsMode, isForeground: boolean): Promise<void> {
-    if (mode.watchesFixes) {
-      this.stopFixes ??= await this.source.watchFixes(this.listeners.onFix);
-    } else {
-      this.stopFixes?.();
-      this.stopFixes = null;
-    }
-
-    if (mode.watchesCompass) {
-      this.stopCompass ??= await this.source.watchCompass(this.listeners.onCompassReading);
-    } else if (this.stopCompass) {
-      this.stopCompass();
-      this.stopCompass = null;
-      this.listeners.onCompassReading(null);
-    }
-
+    await this.fixSubscription.setIsActive(mode.watchesFixes);
+    await this.compassSubscription.setIsActive(mode.watchesCompass);
     await this.applyBackgroundOptions(mode.background, isForeground);
   }
 

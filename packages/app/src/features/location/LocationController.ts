@@ -4,6 +4,7 @@ import {
   selectNewFixes,
   type LocationFix,
 } from '@wildland/core/location/locationFix';
+import { MINUTE_MS } from '@wildland/core/time/durations';
 import { dequal as isEqual } from 'dequal/lite';
 import type { StoreApi } from 'zustand/vanilla';
 import { memoizePerRuntime, type Runtime } from '../../runtime/runtime';
@@ -17,6 +18,13 @@ import { lastBackgroundFixSetting } from './locationSettings';
 import { getLocationStore, type LocationState } from './locationStore';
 
 export type PermissionName = 'foreground' | 'background' | 'notifications';
+
+const BACKGROUND_SYNC_INTERVAL_MS = 2 * MINUTE_MS;
+
+/** Derived from the time alone, so that the interval holds across processes with no stored state. */
+function getSyncIntervalIndex({ timeMs }: LocationFix): number {
+  return Math.floor(timeMs / BACKGROUND_SYNC_INTERVAL_MS);
+}
 
 /** Decides when the GPS runs, and passes its fixes to alerts, sharing, guide-me and recording. */
 export class LocationController {
@@ -82,14 +90,20 @@ export class LocationController {
 
   /** Resolves when all work is done, because the system may then suspend or end the process. */
   async handleBackgroundFixes(fixes: LocationFix[]): Promise<void> {
-    const { settings } = this.runtime;
+    const { settings, sync } = this.runtime;
     await this.refreshPermissions();
     // A process that the system started for this task continues from the previous one's last fix.
     const previousFix = this.store.getState().fix ?? settings.getValue(lastBackgroundFixSetting);
     await this.handleFixes(fixes, previousFix);
 
     const { fix, isForeground } = this.store.getState();
-    if (fix && !isForeground) await settings.setValue(lastBackgroundFixSetting, fix);
+    if (fix && !isForeground) {
+      await settings.setValue(lastBackgroundFixSetting, fix);
+      // Without a React tree, nothing else sends edits or receives a teammate's new alert zone.
+      const isSyncDue =
+        previousFix && getSyncIntervalIndex(previousFix) !== getSyncIntervalIndex(fix);
+      if (isSyncDue) await sync.requestSync();
+    }
     await this.updateGpsMode();
   }
 
