@@ -1,5 +1,6 @@
 import type { ServerChange } from '@wildland/core/sync/protocol';
 import { sql, type Selectable } from 'kysely';
+import { toJsonArray, toTimestampArray } from '../db/arrayParameters';
 import type { Database } from '../db/database';
 import { reserveSequences } from './scopes';
 import type { SyncTables } from './syncTables';
@@ -36,25 +37,18 @@ export async function writeFeatureRows(
   rows: FeatureRow[],
 ): Promise<void> {
   const firstSequence = await reserveSequences(transaction, scopeId, rows.length, 'features');
-  // The JSON columns are sent as text, because `json_to_recordset` refuses NUL in a nested value.
-  const values = rows.map((row, index) => ({
-    feature_id: row.featureId,
-    author_id: row.authorId,
-    fields: JSON.stringify(row.fields),
-    conflicts: row.conflicts?.length ? JSON.stringify(row.conflicts) : null,
-    version: row.version,
-    sequence: firstSequence + index,
-    updated_at: row.updatedAt,
-    deleted_at: row.deletedAt,
-  }));
   const { numAffectedRows } = await sql`
     INSERT INTO features
       (scope_id, feature_id, author_id, fields, conflicts, version, sequence, updated_at, deleted_at)
-    SELECT ${scopeId}, feature_id, author_id, fields::json, conflicts::json,
-      version, sequence, updated_at, deleted_at
-    FROM json_to_recordset(${JSON.stringify(values)}) AS input (
-      feature_id uuid, author_id uuid, fields text, conflicts text,
-      version integer, sequence integer, updated_at timestamptz, deleted_at timestamptz
+    SELECT ${scopeId}, * FROM unnest(
+      ${rows.map((row) => row.featureId)}::uuid[],
+      ${rows.map((row) => row.authorId)}::uuid[],
+      ${toJsonArray(rows.map((row) => row.fields))},
+      ${toJsonArray(rows.map((row) => (row.conflicts?.length ? row.conflicts : null)))},
+      ${rows.map((row) => row.version)}::integer[],
+      ${rows.map((_, index) => firstSequence + index)}::integer[],
+      ${toTimestampArray(rows.map((row) => row.updatedAt))},
+      ${toTimestampArray(rows.map((row) => row.deletedAt))}
     )
     ON CONFLICT (feature_id) DO UPDATE SET
       fields = excluded.fields,

@@ -6,9 +6,10 @@ import type { Database } from '../db/database';
 import { listUserRemovals } from '../incidents/removals';
 import { isStaleCursor } from './epoch';
 import { readByteCounts } from './featureRows';
-import { getPushedIds, parseChanges } from './parseChanges';
+import { parseChanges } from './parseChanges';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
+import { getPushedIds, listIds } from './pushedIds';
 import { listScopes, type Scope } from './scopes';
 import type { Sender } from './sender';
 
@@ -21,7 +22,7 @@ async function readOwnRemovals(
 ): Promise<ServerChange[]> {
   const unreadableIds = new Set([
     ...Object.keys(since.sequences),
-    ...getPushedIds(changes).incidentIds,
+    ...listIds(changes, 'incidentId'),
   ]);
   for (const { scopeId } of scopes) unreadableIds.delete(scopeId);
   if (unreadableIds.size === 0) return [];
@@ -39,7 +40,7 @@ async function limitByRowSize(
   if (changes.length <= 1) return changes;
   const uncountedByteCounts: Map<unknown, number> = await readByteCounts(
     db,
-    getPushedIds(changes).featureIds,
+    listIds(changes, 'featureId'),
   );
   return takePage(changes, ({ featureId }) => {
     const byteCount = uncountedByteCounts.get(featureId) ?? 0;

@@ -3,6 +3,7 @@ import type { IncidentFields } from '@wildland/core/model/incident';
 import type { EditPair, HistoryEntry } from '@wildland/core/sync/merge';
 import { getRecordId, type Change } from '@wildland/core/sync/protocol';
 import { sql } from 'kysely';
+import { toJsonArray, toTimestampArray } from '../db/arrayParameters';
 import type { Database } from '../db/database';
 
 export interface AcceptedChange extends HistoryEntry<FeatureFields & IncidentFields> {
@@ -55,26 +56,23 @@ export async function appendHistory(
   senderId: string,
   changes: AcceptedChange[],
 ): Promise<void> {
-  const values = changes.map((change) => ({
-    change_id: change.changeId,
-    record_id: change.recordId,
-    author_id: change.authorId,
-    fields: JSON.stringify(change.fields),
-    field_names: Object.keys(change.fields),
-    lost_field_names: change.lostFieldNames,
-    version: change.version,
-    updated_at: new Date(change.updatedAt),
-  }));
+  // `unnest` would flatten an array of arrays, so each list of field names is sent as one string.
   await sql`
     INSERT INTO history (
       scope_id, change_id, record_id, author_id, relay_id,
       fields, field_names, lost_field_names, version, updated_at
     )
     SELECT ${scopeId}, change_id, record_id, author_id, nullif(${senderId}::uuid, author_id),
-      fields::json, field_names, lost_field_names, version, updated_at
-    FROM json_to_recordset(${JSON.stringify(values)}) AS input (
-      change_id uuid, record_id uuid, author_id uuid,
-      fields text, field_names text[], lost_field_names text[], version integer, updated_at timestamptz
-    )
+      fields, string_to_array(names, ','), string_to_array(lost_names, ','), version, updated_at
+    FROM unnest(
+      ${changes.map((change) => change.changeId)}::uuid[],
+      ${changes.map((change) => change.recordId)}::uuid[],
+      ${changes.map((change) => change.authorId)}::uuid[],
+      ${toJsonArray(changes.map((change) => change.fields))},
+      ${changes.map((change) => Object.keys(change.fields).join())}::text[],
+      ${changes.map((change) => change.lostFieldNames.join())}::text[],
+      ${changes.map((change) => change.version)}::integer[],
+      ${toTimestampArray(changes.map((change) => new Date(change.updatedAt)))}
+    ) AS input (change_id, record_id, author_id, fields, names, lost_names, version, updated_at)
   `.execute(db);
 }

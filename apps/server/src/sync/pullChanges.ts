@@ -7,7 +7,7 @@ import { listChangedMembers } from '../incidents/memberships';
 import { listChangedRemovals } from '../incidents/removals';
 import { readFeatureRows, toServerChange } from './featureRows';
 import { readOverwrites } from './notices';
-import type { PushedIds } from './parseChanges';
+import type { PushedIds } from './pushedIds';
 import type { Scope, SequenceRange } from './scopes';
 
 interface ChangedRow {
@@ -83,7 +83,7 @@ export async function pullChanges(
   for (const { scopeId, sequence, detailsSequence } of scopes) {
     sequences[scopeId] = sequence;
     const range = { scopeId, afterSequence: since.sequences[scopeId] ?? 0, lastSequence: sequence };
-    if (detailsSequence > range.afterSequence || pushedIds.incidentIds.has(scopeId)) {
+    if (detailsSequence > range.afterSequence || pushedIds.incidentIds.includes(scopeId)) {
       serverChanges.push(...(await readIncidentChanges(db, userId, range)));
     }
     if (sequence === range.afterSequence) continue;

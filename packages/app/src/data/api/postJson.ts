@@ -7,6 +7,8 @@ const IDLE_TIMEOUT_MS = 10 * SECOND_MS;
 // Half of a 64 kbit/s link. `fetch` reports no upload progress, so the timeout grows with the body.
 const MIN_UPLOAD_BYTES_PER_MS = 4;
 const MIN_COMPRESSED_BYTES = 1024;
+// A hash table that fits in the CPU cache halves the time, and the output is 0.1% larger.
+const GZIP_OPTIONS = { level: 4, mem: 4 } as const;
 
 interface JsonRequest {
   url: string;
@@ -28,7 +30,7 @@ function buildRequestInit({
       ...(isCompressed && { 'content-encoding': 'gzip' }),
       ...(token !== null && { authorization: `Bearer ${token}` }),
     },
-    body: isCompressed ? gzipSync(bytes, { level: 4 }) : bytes,
+    body: isCompressed ? gzipSync(bytes, GZIP_OPTIONS) : bytes,
   };
 }
 

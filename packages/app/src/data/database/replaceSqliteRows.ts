@@ -1,5 +1,5 @@
 import type { Database } from '@nozbe/watermelondb';
-import type { SQLiteQuery } from '@nozbe/watermelondb/adapters/sqlite/type';
+import type { SQLiteArg, SQLiteQuery } from '@nozbe/watermelondb/adapters/sqlite/type';
 import { splitArray } from '@wildland/core/splitArray';
 import { CHUNK_TABLE, type ChunkRow } from './schema';
 
@@ -16,16 +16,13 @@ function buildDeleteStatement(documentKeys: string[]): SQLiteQuery {
 
 function buildInsertStatement(rows: ChunkRow[]): SQLiteQuery {
   const placeholders = rows.map(() => `('synced', '', ?, ?, ?, ?, ?, ?)`).join();
+  const parameters: SQLiteArg[] = [];
+  for (const { id, document_key, collection_name, partition_key, chunk_index, content } of rows) {
+    parameters.push(id, document_key, collection_name, partition_key, chunk_index, content);
+  }
   return [
     `INSERT INTO ${CHUNK_TABLE} (_status, _changed, ${COLUMNS}) VALUES ${placeholders}`,
-    rows.flatMap((row) => [
-      row.id,
-      row.document_key,
-      row.collection_name,
-      row.partition_key,
-      row.chunk_index,
-      row.content,
-    ]),
+    parameters,
   ];
 }
 
