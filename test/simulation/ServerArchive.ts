@@ -1,7 +1,7 @@
 import type { Conflict } from '@wildland/core/model/feature';
+import type { Overwrite } from '@wildland/core/sync/protocol';
 import type { Database } from '@wildland/server/db/database';
 import type { FeatureRow } from '@wildland/server/sync/featureRows';
-import type { Notice } from '@wildland/server/sync/notices';
 
 /** The server's tables, read directly. Updated before each purge, so it outlasts purged content. */
 export class ServerArchive {
@@ -11,7 +11,7 @@ export class ServerArchive {
   readonly revivedFeatureIds = new Set<string>();
   readonly acceptedChangeIds = new Set<string>();
   readonly conflictsById = new Map<string, Conflict>();
-  readonly notices: Notice[] = [];
+  readonly notices: { userId: string; overwrite: Overwrite }[] = [];
 
   async updateArchive(db: Database, scopeIds: string[]): Promise<void> {
     const features = db.selectFrom('features').selectAll().where('scopeId', 'in', scopeIds);
@@ -26,6 +26,8 @@ export class ServerArchive {
     for (const { changeId } of await history.execute()) this.acceptedChangeIds.add(changeId);
 
     const notices = db.selectFrom('notices').selectAll().where('scopeId', 'in', scopeIds);
-    this.notices.push(...(await notices.execute()));
+    for (const { userId, overwrite } of await notices.execute()) {
+      if ('featureId' in overwrite) this.notices.push({ userId, overwrite });
+    }
   }
 }

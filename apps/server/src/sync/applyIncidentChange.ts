@@ -14,6 +14,7 @@ import { addMember } from '../incidents/memberships';
 import { removeAllMembers } from '../incidents/removals';
 import { publishEvent, publishIncidentChanged } from '../realtime/events';
 import { appendHistory, findAppliedChangeIds, readHistoryAfter, toAcceptedChange } from './history';
+import { appendNotices, buildIncidentNotices } from './notices';
 import { createScope, lockScope, reserveSequences } from './scopes';
 import type { Sender } from './sender';
 
@@ -66,6 +67,7 @@ async function updateIncident(
   await appendHistory(transaction, incident.id, change.authorId, [
     toAcceptedChange(change, version, overwrites),
   ]);
+  await appendNotices(transaction, incident.id, buildIncidentNotices(incident.id, overwrites));
   await publishIncidentChanged(transaction, incident.id);
   return fields;
 }

@@ -83,6 +83,7 @@ export async function handleSync(
     created,
     rejected: [...invalid, ...rejected],
     serverChanges: [...page.serverChanges, ...(await readOwnRemovals(db, userId, request, scopes))],
+    incidentOverwrites: page.incidentOverwrites,
     cursor: { epoch, sequences: page.sequences },
     hasMore: page.hasMore,
   };

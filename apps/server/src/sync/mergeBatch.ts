@@ -5,7 +5,7 @@ import type { Database } from '../db/database';
 import { mergeFeatureChange } from './featureMerge';
 import { readFeatureRows, type FeatureRow } from './featureRows';
 import { readHistoryAfter, toAcceptedChange, type AcceptedChange } from './history';
-import { buildNotices, type Notice } from './notices';
+import { buildFeatureNotices, type Notice } from './notices';
 import { assignAuthors, type Sender } from './sender';
 
 export interface MergedBatch {
@@ -70,7 +70,7 @@ export async function mergeBatch(
     const accepted = toAcceptedChange(change, row.version, overwrites);
     historiesById.set(featureId, [...history, accepted]);
     batch.accepted.push(accepted);
-    batch.notices.push(...buildNotices(change, overwrites));
+    batch.notices.push(...buildFeatureNotices(change, overwrites));
   }
   return batch;
 }

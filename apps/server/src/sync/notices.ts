@@ -1,6 +1,8 @@
 import type { FeatureFields } from '@wildland/core/model/feature';
+import type { IncidentFields } from '@wildland/core/model/incident';
+import { splitArray } from '@wildland/core/splitArray';
 import type { EditPair } from '@wildland/core/sync/merge';
-import type { FeatureChange, Overwrite } from '@wildland/core/sync/protocol';
+import type { FeatureChange, IncidentOverwrite, Overwrite } from '@wildland/core/sync/protocol';
 import type { Database } from '../db/database';
 import { reserveSequences, type SequenceRange } from './scopes';
 
@@ -9,11 +11,11 @@ const MAX_INSERT_ROW_COUNT = 10_000;
 
 export interface Notice {
   userId: string;
-  overwrite: Overwrite;
+  overwrite: Overwrite | IncidentOverwrite;
 }
 
 /** One notice for each of `overwrites` whose losing author still has an account. */
-export function buildNotices(
+export function buildFeatureNotices(
   { featureId, incidentId }: FeatureChange,
   overwrites: EditPair<FeatureFields>[],
 ): Notice[] {
@@ -23,6 +25,15 @@ export function buildNotices(
     const overwrite = { featureId, incidentId, loser, winner: { authorId, updatedAt } };
     return [{ userId: loser.authorId, overwrite }];
   });
+}
+
+export function buildIncidentNotices(
+  incidentId: string,
+  overwrites: EditPair<IncidentFields>[],
+): Notice[] {
+  return overwrites.flatMap(({ loser: { authorId, fields } }) =>
+    authorId === null ? [] : { userId: authorId, overwrite: { incidentId, lostFields: fields } },
+  );
 }
 
 export async function appendNotices(
@@ -36,11 +47,11 @@ export async function appendNotices(
     userId,
     scopeId,
     sequence: firstSequence + index,
-    featureId: overwrite.featureId,
+    featureId: 'featureId' in overwrite ? overwrite.featureId : overwrite.incidentId,
     overwrite: JSON.stringify(overwrite),
   }));
-  while (rows.length > 0) {
-    await transaction.insertInto('notices').values(rows.splice(0, MAX_INSERT_ROW_COUNT)).execute();
+  for (const group of splitArray(rows, MAX_INSERT_ROW_COUNT)) {
+    await transaction.insertInto('notices').values(group).execute();
   }
 }
 
@@ -48,7 +59,7 @@ export async function readOverwrites(
   db: Database,
   userId: string,
   range: SequenceRange,
-): Promise<Overwrite[]> {
+): Promise<Notice['overwrite'][]> {
   const rows = await db
     .selectFrom('notices')
     .select('overwrite')

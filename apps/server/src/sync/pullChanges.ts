@@ -1,5 +1,5 @@
 import { MAX_PAGE_LENGTH, takePage } from '@wildland/core/sync/paging';
-import type { ServerChange, SyncCursor } from '@wildland/core/sync/protocol';
+import type { IncidentOverwrite, ServerChange, SyncCursor } from '@wildland/core/sync/protocol';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import { findIncidentRecord } from '../incidents/incidentRecords';
@@ -21,6 +21,7 @@ interface ChangedRow {
 
 interface PulledPage {
   serverChanges: ServerChange[];
+  incidentOverwrites: IncidentOverwrite[];
   sequences: SyncCursor['sequences'];
   hasMore: boolean;
 }
@@ -105,12 +106,15 @@ export async function pullChanges(
     if (row.scopeId in sequences) serverChanges.push(toServerChange(row, userId));
   }
 
+  const incidentOverwrites: IncidentOverwrite[] = [];
   for (const range of changedRanges) {
     const notices = page.filter((row) => row.scopeId === range.scopeId && row.featureId === null);
     const lastSequence = notices.at(-1)?.sequence;
     if (lastSequence === undefined) continue;
-    const overwrites = await readOverwrites(db, userId, { ...range, lastSequence });
-    serverChanges.push(...overwrites.map((record) => ({ type: 'overwrite' as const, record })));
+    for (const record of await readOverwrites(db, userId, { ...range, lastSequence })) {
+      if ('featureId' in record) serverChanges.push({ type: 'overwrite', record });
+      else incidentOverwrites.push(record);
+    }
   }
-  return { serverChanges, sequences, hasMore: deferredRows.length > 0 };
+  return { serverChanges, incidentOverwrites, sequences, hasMore: deferredRows.length > 0 };
 }

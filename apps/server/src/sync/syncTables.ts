@@ -1,6 +1,6 @@
 import type { Conflict, FeatureFields } from '@wildland/core/model/feature';
 import type { IncidentFields } from '@wildland/core/model/incident';
-import type { Overwrite } from '@wildland/core/sync/protocol';
+import type { IncidentOverwrite, Overwrite } from '@wildland/core/sync/protocol';
 import type { ColumnType, Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 type NullableJsonColumn<Value> = ColumnType<Value | null, string | null, string | null>;
@@ -52,8 +52,9 @@ export interface SyncTables {
     userId: string;
     scopeId: string;
     sequence: number;
+    /** The incident's id, in a notice about its details. */
     featureId: string;
-    overwrite: JSONColumnType<Overwrite>;
+    overwrite: JSONColumnType<Overwrite | IncidentOverwrite>;
     byteCount: GeneratedAlways<number>;
   };
   scheduledJobs: { name: string; startedAt: Date };

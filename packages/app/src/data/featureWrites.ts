@@ -6,7 +6,6 @@ import {
   type NewFeature,
 } from '@wildland/core/model/feature';
 import { getOpenConflicts } from '@wildland/core/sync/conflicts';
-import { getContentKey } from '@wildland/core/sync/featureContent';
 import type { FeatureChange } from '@wildland/core/sync/protocol';
 import * as v from 'valibot';
 import { featureCollection } from './collections';
@@ -71,19 +70,4 @@ export function addUpdate(context: RepositoryContext, batch: WriteBatch, update:
   batch.putDocument(featureCollection, feature);
   context.outbox.appendChange(batch, change);
   return feature;
-}
-
-/** Copies each distinct, undeleted one of `features` to the personal map, and returns the count. */
-export function addPersonalCopies(
-  context: RepositoryContext,
-  batch: WriteBatch,
-  features: FeatureFields[],
-): number {
-  const featuresByContent = new Map(
-    features.filter(({ deleted }) => !deleted).map((feature) => [getContentKey(feature), feature]),
-  );
-  for (const feature of featuresByContent.values()) {
-    addCreation(context, batch, { incidentId: null, feature });
-  }
-  return featuresByContent.size;
 }

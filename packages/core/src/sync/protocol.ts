@@ -68,6 +68,15 @@ const overwriteSchema = v.object({
 
 export type Overwrite = v.InferOutput<typeof overwriteSchema>;
 
+/** Incident details of the receiving user that lost to a concurrent change. */
+const incidentOverwriteSchema = v.object({
+  incidentId: idSchema,
+  lostFields: v.partial(incidentFieldsSchema),
+});
+
+export type IncidentOverwrite = v.InferOutput<typeof incidentOverwriteSchema>;
+
+// A released app refuses a response with a type that it does not know, so a new one needs a new field.
 const serverChangeSchema = v.variant('type', [
   v.object({ type: v.literal('feature'), record: featureRecordSchema }),
   v.object({ type: v.literal('incident'), record: incidentRecordSchema }),
@@ -109,6 +118,7 @@ const syncResponseSchema = v.object({
   processedCount: counterSchema,
   /** One page of pulled rows, plus the current row for each processed change not in `created`. */
   serverChanges: v.array(serverChangeSchema),
+  incidentOverwrites: v.optional(v.array(incidentOverwriteSchema)),
   created: v.array(creationReceiptSchema),
   /** Every processed change that is not listed here is acknowledged. */
   rejected: v.array(rejectionSchema),

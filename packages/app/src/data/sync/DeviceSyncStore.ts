@@ -11,6 +11,7 @@ import { incidentCollection } from '../collections';
 import type { RepositoryContext } from '../repositoryContext';
 import { applyRejections } from './applyRejections';
 import { applyServerChanges } from './applyServerChanges';
+import { addIncidentEvents } from './incidentEvents';
 import { purgeIncident } from './purgeIncident';
 import { finishRecovery, startRecovery } from './restoreRecovery';
 import { syncProgressCollection, type SyncProgress } from './syncCollections';
@@ -58,7 +59,7 @@ export class DeviceSyncStore implements SyncStore {
 
   private applyPage(sentChanges: Change[], response: SyncResponse): Promise<SyncProgress> {
     const { documents, outbox, clock } = this.context;
-    const { created, rejected, cursor } = response;
+    const { created, rejected, cursor, incidentOverwrites = [] } = response;
     const serverChanges = [...expandReceipts(created, sentChanges), ...response.serverChanges];
     const settledChanges = sentChanges.slice(0, response.processedCount);
     const settledIds = new Set(settledChanges.map(({ changeId }) => changeId));
@@ -71,6 +72,7 @@ export class DeviceSyncStore implements SyncStore {
       const pendingRecordIds = new Set(pendingChanges.map(getRecordId));
       await applyRejections(this.context, batch, { settledChanges, rejected, pendingRecordIds });
       await applyServerChanges(documents, batch, serverChanges, pendingRecordIds);
+      await addIncidentEvents(documents, batch, 'incident_overwritten', incidentOverwrites);
 
       const progress = { ...(await readSyncProgress(documents)), cursor };
       if (isLastPage(response)) progress.syncedAt = clock.getTimeMs();

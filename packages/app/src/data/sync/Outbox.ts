@@ -15,12 +15,9 @@ const outboxCollection: Collection<OutboxEntry> = {
   getId: (entry) => entry.change.changeId,
 };
 
-export function sortChanges(entries: OutboxEntry[]): Change[] {
-  return [...entries].sort((a, b) => a.sequence - b.sequence).map((entry) => entry.change);
-}
-
 /** Saved changes that the server has not acknowledged. */
 export class Outbox {
+  private readonly changesByEntries = new WeakMap<OutboxEntry[], Change[]>();
   private lastSequence: number;
 
   private constructor(readonly entries: LiveQuery<OutboxEntry>) {
@@ -33,9 +30,14 @@ export class Outbox {
     return new Outbox(await documents.openLiveQuery(outboxCollection));
   }
 
-  /** Oldest first. */
+  /** Oldest first. The array keeps its identity until the outbox changes. */
   getChanges(): Change[] {
-    return sortChanges(this.entries.getDocuments());
+    const entries = this.entries.getDocuments();
+    const changes =
+      this.changesByEntries.get(entries) ??
+      [...entries].sort((a, b) => a.sequence - b.sequence).map((entry) => entry.change);
+    this.changesByEntries.set(entries, changes);
+    return changes;
   }
 
   appendChange(batch: WriteBatch, change: Change): void {

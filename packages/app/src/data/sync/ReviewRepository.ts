@@ -2,9 +2,10 @@ import type { Conflict, Feature } from '@wildland/core/model/feature';
 import { getConflictCopyId } from '@wildland/core/sync/conflicts';
 import { featureCollection } from '../collections';
 import type { WriteBatch } from '../database/WriteBatch';
-import { addCreation, addPersonalCopies, addUpdate } from '../featureWrites';
+import { addCreation, addUpdate } from '../featureWrites';
 import type { RepositoryContext } from '../repositoryContext';
 import { isCoveredByConflicts } from './noticeCoverage';
+import { addPersonalCopies } from './personalCopies';
 import {
   overwriteNoticeCollection,
   rejectedEditCollection,
@@ -13,6 +14,7 @@ import {
   type RejectedEdit,
   type SyncEvent,
 } from './syncCollections';
+import { movePhoto, readUndeliverablePhotos } from './unsentPhotos';
 
 export type ConflictChoice = 'winner' | 'loser' | 'both';
 
@@ -61,20 +63,18 @@ export class ReviewRepository {
   retryRejectedEdit(edit: RejectedEdit): Promise<void> {
     const { context } = this;
     return context.documents.writeBatch(async (batch) => {
-      const current = await context.documents.readDocument(featureCollection, edit.featureId);
-      if (current) {
-        addUpdate(context, batch, { original: current, current, fields: edit.changedFields });
-      } else if (!edit.fields.deleted) {
-        addCreation(context, batch, { incidentId: edit.incidentId, feature: edit.fields });
+      const feature = await this.addRetry(batch, edit);
+      for (const photo of await readUndeliverablePhotos(context.documents)) {
+        if (feature && photo.featureId === edit.featureId) movePhoto(batch, photo, feature);
       }
       batch.removeDocument(rejectedEditCollection, edit.id);
     });
   }
 
   copyRejectedEdits(edits: RejectedEdit[]): Promise<void> {
-    return this.context.documents.writeBatch((batch) => {
-      const versions = edits.map((edit) => edit.fields);
-      addPersonalCopies(this.context, batch, versions);
+    const { documents } = this.context;
+    return documents.writeBatch(async (batch) => {
+      addPersonalCopies(this.context, batch, edits, await readUndeliverablePhotos(documents));
       for (const { id } of edits) batch.removeDocument(rejectedEditCollection, id);
     });
   }
@@ -91,6 +91,18 @@ export class ReviewRepository {
 
   private async readCurrent(original: Feature): Promise<Feature> {
     return (await this.context.documents.readDocument(featureCollection, original.id)) ?? original;
+  }
+
+  private async addRetry(batch: WriteBatch, edit: RejectedEdit): Promise<Feature | undefined> {
+    const { context } = this;
+    const { featureId, incidentId, fields, changedFields } = edit;
+    const current = await context.documents.readDocument(featureCollection, featureId);
+    if (current) {
+      return addUpdate(context, batch, { original: current, current, fields: changedFields });
+    }
+    return fields.deleted
+      ? undefined
+      : addCreation(context, batch, { incidentId, feature: fields });
   }
 
   private async addConflictCopy(

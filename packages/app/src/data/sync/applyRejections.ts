@@ -1,10 +1,11 @@
 import type { FeatureFields } from '@wildland/core/model/feature';
 import { combineChanges } from '@wildland/core/sync/featureContent';
 import type { Change, Rejection } from '@wildland/core/sync/protocol';
-import { featureCollection, incidentCollection } from '../collections';
+import { featureCollection } from '../collections';
 import type { WriteBatch } from '../database/WriteBatch';
 import type { RepositoryContext } from '../repositoryContext';
-import { rejectedEditCollection, syncEventCollection } from './syncCollections';
+import { addIncidentEvents } from './incidentEvents';
+import { rejectedEditCollection } from './syncCollections';
 import { groupByFeature, listUnsentVersions } from './unsentVersions';
 
 interface PushOutcome {
@@ -39,7 +40,7 @@ export async function applyRejections(
     const reason = changes[0] && reasonsById.get(changes[0].changeId);
     if (!feature || !reason) continue;
     const { incidentId, updatedAt } = feature;
-    for (const fields of listUnsentVersions(feature, changes)) {
+    for (const { fields } of listUnsentVersions(feature, changes)) {
       const changedFields = pickFields(fields, combineChanges(changes));
       const edit = { featureId, incidentId, reason, updatedAt, changedFields, fields };
       batch.putDocument(rejectedEditCollection, { id: generateId(), ...edit });
@@ -47,14 +48,8 @@ export async function applyRejections(
     if (!pendingRecordIds.has(featureId)) batch.removeDocument(featureCollection, featureId);
   }
 
-  for (const change of rejectedChanges) {
-    if (change.type !== 'incident') continue;
-    const incident = await documents.readDocument(incidentCollection, change.incidentId);
-    batch.putDocument(syncEventCollection, {
-      id: change.incidentId,
-      cause: 'incident_rejected',
-      incidentName: incident?.name ?? null,
-      copyCount: 0,
-    });
-  }
+  const losses = rejectedChanges
+    .filter((change) => change.type === 'incident')
+    .map(({ incidentId, fields }) => ({ incidentId, lostFields: fields }));
+  await addIncidentEvents(documents, batch, 'incident_rejected', losses);
 }

@@ -1,8 +1,10 @@
+import type { Feature } from '@wildland/core/model/feature';
 import type { Removal } from '@wildland/core/model/member';
+import type { LocalAttachment } from '../attachmentCollection';
 import { featureCollection, incidentCollection, memberCollection } from '../collections';
 import { takeDocuments } from '../database/takeDocuments';
-import { addPersonalCopies } from '../featureWrites';
 import type { RepositoryContext } from '../repositoryContext';
+import { addPersonalCopies, type FeatureVersion } from './personalCopies';
 import {
   overwriteNoticeCollection,
   recoverySnapshotCollection,
@@ -11,7 +13,21 @@ import {
   syncProgressCollection,
 } from './syncCollections';
 import { readSyncProgress } from './syncProgress';
+import { readUnsentPhotos } from './unsentPhotos';
 import { groupByFeature, listUnsentVersions } from './unsentVersions';
+
+/** The features that have one of `photos`, and none of `editedVersions` to carry it. */
+function listPhotoOnlyVersions(
+  features: Feature[],
+  editedVersions: FeatureVersion[],
+  photos: LocalAttachment[],
+): FeatureVersion[] {
+  const featureIds = new Set(photos.map(({ featureId }) => featureId));
+  for (const { featureId } of editedVersions) featureIds.delete(featureId);
+  return features
+    .filter(({ id }) => featureIds.has(id))
+    .map((feature) => ({ featureId: feature.id, fields: feature }));
+}
 
 /** Erases an incident from the device, after copying unsent and rejected work to the personal map. */
 export function purgeIncident(
@@ -31,12 +47,16 @@ export function purgeIncident(
     const changes = outbox.getChanges().filter((change) => change.incidentId === incidentId);
     for (const { changeId } of changes) outbox.removeChange(batch, changeId);
     const changesByFeatureId = groupByFeature(changes);
-    const copyCount = addPersonalCopies(context, batch, [
-      ...rejectedEdits.map((edit) => edit.fields),
-      ...features.flatMap((feature) =>
-        listUnsentVersions(feature, changesByFeatureId.get(feature.id) ?? []),
-      ),
-    ]);
+    const unsentVersions = features.flatMap((feature) =>
+      listUnsentVersions(feature, changesByFeatureId.get(feature.id) ?? []),
+    );
+    const editedVersions = [...rejectedEdits, ...unsentVersions];
+    const photos = await readUnsentPhotos(documents);
+    const versions = [
+      ...editedVersions,
+      ...listPhotoOnlyVersions(features, editedVersions, photos),
+    ];
+    const copyCount = addPersonalCopies(context, batch, versions, photos);
 
     const wasRequested = reason === 'left' || incident?.deleted === true;
     if (copyCount > 0 || !wasRequested) {

@@ -6,8 +6,8 @@ import * as v from 'valibot';
 import { featureCollection, incidentCollection, memberCollection } from '../collections';
 import { takeDocuments } from '../database/takeDocuments';
 import type { WriteBatch } from '../database/WriteBatch';
-import { addPersonalCopies } from '../featureWrites';
 import { buildChangeHeader, type RepositoryContext } from '../repositoryContext';
+import { addPersonalCopies } from './personalCopies';
 import {
   recoverySnapshotCollection,
   syncEventCollection,
@@ -15,6 +15,7 @@ import {
   tombstoneCollection,
 } from './syncCollections';
 import { readSyncProgress } from './syncProgress';
+import { readUnsentPhotos } from './unsentPhotos';
 
 /**
  * Prepares to pull everything from a server that was restored from a backup. Old version numbers
@@ -56,24 +57,26 @@ export function finishRecovery(context: RepositoryContext): Promise<void> {
     if (outbox.getChanges().length > 0) return;
 
     const features = await documents.readDocuments(featureCollection);
-    const pulledFeaturesById = new Map<string, Feature>();
+    const pulledFeaturesById = new Map<string | null, Feature>();
     for (const feature of features) {
       if (feature.version > 0) pulledFeaturesById.set(feature.id, feature);
       else batch.removeDocument(featureCollection, feature.id);
     }
 
     const snapshots = await takeDocuments(documents, batch, recoverySnapshotCollection);
-    const lostFeatures = snapshots
-      .map(({ feature }) => feature)
-      .filter((feature) => {
-        const pulledFeature = pulledFeaturesById.get(feature.id);
-        return !pulledFeature || !hasSameContent(feature, pulledFeature);
+    const lostVersions = snapshots
+      .map(({ feature }) => ({ featureId: feature.id, fields: feature }))
+      .filter(({ featureId, fields }) => {
+        const pulledFeature = pulledFeaturesById.get(featureId);
+        return !pulledFeature || !hasSameContent(fields, pulledFeature);
       });
+    const photos = await readUnsentPhotos(documents);
+    const orphanedPhotos = photos.filter(({ featureId }) => !pulledFeaturesById.has(featureId));
     batch.putDocument(syncEventCollection, {
       id: generateId(),
       cause: 'restore',
       incidentName: null,
-      copyCount: addPersonalCopies(context, batch, lostFeatures),
+      copyCount: addPersonalCopies(context, batch, lostVersions, orphanedPhotos),
     });
 
     await recreateOwnIncidents(context, batch);

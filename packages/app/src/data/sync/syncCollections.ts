@@ -1,6 +1,11 @@
 import type { Feature, FeatureFields } from '@wildland/core/model/feature';
 import type { Removal } from '@wildland/core/model/member';
-import type { Overwrite, RejectionReason, SyncCursor } from '@wildland/core/sync/protocol';
+import type {
+  IncidentOverwrite,
+  Overwrite,
+  RejectionReason,
+  SyncCursor,
+} from '@wildland/core/sync/protocol';
 import { getMapPartition } from '../collections';
 import type { Collection } from '../database/collection';
 
@@ -54,10 +59,12 @@ export const overwriteNoticeCollection: Collection<OverwriteNotice> = {
 /** Something that sync did to a whole map, kept until the user dismisses it. */
 export interface SyncEvent {
   id: string;
-  cause: Removal['reason'] | 'restore' | 'incident_rejected';
+  cause: Removal['reason'] | 'restore' | 'incident_rejected' | 'incident_overwritten';
   incidentName: string | null;
   /** How many features were copied to the personal map. */
   copyCount: number;
+  /** The incident details that were rejected or overwritten. */
+  loss?: IncidentOverwrite;
 }
 
 export const syncEventCollection: Collection<SyncEvent> = {

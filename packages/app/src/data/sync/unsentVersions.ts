@@ -1,6 +1,7 @@
-import type { Feature, FeatureFields } from '@wildland/core/model/feature';
+import type { Feature } from '@wildland/core/model/feature';
 import { combineChanges, getFeatureFields } from '@wildland/core/sync/featureContent';
 import type { Change, FeatureChange } from '@wildland/core/sync/protocol';
+import type { FeatureVersion } from './personalCopies';
 
 export function groupByFeature(changes: Change[]): Map<string, FeatureChange[]> {
   const changesByFeatureId = new Map<string, FeatureChange[]>();
@@ -17,11 +18,14 @@ export function groupByFeature(changes: Change[]): Map<string, FeatureChange[]> 
  * The versions of `feature` that together hold the values of its unsent `changes`: the row itself,
  * and a second one when a transfer queued changes without applying them to the row.
  */
-export function listUnsentVersions(feature: Feature, changes: FeatureChange[]): FeatureFields[] {
+export function listUnsentVersions(feature: Feature, changes: FeatureChange[]): FeatureVersion[] {
+  const featureId = feature.id;
   const fields = getFeatureFields(feature);
   const unapplied = changes.filter(({ changeId }) => !feature.localChangeIds.includes(changeId));
   return [
-    ...(unapplied.length < changes.length ? [fields] : []),
-    ...(unapplied.length > 0 ? [{ ...fields, ...combineChanges(unapplied) }] : []),
+    ...(unapplied.length < changes.length ? [{ featureId, fields }] : []),
+    ...(unapplied.length > 0
+      ? [{ featureId, fields: { ...fields, ...combineChanges(unapplied) } }]
+      : []),
   ];
 }

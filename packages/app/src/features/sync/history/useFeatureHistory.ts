@@ -5,7 +5,7 @@ import type { FeatureChange } from '@wildland/core/sync/protocol';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { COMMON_ERROR_MESSAGES } from '../../../ui/feedback/errorMessages';
 import { useGetAuthorName } from '../useGetAuthorName';
-import { useUnsentChanges } from '../usePendingCount';
+import { useUnsentChanges } from '../useUnsentChanges';
 
 export const HISTORY_ERROR_MESSAGES = {
   ...COMMON_ERROR_MESSAGES,

@@ -3,29 +3,25 @@ import type { ReactNode } from 'react';
 import { syncEventCollection } from '../../../data/sync/syncCollections';
 import { groupByFeature } from '../../../data/sync/unsentVersions';
 import { useDocuments } from '../../../runtime/useDocuments';
-import { useRuntime } from '../../../runtime/useRuntime';
-import { useFeedback } from '../../../ui/feedback/useFeedback';
 import { GroupedList } from '../../../ui/GroupedList';
 import { IconTile } from '../../../ui/IconTile';
 import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/ListRow';
-import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { getMapName } from '../../incidents/incidentText';
 import { useMapContent } from '../../map/useMapContent';
 import { useReviewGroups } from '../review/useReviewGroups';
 import { useReviewItems } from '../review/useReviewItems';
-import { usePendingCount, useUnsentChanges } from '../usePendingCount';
+import { usePendingCount } from '../usePendingCount';
 import { useStoredFeatures } from '../useStoredFeatures';
+import { useUnsentChanges } from '../useUnsentChanges';
 import { SyncButton } from './SyncButton';
-import { describeEvent } from './syncEventText';
+import { SyncEventNotice } from './SyncEventNotice';
 import { SyncLinks } from './SyncLinks';
 import { SyncStatusCard } from './SyncStatusCard';
 import { UnsentFeatureRow } from './UnsentFeatureRow';
 
 export function SyncScreen(): ReactNode {
-  const { reviews } = useRuntime();
-  const { runSave } = useFeedback();
   const { incident, incidentId } = useMapContent();
   const features = useStoredFeatures() ?? [];
   const events = useDocuments(syncEventCollection) ?? [];
@@ -63,12 +59,7 @@ export function SyncScreen(): ReactNode {
         reviewCount={reviewItems.length + events.length}
       />
       {events.map((event) => (
-        <Notice
-          key={event.id}
-          tone="warning"
-          message={describeEvent(event)}
-          action={{ label: 'OK', onPress: () => runSave(() => reviews.dismissEvent(event)) }}
-        />
+        <SyncEventNotice key={event.id} event={event} />
       ))}
     </Column>
   );
