@@ -1,6 +1,6 @@
 import { MAX_PAGE_LENGTH } from '@wildland/core/sync/paging';
 import { INITIAL_CURSOR } from '@wildland/core/sync/protocol';
-import { buildFeatureChange } from '@wildland/core/testing/syncFactories';
+import { buildFeatureChange, buildIncidentChange } from '@wildland/core/testing/syncFactories';
 import { expect, test } from 'vitest';
 import { getFeatures, getIncidents, setUpTestServer } from '../testing/TestServer';
 
@@ -64,4 +64,13 @@ test('skips no feature when pulls interleave with concurrent pushes', async () =
   }
 
   expect(pulledIds.size).toBe(changes.length);
+});
+
+test('ignores an out-of-range sequence number for an incident that the request creates', async () => {
+  const change = buildIncidentChange();
+  const since = { epoch: null, sequences: { [change.incidentId]: 2 ** 40 } };
+
+  const response = await server.postSync(await server.createUser(), { since, changes: [change] });
+
+  expect(getIncidents(response)).toMatchObject([{ id: change.incidentId }]);
 });

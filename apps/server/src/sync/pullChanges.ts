@@ -1,23 +1,15 @@
-import { MAX_PAGE_LENGTH, takePage } from '@wildland/core/sync/paging';
+import { takePage } from '@wildland/core/sync/paging';
 import type { IncidentOverwrite, ServerChange, SyncCursor } from '@wildland/core/sync/protocol';
-import { sql } from 'kysely';
+import { batchReads } from '../db/batchReads';
 import type { Database } from '../db/database';
 import { findIncidentRecord } from '../incidents/incidentRecords';
 import { listChangedMembers } from '../incidents/memberships';
 import { listChangedRemovals } from '../incidents/removals';
+import { listChangedRows, type ChangedRow } from './changedRows';
 import { readFeatureRows, toServerChange } from './featureRows';
 import { readOverwrites } from './notices';
 import type { PushedIds } from './pushedIds';
 import type { Scope, SequenceRange } from './scopes';
-
-interface ChangedRow {
-  /** Null for a notice. */
-  featureId: string | null;
-  version: number;
-  scopeId: string;
-  sequence: number;
-  byteCount: number;
-}
 
 interface PulledPage {
   serverChanges: ServerChange[];
@@ -26,32 +18,12 @@ interface PulledPage {
   hasMore: boolean;
 }
 
-/** Lists up to one more than a page, so that the caller can tell whether a scope is complete. */
-function listChangedRows(
-  db: Database,
-  userId: string,
-  range: SequenceRange,
-): Promise<ChangedRow[]> {
-  const columns = ['scopeId', 'sequence', 'byteCount'] as const;
-  const rows = db
-    .selectFrom('notices')
-    .select([
-      sql<string | null>`null::uuid`.as('featureId'),
-      sql<number>`0`.as('version'),
-      ...columns,
-    ])
-    .where('userId', '=', userId)
-    .unionAll(db.selectFrom('features').select(['featureId', 'version', ...columns]));
-  return db
-    .selectFrom(rows.as('rows'))
-    .selectAll()
-    .where('scopeId', '=', range.scopeId)
-    .where('sequence', '>', range.afterSequence)
-    .where('sequence', '<=', range.lastSequence)
-    .orderBy('sequence')
-    .limit(MAX_PAGE_LENGTH + 1)
-    .execute();
-}
+/** Members who pull the same features at once share one read of each row. */
+const readPulledRows = batchReads(async (db, idLists: readonly string[][]) => {
+  const rows = await readFeatureRows(db, [...new Set(idLists.flat())]);
+  const rowsById = new Map(rows.map((row) => [row.featureId, row]));
+  return idLists.map((ids) => [...new Set(ids)].flatMap((id) => rowsById.get(id) ?? []));
+});
 
 async function readIncidentChanges(
   db: Database,
@@ -87,9 +59,9 @@ export async function pullChanges(
     if (detailsSequence > range.afterSequence || pushedIds.incidentIds.includes(scopeId)) {
       serverChanges.push(...(await readIncidentChanges(db, userId, range)));
     }
-    if (sequence === range.afterSequence) continue;
+    if (sequence <= range.afterSequence) continue;
     changedRanges.push(range);
-    changedRows.push(...(await listChangedRows(db, userId, range)));
+    changedRows.push(...(await listChangedRows(db, { ...range, userId })));
   }
 
   const hasReceipt = ({ featureId, version }: ChangedRow): boolean =>
@@ -101,7 +73,7 @@ export async function pullChanges(
   }
 
   const pulledIds = page.filter((row) => !hasReceipt(row)).flatMap((row) => row.featureId ?? []);
-  for (const row of await readFeatureRows(db, [...pulledIds, ...pushedIds.featureIds])) {
+  for (const row of await readPulledRows(db, [...pulledIds, ...pushedIds.featureIds])) {
     // A pushed id can name a feature in a scope that this user cannot read.
     if (row.scopeId in sequences) serverChanges.push(toServerChange(row, userId));
   }

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { batchReads, groupRowsByKey } from '../db/batchReads';
 import type { Database } from '../db/database';
 
 export interface Scope {
@@ -62,13 +63,14 @@ export async function reserveSequences(
 }
 
 /** The user's personal map and each incident they are a member of. */
-export async function listScopes(db: Database, userId: string): Promise<Scope[]> {
-  const { rows } = await sql<Omit<Scope, 'incidentId'>>`
-    SELECT scope_id, sequence, details_sequence, (SELECT epoch FROM sync_epoch)
-    FROM scopes
-    WHERE scope_id = any(
-      ${userId}::uuid || array(SELECT incident_id FROM memberships WHERE user_id = ${userId})
+export const listScopes = batchReads(async (db, userIds: readonly string[]): Promise<Scope[][]> => {
+  const { rows } = await sql<Scope & { key: string }>`
+    SELECT user_id AS key, scope_id, nullif(scope_id, user_id) AS incident_id,
+      sequence, details_sequence, (SELECT epoch FROM sync_epoch)
+    FROM users JOIN scopes ON scope_id = any(
+      user_id || array(SELECT incident_id FROM memberships WHERE user_id = users.user_id)
     )
+    WHERE user_id = any(${userIds})
   `.execute(db);
-  return rows.map((row) => ({ ...row, incidentId: row.scopeId === userId ? null : row.scopeId }));
-}
+  return groupRowsByKey(userIds, rows);
+});
