@@ -110,8 +110,11 @@ const HEADINGS: Correction[] = [
   ['113', 'Considerations', 1, convertToHeadings(1)],
 ];
 
-/** Bold lines that are short enough to pass for headings, and warnings that are not bold. */
+/** Bold lines that are mistaken for headings or warnings, and warnings that are not bold. */
 const EMPHASIS: Correction[] = [
+  ['38', 'Limited vertical', 1, convertToParagraphs],
+  ['38', 'Watch Out: Smoke', 1, convertToCallouts],
+  ['38', 'Watch Out: Active', 1, convertToCallouts],
   ['49', 'Use these', 1, convertToCallouts],
   ['50', '1 chain', 1, convertToParagraphs],
   ['53', 'Keep dispatcher', 2, convertToCallouts],
