@@ -3,7 +3,7 @@ import { buildParagraph, buildSection } from '../testing/guideFactories';
 import { GuideSearch } from './GuideSearch';
 import { serializeSearchIndex } from './searchIndex';
 
-const sections = [
+const SECTIONS = [
   buildSection({
     id: 'escape',
     title: 'Escape Routes',
@@ -17,9 +17,13 @@ const sections = [
   buildSection({ id: 'landing', title: 'Landing Areas', blocks: [buildParagraph('Wet it.')] }),
 ];
 
-function searchGuide(text: string) {
+function createGuideSearch(sections = SECTIONS) {
   const serializedSearchIndex = serializeSearchIndex(sections, { landing: 'LZ' });
-  return new GuideSearch({ sections, serializedSearchIndex }).search(text);
+  return new GuideSearch({ sections, serializedSearchIndex });
+}
+
+function searchGuide(text: string) {
+  return createGuideSearch().search(text);
 }
 
 function searchIds(text: string): string[] {
@@ -28,6 +32,21 @@ function searchIds(text: string): string[] {
 
 test('ranks a title above a text that repeats the words', () => {
   expect(searchIds('safety zone')).toEqual(['zones', 'escape']);
+});
+
+test('ranks the shorter of two matching titles first', () => {
+  const sections = ['Smoke Hazards and Mitigation', 'Smoke Column'].map((title) =>
+    buildSection({ title }),
+  );
+
+  expect(createGuideSearch(sections).search('smoke')[0]?.section.title).toBe('Smoke Column');
+});
+
+test('a term of an earlier query does not restrict the next', () => {
+  const guideSearch = createGuideSearch();
+  guideSearch.search('safety saddle');
+
+  expect(guideSearch.search('safety')).toEqual(searchGuide('safety'));
 });
 
 test('opens a title match at its top, so that no first step is skipped', () => {
@@ -96,7 +115,7 @@ test.each(['', '  ', '(*', 'p 999', 'constructor', 'x'.repeat(100_000)])(
 );
 
 test('parses the index on the first search, not on construction', () => {
-  const guideSearch = new GuideSearch({ sections, serializedSearchIndex: 'not JSON' });
+  const guideSearch = new GuideSearch({ sections: SECTIONS, serializedSearchIndex: 'not JSON' });
 
   expect(() => guideSearch.search('zone')).toThrow(SyntaxError);
 });
