@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { useSetting } from '../../../runtime/useSetting';
 import { useFeedback } from '../../../ui/feedback/useFeedback';
-import { defineChecklistSetting } from '../guideSettings';
+import { defineChecklistSetting } from './sectionSettings';
 import { toggleValue } from './toggleValue';
 
 interface Checklist {

@@ -1,7 +1,7 @@
 import { useMemo, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
 import { useSetting } from '../../../runtime/useSetting';
-import { defineReadingPositionSetting } from '../guideSettings';
+import { defineReadingPositionSetting } from './sectionSettings';
 
 /** How much of the preceding text shows above a block that is scrolled to. */
 const LEADING_CONTEXT_HEIGHT = 48;
