@@ -1,9 +1,17 @@
 import { expect, test } from 'vitest';
-import { buildObservation } from '../testing/weatherFactories';
+import { buildObservation, buildWeatherInput } from '../testing/weatherFactories';
 import { HOUR_MS } from '../time/durations';
-import { buildRadioScript } from './observation';
+import { createObservation } from './observation';
+import { buildRadioScript } from './radioScript';
 import { findPreviousObservation } from './trend';
 import { writeObservationCsv } from './writeObservationCsv';
+
+test('an observation keeps its input with the figures computed from it', () => {
+  const { id, timeMs, position } = buildObservation();
+  expect(createObservation(buildWeatherInput(), { id, timeMs, position })).toEqual(
+    buildObservation(),
+  );
+});
 
 test('the radio script gives the changes since the previous observation', () => {
   const previous = buildObservation({ dryBulbF: 82, humidityPercent: 21 });

@@ -5,7 +5,7 @@ import type { ReportLocation } from '@wildland/core/reports/report';
 import type { TextFieldDefinition } from '@wildland/core/reports/reportForm';
 import { MINUTE_MS } from '@wildland/core/time/durations';
 import { getAreaQuantity } from '@wildland/core/units/quantities';
-import { buildRadioScript } from '@wildland/core/weather/observation';
+import { buildRadioScript } from '@wildland/core/weather/radioScript';
 import { findPreviousObservation } from '@wildland/core/weather/trend';
 import { format } from 'date-fns/format';
 import Pentagon from 'lucide-react-native/icons/pentagon';

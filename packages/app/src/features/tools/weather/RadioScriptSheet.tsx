@@ -1,4 +1,5 @@
-import { buildRadioScript, type Observation } from '@wildland/core/weather/observation';
+import type { Observation } from '@wildland/core/weather/observation';
+import { buildRadioScript } from '@wildland/core/weather/radioScript';
 import { format } from 'date-fns/format';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@wildland/core/time/durations';
 import { computeWeather } from '@wildland/core/weather/computeWeather';
+import { createObservation } from '@wildland/core/weather/observation';
 import { findPreviousObservation } from '@wildland/core/weather/trend';
 import {
   buildDefaultWeatherInput,
@@ -56,12 +57,11 @@ export function WeatherScreen(): ReactNode {
   const input = { ...buildDefaultWeatherInput(nowMs, position, terrain ?? null), ...values };
   const output = computeWeather(input);
   const { dryBulbF, wetBulbF, windMph, windDirection } = input;
-  const { humidityPercent } = output;
 
   async function saveObservation(): Promise<void> {
-    if (dryBulbF === null || humidityPercent === undefined) return;
     const metadata = { id: generateId(), timeMs: clock.getTimeMs(), position };
-    const observation = { ...input, ...output, ...metadata, dryBulbF, humidityPercent };
+    const observation = createObservation(input, metadata);
+    if (!observation) return;
     await documents.writeBatch((batch) => batch.putDocument(observationCollection, observation));
     replaceValues({});
     openLog();
@@ -79,7 +79,7 @@ export function WeatherScreen(): ReactNode {
       footer={
         <Button
           label="Save observation"
-          disabled={humidityPercent === undefined}
+          disabled={output.humidityPercent === undefined}
           onPress={() => runExclusiveSave(saveObservation)}
         />
       }
