@@ -56,5 +56,7 @@ function convertResult({ match, score, terms }: SearchResult): TermMatch {
 
 /** The sections that match one term of a query, by section index. */
 export function findTermMatches(index: MiniSearch, term: string): Map<number, TermMatch> {
-  return new Map(searchTerm(index, term).map((result) => [result.id, convertResult(result)]));
+  return new Map(
+    searchTerm(index, term).map((result) => [Number(result.id), convertResult(result)]),
+  );
 }

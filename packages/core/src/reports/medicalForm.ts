@@ -6,9 +6,12 @@ import type { FieldDefinition, SectionDefinition } from './reportForm';
 const MAX_ASSESSMENT_COUNT = 10;
 
 const PRIORITY_DESCRIPTIONS = {
-  'Red, priority 1': 'Life or limb threatening. Evacuation need is immediate.',
-  'Yellow, priority 2': 'Serious injury or illness. Evacuation may be delayed if necessary.',
-  'Green, priority 3': 'Minor injury or illness. Non-emergency transport.',
+  'Red, priority 1':
+    'Life or limb at risk: evacuate immediately. Such as unconscious, disoriented, trouble breathing, severe bleeding, heat stroke, 2° or 3° burns over 4 palms.',
+  'Yellow, priority 2':
+    'Serious: evacuation may be delayed if necessary. Such as significant trauma, can’t walk, 2° or 3° burns of up to 3 palms.',
+  'Green, priority 3':
+    'Minor: non-emergency transport. Such as sprains, strains, minor heat illness.',
 };
 
 const CONTACT_SECTION: SectionDefinition = {

@@ -3,7 +3,7 @@ import type { ReportLocation } from '@wildland/core/reports/report';
 import { formatDuration } from '@wildland/core/time/formatDuration';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
@@ -50,17 +50,12 @@ interface LocationFieldProps {
   store: ReportStore;
 }
 
-/** Takes the first current fix and holds it, so that digits do not change while they are read out. */
 export function LocationField({ label, location, store }: LocationFieldProps): ReactNode {
   const { clock } = useRuntime();
-  const { runSave, showSaveError, showSnackbar } = useFeedback();
+  const { runSave, showSnackbar } = useFeedback();
   const currentFix = useCurrentFix();
   const latestFix = useOwnFix();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  useEffect(() => {
-    if (!location && currentFix) store.updateReport({ location: currentFix }).catch(showSaveError);
-  }, [store, location, currentFix, showSaveError]);
 
   function replaceLocation(newLocation: ReportLocation): void {
     runSave(() => store.setLocation(newLocation));

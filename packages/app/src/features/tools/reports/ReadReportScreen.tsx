@@ -19,9 +19,11 @@ import { NotSentNotice } from './NotSentNotice';
 import { ReportScript } from './ReportScript';
 import { finishedReportCollection, OPEN_REPORT_SETTINGS } from './ReportStore';
 import { ReportTimer } from './ReportTimer';
+import { useReportPrefill } from './useReportPrefill';
 
 function ReadAloudScreen({ report }: { report: Report }): ReactNode {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useReportPrefill(report);
   return (
     <Screen
       title="Read aloud"

@@ -9,10 +9,13 @@ import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
 import { FieldSuggestions } from './FieldSuggestions';
 import { LocationField } from './LocationField';
-import type { ReportStore } from './ReportStore';
+import { useReportPrefill } from './useReportPrefill';
+import { useReportStore } from './useReportStore';
 import { ValueField } from './ValueField';
 
-export function ReportForm({ report, store }: { report: Report; store: ReportStore }): ReactNode {
+export function ReportForm({ report }: { report: Report }): ReactNode {
+  useReportPrefill(report);
+  const store = useReportStore(report.kind);
   const { showSaveError, showSnackbar } = useFeedback();
   const setValue = useCallback(
     (key: string, value: string) => void store.setFieldValue(key, value).catch(showSaveError),

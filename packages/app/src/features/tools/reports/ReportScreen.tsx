@@ -1,7 +1,7 @@
 import type { ReportKind } from '@wildland/core/reports/report';
 import { router } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { Button } from '../../../ui/Button';
 import { useFeedback } from '../../../ui/feedback/useFeedback';
 import { Row } from '../../../ui/layout';
@@ -12,10 +12,13 @@ import { TOOLS } from '../tools';
 import { NotSentNotice } from './NotSentNotice';
 import { ReportForm } from './ReportForm';
 import { ReportTimer } from './ReportTimer';
+import { ResumedReportNotice } from './ResumedReportNotice';
 import { useOpenReport } from './useOpenReport';
+import { useReportStore } from './useReportStore';
 
 function ReportScreen({ kind }: { kind: ReportKind }): ReactNode {
-  const { report, store } = useOpenReport(kind);
+  const report = useOpenReport(kind);
+  const store = useReportStore(kind);
   const { confirmAction, runSave } = useFeedback();
 
   async function confirmFinish(): Promise<void> {
@@ -53,10 +56,11 @@ function ReportScreen({ kind }: { kind: ReportKind }): ReactNode {
     >
       <NotSentNotice kind={kind} />
       {report ? (
-        <>
-          <ReportForm report={report} store={store} />
+        <Fragment key={report.id}>
+          <ResumedReportNotice report={report} />
+          <ReportForm report={report} />
           <Button variant="secondary" label="Finish report" onPress={() => void confirmFinish()} />
-        </>
+        </Fragment>
       ) : (
         <LoadingState />
       )}

@@ -32,9 +32,14 @@ export class ReportStore {
 
   /** Continues a report in progress, or else starts a new one. */
   async openReport(): Promise<void> {
-    const { clock, generateId } = this.runtime;
     const report = this.getReport();
-    if (report && isReportInProgress(report, clock.getTimeMs())) return;
+    if (report && isReportInProgress(report, this.runtime.clock.getTimeMs())) return;
+    await this.startReport();
+  }
+
+  /** Finishes the open report, if there is one, and opens a new one. */
+  async startReport(): Promise<void> {
+    const { clock, generateId } = this.runtime;
     await this.archiveReport();
     await this.setReport(buildReport(generateId(), this.kind, clock.getTimeMs()));
   }
