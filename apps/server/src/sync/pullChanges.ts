@@ -55,11 +55,14 @@ export async function pullChanges(
 
   for (const { scopeId, sequence, detailsSequence } of scopes) {
     sequences[scopeId] = sequence;
-    const range = { scopeId, afterSequence: since.sequences[scopeId] ?? 0, lastSequence: sequence };
-    if (detailsSequence > range.afterSequence || pushedIds.incidentIds.includes(scopeId)) {
+    // `isStaleCursor` has not checked the number for a scope that this request added.
+    const sinceSequence = since.sequences[scopeId] ?? 0;
+    const afterSequence = sinceSequence > sequence ? 0 : sinceSequence;
+    const range = { scopeId, afterSequence, lastSequence: sequence };
+    if (detailsSequence > afterSequence || pushedIds.incidentIds.includes(scopeId)) {
       serverChanges.push(...(await readIncidentChanges(db, userId, range)));
     }
-    if (sequence <= range.afterSequence) continue;
+    if (sequence === afterSequence) continue;
     changedRanges.push(range);
     changedRows.push(...(await listChangedRows(db, { ...range, userId })));
   }
