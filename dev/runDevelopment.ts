@@ -26,10 +26,8 @@ function getLanAddress(): string {
 
 function printSummary(apiUrl: string): void {
   const lines = [
-    ...(flags.phone
-      ? []
-      : [`App            ${appUrl}`, `Second device  ${appUrl}/device.html?device=crew`]),
-    `Server         ${apiUrl}`,
+    ...(flags.phone ? [] : [`App     ${appUrl}`]),
+    `Server  ${apiUrl}`,
     '',
     'Demo accounts',
     ...Object.values(DEMO_USERS).map(

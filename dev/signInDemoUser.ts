@@ -1,5 +1,6 @@
 import { defineSetting } from '@wildland/app/src/data/SettingsStore';
 import { currentIncidentIdSetting } from '@wildland/app/src/features/incidents/useIncidents';
+import { backgroundChoiceSetting } from '@wildland/app/src/features/location/locationSettings';
 import { isOnboardedSetting } from '@wildland/app/src/features/onboarding/OnboardingGate';
 import { getRuntime } from '@wildland/app/src/runtime/runtime';
 import type { Services } from '@wildland/app/src/services/Services';
@@ -26,5 +27,7 @@ export async function signInDemoUser(
   await sync.requestSync();
   await settings.setValue(currentIncidentIdSetting, DEMO_INCIDENT_ID);
   await settings.setValue(isOnboardedSetting, true);
+  // Otherwise the demo's proximity alert opens the map with a request for background location.
+  await settings.setValue(backgroundChoiceSetting, 'declined');
   await settings.setValue(hasSignedInSetting, true);
 }

@@ -3,21 +3,19 @@ import { DesktopApp } from '@wildland/desktop/src/DesktopApp';
 import { registerRootComponent } from 'expo';
 import { signInDemoUser } from '../signInDemoUser';
 import { createDevDevice } from './src/devDevice';
-import { mountDevPanel } from './src/DevPanel';
+import { mountDevControls } from './src/panel/mountDevControls';
+import { getDeviceName } from './src/phoneFrames';
+import { installSimulatedCamera } from './src/simulatedCamera';
 
 async function startDevice(): Promise<void> {
-  const device = createDevDevice(
-    new URLSearchParams(parent.location.search).get('device') ?? 'division',
-  );
+  const device = createDevDevice(getDeviceName());
   defineLocationTask(device.services);
-  mountDevPanel(device);
+  installSimulatedCamera();
   if (device.user) await signInDemoUser(device.services, device.user);
   registerRootComponent(() => (
     <DesktopApp services={device.services} storageName={device.storageName} />
   ));
+  mountDevControls(device);
 }
 
-// The app runs in a phone-sized frame of public/device.html, which has the panel beside it.
-if (window === parent)
-  location.replace(`/device.html#${location.href.slice(location.origin.length)}`);
-else void startDevice();
+void startDevice();

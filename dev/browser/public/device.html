@@ -8,10 +8,21 @@
     <link rel="stylesheet" href="/device.css" />
   </head>
   <body>
-    <iframe title="App" allow="camera; clipboard-write"></iframe>
-    <aside id="dev-panel"><p>Building the app. The first start takes a minute or two.</p></aside>
+    <aside>
+      <header>
+        <h1>Wildland Fire</h1>
+        <p>Day 3 of a fictional fire, on synthetic terrain.</p>
+      </header>
+      <div id="dev-panel"></div>
+    </aside>
+    <figure>
+      <figcaption>Building the app. The first start takes a minute or two.</figcaption>
+      <iframe title="App" allow="camera; clipboard-write"></iframe>
+    </figure>
     <script>
-      document.querySelector('iframe').src = `${location.origin}/${location.hash.slice(2)}`;
+      const frame = document.querySelector('iframe');
+      frame.dataset.device = new URLSearchParams(location.search).get('device') ?? 'division';
+      frame.src = `${location.origin}/${location.hash.slice(2)}`;
     </script>
   </body>
 </html>

@@ -4,6 +4,7 @@ import { DEMO_USERS, type DemoUser } from '../../demoIncident';
 import { createFakePurchases } from '../../fakePurchases';
 import { SimulatedLocationSource } from '../../SimulatedLocationSource';
 import { SwitchableNetwork } from '../../SwitchableNetwork';
+import { isolateFiles } from './isolateFiles';
 
 export interface DevDevice {
   name: string;
@@ -37,6 +38,7 @@ export function createDevDevice(name: string): DevDevice {
 
   const services: Services = {
     ...desktopServices,
+    ...isolateFiles(desktopServices, storageName),
     createPurchases: createFakePurchases,
     locationSource,
     network,

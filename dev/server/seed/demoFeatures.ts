@@ -83,5 +83,5 @@ export const DEMO_FEATURES: NewFeature[] = [
   },
   buildLine('escape-route', 'North route', NORTH_ROUTE),
   buildPoint('helispot', 'H-5', [-119.5138, 37.7356], 'Type 3 only. Dusty, snags to the north.'),
-  buildPoint('drop-point', 'DP-25', [-119.4946, 37.7284], 'Ambulance access. One lane.'),
+  buildPoint('drop-point', 'DP-25', [-119.5012, 37.7268], 'Ambulance access. One lane.'),
 ];

@@ -7,13 +7,20 @@ import {
 } from '@wildland/core/model/entitlement';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { setEntitlementEndpoint } from '../../devBillingEndpoints';
+import { setEntitlementEndpoint } from '../../../devBillingEndpoints';
+
+const STATUS_LABELS: Record<EntitlementStatus, string> = {
+  trial: 'Trial',
+  active: 'Active',
+  expired: 'Expired',
+  none: 'None',
+};
 
 function EntitlementButtons({ runtime }: { runtime: Runtime }): ReactNode {
   const { api, clock, session } = runtime;
   const { account } = useStore(session.state);
   const [error, setError] = useState<string | null>(null);
-  if (!account) return <p>Sign in to change the entitlement.</p>;
+  if (!account) return <p>Sign in to change the subscription.</p>;
 
   async function setStatus(status: EntitlementStatus): Promise<void> {
     const result = await api.callEndpoint(setEntitlementEndpoint, { status });
@@ -25,14 +32,13 @@ function EntitlementButtons({ runtime }: { runtime: Runtime }): ReactNode {
   return (
     <>
       {entitlementSchema.entries.status.options.map((status) => (
-        <label key={status}>
-          <input
-            type="radio"
-            checked={status === currentStatus}
-            onChange={() => void setStatus(status)}
-          />
-          {status}
-        </label>
+        <button
+          key={status}
+          aria-pressed={status === currentStatus}
+          onClick={() => void setStatus(status)}
+        >
+          {STATUS_LABELS[status]}
+        </button>
       ))}
       {error && <p role="alert">The change failed: {error}</p>}
     </>
@@ -44,7 +50,7 @@ export function EntitlementSection({ services }: { services: Services }): ReactN
   useEffect(() => void getRuntime(services).then(setRuntime), [services]);
   return (
     <section>
-      <h2>Entitlement</h2>
+      <h2>Subscription</h2>
       {runtime && <EntitlementButtons runtime={runtime} />}
     </section>
   );

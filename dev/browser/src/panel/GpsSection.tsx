@@ -5,8 +5,8 @@ import { getRuntime } from '@wildland/app/src/runtime/runtime';
 import type { LocationAccess } from '@wildland/app/src/services/LocationSource';
 import type { Position } from '@wildland/core/model/geometry';
 import { useState, type ReactNode } from 'react';
-import { findDemoRoute } from '../../server/seed/demoRoutes';
-import type { DevDevice } from './devDevice';
+import { findDemoRoute } from '../../../server/seed/demoRoutes';
+import type { DevDevice } from '../devDevice';
 
 const ROUTES = [
   { label: 'Walk to the snag', route: findDemoRoute('Burning snag') },
@@ -64,7 +64,7 @@ export function GpsSection({
 
   return (
     <section>
-      <h2>GPS simulator</h2>
+      <h2>GPS</h2>
       <button
         onClick={() => void readMapCenter().then((center) => locationSource.walkRoute([center]))}
       >
@@ -106,8 +106,8 @@ export function GpsSection({
         </select>
       </label>
       <label>
-        <input type="checkbox" onChange={({ target }) => void setIsLocked(target.checked)} />
         Run location as on a locked phone
+        <input type="checkbox" onChange={({ target }) => void setIsLocked(target.checked)} />
       </label>
     </section>
   );

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import type { SentMail } from '../../server/DevInbox';
+import type { SentMail } from '../../../server/DevInbox';
 
 const POLL_INTERVAL_MS = 2000;
 

@@ -1,0 +1,132 @@
+import { attachmentCollection } from '@wildland/app/src/data/attachmentCollection';
+import { featureCollection } from '@wildland/app/src/data/collections';
+import { FIRE_OVERLAY, HEAT_OVERLAY } from '@wildland/app/src/features/liveFire/useLiveOverlay';
+import { themeSetting } from '@wildland/app/src/features/settings/displaySettings';
+import { TOOLS } from '@wildland/app/src/features/tools/tools';
+import type { Runtime } from '@wildland/app/src/runtime/runtime';
+import type { IconComponent } from '@wildland/app/src/ui/Icon';
+import { isPhoto } from '@wildland/core/attachments/attachment';
+import { getNextName } from '@wildland/core/model/featureNames';
+import type { Position } from '@wildland/core/model/geometry';
+import { router } from 'expo-router';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Camera from 'lucide-react-native/icons/camera';
+import Download from 'lucide-react-native/icons/download';
+import MapIcon from 'lucide-react-native/icons/map';
+import Moon from 'lucide-react-native/icons/moon';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import Satellite from 'lucide-react-native/icons/satellite';
+import Users from 'lucide-react-native/icons/users';
+import { DEMO_INCIDENT_ID, DEMO_USERS } from '../../../demoIncident';
+import { findDemoRoute } from '../../../server/seed/demoRoutes';
+import type { DevDevice } from '../devDevice';
+import { openSecondPhone } from '../phoneFrames';
+
+const NEW_SPOT_FIRE_POSITION: Position = [-119.5085, 37.7502];
+const WALK_SPEED_MPS = 60;
+
+export interface TourStep {
+  title: string;
+  hint: string;
+  icon: IconComponent;
+  /** Called with the app on the demo incident's map. */
+  runStep: (runtime: Runtime, device: DevDevice) => void | Promise<void>;
+}
+
+/** Marks a spot fire offline and shows its code, while the second phone opens its scanner. */
+async function startHandOff({ documents, features }: Runtime, device: DevDevice): Promise<void> {
+  device.network.setIsOnline(false);
+  const names = (await documents.readDocuments(featureCollection)).map(({ name }) => name);
+  const spotFire = await features.createFeature(DEMO_INCIDENT_ID, {
+    name: getNextName('Spot ', names),
+    symbolCode: 'hot-spot-spot-fire',
+    geometry: { type: 'Point', coordinates: NEW_SPOT_FIRE_POSITION },
+  });
+  router.push(`/hand-off/send?featureIds=${spotFire.id}`);
+  openSecondPhone('crew', '/hand-off/receive');
+}
+
+async function openPhotos({ documents }: Runtime): Promise<void> {
+  const featureId = (await documents.readDocuments(attachmentCollection)).find(isPhoto)?.featureId;
+  router.push(featureId ? `/feature/${featureId}/photos` : '/features');
+}
+
+async function toggleLiveFire({ settings }: Runtime): Promise<void> {
+  const isOn = !settings.getValue(FIRE_OVERLAY.isOnSetting);
+  await settings.setValue(FIRE_OVERLAY.isOnSetting, isOn);
+  await settings.setValue(HEAT_OVERLAY.isOnSetting, isOn);
+}
+
+function toggleNightRed({ settings }: Runtime): Promise<void> {
+  const isNightRed = settings.getValue(themeSetting) === 'nightRed';
+  return settings.setValue(themeSetting, isNightRed ? 'system' : 'nightRed');
+}
+
+export const TOUR_STEPS: TourStep[] = [
+  {
+    title: 'One map for the crew',
+    hint: 'Opens a second phone. Tap Mark on either.',
+    icon: Users,
+    runStep: () => openSecondPhone('crew'),
+  },
+  {
+    title: 'Hand off with no signal',
+    hint: 'Crew 7 scans your new spot fire.',
+    icon: QrCode,
+    runStep: startHandOff,
+  },
+  {
+    title: 'Offline maps',
+    hint: 'Download an area, then turn signal off.',
+    icon: Download,
+    runStep: () => router.push('/offline-maps'),
+  },
+  {
+    title: 'Live fire data',
+    hint: 'Official perimeter and satellite heat.',
+    icon: Satellite,
+    runStep: toggleLiveFire,
+  },
+  {
+    title: 'Briefing map',
+    hint: 'A georeferenced PDF, shared with the crew.',
+    icon: MapIcon,
+    runStep: () => router.push(`/incident/${DEMO_INCIDENT_ID}/pdf-maps`),
+  },
+  { title: 'Photos', hint: 'What the crew saw at Spot 2.', icon: Camera, runStep: openPhotos },
+  {
+    title: 'Proximity alert',
+    hint: 'Walks you toward the burning snag.',
+    icon: BellRing,
+    runStep: (_runtime, { locationSource }) =>
+      locationSource.walkRoute(
+        [DEMO_USERS.division.startPosition, ...findDemoRoute('Burning snag')],
+        WALK_SPEED_MPS,
+      ),
+  },
+  {
+    title: 'Medical report',
+    hint: 'The 8-line, with the nearest helispots.',
+    icon: TOOLS.medical.icon,
+    runStep: () => router.push('/tools/medical'),
+  },
+  {
+    title: 'Weather log',
+    hint: 'Today’s readings and their trend.',
+    icon: TOOLS.weather.icon,
+    runStep: () => router.push('/tools/weather-log'),
+  },
+  {
+    title: 'Escape routes',
+    hint: 'Walking time in each direction.',
+    icon: TOOLS.escapeRoutes.icon,
+    runStep: () => router.push('/tools/escape-routes'),
+  },
+  {
+    title: 'Safety zone',
+    hint: 'Compare 60 ft flames with Grass clearing.',
+    icon: TOOLS.safetyZone.icon,
+    runStep: () => router.push('/tools/safety-zone'),
+  },
+  { title: 'Night red', hint: 'Press again for daylight.', icon: Moon, runStep: toggleNightRed },
+];
