@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { isInUnitedStates } from './landOwnership';
+import { getPublicLandClasses, isInUnitedStates } from './landOwnership';
 
 test.each([
   ['Yosemite', -119.5, 37.7],
@@ -21,4 +21,13 @@ test.each([
   ['Ensenada', -116.6, 31.9],
 ])('%s is outside the United States', (_name, lon, lat) => {
   expect(isInUnitedStates([lon, lat])).toBe(false);
+});
+
+test.each([
+  ['Fairbanks', true, -147.7, 64.8],
+  ['Yosemite', false, -119.5, 37.7],
+])('the legend at %s lists Native allotments: %s', (_name, expected, lon, lat) => {
+  const labels = getPublicLandClasses([lon, lat]).map(({ label }) => label);
+
+  expect(labels.includes('Native allotment')).toBe(expected);
 });

@@ -16,6 +16,12 @@ export const PUBLIC_LAND_CLASSES = [
   { label: 'Local', color: '#8FB5BE' },
 ];
 
+const ALASKA_LAND_CLASSES = [
+  ...PUBLIC_LAND_CLASSES,
+  { label: 'Alaska Native lands', color: '#CF8C4B' },
+  { label: 'Native allotment', color: '#895A44' },
+];
+
 export const PRIVATE_LAND_CLASS = { label: 'Private or unknown', color: '#5B6B8C' };
 
 // prettier-ignore
@@ -47,4 +53,11 @@ export function isInUnitedStates(position: Position): boolean {
     containsPosition(MAINLAND, position) ||
     [HAWAII, PUERTO_RICO].some((bounds) => containsPoint(bounds, position))
   );
+}
+
+/** The classes that the public land overlay can show around `position`. */
+export function getPublicLandClasses(position: Position): typeof PUBLIC_LAND_CLASSES {
+  return containsPosition({ type: 'Polygon', coordinates: [ALASKA] }, position)
+    ? ALASKA_LAND_CLASSES
+    : PUBLIC_LAND_CLASSES;
 }

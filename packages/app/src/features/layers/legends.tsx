@@ -3,11 +3,11 @@ import { isTileSetVisible, TILE_LAYERS } from '@wildland/core/tiles/tileLayers';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../ui/layout';
-import { NightFilter } from '../../ui/NightFilter';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
-import { useColors } from '../../ui/useTheme';
+import { useColors, useThemeName } from '../../ui/useTheme';
 import { useMapState } from '../map/useMap';
+import { getNightOverlayColor } from './nightPaint';
 
 interface LegendProps {
   entries: { label: string; color: string }[];
@@ -20,16 +20,21 @@ export function Legend({ entries, isVertical }: LegendProps): ReactNode {
     <View style={[styles.legend, !isVertical && styles.wrapped]}>
       {entries.map(({ label, color }) => (
         <Row key={label} gap="xs">
-          <NightFilter style={styles.swatch}>
-            <View
-              style={[styles.swatch, { backgroundColor: color, borderColor, borderWidth: 1 }]}
-            />
-          </NightFilter>
+          <View style={[styles.swatch, { backgroundColor: color, borderColor }]} />
           <Text variant="caption">{label}</Text>
         </Row>
       ))}
     </View>
   );
+}
+
+/** The legend of a raster overlay, whose `entries` have the colors of its tiles. */
+export function OverlayLegend({ entries, isVertical }: LegendProps): ReactNode {
+  const shownEntries =
+    useThemeName() === 'nightRed'
+      ? entries.map(({ label, color }) => ({ label, color: getNightOverlayColor(color) }))
+      : entries;
+  return <Legend entries={shownEntries} isVertical={isVertical} />;
 }
 
 export function SlopeLegend({ isVertical }: Pick<LegendProps, 'isVertical'>): ReactNode {
@@ -41,11 +46,11 @@ export function SlopeLegend({ isVertical }: Pick<LegendProps, 'isVertical'>): Re
         Zoom in to see slope
       </Text>
     );
-  return <Legend entries={SLOPE_CLASSES} isVertical={isVertical} />;
+  return <OverlayLegend entries={SLOPE_CLASSES} isVertical={isVertical} />;
 }
 
 const styles = StyleSheet.create({
   legend: { rowGap: SPACING.xs, columnGap: SPACING.md },
   wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
-  swatch: { width: 14, height: 14, borderRadius: SPACING.xs, overflow: 'hidden' },
+  swatch: { width: 14, height: 14, borderRadius: SPACING.xs, borderWidth: 1 },
 });

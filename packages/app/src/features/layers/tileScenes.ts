@@ -3,11 +3,12 @@ import { CONTOUR_SOURCE_LAYER } from '@wildland/core/terrain/contourIntervals';
 import { TILE_SETS } from '@wildland/core/tiles/baseMaps';
 import type { VectorStyle } from '@wildland/core/tiles/vectorStyle';
 import { MAP_FONT_STACK, type MapScene, type SceneLayer } from '../map/scene/mapScene';
+import { invertVectorPaint, type RasterPaint } from './nightPaint';
 
 const CONTOUR_COLORS = {
-  onLightMap: { line: '#7A4E1E', halo: '#F6F2E2' },
-  onImagery: { line: '#FFE2A8', halo: '#1E2418' },
-  atNight: { line: '#C81400', halo: '#140000' },
+  map: { line: '#7A4E1E', halo: '#F6F2E2' },
+  imagery: { line: '#FFE2A8', halo: '#1E2418' },
+  nightRed: { line: '#C81400', halo: '#140000' },
 };
 
 function buildSources(
@@ -26,22 +27,28 @@ function buildSources(
   };
 }
 
+/** Black, over the map's own background or native style and beneath its tiles. */
+export function buildBackdropScene(opacity: number): MapScene {
+  const paint = { 'background-color': '#000000', 'background-opacity': opacity };
+  return { sources: {}, layers: [{ id: 'backdrop', type: 'background', paint }] };
+}
+
 export function buildRasterScene(
   source: PlannedSource,
   urlTemplate: string,
-  opacity = 1,
+  paint: RasterPaint,
 ): MapScene {
   const { id } = source;
   return {
     sources: buildSources(source, urlTemplate),
-    layers: [{ id, type: 'raster', source: id, paint: { 'raster-opacity': opacity } }],
+    layers: [{ id, type: 'raster', source: id, paint }],
   };
 }
 
 export function buildVectorScene(
   source: PlannedSource,
   urlTemplate: string,
-  style: VectorStyle,
+  { style, isInverted }: { style: VectorStyle; isInverted: boolean },
 ): MapScene {
   const layers = style.layers.map((layer) => ({
     ...layer,
@@ -49,6 +56,7 @@ export function buildVectorScene(
     source: source.id,
     layout:
       layer.type === 'symbol' ? { ...layer.layout, 'text-font': MAP_FONT_STACK } : layer.layout,
+    paint: isInverted ? invertVectorPaint(layer.paint) : layer.paint,
   }));
   return {
     sources: buildSources(source, urlTemplate),

@@ -6,10 +6,19 @@ import { useRuntime } from '../../runtime/useRuntime';
 import { useThemeName } from '../../ui/useTheme';
 import { mergeScenes, type MapScene } from '../map/scene/mapScene';
 import { getTileRepository } from '../offline/offlineRuntime';
-import { buildContourScene, buildRasterScene, buildVectorScene } from './tileScenes';
+import { getRasterPaint } from './nightPaint';
+import {
+  buildBackdropScene,
+  buildContourScene,
+  buildRasterScene,
+  buildVectorScene,
+} from './tileScenes';
 import { useHostedUrlTemplate } from './useBaseMapCatalog';
 import { useForestServiceStyle } from './useForestServiceStyle';
 import type { TilePlan } from './useTilePlan';
+
+/** A native style's colors cannot be changed, so night red only dims it. */
+const NATIVE_STYLE_DIMMING = 0.6;
 
 interface TileScenes {
   baseScene: MapScene;
@@ -24,14 +33,14 @@ function isRasterSource({ tileSetId }: PlannedSource): boolean {
 
 export function useTileScenes(plan: TilePlan): TileScenes {
   const runtime = useRuntime();
-  const isNightRed = useThemeName() === 'nightRed';
+  const themeName = useThemeName();
   const hostedUrlTemplate = useHostedUrlTemplate(plan.baseMapId);
-  const vectorStyle = useForestServiceStyle(plan.baseMapId === 'forest-service');
+  const style = useForestServiceStyle(plan.baseMapId === 'forest-service');
 
   return useMemo(() => {
     const { apiUrl, nativeStyles } = runtime.services;
-    const dayPalette = isImageryBaseMap(plan.baseMapId) ? 'onImagery' : 'onLightMap';
-    const palette = isNightRed ? 'atNight' : dayPalette;
+    const isNightRed = themeName === 'nightRed';
+    const baseKind = isImageryBaseMap(plan.baseMapId) ? 'imagery' : 'map';
 
     function getUrlTemplate({ tileSetId, stored }: PlannedSource): string | undefined {
       if (isHostedBaseMap(tileSetId)) return hostedUrlTemplate;
@@ -45,10 +54,17 @@ export function useTileScenes(plan: TilePlan): TileScenes {
       const { opacity = 1 } = source;
       const urlTemplate = getUrlTemplate(source);
       if (!urlTemplate) return [];
-      if (isRasterSource(source)) return [buildRasterScene(source, urlTemplate, opacity)];
-      if (source.tileSetId === 'forest-service') {
-        return vectorStyle ? [buildVectorScene(source, urlTemplate, vectorStyle)] : [];
+      if (isRasterSource(source)) {
+        const kind = source.tileSetId === plan.baseMapId ? baseKind : 'overlay';
+        const paint = { ...getRasterPaint(kind, themeName), 'raster-opacity': opacity };
+        return [buildRasterScene(source, urlTemplate, paint)];
       }
+      if (source.tileSetId === 'forest-service') {
+        return style
+          ? [buildVectorScene(source, urlTemplate, { style, isInverted: isNightRed })]
+          : [];
+      }
+      const palette = isNightRed ? 'nightRed' : baseKind;
       return [buildContourScene(source, urlTemplate, { opacity, palette })];
     }
 
@@ -56,10 +72,13 @@ export function useTileScenes(plan: TilePlan): TileScenes {
     const contourSources = plan.overlaySources.filter((source) => !isRasterSource(source));
     return {
       baseScene: nativeStyleUrl
-        ? { sources: {}, layers: [], nativeStyleUrl }
-        : mergeScenes(plan.baseSources.flatMap(buildScenes)),
+        ? { ...buildBackdropScene(isNightRed ? NATIVE_STYLE_DIMMING : 0), nativeStyleUrl }
+        : mergeScenes([
+            buildBackdropScene(isNightRed ? 1 : 0),
+            ...plan.baseSources.flatMap(buildScenes),
+          ]),
       overlayScene: mergeScenes(plan.overlaySources.filter(isRasterSource).flatMap(buildScenes)),
       contourScene: mergeScenes(contourSources.flatMap(buildScenes)),
     };
-  }, [runtime, plan, isNightRed, hostedUrlTemplate, vectorStyle]);
+  }, [runtime, plan, themeName, hostedUrlTemplate, style]);
 }

@@ -7,8 +7,9 @@ import { useMemo, type ReactNode } from 'react';
 import { useNowMs } from '../../runtime/useNowMs';
 import { useSettingValue } from '../../runtime/useSetting';
 import type { Colors } from '../../ui/themes';
-import { useColors } from '../../ui/useTheme';
+import { useThemeName } from '../../ui/useTheme';
 import { buildLabeledLineScene } from '../layers/labeledLineScene';
+import { useMapColors } from '../map/MapCaption';
 import { mergeScenes, type MapScene } from '../map/scene/mapScene';
 import { useMapScene } from '../map/useMap';
 import { unitSystemSetting } from '../settings/displaySettings';
@@ -28,7 +29,8 @@ function buildCoverageScene(copies: (FeedCopy | null)[], colors: Colors): MapSce
 }
 
 export function LiveFireLayers(): ReactNode {
-  const colors = useColors();
+  const colors = useMapColors();
+  const isNightRed = useThemeName() === 'nightRed';
   const unitSystem = useSettingValue(unitSystemSetting);
   const minuteMs = startOfMinute(useNowMs(MINUTE_MS)).getTime();
   const fires = useLiveOverlay(FIRE_OVERLAY).copy;
@@ -40,12 +42,12 @@ export function LiveFireLayers(): ReactNode {
     [fires, heat, colors],
   );
   const heatScene = useMemo(
-    () => heatSource && buildHeatScene(heatSource, minuteMs),
-    [heatSource, minuteMs],
+    () => heatSource && buildHeatScene(heatSource, minuteMs, isNightRed),
+    [heatSource, minuteMs, isNightRed],
   );
   const fireScene = useMemo(
-    () => fires && buildFireScene(fires.items, unitSystem),
-    [fires, unitSystem],
+    () => fires && buildFireScene(fires.items, unitSystem, isNightRed),
+    [fires, unitSystem, isNightRed],
   );
   const scene = useMemo(
     () =>

@@ -8,13 +8,14 @@ import { useCapabilities } from '../../runtime/useSession';
 import type { IconComponent } from '../../ui/Icon';
 import { joinDetails } from '../../ui/joinDetails';
 import { Column, Row } from '../../ui/layout';
-import { NightFilter } from '../../ui/NightFilter';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { RADIUS, SPACING } from '../../ui/tokens';
+import { SPACING } from '../../ui/tokens';
+import { useThemeName } from '../../ui/useTheme';
+import { Legend } from '../layers/legends';
 import { OverlayToggle } from '../layers/sheet/OverlayToggle';
-import { HEAT_AGE_CLASSES } from './heatScene';
+import { getHeatLegend } from './heatScene';
 import { FIRE_OVERLAY, HEAT_OVERLAY, useLiveOverlay, type LiveOverlay } from './useLiveOverlay';
 import { WeatherAlertStatus } from './WeatherAlertStatus';
 
@@ -66,21 +67,9 @@ function OverlayStatus({ overlay, itemName, children }: OverlayStatusProps): Rea
   );
 }
 
-function HeatLegend(): ReactNode {
-  return (
-    <Row gap="lg" wrap>
-      {HEAT_AGE_CLASSES.map(({ label, color }) => (
-        <Row key={label} gap="xs">
-          <NightFilter style={[styles.swatch, { backgroundColor: color }]} />
-          <Text variant="caption">{label}</Text>
-        </Row>
-      ))}
-    </Row>
-  );
-}
-
 /** The live overlays' part of the Layers sheet. */
 export function LiveFireSection(): ReactNode {
+  const isNightRed = useThemeName() === 'nightRed';
   return (
     <Section title="Live fire data">
       <Row align="stretch" style={styles.toggles}>
@@ -89,7 +78,7 @@ export function LiveFireSection(): ReactNode {
       </Row>
       <OverlayStatus overlay={FIRE_OVERLAY} itemName="reported US fire" />
       <OverlayStatus overlay={HEAT_OVERLAY} itemName="heat detection">
-        <HeatLegend />
+        <Legend entries={getHeatLegend(isNightRed)} />
       </OverlayStatus>
       <WeatherAlertStatus />
     </Section>
@@ -98,5 +87,4 @@ export function LiveFireSection(): ReactNode {
 
 const styles = StyleSheet.create({
   toggles: { margin: -SPACING.xs },
-  swatch: { width: 14, height: 14, borderRadius: RADIUS.pill, overflow: 'hidden' },
 });

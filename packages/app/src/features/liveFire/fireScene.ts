@@ -5,63 +5,64 @@ import { buildGeoJsonSource, MAP_FONT_STACK, type MapScene } from '../map/scene/
 import { describeFire } from './liveFireText';
 
 // Not red or black, which NWCG symbols reserve for the incident's own fire edge.
-const FIRE_COLOR = '#8A1C5C';
-const HALO_COLOR = '#FFFFFF';
-const LABEL_PAINT = {
-  'text-color': FIRE_COLOR,
-  'text-halo-color': HALO_COLOR,
-  'text-halo-width': 2,
-};
+const DAY_COLORS = { fireColor: '#8A1C5C', haloColor: '#FFFFFF', fillOpacity: 0.12 };
+const NIGHT_COLORS = { fireColor: '#E00000', haloColor: '#000000', fillOpacity: 0 };
 const PERIMETER_SOURCE = 'official-perimeters';
 const POINT_SOURCE = 'official-fires';
 
-const LAYERS: MapScene['layers'] = [
-  {
-    id: 'official-perimeter-fills',
-    type: 'fill',
-    source: PERIMETER_SOURCE,
-    paint: { 'fill-color': FIRE_COLOR, 'fill-opacity': 0.12 },
-  },
-  {
-    id: 'official-perimeter-halos',
-    type: 'line',
-    source: PERIMETER_SOURCE,
-    paint: { 'line-color': HALO_COLOR, 'line-opacity': 0.7, 'line-width': 4.5 },
-  },
-  {
-    id: 'official-perimeter-lines',
-    type: 'line',
-    source: PERIMETER_SOURCE,
-    paint: { 'line-color': FIRE_COLOR, 'line-width': 2 },
-  },
-  {
-    id: 'official-fire-points',
-    type: 'circle',
-    source: POINT_SOURCE,
-    paint: {
-      'circle-color': FIRE_COLOR,
-      'circle-radius': 5,
-      'circle-stroke-color': HALO_COLOR,
-      'circle-stroke-width': 2,
+function buildLayers({ fireColor, haloColor, fillOpacity }: typeof DAY_COLORS): MapScene['layers'] {
+  return [
+    {
+      id: 'official-perimeter-fills',
+      type: 'fill',
+      source: PERIMETER_SOURCE,
+      paint: { 'fill-color': fireColor, 'fill-opacity': fillOpacity },
     },
-  },
-  {
-    id: 'official-fire-labels',
-    type: 'symbol',
-    source: POINT_SOURCE,
-    layout: {
-      'text-field': ['step', ['zoom'], ['get', 'name'], 10, ['get', 'summary']],
-      'text-font': MAP_FONT_STACK,
-      'text-size': 14,
-      'text-anchor': 'top',
-      'text-offset': [0, 0.7],
-      'text-max-width': 20,
+    {
+      id: 'official-perimeter-halos',
+      type: 'line',
+      source: PERIMETER_SOURCE,
+      paint: { 'line-color': haloColor, 'line-opacity': 0.7, 'line-width': 4.5 },
     },
-    paint: LABEL_PAINT,
-  },
-];
+    {
+      id: 'official-perimeter-lines',
+      type: 'line',
+      source: PERIMETER_SOURCE,
+      paint: { 'line-color': fireColor, 'line-width': 2 },
+    },
+    {
+      id: 'official-fire-points',
+      type: 'circle',
+      source: POINT_SOURCE,
+      paint: {
+        'circle-color': fireColor,
+        'circle-radius': 5,
+        'circle-stroke-color': haloColor,
+        'circle-stroke-width': 2,
+      },
+    },
+    {
+      id: 'official-fire-labels',
+      type: 'symbol',
+      source: POINT_SOURCE,
+      layout: {
+        'text-field': ['step', ['zoom'], ['get', 'name'], 10, ['get', 'summary']],
+        'text-font': MAP_FONT_STACK,
+        'text-size': 14,
+        'text-anchor': 'top',
+        'text-offset': [0, 0.7],
+        'text-max-width': 20,
+      },
+      paint: { 'text-color': fireColor, 'text-halo-color': haloColor, 'text-halo-width': 2 },
+    },
+  ];
+}
 
-export function buildFireScene(fires: OfficialFire[], unitSystem: UnitSystem): MapScene {
+export function buildFireScene(
+  fires: OfficialFire[],
+  unitSystem: UnitSystem,
+  isNightRed: boolean,
+): MapScene {
   const points = buildGeoJsonSource(
     fires.map((fire) => {
       const { name, position, perimeter } = fire;
@@ -77,5 +78,8 @@ export function buildFireScene(fires: OfficialFire[], unitSystem: UnitSystem): M
     }),
   );
   const perimeters = buildGeoJsonSource(fires.flatMap(({ perimeter }) => perimeter ?? []));
-  return { sources: { [PERIMETER_SOURCE]: perimeters, [POINT_SOURCE]: points }, layers: LAYERS };
+  return {
+    sources: { [PERIMETER_SOURCE]: perimeters, [POINT_SOURCE]: points },
+    layers: buildLayers(isNightRed ? NIGHT_COLORS : DAY_COLORS),
+  };
 }

@@ -4,11 +4,18 @@ import { buildGeoJsonSource, type GeoJsonSource, type MapScene } from '../map/sc
 
 const SOURCE = 'heat-detections';
 
-export const HEAT_AGE_CLASSES = [
-  { label: 'Under 6 h', color: '#E8290B', maxAgeMs: 6 * HOUR_MS },
-  { label: '6–24 h', color: '#F98E1B', maxAgeMs: 24 * HOUR_MS },
-  { label: 'Older', color: '#F7DC6F' },
+const AGE_CLASSES = [
+  { label: 'Under 6 h', dayColor: '#E8290B', nightColor: '#FF0000', minAgeMs: 0 },
+  { label: '6–24 h', dayColor: '#F98E1B', nightColor: '#B00000', minAgeMs: 6 * HOUR_MS },
+  { label: 'Older', dayColor: '#F7DC6F', nightColor: '#700000', minAgeMs: 24 * HOUR_MS },
 ] as const;
+
+export function getHeatLegend(isNightRed: boolean): { label: string; color: string }[] {
+  return AGE_CLASSES.map(({ label, dayColor, nightColor }) => ({
+    label,
+    color: isNightRed ? nightColor : dayColor,
+  }));
+}
 
 /** Oldest first, so that the newest detections are drawn on top. */
 export function buildHeatSource(detections: HeatDetection[]): GeoJsonSource {
@@ -22,8 +29,13 @@ export function buildHeatSource(detections: HeatDetection[]): GeoJsonSource {
   );
 }
 
-export function buildHeatScene(source: GeoJsonSource, nowMs: number): MapScene {
-  const [newest, recent, oldest] = HEAT_AGE_CLASSES;
+export function buildHeatScene(
+  source: GeoJsonSource,
+  nowMs: number,
+  isNightRed: boolean,
+): MapScene {
+  const [newest, recent, oldest] = AGE_CLASSES;
+  const colorName = isNightRed ? 'nightColor' : 'dayColor';
   return {
     sources: { [SOURCE]: source },
     layers: [
@@ -35,11 +47,11 @@ export function buildHeatScene(source: GeoJsonSource, nowMs: number): MapScene {
           'circle-color': [
             'step',
             ['-', nowMs, ['get', 'detectedAt']],
-            newest.color,
-            newest.maxAgeMs,
-            recent.color,
-            recent.maxAgeMs,
-            oldest.color,
+            newest[colorName],
+            recent.minAgeMs,
+            recent[colorName],
+            oldest.minAgeMs,
+            oldest[colorName],
           ],
           'circle-radius': ['interpolate', ['exponential', 2], ['zoom'], 8, 3, 14, 16],
           'circle-opacity': 0.7,

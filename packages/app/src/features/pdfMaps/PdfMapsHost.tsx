@@ -2,6 +2,7 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../../runtime/useRuntime';
 import { useFeedback } from '../../ui/feedback/useFeedback';
+import { useThemeName } from '../../ui/useTheme';
 import { useMapScene } from '../map/useMap';
 import { buildPdfScene } from './pdfScene';
 import { usePdfLibrary, usePdfMaps } from './usePdfMaps';
@@ -33,7 +34,11 @@ function useRasterQueue(): void {
 export function PdfMapsHost(): ReactNode {
   const { fileStore, pdfRasterizer } = useServices();
   const pdfs = usePdfMaps();
-  const scene = useMemo(() => buildPdfScene(pdfs ?? [], fileStore), [pdfs, fileStore]);
+  const themeName = useThemeName();
+  const scene = useMemo(
+    () => buildPdfScene(pdfs ?? [], fileStore, themeName),
+    [pdfs, fileStore, themeName],
+  );
   useMapScene('pdf', scene);
   useRasterQueue();
   return pdfRasterizer.Host && <pdfRasterizer.Host />;

@@ -5,9 +5,16 @@ import {
   type ImportedPdf,
 } from '@wildland/core/pdf/importedPdf';
 import { getCompletedZoom, PDF_TILE_SIZE_PT, type RasterPage } from '@wildland/core/pdf/rasterPage';
+import type { ThemeName } from '../../ui/themes';
+import { getRasterPaint } from '../layers/nightPaint';
 import { mergeScenes, type MapScene, type SceneSource } from '../map/scene/mapScene';
 
-function buildPageScenes(pdf: ImportedPdf, page: RasterPage, fileStore: FileStore): MapScene[] {
+function buildPageScenes(
+  pdf: ImportedPdf,
+  page: RasterPage,
+  fileStore: FileStore,
+  themeName: ThemeName,
+): MapScene[] {
   const { pageIndex, minZoom, bounds } = page;
 
   function buildScene(
@@ -15,7 +22,11 @@ function buildPageScenes(pdf: ImportedPdf, page: RasterPage, fileStore: FileStor
     zoomRange?: { minzoom?: number; maxzoom?: number },
   ): MapScene {
     const id = `pdf-${pdf.id}-${pageIndex}-${source.type}`;
-    const paint = { 'raster-opacity': pdf.opacity, 'raster-fade-duration': 0 };
+    const paint = {
+      ...getRasterPaint('map', themeName),
+      'raster-opacity': pdf.opacity,
+      'raster-fade-duration': 0,
+    };
     return {
       sources: { [id]: source },
       layers: [{ id, type: 'raster', source: id, paint, ...zoomRange }],
@@ -45,10 +56,16 @@ function buildPageScenes(pdf: ImportedPdf, page: RasterPage, fileStore: FileStor
   ];
 }
 
-export function buildPdfScene(pdfs: ImportedPdf[], fileStore: FileStore): MapScene {
+export function buildPdfScene(
+  pdfs: ImportedPdf[],
+  fileStore: FileStore,
+  themeName: ThemeName,
+): MapScene {
   return mergeScenes(
     pdfs
       .filter(({ isVisible }) => isVisible)
-      .flatMap((pdf) => pdf.pages.flatMap((page) => buildPageScenes(pdf, page, fileStore))),
+      .flatMap((pdf) =>
+        pdf.pages.flatMap((page) => buildPageScenes(pdf, page, fileStore, themeName)),
+      ),
   );
 }

@@ -1,8 +1,8 @@
 import { COORDINATE_FORMAT_NAMES } from '@wildland/core/coordinates/formatCoordinates';
 import {
+  getPublicLandClasses,
   isInUnitedStates,
   PRIVATE_LAND_CLASS,
-  PUBLIC_LAND_CLASSES,
 } from '@wildland/core/overlays/landOwnership';
 import { formatRadius } from '@wildland/core/overlays/ringRadius';
 import { getContourInterval } from '@wildland/core/terrain/contourIntervals';
@@ -15,10 +15,11 @@ import { ListGroup } from '../../../ui/ListGroup';
 import { ListRow } from '../../../ui/ListRow';
 import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
+import { useThemeName } from '../../../ui/useTheme';
 import { useMap, useMapState } from '../../map/useMap';
 import { coordinateFormatSetting, unitSystemSetting } from '../../settings/displaySettings';
 import { useGrid } from '../GridLayer';
-import { Legend, SlopeLegend } from '../legends';
+import { OverlayLegend, SlopeLegend } from '../legends';
 import type { OverlayId } from '../overlays';
 import { RingsSheet } from '../rings/RingsSheet';
 import { useRings } from '../rings/useRings';
@@ -59,10 +60,19 @@ function RingDetails(): ReactNode {
   );
 }
 
-function LandDetails({ entries }: { entries: typeof PUBLIC_LAND_CLASSES }): ReactNode {
+function PublicLandLegend(): ReactNode {
+  const entries = useMapState(({ camera }) => getPublicLandClasses(camera.center));
+  if (useThemeName() !== 'nightRed') return <OverlayLegend entries={entries} />;
+  return (
+    <Text variant="caption" color="textMuted">
+      Public land is shaded. Night red can’t show which agency.
+    </Text>
+  );
+}
+
+function LandDetails({ legend }: { legend: ReactNode }): ReactNode {
   const isCovered = useMapState(({ camera }) => isInUnitedStates(camera.center));
-  if (!isCovered) return <Notice message="Land ownership covers the United States only." />;
-  return <Legend entries={entries} />;
+  return isCovered ? legend : <Notice message="Land ownership covers the United States only." />;
 }
 
 /** The legend or the settings of an overlay that is on. */
@@ -79,8 +89,8 @@ export function OverlayDetails({ overlayId }: { overlayId: OverlayId }): ReactNo
     case 'rings':
       return <RingDetails />;
     case 'public-land':
-      return <LandDetails entries={PUBLIC_LAND_CLASSES} />;
+      return <LandDetails legend={<PublicLandLegend />} />;
     case 'private-land':
-      return <LandDetails entries={[PRIVATE_LAND_CLASS]} />;
+      return <LandDetails legend={<OverlayLegend entries={[PRIVATE_LAND_CLASS]} />} />;
   }
 }

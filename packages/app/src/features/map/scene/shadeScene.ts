@@ -18,5 +18,6 @@ function buildShadeScene(opacity: number): MapScene {
 export const SHADE_SCENES: Record<ThemeName, MapScene> = {
   light: buildShadeScene(0),
   dark: buildShadeScene(0.2),
-  nightRed: buildShadeScene(0.72),
+  // Night red inverts them instead.
+  nightRed: buildShadeScene(0),
 };
