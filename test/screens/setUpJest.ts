@@ -1,16 +1,6 @@
 import { ReadableStream } from 'node:stream/web';
 import { configure } from '@testing-library/react-native';
-
-// These packages call native code that the jest-expo presets do not mock.
-jest.mock('burnt', () => ({ toast: jest.fn() }));
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-
-// Jest performs no layout, and FlashList renders no rows until it has measured them.
-jest.mock('@shopify/flash-list', () => {
-  const { createElement } = jest.requireActual('react');
-  const { FlatList } = jest.requireActual('react-native');
-  return { FlashList: (props) => createElement(FlatList, { initialNumToRender: 100, ...props }) };
-});
+import './mockNativeModules';
 
 // @exodus/bytes selects its decoders on load by whether `Buffer` exists. A phone has none.
 const nodeBuffer = globalThis.Buffer;

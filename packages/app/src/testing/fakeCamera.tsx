@@ -1,8 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
-// Use with: jest.mock('expo-camera', () => jest.requireActual('<path>/testing/fakeCamera'));
-
 const CAMERA_TEST_ID = 'camera';
 
 /** The permission that `useCameraPermissions` reports. A test may change it before rendering. */

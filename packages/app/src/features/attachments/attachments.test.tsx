@@ -9,32 +9,11 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 import { buildSamplePdf } from '../../../../../test/support/pdfSamples';
+import { resizeImage } from '../../testing/fakeImageManipulator';
 import { pressControl, renderApp, renderIncidentApp } from '../../testing/renderApp';
 import { server } from '../../testing/testServices';
 import { currentIncidentIdSetting } from '../incidents/useIncidents';
 import { getPdfLibrary } from '../pdfMaps/PdfLibrary';
-
-const mockResize = jest.fn();
-
-jest.mock('expo-image-picker', () => ({
-  getPendingResultAsync: jest.fn(),
-  launchCameraAsync: jest.fn(),
-  launchImageLibraryAsync: jest.fn(),
-  requestCameraPermissionsAsync: jest.fn(),
-}));
-jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
-  ImageManipulator: {
-    manipulate: () => ({
-      resize: mockResize,
-      release: jest.fn(),
-      renderAsync: async () => ({
-        release: jest.fn(),
-        saveAsync: async () => ({ base64: 'AQID' }),
-      }),
-    }),
-  },
-}));
 
 const POINT = buildPoint();
 const PICKER_RESULT = {
@@ -77,7 +56,7 @@ test('a photo from the camera is downscaled, shown and sent', async () => {
   expect(await screen.findByLabelText(/^Photo .*\.jpg$/)).toHaveProp('source', {
     uri: 'data:image/jpeg;base64,AQID',
   });
-  expect(mockResize).toHaveBeenCalledWith({ height: 1600 });
+  expect(resizeImage).toHaveBeenCalledWith({ height: 1600 });
   await expectServerAttachmentCount(user, 1);
 });
 

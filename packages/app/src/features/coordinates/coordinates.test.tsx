@@ -5,8 +5,6 @@ import { setStringAsync } from 'expo-clipboard';
 import { pressControl, renderApp, renderIncidentApp } from '../../testing/renderApp';
 import { coordinateFormatSetting } from '../settings/displaySettings';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-
 const POSITION: Position = [-119.5332, 37.7459];
 const COORDINATES = 'N 37° 44.754′ W 119° 31.992′';
 

@@ -11,8 +11,6 @@ import { buildSourceFile } from '../../../../../test/FakeFilePicker';
 import { scanQrCode } from '../../testing/fakeCamera';
 import { pressControl, renderApp, renderIncidentApp } from '../../testing/renderApp';
 
-jest.mock('expo-camera', () => jest.requireActual('../../testing/fakeCamera'));
-
 function buildRandomLine(vertexCount: number) {
   const positions = Array.from({ length: vertexCount }, () => [Math.random(), Math.random()]);
   return { name: 'Hand line', geometry: buildLine(...positions) };

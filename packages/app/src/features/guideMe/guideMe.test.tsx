@@ -9,8 +9,6 @@ import { server } from '../../testing/testServices';
 import { moveDevice } from '../location/testing/locationActions';
 import { reportMemberPosition } from '../sharing/testing/serverPositions';
 
-jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
-
 async function openDestinations() {
   await pressControl('More');
   await pressControl('Guide me');

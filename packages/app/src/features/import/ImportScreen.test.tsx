@@ -18,8 +18,6 @@ import { scanQrCode } from '../../testing/fakeCamera';
 import { fillField, pressControl, renderApp, renderIncidentApp } from '../../testing/renderApp';
 import { confirmImport, readFeatures, type App } from './testing/importActions';
 
-jest.mock('expo-camera', () => jest.requireActual('../../testing/fakeCamera'));
-
 async function chooseFile({ services }: App, content: string | Uint8Array) {
   services.filePicker.nextFile = buildSourceFile('briefing.dat', content);
   await pressControl('Choose a file');

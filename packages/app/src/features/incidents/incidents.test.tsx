@@ -7,8 +7,6 @@ import { fillField, pressControl, renderApp, renderIncidentApp } from '../../tes
 import { server } from '../../testing/testServices';
 import { pullIncident } from './testing/pullIncident';
 
-jest.mock('expo-camera', () => jest.requireActual('../../testing/fakeCamera'));
-
 const EMPTY_STATE_TEXT = 'No incidents yet — create one or join with a code.';
 
 async function createIncident(name) {
@@ -147,9 +145,10 @@ describe('scanning', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/isn’t an invite/);
   });
 
+  afterEach(() => Object.assign(cameraPermission, { granted: true, canAskAgain: true }));
+
   test('offers the system settings when the camera is denied', async () => {
-    jest.replaceProperty(cameraPermission, 'granted', false);
-    jest.replaceProperty(cameraPermission, 'canAskAgain', false);
+    Object.assign(cameraPermission, { granted: false, canAskAgain: false });
     await renderApp({ url: '/join' });
 
     await pressControl('Scan');

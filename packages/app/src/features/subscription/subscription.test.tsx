@@ -17,8 +17,6 @@ import { server } from '../../testing/testServices';
 import { createBackendPurchases } from './backendPurchases';
 import { createPaymentBrowser } from './paymentBrowser';
 
-jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
-
 async function renderSubscription(entitlementStatus, createPurchases = createFakePurchases) {
   const user = await server.createUser({ entitlementStatus });
   return {
