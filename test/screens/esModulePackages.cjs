@@ -11,6 +11,7 @@ module.exports = [
   'domelementtype',
   'domhandler',
   'domutils',
+  'ensure-string',
   'entities',
   'flatbush',
   'flatqueue',
@@ -21,6 +22,7 @@ module.exports = [
   'polylabel',
   'quick-lru',
   'saxen',
+  'strip-json-comments',
   'tinyqueue',
   'uuid',
 ];

@@ -26,6 +26,10 @@ const SKIP_TEXTS: Record<SkipReason, { noun: string; explanation: string }> = {
   duplicate: { noun: 'duplicate', explanation: 'Already on this map' },
   superseded: { noun: 'older version', explanation: 'Since replaced or removed' },
   'flagged-deleted': { noun: 'deleted feature', explanation: 'Flagged “Delete This” in the file' },
+  'zero-position': {
+    noun: 'unlocated point',
+    explanation: 'At 0°, 0°, where no GPS fix was saved',
+  },
 };
 
 export function PreviewStep({

@@ -1,4 +1,4 @@
-import { concatenateBytes } from '@wildland/core/featureTransfer/transferCodec';
+import { concatenateBytes } from '@wildland/core/files/concatenateBytes';
 import { assertFileSize } from '@wildland/core/formats/import/limits';
 import type { Clock } from '@wildland/core/time/clock';
 import { SECOND_MS } from '@wildland/core/time/durations';

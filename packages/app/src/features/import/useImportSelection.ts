@@ -1,7 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import type {
+  ExclusionReason,
   ImportCandidate,
-  ObsoleteReason,
 } from '@wildland/core/formats/import/buildCandidates';
 import { findDuplicates } from '@wildland/core/formats/import/findDuplicates';
 import type { FeatureFields } from '@wildland/core/model/feature';
@@ -10,7 +10,7 @@ import { useId, useMemo, useState } from 'react';
 import { useRuntime } from '../../runtime/useRuntime';
 import { useFeatures } from '../map/useFeatures';
 
-export type SkipReason = ObsoleteReason | 'duplicate';
+export type SkipReason = ExclusionReason | 'duplicate';
 
 /** Features that start deselected for the same reason. */
 interface SkipGroup {
@@ -35,8 +35,8 @@ function applyChoices(
 ): Pick<ImportSelection, 'selectedFeatures' | 'skipGroups'> {
   const selectedFeatures: FeatureFields[] = [];
   const groupsByReason = new Map<SkipReason, SkipGroup>();
-  for (const { feature, obsoleteReason } of candidates) {
-    const reason = obsoleteReason ?? (duplicates?.has(feature) ? 'duplicate' : null);
+  for (const { feature, exclusionReason } of candidates) {
+    const reason = exclusionReason ?? (duplicates?.has(feature) ? 'duplicate' : null);
     const isSelected = choices.get(feature) ?? reason === null;
     if (isSelected) selectedFeatures.push(feature);
     if (!reason) continue;

@@ -1,6 +1,6 @@
 import { geoJSONToWkt } from 'betterknown';
 import { getPaths, type Geometry } from '../../model/geometry';
-import { mapItems, type Task } from '../../time/task';
+import { mapItems, runSubtask, type Task } from '../../time/task';
 import { BYTE_ORDER_MARK, writeCsvRow } from '../csvText';
 import { formatTime, getSymbolAttributes } from './eventAttributes';
 import type { ExportDocument, ExportedFeature } from './exportDocument';
@@ -23,13 +23,21 @@ function getFieldCells({ geometry, name, notes, color, createdAt }: ExportedFeat
   return [name, lat, lon, notes.trim(), color, formatTime(createdAt), writeWkt(geometry)];
 }
 
-export function* writeCsv({ features }: ExportDocument): Task<string> {
-  const attributeKeys = [
-    ...new Set(features.flatMap((feature) => Object.keys(getSymbolAttributes(feature)))),
-  ];
-  const rows = yield* mapItems(features, (feature) => {
+function* listAttributeKeys(features: readonly ExportedFeature[]): Task<string[]> {
+  const keys = new Set<string>();
+  for (const [index, feature] of features.entries()) {
+    for (const key of Object.keys(getSymbolAttributes(feature))) keys.add(key);
+    yield index / features.length;
+  }
+  return [...keys];
+}
+
+export function* writeCsv({ features }: ExportDocument): Task<string[]> {
+  const attributeKeys = yield* runSubtask(listAttributeKeys(features), 0, 0.1);
+  const writeRow = (feature: ExportedFeature): string => {
     const attributes = getSymbolAttributes(feature);
     return writeCsvRow([...getFieldCells(feature), ...attributeKeys.map((key) => attributes[key])]);
-  });
-  return BYTE_ORDER_MARK + writeCsvRow([...FIELD_HEADERS, ...attributeKeys]) + rows.join('');
+  };
+  const rows = yield* runSubtask(mapItems(features, writeRow), 0.1, 1);
+  return [BYTE_ORDER_MARK, writeCsvRow([...FIELD_HEADERS, ...attributeKeys]), ...rows];
 }

@@ -11,13 +11,14 @@ function getStyleProperties(feature: ExportedFeature): Record<string, string> {
   return { title: feature.name, [colorKey]: feature.color };
 }
 
-export function* writeGeoJson({ features, incident }: ExportDocument): Task<string> {
-  const lines = yield* mapItems(features, (feature) =>
-    JSON.stringify({
+export function* writeGeoJson({ features, incident }: ExportDocument): Task<string[]> {
+  const members = yield* mapItems(features, (feature, index) => {
+    const json = JSON.stringify({
       type: 'Feature',
       properties: { ...getEventAttributes(feature, incident), ...getStyleProperties(feature) },
       geometry: orientGeometry(feature.geometry),
-    }),
-  );
-  return `{"type":"FeatureCollection","features":[\n${lines.join(',\n')}\n]}\n`;
+    });
+    return index === 0 ? json : `,\n${json}`;
+  });
+  return ['{"type":"FeatureCollection","features":[\n', ...members, '\n]}\n'];
 }

@@ -59,7 +59,7 @@ function writeFeature(feature: ExportedFeature): string {
     .join('\n');
 }
 
-export function* writeGpx(exportDocument: ExportDocument): Task<string> {
+export function* writeGpx(exportDocument: ExportDocument): Task<string[]> {
   const { features } = exportDocument;
   // The GPX schema puts all waypoints before all tracks.
   const orderedFeatures = [
@@ -68,5 +68,5 @@ export function* writeGpx(exportDocument: ExportDocument): Task<string> {
   ];
   const elements = yield* mapItems(orderedFeatures, writeFeature);
   const metadata = `<metadata>${writeTextElement('name', getDocumentTitle(exportDocument))}</metadata>`;
-  return [XML_DECLARATION, ROOT_TAG, metadata, ...elements, '</gpx>\n'].join('\n');
+  return [XML_DECLARATION, ROOT_TAG, metadata, ...elements, '</gpx>'].map((line) => `${line}\n`);
 }

@@ -59,7 +59,7 @@ function writePlacemark(feature: ExportedFeature, styleId: string): string {
 export function* writeKml(
   exportDocument: ExportDocument,
   iconPaths: IconPaths = new Map(),
-): Task<string> {
+): Task<string[]> {
   const styleIds = new Map<string, string>();
   const placemarks = yield* mapItems(exportDocument.features, (feature) => {
     const style = writeKmlStyle(feature, iconPaths);
@@ -73,6 +73,6 @@ export function* writeKml(
     writeTextElement('name', getDocumentTitle(exportDocument)),
     ...[...styleIds].map(([style, styleId]) => `<Style id="${styleId}">${style}</Style>`),
     ...placemarks,
-    '</Document></kml>\n',
-  ].join('\n');
+    '</Document></kml>',
+  ].map((line) => `${line}\n`);
 }

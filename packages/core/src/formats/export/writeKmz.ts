@@ -1,12 +1,12 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
-import { strToU8, Zip, ZipDeflate } from 'fflate';
-import { concatenateBytes } from '../../featureTransfer/transferCodec';
+import { Zip, ZipDeflate } from 'fflate';
+import { concatenateBytes } from '../../files/concatenateBytes';
+import { pushChunks } from '../../files/pushChunks';
 import { findFeatureSymbol } from '../../symbols/symbolCatalog';
+import { encodeTexts } from '../../text/encodeText';
 import { runSubtask, type Task } from '../../time/task';
 import type { ExportDocument } from './exportDocument';
 import { writeKml } from './writeKml';
-
-const CHUNK_SIZE_BYTES = 32_768;
 
 /** PNG data URIs by symbol code. */
 export type SymbolImages = Record<string, { uri: string }>;
@@ -15,24 +15,20 @@ function getIconPath(symbolCode: string): string {
   return `icons/${symbolCode}.png`;
 }
 
-function* writeZip(files: (readonly [path: string, bytes: Uint8Array])[]): Task<Uint8Array> {
-  const totalBytes = files.reduce((sum, [, bytes]) => sum + bytes.length, 0);
+function* writeArchive(kml: Uint8Array, icons: Map<string, Uint8Array>): Task<Uint8Array> {
   const chunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     chunks.push(chunk);
   });
-  let finishedBytes = 0;
-  for (const [path, bytes] of files) {
+  function addEntry(path: string): ZipDeflate {
     const entry = new ZipDeflate(path, { level: 3 });
     zip.add(entry);
-    for (let start = 0; start < bytes.length; start += CHUNK_SIZE_BYTES) {
-      const end = start + CHUNK_SIZE_BYTES;
-      entry.push(bytes.subarray(start, end), end >= bytes.length);
-      yield (finishedBytes + start) / totalBytes;
-    }
-    finishedBytes += bytes.length;
+    return entry;
   }
+
+  yield* pushChunks(addEntry('doc.kml'), kml);
+  for (const [symbolCode, png] of icons) addEntry(getIconPath(symbolCode)).push(png, true);
   zip.end();
   return concatenateBytes(chunks);
 }
@@ -56,7 +52,7 @@ export function* writeKmz(
 ): Task<Uint8Array> {
   const icons = getIcons(exportDocument, symbolImages);
   const iconPaths = new Map([...icons.keys()].map((code) => [code, getIconPath(code)]));
-  const kml = yield* runSubtask(writeKml(exportDocument, iconPaths), 0, 0.4);
-  const iconFiles = [...icons].map(([code, png]) => [getIconPath(code), png] as const);
-  return yield* runSubtask(writeZip([['doc.kml', strToU8(kml)], ...iconFiles]), 0.4, 1);
+  const texts = yield* runSubtask(writeKml(exportDocument, iconPaths), 0, 0.25);
+  const kml = yield* runSubtask(encodeTexts(texts), 0.25, 0.3);
+  return yield* runSubtask(writeArchive(kml, icons), 0.3, 1);
 }

@@ -1,4 +1,4 @@
-import { normalizeKey, type Attributes } from './sourceRecord';
+import { ARCGIS_NULL_TEXT, normalizeKey, type Attributes } from './sourceRecord';
 
 /** Looks up a record's attributes by normalized key, and tracks those that became fields. */
 export class AttributeReader {
@@ -58,6 +58,6 @@ export class AttributeReader {
   private hasValue(key: string): boolean {
     const value = this.attributes[key];
     if (typeof value === 'number') return Number.isFinite(value);
-    return typeof value !== 'string' || value.trim() !== '';
+    return typeof value !== 'string' || (value !== ARCGIS_NULL_TEXT && value.trim() !== '');
   }
 }

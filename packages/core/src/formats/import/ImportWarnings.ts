@@ -14,6 +14,8 @@ const WARNING_TEXTS = {
   'unsupported-datum': ['Skipped', 'row', 'on a datum other than WGS 84 or NAD 83'],
   'assumed-east': ['Read', 'longitude', 'with no minus sign or W as east'],
   'assumed-west': ['Read', 'longitude', 'with no sign or letter as west'],
+  'swapped-axes': ['Placed', 'item', 'in Antarctica, so latitude and longitude may be swapped'],
+  'partial-download': ['Read', 'layer', 'that its server cut short'],
   'image-overlay': ['Skipped', 'image overlay', 'because images cannot be imported'],
   'network-link': ['Skipped', 'network link', 'to data outside this file'],
   'unread-file': ['Skipped', 'file', 'in the archive; unzip it to import separately'],

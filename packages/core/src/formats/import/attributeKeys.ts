@@ -2,7 +2,15 @@
 
 export const NAME_KEYS = ['name', 'label', 'title', 'pointname', 'featurename', 'ident', 'nom'];
 
-export const FALLBACK_NAME_KEYS = ['waypoint', 'point', 'site', 'station', 'location', 'id'];
+export const FALLBACK_NAME_KEYS = [
+  'callsign',
+  'waypoint',
+  'point',
+  'site',
+  'station',
+  'location',
+  'id',
+];
 
 export const PERIMETER_NAME_KEYS = ['polyincidentname', 'polyincid'];
 
@@ -20,7 +28,7 @@ export const HTML_NOTES_KEYS = ['description', 'descriptio', 'desc', 'popupinfo'
 
 export const POINT_COLOR_KEYS = ['markercolor', 'color', 'colour'];
 
-export const SHAPE_COLOR_KEYS = ['stroke', 'color', 'colour', 'displaycolor', 'fill'];
+export const SHAPE_COLOR_KEYS = ['stroke', 'color', 'colour', 'hexcolor', 'displaycolor', 'fill'];
 
 export const CATEGORY_KEYS = ['featurecategory', 'featurecat', 'polyfeaturecategory', 'polyfeatu'];
 
@@ -34,6 +42,10 @@ export const TIME_KEYS = [
   'createdate',
   'createdon',
   'created',
+  'createddate',
+  'creationdate',
+  'datecreated',
+  'timecreated',
   'timestamp',
   'datetime',
   'time',

@@ -1,5 +1,5 @@
 import { MAX_VERTEX_COUNT } from '../../model/feature';
-import { isClosedRing, type Geometry, type Position } from '../../model/geometry';
+import { countVertices, isClosedRing, type Geometry, type Position } from '../../model/geometry';
 import type { WarningKind } from './ImportWarnings';
 import { isValidPosition, listPaths, type GeometryParts } from './sourceRecord';
 
@@ -7,10 +7,6 @@ type AddWarning = (kind: WarningKind) => void;
 
 function closeRing(ring: Position[]): Position[] {
   return isClosedRing(ring) ? ring : [...ring, ...ring.slice(0, 1)];
-}
-
-function countVertices(paths: Position[][]): number {
-  return paths.reduce((vertexCount, path) => vertexCount + path.length, 0);
 }
 
 function validatePath(path: Position[], addWarning: AddWarning): boolean {

@@ -16,6 +16,7 @@ import type { AttributeReader } from './AttributeReader';
 import { convertHtml } from './convertHtml';
 import type { WarningKind } from './ImportWarnings';
 import { inferSymbolCode } from './inferSymbol';
+import { parseTimeMs } from './parseTime';
 import type { SourceRecord } from './sourceRecord';
 
 extend([namesPlugin]);
@@ -23,15 +24,6 @@ extend([namesPlugin]);
 function parseColor(text: string): string | undefined {
   const color = colord(text.replace(/^(?=[\da-f]{6}$)/i, '#'));
   return color.isValid() && color.alpha() > 0 ? color.alpha(1).toHex().toUpperCase() : undefined;
-}
-
-/** Accepts ISO 8601 and epoch milliseconds. Other forms are ambiguous, and stay attributes. */
-function parseTimeMs(text: string): number | undefined {
-  if (/^\d{12,13}$/.test(text)) return Number(text);
-  if (!/^\d{4}-\d\d-\d\d/.test(text)) return undefined;
-  // A date alone means local midnight; `Date.parse` would read it as UTC.
-  const timeMs = Date.parse(`${text.slice(0, 10)}T${text.slice(11) || '00:00'}`);
-  return Number.isNaN(timeMs) ? undefined : timeMs;
 }
 
 function parseRotationDeg(text: string): number | undefined {

@@ -1,5 +1,6 @@
 import { decodeHTMLStrict } from 'entities/decode';
 import { Parser } from 'htmlparser2';
+import { ARCGIS_NULL_TEXT } from './sourceRecord';
 
 // Only known tags count as markup, so that notes such as "meet at <DP-3>" stay intact.
 const HTML_TAG_PATTERN =
@@ -49,7 +50,9 @@ export function convertHtml(description: string): ConvertedHtml {
   if (!HTML_TAG_PATTERN.test(description)) {
     return { text: decodeHTMLStrict(description), fields: {} };
   }
-  const lines = extractLines(description);
+  const lines = extractLines(description).filter(
+    (cells) => cells.length !== 2 || cells[1] !== ARCGIS_NULL_TEXT,
+  );
   const fields: Record<string, string> = {};
   for (const [key, value, ...otherCells] of lines) {
     if (key && value && otherCells.length === 0) fields[key] = value;

@@ -1,18 +1,28 @@
+import stripJsonComments from 'strip-json-comments';
 import { createUnsupportedFormatError, ImportError } from './ImportError';
 
 const SIGNATURE_LENGTH = 1024;
 const TEXT_SAMPLE_LENGTH = 16_384;
+
+const UNSUPPORTED_SIGNATURES: [offset: number, signature: string, message: string][] = [
+  [
+    0,
+    '\x00\x00\x27\x0a',
+    'This is one part of a shapefile. Import a ZIP file that holds its .shp, .dbf and .prj files.',
+  ],
+  [0, '\xd0\xcf\x11\xe0', 'This is an Excel or Word file. Save the table as CSV first.'],
+  [0, 'SQLite format 3', 'This is a GeoPackage or other database. Ask for it as KMZ or GeoJSON.'],
+  [0, 'II*\x00', 'This is a TIFF image. Ask for the map as a georeferenced PDF.'],
+  [8, '.FIT', 'This is a Garmin FIT file. Export it as GPX first.'],
+];
 
 /** Recognizes a binary file by its signature. Returns null for any other content. */
 export function detectBinaryFormat(bytes: Uint8Array): 'pdf' | 'zip' | null {
   const signature = String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH));
   if (signature.startsWith('PK\x03\x04') || signature.startsWith('PK\x05\x06')) return 'zip';
   if (/(^|[\n\xbf])%PDF-\d/.test(signature)) return 'pdf';
-  if (signature.startsWith('\x00\x00\x27\x0a')) {
-    throw new ImportError(
-      'unsupported-format',
-      'This is one part of a shapefile. Import a ZIP file that holds its .shp, .dbf and .prj files.',
-    );
+  for (const [offset, prefix, message] of UNSUPPORTED_SIGNATURES) {
+    if (signature.startsWith(prefix, offset)) throw new ImportError('unsupported-format', message);
   }
   return null;
 }
@@ -34,5 +44,6 @@ export function detectTextFormat(text: string): 'gpx' | 'kml' | 'geojson' | 'csv
   if (!sample) throw new ImportError('no-coordinates', 'The file is empty.');
   if (sample.includes('\0')) throw createUnsupportedFormatError();
   if (sample.startsWith('<')) return detectXmlFormat(sample);
-  return /^(\{|\[\s*[[\]{\d"-])/.test(sample) ? 'geojson' : 'csv';
+  const jsonSample = stripJsonComments(sample).trimStart();
+  return /^(\{|\[\s*[[\]{\d"-])/.test(jsonSample) ? 'geojson' : 'csv';
 }

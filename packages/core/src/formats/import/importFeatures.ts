@@ -39,7 +39,7 @@ async function readRecords(
     return { records: await runReader(readArchive(bytes, warnings)) };
   }
 
-  const { decodeFile } = await import('./decodeText');
+  const { decodeFile } = await import('../../text/decodeText');
   const text = await runReader(decodeFile(bytes));
   switch (detectTextFormat(text)) {
     case 'gpx': {
@@ -52,7 +52,7 @@ async function readRecords(
     }
     case 'geojson': {
       const { readGeoJson } = await import('./geojson/readGeoJson');
-      return { records: await runReader(readGeoJson(text)) };
+      return { records: await runReader(readGeoJson(text, warnings)) };
     }
     case 'csv': {
       const { readCsv } = await import('./csv/readCsv');

@@ -3,6 +3,8 @@ import type { Task } from '../../time/task';
 import { ImportError } from './ImportError';
 import { listPaths, type SourceRecord } from './sourceRecord';
 
+const VERTICES_PER_STEP = 100;
+
 function requireCrs(definition: string): Crs {
   const result = parseCrs(definition);
   if (result.ok) return result.value;
@@ -15,11 +17,12 @@ function requireCrs(definition: string): Crs {
 /** Converts the positions of `records` to WGS 84 in place. */
 export function* reprojectRecords(records: SourceRecord[], crsDefinition: string): Task<void> {
   const crs = requireCrs(crsDefinition);
+  let vertexCount = 0;
   for (const [index, record] of records.entries()) {
     for (const path of listPaths(record.parts)) {
       for (const position of path) {
         [position[0], position[1]] = crs.toWgs84([position[0], position[1]]);
-        yield index / records.length;
+        if (++vertexCount % VERTICES_PER_STEP === 0) yield index / records.length;
       }
     }
   }

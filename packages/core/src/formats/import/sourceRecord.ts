@@ -1,6 +1,9 @@
 import type { FeatureFields } from '../../model/feature';
 import { positionSchema, type Position } from '../../model/geometry';
 
+/** How ArcGIS writes a null value in KML and in copied tables. */
+export const ARCGIS_NULL_TEXT = '<Null>';
+
 /** The parts of a geometry of any type, not yet validated. An unreadable number is NaN. */
 export interface GeometryParts {
   points: Position[];
@@ -37,8 +40,13 @@ export function isValidPosition(position: Position): boolean {
   return positionSchema.check(position);
 }
 
+export function hasValidPosition(parts: GeometryParts): boolean {
+  return listPaths(parts).some((path) => path.some(isValidPosition));
+}
+
+/** Omits an `elevationM` of 0, which writers use for "on the ground" and for "unknown". */
 export function createPosition(lon: number, lat: number, elevationM = NaN): Position {
-  return Number.isFinite(elevationM) ? [lon, lat, elevationM] : [lon, lat];
+  return Number.isFinite(elevationM) && elevationM !== 0 ? [lon, lat, elevationM] : [lon, lat];
 }
 
 /** Returns NaN for blank `text`, which `Number` reads as 0 and would place on the equator. */

@@ -1,15 +1,13 @@
-import { Unzip, UnzipInflate, unzipSync } from 'fflate';
-import type { Task } from '../../../time/task';
+import { Inflate, strFromU8, unzipSync, type UnzipFileInfo } from 'fflate';
+import { pushChunks } from '../../../files/pushChunks';
+import { runSubtask, type Task } from '../../../time/task';
 import { ImportError } from '../ImportError';
-import { assertExpandedSize } from '../limits';
 
-// Deflate expands at most about 1,000 times, so one chunk cannot exhaust memory.
-const CHUNK_SIZE_BYTES = 8192;
-
-interface ZipEntry {
-  name: string;
-  originalSize: number;
-}
+// Offsets and codes are those of the ZIP file format specification (APPNOTE.TXT).
+const LOCAL_HEADER_SIGNATURE = 0x04034b50;
+const LOCAL_HEADER_SIZE = 30;
+const UTF8_NAME_FLAG = 0x800;
+const STORED_METHOD = 0;
 
 function createArchiveError(): ImportError {
   return new ImportError(
@@ -19,8 +17,8 @@ function createArchiveError(): ImportError {
 }
 
 /** Reads the archive's directory without expanding anything. */
-export function listZipEntries(archive: Uint8Array): ZipEntry[] {
-  const entries: ZipEntry[] = [];
+export function listZipEntries(archive: Uint8Array): UnzipFileInfo[] {
+  const entries: UnzipFileInfo[] = [];
   try {
     unzipSync(archive, {
       filter(entry) {
@@ -34,38 +32,59 @@ export function listZipEntries(archive: Uint8Array): ZipEntry[] {
   return entries;
 }
 
-/** Expands `entries`, by name. An entry whose size differs from its declared size is an error. */
+/**
+ * Yields each entry with the offset of its data. fflate's `unzipSync` blocks, and its streaming
+ * `Unzip` ends an entry at any bytes that look like a header, such as those of a nested archive.
+ */
+function* locateEntries(archive: Uint8Array): Generator<[entry: UnzipFileInfo, start: number]> {
+  const view = new DataView(archive.buffer, archive.byteOffset, archive.length);
+  const pendingEntries = listZipEntries(archive);
+  let offset = 0;
+  while (pendingEntries.length > 0) {
+    while (view.getUint32(offset, true) !== LOCAL_HEADER_SIGNATURE) offset++;
+    const nameEnd = offset + LOCAL_HEADER_SIZE + view.getUint16(offset + 26, true);
+    const isLatin1 = (view.getUint16(offset + 6, true) & UTF8_NAME_FLAG) === 0;
+    const name = strFromU8(archive.subarray(offset + LOCAL_HEADER_SIZE, nameEnd), isLatin1);
+    const start = nameEnd + view.getUint16(offset + 28, true);
+    const entry = pendingEntries.find((candidate) => candidate.name === name);
+    if (entry) {
+      pendingEntries.splice(pendingEntries.indexOf(entry), 1);
+      yield [entry, start];
+    }
+    offset = start + (entry?.size ?? 0);
+  }
+}
+
+function* expandEntry(entry: UnzipFileInfo, data: Uint8Array): Task<Uint8Array> {
+  if (entry.compression === STORED_METHOD && data.length === entry.originalSize) return data;
+
+  const output = new Uint8Array(entry.originalSize);
+  let offset = 0;
+  const inflate = new Inflate((chunk) => {
+    output.set(chunk, offset);
+    offset += chunk.length;
+  });
+  yield* pushChunks(inflate, data);
+  if (offset !== output.length) throw createArchiveError();
+  return output;
+}
+
+/** Expands the entries at `paths`. An entry whose size differs from its declared size is an error. */
 export function* extractZip(
   archive: Uint8Array,
-  entries: ZipEntry[],
+  paths: Set<string>,
 ): Task<Map<string, Uint8Array>> {
-  let remainingBytes = entries.reduce((sum, entry) => sum + entry.originalSize, 0);
-  assertExpandedSize(remainingBytes);
-
-  const files = new Map(entries.map((entry) => [entry.name, new Uint8Array(entry.originalSize)]));
-  const unzip = new Unzip((file) => {
-    const output = files.get(file.name);
-    if (!output) return;
-    let offset = 0;
-    file.ondata = (error, chunk) => {
-      if (error) throw error;
-      output.set(chunk, offset);
-      offset += chunk.length;
-      remainingBytes -= chunk.length;
-    };
-    file.start();
-  });
-  unzip.register(UnzipInflate);
-
+  const files = new Map<string, Uint8Array>();
   try {
-    for (let start = 0; start < archive.length; start += CHUNK_SIZE_BYTES) {
-      const end = start + CHUNK_SIZE_BYTES;
-      unzip.push(archive.subarray(start, end), end >= archive.length);
-      yield start / archive.length;
+    for (const [entry, start] of locateEntries(archive)) {
+      if (!paths.has(entry.name)) continue;
+      const end = start + entry.size;
+      const task = expandEntry(entry, archive.subarray(start, end));
+      files.set(entry.name, yield* runSubtask(task, start / archive.length, end / archive.length));
+      if (files.size === paths.size) break;
     }
   } catch {
     throw createArchiveError();
   }
-  if (remainingBytes !== 0) throw createArchiveError();
   return files;
 }

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { strToU8, zipSync } from 'fflate';
+import { strToU8, Zip, ZipPassThrough, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { buildSquareRing } from '../../../testing/factories';
 import { getImportError, importContent } from '../../testing/importHelpers';
@@ -22,7 +22,30 @@ function buildKmzWithDeclaredSize(sizeBytes: number) {
   return archive;
 }
 
+/** As Android and macOS write archives: the size of an entry follows its data. */
+function buildStreamedZip(files: Record<string, Uint8Array>) {
+  const chunks: Uint8Array[] = [];
+  const zip = new Zip((_error, chunk) => chunks.push(chunk));
+  for (const [path, bytes] of Object.entries(files)) {
+    const entry = new ZipPassThrough(path);
+    zip.add(entry);
+    entry.push(bytes, true);
+  }
+  zip.end();
+  return Buffer.concat(chunks);
+}
+
 describe('archive', () => {
+  test('reads a KMZ file inside a streamed archive', async () => {
+    const archive = buildStreamedZip({ 'ir.kmz': zipSync({ 'doc.kml': KML }) });
+
+    expect((await importContent(archive)).coordinates).toEqual([[-119, 37]]);
+  });
+
+  test('reads an entry whose name is not ASCII', async () => {
+    expect((await importContent(zipSync({ 'Cañón.kml': KML }))).features).toHaveLength(1);
+  });
+
   test('reads every layer and ignores macOS metadata', async () => {
     const archive = zipSync({
       'doc.kml': KML,
@@ -43,6 +66,12 @@ describe('archive', () => {
     ['declares a size past the limit', buildKmzWithDeclaredSize(2 ** 27), '100 MB'],
     ['expands past its declared size', buildKmzWithDeclaredSize(10), 'damaged'],
     ['is truncated', zipSync({ 'doc.kml': KML }).subarray(0, 60), 'damaged'],
+    [
+      'nests an archive past the limit',
+      zipSync({ 'a.kmz': buildKmzWithDeclaredSize(2 ** 27) }),
+      '100 MB',
+    ],
+    ['is an ATAK data package', zipSync({ 'a/a.cot': KML }), 'ATAK'],
     ['is an Excel workbook', zipSync({ 'xl/workbook.xml': KML }), 'Save it as CSV'],
   ])('refuses an archive that %s', async (_description, archive, expectedCause) => {
     expect((await getImportError(archive)).message).toContain(expectedCause);

@@ -1,12 +1,14 @@
 import { ImportError } from '../ImportError';
 
 /** `position` holds a whole position, in one column or as UTM zone, band, easting and northing. */
-export type ColumnRole = 'name' | 'latitude' | 'longitude' | 'position' | 'geometry';
+type ColumnRole = 'name' | 'latitude' | 'longitude' | 'position' | 'geometry';
+
+/** Column indexes by role. The cells of several columns are joined with spaces. */
+export type CsvColumns = Record<ColumnRole, number[]>;
 
 /** How the columns of a table map to features. */
 export interface CsvMapping {
-  /** Column indexes by role. The cells of several columns are joined with spaces. */
-  columns: Record<ColumnRole, number[]>;
+  columns: CsvColumns;
   /** How longitudes without a sign or letter are read. Null if the table has no ambiguous one. */
   unsignedHemisphere: 'east' | 'west' | null;
 }
@@ -28,7 +30,12 @@ export class CsvColumnsError extends ImportError {
   }
 }
 
-export function hasCoordinateColumns(columns: CsvMapping['columns']): boolean {
+export function listCoordinateColumns(columns: CsvColumns): number[] {
   const { latitude, longitude, position, geometry } = columns;
-  return (latitude.length > 0 && longitude.length > 0) || position.length + geometry.length > 0;
+  const hasLatLon = latitude.length > 0 && longitude.length > 0;
+  return [...geometry, ...(hasLatLon ? [...latitude, ...longitude] : position)];
+}
+
+export function hasCoordinateColumns(columns: CsvColumns): boolean {
+  return listCoordinateColumns(columns).length > 0;
 }

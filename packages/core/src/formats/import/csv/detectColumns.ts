@@ -1,8 +1,12 @@
-import type { CsvMapping } from './csvLayout';
+import type { Position } from '../../../model/geometry';
+import { isValidPosition, parseNumber } from '../sourceRecord';
+import type { CsvColumns } from './csvLayout';
+
+const PLAIN_LATITUDE_PATTERN = /^lat(t?itude)?$/;
 
 // Each list is ordered from the most to the least specific header.
 const LATITUDE_PATTERNS = [
-  /^lat(t?itude)?$/,
+  PLAIN_LATITUDE_PATTERN,
   /\blat(t?itude|dd|ddm|dms)?\b/,
   /^(point )?y( ?coord\w*)?$/,
 ];
@@ -73,14 +77,29 @@ function findUtmColumns(headers: string[]): number[] {
     : [];
 }
 
+/** The X and Y columns that a GIS export derives from the geometry, if they hold degrees. */
+function findGeometryColumns(
+  headers: string[],
+  sampleRow: string[],
+): Pick<CsvColumns, 'latitude' | 'longitude'> | null {
+  const xIndex = headers.indexOf('x');
+  const yIndex = headers.indexOf('y');
+  const position: Position = [parseNumber(sampleRow[xIndex]), parseNumber(sampleRow[yIndex])];
+  const isInDegrees = isValidPosition(position) && !position.some(Number.isInteger);
+  return isInDegrees ? { latitude: [yIndex], longitude: [xIndex] } : null;
+}
+
 /** The name is left unassigned, because it is chosen from the attributes as in other formats. */
-export function detectColumns(headerRow: string[]): CsvMapping['columns'] {
+export function detectColumns(headerRow: string[], sampleRow: string[] = []): CsvColumns {
   const headers = headerRow.map(normalizeHeader);
   const utmColumns = findUtmColumns(headers);
+  const hasPlainLatitude = headers.some((header) => PLAIN_LATITUDE_PATTERN.test(header));
   return {
     name: [],
     latitude: findAxisColumns(headers, LATITUDE_PATTERNS, /^n ?s$/),
     longitude: findAxisColumns(headers, LONGITUDE_PATTERNS, /^e ?w$/),
+    // An attribute such as `InitialLatitude` does not follow a feature that is moved.
+    ...(!hasPlainLatitude && findGeometryColumns(headers, sampleRow)),
     position: utmColumns.length > 0 ? utmColumns : findUniqueColumn(headers, POSITION_PATTERNS),
     geometry: findUniqueColumn(headers, [GEOMETRY_PATTERN]),
   };

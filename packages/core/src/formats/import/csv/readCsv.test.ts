@@ -31,10 +31,45 @@ test.each([
   ['one coordinate column', 'Name,Lat/Long\nH-1,"37.225, -119.3125"'],
   ['UTM columns', 'Name,Zone,Easting,Northing\nH-1,11S,294836,4122338'],
   ['a USNG column', 'Name,USNG\nH-1,11S KB 94836 22338'],
+  [
+    'X and Y beside an older position',
+    'X,Y,Name,InitialLatitude,InitialLongitude\n-119.3125,37.225,H-1,37,-119',
+  ],
+  [
+    'projected X and Y beside degrees',
+    'X,Y,Name,POO_Lat,POO_Lon\n-13281806.7,4470515.2,H-1,37.225,-119.3125',
+  ],
   ['a WKT column', 'WKT,Name\nPOINT (-119.3125 37.225),H-1'],
 ])('reads a table with %s', async (_description, csv) => {
   expect((await importContent(csv)).features).toMatchObject([HELISPOT]);
 });
+
+test.each([
+  ['a repeated header', 'Name,Lat,Lon\nB,38,-118'],
+  ['another column order', '\nLon,Lat,Name\n-118,38,B'],
+  ['more columns', '\nNo,Name,Lat,Lon,Notes\n1,B,38,-118,Flat'],
+])('reads a second table with %s', async (_description, secondTable) => {
+  expect(await importContent(`Name,Lat,Lon\nA,37,-119\n${secondTable}`)).toMatchObject({
+    features: [
+      { name: 'A', geometry: { coordinates: [-119, 37] } },
+      { name: 'B', geometry: { coordinates: [-118, 38] } },
+    ],
+    warnings: [],
+  });
+});
+
+test('does not read the other tables of a BaseCamp export as positions', async () => {
+  const csv = 'wpt\nID,lat,lon,\n1,37,-119,\n\nWaypointExtension\nID,wptID,Proximity,\n1,1,50,';
+
+  expect((await importContent(csv)).coordinates).toEqual([[-119, 37]]);
+});
+
+test.each(['Helispots (NAD 27)\nName,Lat,Lon', 'Name,Lat_NAD27,Lon_NAD27'])(
+  'refuses positions under the heading %j',
+  async (heading) => {
+    expect((await getImportError(`${heading}\nA,37,-119`)).message).toContain('NAD 27');
+  },
+);
 
 test('reads quoted line breaks throughout a file of several chunks', async () => {
   const rows = Array.from({ length: 6000 }, (_, index) => `"P${index}",37,-119,"a,""b""\nc"`);

@@ -1,46 +1,34 @@
-import type { ParsedCoordinates } from '../../../coordinates/parsedCoordinates';
 import { runSubtask, type Task } from '../../../time/task';
-import { unescapeFormula } from '../../spreadsheetFormulas';
+import { ImportError } from '../ImportError';
 import type { ImportWarnings } from '../ImportWarnings';
-import { isValidPosition, listPaths, type Attributes, type SourceRecord } from '../sourceRecord';
+import { hasValidPosition, type SourceRecord } from '../sourceRecord';
 import {
   CsvColumnsError,
   hasCoordinateColumns,
+  listCoordinateColumns,
   type CsvLayout,
   type CsvMapping,
 } from './csvLayout';
-import { detectColumns } from './detectColumns';
-import { parseTable } from './parseTable';
-import { joinCells, readRowGeometry } from './readRowGeometry';
+import { parseTables } from './parseTables';
+import { joinCells } from './readRowGeometry';
+import { readTable, type CsvRecord } from './readTable';
 
-const SUPPORTED_DATUM_PATTERN = /^$|WGS|83|4326|4269/i;
-
-function readAttributes(row: string[], headers: string[], usedIndexes: number[]): Attributes {
-  const attributes: Attributes = {};
-  headers.forEach((header, index) => {
-    if (!usedIndexes.includes(index)) attributes[unescapeFormula(header)] = row[index] ?? '';
-  });
-  return attributes;
-}
-
-function listUsedColumns({
-  name,
-  latitude,
-  longitude,
-  position,
-  geometry,
-}: CsvMapping['columns']): number[] {
-  const hasLatLon = latitude.length > 0 && longitude.length > 0;
-  return [...name, ...geometry, ...(hasLatLon ? [...latitude, ...longitude] : position)];
+/** Throws an `ImportError` if `heading` declares the positions below it to be on NAD 27. */
+function assertSupportedDatum(heading: string): void {
+  if (!/NAD[\W_]?(19)?27/i.test(heading) || /WGS|NAD[\W_]?(19)?83/i.test(heading)) return;
+  throw new ImportError(
+    'unsupported-crs',
+    'The table is in NAD 27, so its positions can be hundreds of feet off. Ask for it in WGS 84.',
+  );
 }
 
 /** Software writes signed decimal degrees, whereas people omit the W from degrees and minutes. */
-function inferHemisphere(
-  unsignedCoordinates: ParsedCoordinates[],
-  lonHeader: string,
-): 'east' | 'west' {
+function inferHemisphere(records: CsvRecord[], lonHeader: string): 'east' | 'west' {
   if (/[^a-z]w(est)?\b/i.test(lonHeader)) return 'west';
-  return unsignedCoordinates.every(({ format }) => format === 'dd') ? 'east' : 'west';
+  const hasMinutes = records.some(
+    ({ unsignedCoordinates }) => unsignedCoordinates && unsignedCoordinates.format !== 'dd',
+  );
+  return hasMinutes ? 'west' : 'east';
 }
 
 /** Reads delimited text with `chosenMapping`, or with the mapping that its headers imply. */
@@ -49,45 +37,32 @@ export function* readCsv(
   warnings: ImportWarnings,
   chosenMapping?: CsvMapping,
 ): Task<{ records: SourceRecord[]; csvLayout: CsvLayout }> {
-  const { headers, rows, firstRowNumber } = yield* runSubtask(parseTable(text), 0, 0.3);
-  const columns = chosenMapping?.columns ?? detectColumns(headers);
-  const sampleRow = rows.find((row) => row.some((cell) => cell.trim())) ?? [];
-  const csvLayout: CsvLayout = {
-    headers,
-    sampleRow,
-    mapping: { columns, unsignedHemisphere: null },
-  };
-  if (!hasCoordinateColumns(columns)) {
+  const { title, tables } = yield* runSubtask(parseTables(text, chosenMapping?.columns), 0, 0.4);
+  const [{ headers, columns, rows }] = tables;
+  const sampleRow = rows[0]?.cells ?? [];
+  const mapping: CsvMapping = { columns, unsignedHemisphere: null };
+  const csvLayout = { headers, sampleRow, mapping };
+  if (!tables.some((table) => hasCoordinateColumns(table.columns))) {
     throw new CsvColumnsError(
       csvLayout,
       'It isn’t clear which columns hold the coordinates (latitude and longitude).',
     );
   }
 
-  const datumIndex = headers.findIndex((header) => /^(map.?|horizontal.?)?datum/i.test(header));
-  const usedIndexes = listUsedColumns(columns);
-  const unsignedCoordinatesByLabel = new Map<string, ParsedCoordinates>();
-  const records: SourceRecord[] = [];
-  for (const [index, cells] of rows.entries()) {
-    const row = cells.map((cell) => unescapeFormula(cell.trim()));
-    const label = `Row ${firstRowNumber + index}`;
-    if (row.slice(headers.length).some(Boolean)) {
-      warnings.add('extra-cells', label);
-    } else if (!SUPPORTED_DATUM_PATTERN.test(row[datumIndex] ?? '')) {
-      warnings.add('unsupported-datum', label);
-    } else if (row.some(Boolean)) {
-      const { parts, unsignedCoordinates } = readRowGeometry(row, columns);
-      if (unsignedCoordinates) unsignedCoordinatesByLabel.set(label, unsignedCoordinates);
-      const attributes = readAttributes(row, headers, usedIndexes);
-      records.push({ label, parts, attributes, name: joinCells(row, columns.name) });
-    }
-    yield 0.3 + (0.7 * index) / rows.length;
+  const recordsByTable: CsvRecord[][] = [];
+  const progressPerTable = 0.6 / tables.length;
+  for (const [index, table] of tables.entries()) {
+    const coordinateHeaders = joinCells(table.headers, listCoordinateColumns(table.columns));
+    assertSupportedDatum(`${title} ${coordinateHeaders}`);
+    const start = 0.4 + index * progressPerTable;
+    recordsByTable.push(
+      yield* runSubtask(readTable(table, warnings), start, start + progressPerTable),
+    );
   }
 
-  const hasPosition = ({ parts }: SourceRecord): boolean =>
-    listPaths(parts).some((path) => path.some(isValidPosition));
-  if (records.length > 0 && !records.some(hasPosition)) {
-    const example = joinCells(sampleRow, listUsedColumns({ ...columns, name: [] })).slice(0, 60);
+  const records = recordsByTable.flat();
+  if (records.length > 0 && !records.some(({ parts }) => hasValidPosition(parts))) {
+    const example = joinCells(sampleRow, listCoordinateColumns(columns)).slice(0, 60);
     throw new CsvColumnsError(
       csvLayout,
       `The coordinate columns hold no valid position. The first row has “${example}”; latitude must be within ±90° and longitude within ±180°.`,
@@ -96,14 +71,13 @@ export function* readCsv(
 
   const hemisphere =
     chosenMapping?.unsignedHemisphere ??
-    inferHemisphere(
-      [...unsignedCoordinatesByLabel.values()],
-      joinCells(headers, columns.longitude),
-    );
-  for (const [label, { position }] of unsignedCoordinatesByLabel) {
+    inferHemisphere(records, joinCells(headers, columns.longitude));
+  for (const { label, unsignedCoordinates } of records) {
+    if (!unsignedCoordinates) continue;
+    const { position } = unsignedCoordinates;
     if (hemisphere === 'east') position[0] = Math.abs(position[0]);
     warnings.add(`assumed-${hemisphere}`, label);
-    csvLayout.mapping.unsignedHemisphere = hemisphere;
+    mapping.unsignedHemisphere = hemisphere;
   }
   return { records, csvLayout };
 }

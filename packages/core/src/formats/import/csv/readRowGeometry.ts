@@ -3,9 +3,9 @@ import { parseCoordinates } from '../../../coordinates/parseCoordinates';
 import type { ParsedCoordinates } from '../../../coordinates/parsedCoordinates';
 import { getGeometryParts } from '../geojson/geometryParts';
 import { createGeometryParts, parseNumber, type GeometryParts } from '../sourceRecord';
-import type { CsvMapping } from './csvLayout';
+import type { CsvColumns } from './csvLayout';
 
-interface RowGeometry {
+export interface RowGeometry {
   parts: GeometryParts;
   /** Set when the longitude has no sign or letter, and would lie in North America if west. */
   unsignedCoordinates?: ParsedCoordinates;
@@ -60,7 +60,7 @@ function readLatLon(latText: string, lonText: string): RowGeometry {
   return isUnambiguous ? createPoint(lon, lat) : readPosition(`LAT ${latText}; LON ${lonText}`);
 }
 
-function readRowPoint(row: string[], columns: CsvMapping['columns']): RowGeometry {
+function readRowPoint(row: string[], columns: CsvColumns): RowGeometry {
   const latText = joinCells(row, columns.latitude);
   const lonText = joinCells(row, columns.longitude);
   if (latText && lonText) {
@@ -72,7 +72,7 @@ function readRowPoint(row: string[], columns: CsvMapping['columns']): RowGeometr
   return readPosition(columns.position.length > 1 ? padNorthing(positionText) : positionText);
 }
 
-export function readRowGeometry(row: string[], columns: CsvMapping['columns']): RowGeometry {
+export function readRowGeometry(row: string[], columns: CsvColumns): RowGeometry {
   const wkt = joinCells(row, columns.geometry);
   if (!wkt.includes('(')) return readRowPoint(row, columns);
 

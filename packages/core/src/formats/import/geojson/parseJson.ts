@@ -1,5 +1,21 @@
+import stripJsonComments from 'strip-json-comments';
 import type { Task } from '../../../time/task';
 import { toObject } from './geometryParts';
+
+type Reviver = (key: string, value: unknown) => unknown;
+
+/** Also accepts the comments and trailing commas of hand-edited files, and Python's `NaN`. */
+function parseLenientJson(text: string, reviver?: Reviver): unknown {
+  try {
+    return JSON.parse(text, reviver);
+  } catch {
+    const strictText = stripJsonComments(text, { trailingCommas: true }).replace(
+      /("(?:[^"\\]|\\.)*")|NaN|-?Infinity/g,
+      (_token, quotedText?: string) => quotedText ?? 'null',
+    );
+    return JSON.parse(strictText, reviver);
+  }
+}
 
 /** Returns the index after the quote that closes the string whose content starts at `start`. */
 function findStringEnd(text: string, start: number): number {
@@ -15,7 +31,8 @@ function findStringEnd(text: string, start: number): number {
 
 /** Yields the range of each object that is nested in exactly one other object. */
 function* findNestedObjects(text: string): Generator<[start: number, end: number]> {
-  const tokenPattern = /["{}]/g;
+  // A comment is matched whole, so that its quotes and braces do not count.
+  const tokenPattern = /["{}]|\/(?:\/[^\n]*\n|\*[^]*?\*\/)/g;
   let depth = 0;
   let start = 0;
   while (tokenPattern.test(text)) {
@@ -37,12 +54,13 @@ export function* parseJson(text: string): Task<unknown> {
   let offset = 0;
   for (const [start, end] of findNestedObjects(text)) {
     outerText += `${text.slice(offset, start)}{"$objectIndex":${objects.length}}`;
-    objects.push(JSON.parse(text.slice(start, end)));
+    objects.push(parseLenientJson(text.slice(start, end)));
     offset = end;
     yield offset / text.length;
   }
-  return JSON.parse(outerText + text.slice(offset), (_key, value: unknown) => {
+  if (objects.length === 0) return parseLenientJson(text);
+  return parseLenientJson(outerText + text.slice(offset), (_key, value) => {
     const { $objectIndex } = toObject(value);
     return typeof $objectIndex === 'number' ? objects[$objectIndex] : value;
-  }) as unknown;
+  });
 }

@@ -20,6 +20,31 @@ async function importProperties(properties: object, geometry: unknown = buildPoi
     .features[0];
 }
 
+describe('syntax', () => {
+  const feature = buildFeatureJson(LINE, { name: 'NaN // H-1', acres: 7 });
+
+  test.each([
+    ['a leading comment', `// 6" hose {\n${buildCollectionJson(feature, feature)}`],
+    ['a comment between features', buildCollectionJson(feature, `/* } */${feature}`)],
+    ['trailing commas', buildCollectionJson(feature, feature.replace(/\}$/, ',}'), '')],
+    ['NaN as a value', buildCollectionJson(feature, feature.replace(':7', ':NaN'))],
+    ['one feature on each line', `${feature}\r\n${feature}\r\n`],
+    ['nested collections', buildCollectionJson(feature, buildCollectionJson(feature))],
+  ])('reads a file with %s', async (_description, json) => {
+    const expected = { name: 'NaN // H-1', geometry: LINE };
+
+    expect((await importContent(json)).features).toMatchObject([expected, expected]);
+  });
+
+  test('reports an ArcGIS query result that is incomplete', async () => {
+    const json = `{"properties":{"exceededTransferLimit":true},"features":[${feature}]}`;
+
+    expect((await importContent(json)).warnings).toEqual([
+      'Read 1 layer that its server cut short: it ends at feature 1.',
+    ]);
+  });
+});
+
 describe('geometry', () => {
   test('reads a bare geometry', async () => {
     expect((await importContent(JSON.stringify(LINE))).coordinates).toEqual([LINE.coordinates]);
@@ -41,6 +66,12 @@ describe('geometry', () => {
     );
 
     expect(coordinates).toEqual([[-119, 37, 2100]]);
+  });
+
+  test('reads an elevation of 0 as unknown', async () => {
+    const { coordinates } = await importContent(buildFeatureJson(buildPoint([-119, 37, 0, 0])));
+
+    expect(coordinates).toEqual([[-119, 37]]);
   });
 
   test('closes an open ring', async () => {
@@ -132,6 +163,10 @@ describe('properties', () => {
     expect(feature?.name).toBe('');
   });
 
+  test('reads the null marker of ArcGIS as no value', async () => {
+    expect(await importProperties({ Label: '<Null>' })).toMatchObject({ name: '' });
+  });
+
   test('keeps an unknown category as an attribute', async () => {
     const attributes = { FeatureCategory: 'Espresso Stand' };
 
@@ -165,9 +200,10 @@ describe('properties', () => {
     [{ DeleteThis: 'No', GDB_TO_DATE: 1_786_000_000_000 }, 'superseded'],
     [{ DeleteThis: 'No', GDB_TO_DATE: '9999-12-31T23:59:59Z' }, null],
     [{ DeleteThis: 'No', GDB_TO_DATE: null }, null],
-  ])('gives %j the obsolete reason %s', async (properties, obsoleteReason) => {
+    [{ DeleteThis: 'No', GDB_TO_DATE: 'None' }, null],
+  ])('gives %j the exclusion reason %s', async (properties, exclusionReason) => {
     const { candidates } = await importContent(buildFeatureJson(buildPoint(), properties));
 
-    expect(candidates).toMatchObject([{ obsoleteReason }]);
+    expect(candidates).toMatchObject([{ exclusionReason }]);
   });
 });

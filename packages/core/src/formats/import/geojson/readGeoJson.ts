@@ -1,27 +1,41 @@
 import { mapItems, runSubtask, type Task } from '../../../time/task';
 import { createMalformedError, ImportError } from '../ImportError';
+import type { ImportWarnings } from '../ImportWarnings';
+import { assertFeatureCount } from '../limits';
 import { reprojectRecords } from '../reprojection';
 import type { Attributes, SourceRecord } from '../sourceRecord';
 import { getGeometryParts, toArray, toObject, type JsonObject } from './geometryParts';
 import { parseJson } from './parseJson';
 
+/** Turns newline-delimited GeoJSON into an array. No other valid JSON has such a line break. */
+function joinJsonLines(text: string): string {
+  const members = text.split(/\}[ \t\r]*\n\s*\{/);
+  return members.length > 1 ? `[${members.join('},{')}]` : text;
+}
+
 function* parseRoot(text: string): Task<JsonObject> {
   try {
-    const root = yield* parseJson(text);
+    const root = yield* parseJson(joinJsonLines(text));
     return Array.isArray(root) ? { features: root } : toObject(root);
   } catch {
     throw createMalformedError('JSON file');
   }
 }
 
-function listFeatures(root: JsonObject): JsonObject[] {
+function assertGeoJson(root: JsonObject): void {
   if (root.spatialReference) {
     throw new ImportError('unsupported-format', 'This is Esri JSON. Ask for it as GeoJSON.');
   }
-  if (root.features) return toArray(root.features).map(toObject);
-  if (root.type === 'Feature') return [root];
-  if (root.coordinates ?? root.geometries) return [{ geometry: root }];
-  throw new ImportError('unsupported-format', 'This is a JSON file, but it isn’t GeoJSON.');
+  if (!(root.features ?? root.coordinates ?? root.geometries) && root.type !== 'Feature') {
+    throw new ImportError('unsupported-format', 'This is a JSON file, but it isn’t GeoJSON.');
+  }
+}
+
+/** Some writers nest a collection for each layer, which RFC 7946 does not allow. */
+function listFeatures(value: unknown): JsonObject[] {
+  const object = toObject(value);
+  if (object.features) return toArray(object.features).flatMap(listFeatures);
+  return (object.coordinates ?? object.geometries) ? [{ geometry: object, ...object }] : [object];
 }
 
 /** CalTopo exports its folders as features without geometry. They hold no data to report. */
@@ -58,9 +72,15 @@ function toRecord(feature: JsonObject, index: number): SourceRecord {
   };
 }
 
-export function* readGeoJson(text: string): Task<SourceRecord[]> {
+export function* readGeoJson(text: string, warnings: ImportWarnings): Task<SourceRecord[]> {
   const root = yield* runSubtask(parseRoot(text), 0, 0.6);
+  assertGeoJson(root);
   const features = listFeatures(root).filter((feature) => !isFolder(feature));
+  assertFeatureCount(features.length);
+  // An ArcGIS service sets this when a query has more results than it returns at once.
+  if (root.exceededTransferLimit ?? toObject(root.properties).exceededTransferLimit) {
+    warnings.add('partial-download', `it ends at feature ${features.length}`);
+  }
   const records = yield* runSubtask(mapItems(features, toRecord), 0.6, 0.8);
   const crsDefinition = getCrsDefinition(root);
   if (crsDefinition) yield* runSubtask(reprojectRecords(records, crsDefinition), 0.8, 1);

@@ -49,6 +49,32 @@ test('follows the road points of a Garmin route', async () => {
   expect(coordinates.flat(2)).toEqual([1, 1, 2, 2, 3, 3]);
 });
 
+test('keeps the names of route points', async () => {
+  const { features } = await importGpx(
+    '<rte><rtept lat="1" lon="1"><name>DP-1</name></rtept><rtept lat="3" lon="3"><name>H-2</name></rtept></rte>',
+  );
+
+  expect(features).toMatchObject([{ attributes: { routePoints: 'DP-1, H-2' } }]);
+});
+
+test.each([
+  ['the color of a Garmin symbol', '<sym>Flag, Blue</sym>', { color: '#0000FF' }],
+  [
+    'the address of a link',
+    '<link href="https://example.com/?a&amp;b"><text>Photo</text></link>',
+    { attributes: { link: 'https://example.com/?a&b' } },
+  ],
+  [
+    'the notes in an onX description',
+    '<desc>name=Gate\nnotes=Locked\nid=00000000-0000-4000-8000-000000000001\nicon=Gate</desc>',
+    { notes: 'Locked' },
+  ],
+])('reads %s', async (_description, content, expected) => {
+  const { features } = await importGpx(`<wpt lat="37" lon="-119">${content}</wpt>`);
+
+  expect(features).toMatchObject([expected]);
+});
+
 test('reports a waypoint with a blank coordinate instead of placing it at zero', async () => {
   const { warnings } = await importGpx(
     `<wpt lat="" lon="-119"><name>H-1</name></wpt><trk>${SEGMENT}</trk>`,

@@ -1,6 +1,8 @@
+import { decodeXML } from 'entities/decode';
 import type { Position } from '../../../model/geometry';
 import type { Task } from '../../../time/task';
 import { convertHtml } from '../convertHtml';
+import { assertFeatureCount } from '../limits';
 import {
   createGeometryParts,
   createPosition,
@@ -13,6 +15,8 @@ import { parseXml } from '../xml/parseXml';
 import { findChild, findDescendants, getChildText, type XmlElement } from '../xml/xmlElement';
 
 const FIELD_ELEMENTS = new Set(['name', 'desc', 'cmt', 'time', 'ele']);
+// onX lists all of its fields in the description.
+const ONX_DESCRIPTION_PATTERN = /^name=.*\s+notes=([^]*)\sid=[\da-f-]{36}(\s|$)/;
 
 function readPosition(point: XmlElement): Position {
   const { lon, lat } = point.attributes;
@@ -24,13 +28,17 @@ function readNotes(element: XmlElement): string {
   const comment = getChildText(element, 'cmt');
   const description = getChildText(element, 'desc');
   if (description === comment) return comment;
-  return `${convertHtml(description).text}\n${comment}`;
+  const onxNotes = ONX_DESCRIPTION_PATTERN.exec(description)?.[1];
+  return `${onxNotes ?? convertHtml(description).text}\n${comment}`;
 }
 
 function readAttributes(element: XmlElement): Attributes {
   const attributes: Attributes = {};
-  for (const leaf of findDescendants(element, ({ children }) => children.length === 0)) {
-    if (!FIELD_ELEMENTS.has(leaf.name)) attributes[leaf.name] = leaf.text;
+  const isLeaf = ({ name, children }: XmlElement): boolean =>
+    name === 'link' || children.length === 0;
+  for (const leaf of findDescendants(element, isLeaf)) {
+    if (FIELD_ELEMENTS.has(leaf.name)) continue;
+    attributes[leaf.name] = leaf.attributes.href ? decodeXML(leaf.attributes.href) : leaf.text;
   }
   return attributes;
 }
@@ -49,6 +57,7 @@ export function* readGpx(text: string): Task<SourceRecord[]> {
   const recordCounts = { Waypoint: 0, Route: 0, Track: 0 };
   let parts = createGeometryParts();
   let path: Position[] = [];
+  let routePointNames: string[] = [];
   let startTime = '';
   let endTime = '';
 
@@ -67,11 +76,19 @@ export function* readGpx(text: string): Task<SourceRecord[]> {
     records.push({
       label: `${kind} ${++recordCounts[kind]}`,
       parts,
-      attributes: { endTime, ...readAttributes(element) },
+      attributes: {
+        endTime,
+        routePoints: routePointNames.filter(Boolean).join(', '),
+        ...readAttributes(element),
+      },
       name: getChildText(element, 'name'),
       notes: readNotes(element),
+      // Garmin gives the color of a waypoint in its symbol, as in "Flag, Blue".
+      color: /, (Blue|Green|Red)$/.exec(getChildText(element, 'sym'))?.[1],
       time: getChildText(element, 'time') || startTime,
     });
+    assertFeatureCount(records.length);
+    routePointNames = [];
     parts = createGeometryParts();
     startTime = endTime = '';
   }
@@ -83,6 +100,7 @@ export function* readGpx(text: string): Task<SourceRecord[]> {
         return true;
       case 'rtept':
         addVertex(element);
+        routePointNames.push(getChildText(element, 'name'));
         // Garmin stores the road between two route points in an extension of the first.
         findDescendants(element, ({ name }) => name === 'rpt').forEach(addVertex);
         return true;

@@ -3,16 +3,10 @@ import { createPosition, parseNumber } from '../sourceRecord';
 
 // Some writers append a measure to longitude, latitude and altitude.
 const MAX_TUPLE_SIZE = 4;
-// Writers put 0 for "on the ground", which is not a measured elevation.
-const GROUND_ALTITUDE = 0;
 
 function readTuple(values: string[], offset: number, tupleSize: number): Position {
   const elevationM = tupleSize > 2 ? parseNumber(values[offset + 2]) : NaN;
-  return createPosition(
-    parseNumber(values[offset]),
-    parseNumber(values[offset + 1]),
-    elevationM === GROUND_ALTITUDE ? NaN : elevationM,
-  );
+  return createPosition(parseNumber(values[offset]), parseNumber(values[offset + 1]), elevationM);
 }
 
 /** The tuple size under which the second vertex lies closer to the first. */
@@ -50,7 +44,8 @@ function parseRegularPath(text: string): Position[] | null {
     const positions = JSON.parse(`[[${text.replace(/\s+/g, '],[')}]]`) as Position[];
     for (const position of positions) {
       if (position.length > 3) return null;
-      if (position[2] === GROUND_ALTITUDE) position.pop();
+      // As in `createPosition`, 0 is not a measured elevation.
+      if (position[2] === 0) position.pop();
     }
     return positions;
   } catch {

@@ -1,5 +1,6 @@
 import type { GeometryParts } from '../sourceRecord';
 import { findChild, findDescendants, getChildText, type XmlElement } from '../xml/xmlElement';
+import { readColor } from './kmlColor';
 
 // Ends the lookup when style maps refer to each other in a cycle.
 const MAX_REFERENCE_DEPTH = 4;
@@ -42,17 +43,6 @@ function resolveStyles(
 function getSubstyleNames({ lines, polygons }: GeometryParts): string[] {
   if (polygons.length > 0) return ['LineStyle', 'PolyStyle'];
   return lines.length > 0 ? ['LineStyle'] : ['IconStyle'];
-}
-
-/** Converts KML's `aabbggrr`. Returns undefined where the color has no visible effect. */
-function readColor(substyle: XmlElement | undefined): string | undefined {
-  const [alpha, blue, green, red] =
-    getChildText(substyle, 'color')
-      .toLowerCase()
-      .match(/[\da-f]{2}/g) ?? [];
-  if (!blue || !green || !red || alpha === '00') return undefined;
-  const color = `#${red}${green}${blue}`;
-  return substyle?.name === 'IconStyle' && color === '#ffffff' ? undefined : color;
 }
 
 export function getPlacemarkColor(

@@ -58,6 +58,15 @@ test('resolves the color through a style map that follows the placemark', async 
   );
 });
 
+test.each([
+  ['http://caltopo.com/icon.png?cfg=point%2C3ef000%231.0', '#3EF000'],
+  ['http://maps.google.com/mapfiles/kml/paddle/red-circle.png', '#FF0000'],
+])('takes the color of a point from the icon %s', async (url, expectedColor) => {
+  const style = `<Style><IconStyle><Icon><href>${url}</href></Icon></IconStyle></Style>`;
+
+  expect((await importPlacemark(style + POINT))?.color).toBe(expectedColor);
+});
+
 test('ignores a style map that refers to itself', async () => {
   const styles =
     '<StyleMap id="map"><Pair><key>normal</key><styleUrl>#map</styleUrl></Pair></StyleMap>';
@@ -70,6 +79,10 @@ test('ignores a style map that refers to itself', async () => {
 test.each([
   ['<![CDATA[<p>Steep&nbsp;road</p><script>run()</script>4WD<br>only]]>', 'Steep road\n4WD\nonly'],
   ['Use <b>low</b> gear<br/>No trailers', 'Use low gear\nNo trailers'],
+  [
+    '<![CDATA[<table><tr><td>Div</td><td>A</td></tr><tr><td>Label</td><td>&lt;Null&gt;</td></tr></table>]]>',
+    'Div: A',
+  ],
   ['Meet at &lt;DP-3&gt;\nat 0600', 'Meet at <DP-3>\nat 0600'],
   ['<![CDATA[<a href="https://example.com/iap">Plan</a>]]>', 'Plan (https://example.com/iap)'],
 ])('converts the description %j to plain text', async (description, notes) => {

@@ -2,6 +2,7 @@ import { decodeXML } from 'entities/decode';
 import { mapItems, runSubtask, type Task } from '../../../time/task';
 import { convertHtml } from '../convertHtml';
 import type { ImportWarnings } from '../ImportWarnings';
+import { assertFeatureCount } from '../limits';
 import type { SourceRecord } from '../sourceRecord';
 import { parseXml } from '../xml/parseXml';
 import { findChild, findDescendants, getChildText, type XmlElement } from '../xml/xmlElement';
@@ -40,7 +41,9 @@ function readPlacemark(
   const descriptionHtml = getChildText(placemark, 'description');
   const description = convertHtml(descriptionHtml);
   const { pdfmaps_photos: avenzaPhotos, ...extendedData } = readExtendedData(placemark);
-  if (avenzaPhotos?.trim() || /<img\s/i.test(descriptionHtml)) warnings.add('photo', name || label);
+  if (avenzaPhotos?.trim() || findChild(placemark, 'Carousel') || /<img\s/i.test(descriptionHtml)) {
+    warnings.add('photo', name || label);
+  }
 
   const [time] = findDescendants(
     placemark,
@@ -49,7 +52,11 @@ function readPlacemark(
   return {
     label,
     parts,
-    attributes: { ...description.fields, ...extendedData },
+    attributes: {
+      address: getChildText(placemark, 'address'),
+      ...description.fields,
+      ...extendedData,
+    },
     name,
     notes: description.text,
     time: time?.text,
@@ -72,6 +79,7 @@ export function* readKml(
           record: readPlacemark(element, `Placemark ${placemarks.length + 1}`, warnings),
           styleOwner: { ...element, children: element.children.filter(isStyleReference) },
         });
+        assertFeatureCount(placemarks.length);
         return true;
       case 'GroundOverlay':
       case 'PhotoOverlay':

@@ -1,7 +1,8 @@
-import { normalizeEncoding } from '@exodus/bytes/encoding-lite.js';
+import { normalizeEncoding } from '@exodus/bytes/encoding-browser.js';
+import { decodeText } from '../../../text/decodeText';
 import type { Task } from '../../../time/task';
-import { decodeText } from '../decodeText';
 import { createMalformedError } from '../ImportError';
+import { assertFeatureCount } from '../limits';
 import { parseNumber, type Attributes } from '../sourceRecord';
 
 // Offsets and markers are those of the dBASE III table format.
@@ -71,8 +72,10 @@ export function* readDbf(bytes: Uint8Array, codePage: string): Task<(Attributes 
   const header = new DataView(bytes.buffer, bytes.byteOffset, HEADER_SIZE);
   const start = header.getUint16(8, true);
   const rowSize = header.getUint16(10, true);
-  const end = start + header.getUint32(4, true) * rowSize;
+  const rowCount = header.getUint32(4, true);
+  const end = start + rowCount * rowSize;
   if (end > bytes.length) throw createMalformedError('.dbf file');
+  assertFeatureCount(rowCount);
 
   const encoding = getEncoding(codePage);
   const fields = readFields(bytes.subarray(0, start), encoding);

@@ -1,5 +1,5 @@
+import { decodeText } from '../../../text/decodeText';
 import { runSubtask, type Task } from '../../../time/task';
-import { decodeText } from '../decodeText';
 import { createMalformedError, ImportError } from '../ImportError';
 import type { ImportWarnings } from '../ImportWarnings';
 import { reprojectRecords } from '../reprojection';

@@ -1,6 +1,7 @@
 import type { Position } from '../../../model/geometry';
 import type { Task } from '../../../time/task';
 import { createMalformedError, ImportError } from '../ImportError';
+import { assertFeatureCount } from '../limits';
 import { createGeometryParts, type GeometryParts } from '../sourceRecord';
 
 // Offsets and type codes are those of the ESRI Shapefile Technical Description (1998).
@@ -65,6 +66,7 @@ export function* readShp(bytes: Uint8Array): Task<GeometryParts[]> {
       const recordSize = file.getUint32(offset + 4) * 2;
       offset += RECORD_HEADER_SIZE;
       shapes.push(readShape(new DataView(bytes.buffer, bytes.byteOffset + offset, recordSize)));
+      assertFeatureCount(shapes.length);
       offset += recordSize;
       yield offset / fileSize;
     }
