@@ -1,6 +1,6 @@
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
-import { replaceLokiRows } from '@wildland/app/src/data/database/replaceLokiRows';
 import { databaseSchema, type DatabaseDriver } from '@wildland/app/src/data/database/schema';
+import { replaceRowsInSlices } from './replaceRowsInSlices';
 
 interface LokiDatabase {
   saveDatabase: (callback: (error?: unknown) => void) => void;
@@ -32,7 +32,11 @@ export async function openIndexedDbDriver(storageName: string): Promise<Database
     adapter.unsafeExecute(
       {
         loki: (loki: LokiDatabase) =>
-          resolve({ adapter, replaceRows: replaceLokiRows, flushWrites: () => saveDatabase(loki) }),
+          resolve({
+            adapter,
+            replaceRows: replaceRowsInSlices,
+            flushWrites: () => saveDatabase(loki),
+          }),
       },
       (result) => {
         if ('error' in result) reject(result.error);

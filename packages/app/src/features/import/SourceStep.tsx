@@ -46,7 +46,7 @@ export function SourceStep(): ReactNode {
       <EmptyState
         icon={FileDown}
         title="Put a file on your map"
-        message="GPX, KML, KMZ, GeoJSON, CSV or a zipped shapefile, up to 50 MB."
+        message="A PDF map, GPX, KML, KMZ, GeoJSON, CSV or zipped shapefile, up to 50 MB."
       />
       {openSheet === 'link' && <LinkSheet onClose={closeSheet} />}
       {openSheet === 'scan' && <ScanSheet onClose={closeSheet} />}

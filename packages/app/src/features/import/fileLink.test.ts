@@ -16,3 +16,10 @@ test.each(['', 'ops map', 'file:///maps/ops.pdf', 'mailto:crew7@example.com'])(
     expect(v.safeParse(fileLinkSchema, text).success).toBe(false);
   },
 );
+
+test.each([
+  ['https://www.dropbox.com/scl/fi/a/ops.pdf?rlkey=b&dl=0', 'rlkey=b&dl=1'],
+  ['https://drive.google.com/file/d/1a-B/view?usp=sharing', '/uc?export=download&id=1a-B'],
+])('converts the share link %s to a download link', (text, expectedEnd) => {
+  expect(v.parse(fileLinkSchema, text)).toContain(expectedEnd);
+});

@@ -26,7 +26,9 @@ export function useCancelableTask(): CancelableTask {
       controllerRef.current = new AbortController();
       const { signal } = controllerRef.current;
       setProgress(0);
-      void runTask({ clock, signal, onProgress: setProgress })
+      // Rounded, so that the screen renders once per percent instead of once per time slice.
+      const onProgress = (fraction: number): void => setProgress(Math.floor(fraction * 100) / 100);
+      void runTask({ clock, signal, onProgress })
         .catch((error: unknown) => {
           if (!signal.aborted) onError(error);
         })

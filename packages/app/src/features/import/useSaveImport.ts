@@ -59,14 +59,15 @@ export function useSaveImport(): (request: ImportRequest, options: TaskOptions) 
       options,
     );
     getLastImportStore(runtime).setState({ lastImport: { ...request, features } });
-    const bounds = getCombinedBounds(features);
+    // The preview has cached the bounds and area of `request.features`, of which these are copies.
+    const bounds = getCombinedBounds(request.features);
     if (bounds) map.showBounds(bounds);
     openMap(incidentId);
     showSnackbar({
       icon: FileCheck,
       message: joinDetails(
         `Added ${formatCount(features.length, 'feature')}`,
-        formatFireArea(features, unitSystem),
+        formatFireArea(request.features, unitSystem),
       ),
       action: { label: 'Undo', onPress: () => undoImport(features) },
     });

@@ -10,6 +10,7 @@ import { buildAnchorScene, mergeScenes, type MapScene } from './scene/mapScene';
 import { SHADE_SCENES } from './scene/shadeScene';
 import { useCameraRequests } from './useCameraRequests';
 import { useMap, useMapScene, useMapState } from './useMap';
+import { useStagedScene } from './useStagedScene';
 
 function buildMapScene(scenesById: MapState['scenesById']): MapScene {
   const entries = Object.values(scenesById);
@@ -28,7 +29,7 @@ export function MapCanvas(): ReactNode {
   const handleRef = useRef<MapHandle>(null);
   const [initialCamera] = useState(map.state.getState().camera);
   const scenesById = useMapState((state) => state.scenesById);
-  const scene = useMemo(() => buildMapScene(scenesById), [scenesById]);
+  const scene = useStagedScene(useMemo(() => buildMapScene(scenesById), [scenesById]));
   const authorization = useTileAuthorization();
   useMapScene('shade', SHADE_SCENES[useThemeName()]);
   useCameraRequests(handleRef);

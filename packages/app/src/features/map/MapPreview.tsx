@@ -17,6 +17,7 @@ import { useTileScenes } from '../layers/useTileScenes';
 import { buildFeatureScene, type DrawableFeature } from './scene/featureScene';
 import { mergeScenes } from './scene/mapScene';
 import { SHADE_SCENES } from './scene/shadeScene';
+import { useStagedScene } from './useStagedScene';
 
 const MAX_ZOOM = 14;
 const PADDING = { top: SPACING.lg, right: SPACING.xl, bottom: SPACING.xl, left: SPACING.xl };
@@ -39,12 +40,13 @@ function StaticMap({ features, view, incidentId }: StaticMapProps): ReactNode {
     () => mergeScenes([baseScene, SHADE_SCENES[themeName], buildFeatureScene(features, themeName)]),
     [baseScene, features, themeName],
   );
+  const stagedScene = useStagedScene(scene);
   useEffect(() => handleRef.current?.moveCamera(camera, 0), [camera]);
   return (
     <NightFilter aria-hidden style={StyleSheet.absoluteFill}>
       <MapRenderer
         ref={handleRef}
-        scene={scene}
+        scene={stagedScene}
         initialCamera={camera}
         isInteractive={false}
         authorization={authorization}

@@ -42,7 +42,10 @@ function detectXmlFormat(sample: string): 'gpx' | 'kml' {
 export function detectTextFormat(text: string): 'gpx' | 'kml' | 'geojson' | 'csv' {
   const sample = text.trimStart().slice(0, TEXT_SAMPLE_LENGTH);
   if (!sample) throw new ImportError('no-coordinates', 'The file is empty.');
-  if (sample.includes('\0')) throw createUnsupportedFormatError();
+  // A NUL further on does not prove binary content, because some exports pad cells with them.
+  if (sample.slice(0, 8).includes('\0') || sample.includes('\x01')) {
+    throw createUnsupportedFormatError();
+  }
   if (sample.startsWith('<')) return detectXmlFormat(sample);
   const jsonSample = stripJsonComments(sample).trimStart();
   return /^(\{|\[\s*[[\]{\d"-])/.test(jsonSample) ? 'geojson' : 'csv';

@@ -21,6 +21,11 @@ export interface ImportedFeatures {
   csvLayout?: CsvLayout;
 }
 
+/** Text that was copied from a chat can keep its Markdown code fence. */
+function removeCodeFence(text: string): string {
+  return text.startsWith('```') ? text.replace(/^```.*$/gm, '') : text;
+}
+
 /** Each reader and its libraries load on first use, which keeps them out of app startup. */
 async function readRecords(
   bytes: Uint8Array,
@@ -40,7 +45,7 @@ async function readRecords(
   }
 
   const { decodeFile } = await import('../../text/decodeText');
-  const text = await runReader(decodeFile(bytes));
+  const text = removeCodeFence(await runReader(decodeFile(bytes)));
   switch (detectTextFormat(text)) {
     case 'gpx': {
       const { readGpx } = await import('./gpx/readGpx');

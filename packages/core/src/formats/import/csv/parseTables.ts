@@ -49,7 +49,7 @@ function isBaseCampHeader({ cells }: Row, { headers }: Table): boolean {
  */
 export function* parseTables(sourceText: string, chosenColumns?: CsvColumns): Task<ParsedTables> {
   // papaparse expects one kind of line ending per file.
-  const text = sourceText.replace(/\r+\n?/g, '\n');
+  const text = sourceText.replace(/\r+\n?/g, '\n').replaceAll('\0', '');
   const dialect = detectDialect(text);
   const allRows = yield* runSubtask(parseRows(text, dialect), 0, 0.8);
   const startIndex = allRows.findIndex(

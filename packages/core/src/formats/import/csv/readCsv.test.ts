@@ -30,6 +30,8 @@ test.each([
   ['a hemisphere in the header', 'Name,Lat (N),Long (W)\nH-1,37.225,119.3125'],
   ['one coordinate column', 'Name,Lat/Long\nH-1,"37.225, -119.3125"'],
   ['UTM columns', 'Name,Zone,Easting,Northing\nH-1,11S,294836,4122338'],
+  ['UTM with thousands separators', 'Name,Zone,Easting,Northing\nH-1,11S,"294,836","4,122,338.0"'],
+  ['NUL padding', 'Name,Lat,Lon\nH-1\0,37.225,-119.3125\0'],
   ['a USNG column', 'Name,USNG\nH-1,11S KB 94836 22338'],
   [
     'X and Y beside an older position',

@@ -63,9 +63,13 @@ export function* readCsv(
   const records = recordsByTable.flat();
   if (records.length > 0 && !records.some(({ parts }) => hasValidPosition(parts))) {
     const example = joinCells(sampleRow, listCoordinateColumns(columns)).slice(0, 60);
+    const rule =
+      columns.latitude.length === 0 && columns.position.length > 1
+        ? 'UTM needs a zone such as 11S, then easting and northing in meters'
+        : 'latitude must be within ±90° and longitude within ±180°';
     throw new CsvColumnsError(
       csvLayout,
-      `The coordinate columns hold no valid position. The first row has “${example}”; latitude must be within ±90° and longitude within ±180°.`,
+      `The coordinate columns hold no valid position. The first row has “${example}”; ${rule}.`,
     );
   }
 

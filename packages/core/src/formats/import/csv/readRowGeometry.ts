@@ -45,12 +45,20 @@ function normalizeNumberText(text: string): string {
     .replace(',', '.');
 }
 
-/** A numeric column loses the leading zeros that a UTM northing near the equator needs. */
-function padNorthing(utmText: string): string {
-  return utmText.replace(
-    / (\d+)(?=([.,]\d+)?$)/,
-    (_match, meters: string) => ` ${meters.padStart(7, '0')}`,
-  );
+/** Removes thousands separators and exponents, and restores the leading zeros of a numeric cell. */
+function normalizeMeters(text: string, digitCount: number): string {
+  const separator = /^\d{1,3}([\s,.'’])\d{3}(\1\d{3})?((?!\1)[.,]\d+)?$/.exec(text)?.[1];
+  const digits = separator ? text.replaceAll(separator, '') : text;
+  const meters = parseNumber(normalizeNumberText(digits));
+  return Number.isNaN(meters) ? text : meters.toFixed(3).padStart(digitCount + '.000'.length, '0');
+}
+
+/** Several `indexes` are those of a UTM zone, an optional band, an easting and a northing. */
+function joinPositionCells(row: string[], indexes: number[]): string {
+  const [easting, northing] = indexes.slice(-2).map((index) => row[index]);
+  if (!easting || !northing) return joinCells(row, indexes);
+  const zone = joinCells(row, indexes.slice(0, -2));
+  return `${zone} ${normalizeMeters(easting, 6)} ${normalizeMeters(northing, 7)}`;
 }
 
 function readLatLon(latText: string, lonText: string): RowGeometry {
@@ -67,9 +75,8 @@ function readRowPoint(row: string[], columns: CsvColumns): RowGeometry {
     return readLatLon(normalizeNumberText(latText), normalizeNumberText(lonText));
   }
 
-  const positionText = joinCells(row, columns.position);
-  if (!positionText) return { parts: createGeometryParts() };
-  return readPosition(columns.position.length > 1 ? padNorthing(positionText) : positionText);
+  const positionText = joinPositionCells(row, columns.position);
+  return positionText ? readPosition(positionText) : { parts: createGeometryParts() };
 }
 
 export function readRowGeometry(row: string[], columns: CsvColumns): RowGeometry {

@@ -29,6 +29,7 @@ describe('syntax', () => {
     ['trailing commas', buildCollectionJson(feature, feature.replace(/\}$/, ',}'), '')],
     ['NaN as a value', buildCollectionJson(feature, feature.replace(':7', ':NaN'))],
     ['one feature on each line', `${feature}\r\n${feature}\r\n`],
+    ['a Markdown code fence', ['```json', buildCollectionJson(feature, feature), '```'].join('\n')],
     ['nested collections', buildCollectionJson(feature, buildCollectionJson(feature))],
   ])('reads a file with %s', async (_description, json) => {
     const expected = { name: 'NaN // H-1', geometry: LINE };
