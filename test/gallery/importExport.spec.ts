@@ -63,6 +63,7 @@ test('import of a table', async ({ openDevice }) => {
   await pressControl(page, /^Longitude/);
   await pressControl(page, 'West', 'radio');
   await pressControl(page, 'Preview');
+  await expect(page.getByRole('button', { name: 'Add 2 features' })).toBeEnabled();
   await captureScreen(page, 'import-table-preview');
 });
 

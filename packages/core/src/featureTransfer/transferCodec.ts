@@ -1,6 +1,7 @@
 import crc32 from 'crc-32';
 import { deflateSync, Inflate, strFromU8, strToU8 } from 'fflate';
 import * as v from 'valibot';
+import { concatenateBytes } from '../files/concatenateBytes';
 import { createFailure, createSuccess, type Result } from '../result';
 import { transferSchema, type Transfer } from './transfer';
 
@@ -59,16 +60,6 @@ function inflateJson(body: Uint8Array): string | null {
     if (byteCount > MAX_TRANSFER_BYTES) return null;
   }
   return strFromU8(concatenateBytes(chunks));
-}
-
-export function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 export function decodeTransfer(bytes: Uint8Array): Result<Transfer, TransferError> {

@@ -1,6 +1,6 @@
 import crc32 from 'crc-32';
 import { base32 } from 'rfc4648';
-import { concatenateBytes } from './transferCodec';
+import { concatenateBytes } from '../files/concatenateBytes';
 
 // Base32 stays within QR's alphanumeric mode, in which version 20-L holds 1,249 characters.
 const MAX_FRAME_BYTES = 765;

@@ -87,7 +87,7 @@ export function ExportForm({
 
   return (
     <Screen title="Export" footer={footer}>
-      <FeatureSummaryCard features={selectedFeatures} mapHeight={200} />
+      <FeatureSummaryCard features={selectedFeatures} incidentId={incident?.id ?? null} />
       <ListGroup>
         {mapChoiceRow}
         <FeatureChoiceRow
@@ -108,9 +108,7 @@ export function ExportForm({
         </Text>
       </Section>
       <Section title="File name">
-        <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
-          {getExportFileName(exportDocument, format, nowMs)}
-        </Text>
+        <Text variant="secondary">{getExportFileName(exportDocument, format, nowMs)}</Text>
       </Section>
     </Screen>
   );

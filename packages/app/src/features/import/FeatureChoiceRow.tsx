@@ -20,12 +20,15 @@ import { FeatureIcon } from '../symbols/FeatureIcon';
 interface FeatureChoiceProps<Item> {
   features: Item[];
   selectedFeatures: Item[];
+  /** Why a feature starts deselected. */
+  getSkipText?: (feature: Item) => string | undefined;
   onChange: (features: Item[], isSelected: boolean) => void;
 }
 
 function FeatureChecklistSheet<Item extends FeatureFields>({
   features,
   selectedFeatures,
+  getSkipText,
   onChange,
   summary,
   onClose,
@@ -82,7 +85,9 @@ function FeatureChecklistSheet<Item extends FeatureFields>({
           <ChoiceRow
             role="checkbox"
             title={getFeatureTitle(item)}
-            subtitle={item.name ? getFeatureCategory(item).shortName : undefined}
+            subtitle={
+              getSkipText?.(item) ?? (item.name ? getFeatureCategory(item).shortName : undefined)
+            }
             leading={<FeatureIcon feature={item} />}
             isChecked={selection.has(item)}
             onPress={() => onChange([item], !selection.has(item))}

@@ -20,6 +20,7 @@ import { SPACING } from '../../ui/tokens';
 import { MapPreview } from '../map/MapPreview';
 import { unitSystemSetting } from '../settings/displaySettings';
 
+const MAP_HEIGHT = 220;
 const KIND_LABELS = { point: 'Points', line: 'Lines', polygon: 'Polygons' };
 
 /** Null when `features` include no fire perimeter. */
@@ -31,13 +32,14 @@ export function formatFireArea(features: FeatureFields[], unitSystem: UnitSystem
 interface FeatureSummaryCardProps {
   /** Must be memoized. */
   features: FeatureFields[];
-  mapHeight: number;
+  /** The incident whose base map to show, which is the one most likely to be downloaded. */
+  incidentId: string | null;
 }
 
 /** A map of `features` with their counts by kind. Memoized, since progress renders its parent. */
 export const FeatureSummaryCard = memo(function FeatureSummaryCard({
   features,
-  mapHeight,
+  incidentId,
 }: FeatureSummaryCardProps): ReactNode {
   const unitSystem = useSettingValue(unitSystemSetting);
   const fireArea = formatFireArea(features, unitSystem);
@@ -48,7 +50,7 @@ export const FeatureSummaryCard = memo(function FeatureSummaryCard({
   }));
   return (
     <Card variant="flush">
-      <MapPreview features={features} height={mapHeight} />
+      <MapPreview features={features} height={MAP_HEIGHT} incidentId={incidentId} />
       <Column gap="md" style={{ padding: SPACING.lg }}>
         <Row justify="space-between" gap="sm" wrap>
           <Text variant="sheetTitle">{formatCount(features.length, 'feature')}</Text>

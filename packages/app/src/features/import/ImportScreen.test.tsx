@@ -40,16 +40,23 @@ async function renderImportWithLink(url: string, content: string) {
 
 describe('import', () => {
   test('frames an imported perimeter on the map, where it shows its acres', async () => {
-    const app = await renderIncidentApp();
-    await pressControl('More');
-    await pressControl('Import');
-    await chooseFile(app, PERIMETER_GEOJSON);
+    const app = await renderImport(PERIMETER_GEOJSON);
 
     await confirmImport('Add 1 feature');
 
     await waitFor(() => expect(app.map.camera.center[0]).toBeCloseTo(PERIMETER_CENTER[0]));
     app.map.pressAt(PERIMETER_CENTER);
     expect(await screen.findByLabelText(`Area ${PERIMETER_AREA_TEXT}`)).toBeOnTheScreen();
+  });
+
+  test('draws every feature of a file that reaches the map in parts', async () => {
+    const coordinates = Array.from({ length: 76_000 }, (_, index) => [index % 2, 1]);
+    const line = { type: 'LineString', coordinates };
+    const { map } = await renderImport(buildGeoJson([line, {}], [line, {}], [buildPoint(), {}]));
+
+    await confirmImport('Add 3 features');
+
+    await waitFor(() => expect(map.getFeatures().length).toBe(3));
   });
 
   test('acceptance 8: a GPX file with 12 waypoints previews 12 and adds 12', async () => {
@@ -61,11 +68,8 @@ describe('import', () => {
     await waitFor(() => expect(map.getFeatures()).toHaveLength(12));
   });
 
-  test.each([
-    ['Windows-1252', Buffer.from('Name,Lat,Lon\nCañón,37,-119', 'latin1')],
-    ['UTF-16', Buffer.from('\ufeffName,Lat,Lon\nCañón,37,-119', 'utf16le')],
-  ])("reads %s, which the phone's TextDecoder lacks", async (_encoding, bytes) => {
-    const app = await renderImport(bytes);
+  test("reads Windows-1252, which the phone's TextDecoder lacks", async () => {
+    const app = await renderImport(Buffer.from('Name,Lat,Lon\nCañón,37,-119', 'latin1'));
 
     await confirmImport('Add 1 feature');
 

@@ -17,20 +17,11 @@ import { FeatureChoiceRow } from './FeatureChoiceRow';
 import { FeatureSummaryCard } from './FeatureSummaryCard';
 import type { LoadedFile } from './ImportController';
 import { MapChoiceRow } from './MapChoiceRow';
+import { SKIP_DETAILS } from './skipReasons';
 import { TaskProgress } from './TaskProgress';
 import { useCancelableTask } from './useCancelableTask';
-import { useImportSelection, type SkipReason } from './useImportSelection';
+import { useImportSelection } from './useImportSelection';
 import { useSaveImport } from './useSaveImport';
-
-const SKIP_TEXTS: Record<SkipReason, { noun: string; explanation: string }> = {
-  duplicate: { noun: 'duplicate', explanation: 'Already on this map' },
-  superseded: { noun: 'older version', explanation: 'Since replaced or removed' },
-  'flagged-deleted': { noun: 'deleted feature', explanation: 'Flagged “Delete This” in the file' },
-  'zero-position': {
-    noun: 'unlocated point',
-    explanation: 'At 0°, 0°, where no GPS fix was saved',
-  },
-};
 
 export function PreviewStep({
   file,
@@ -44,10 +35,8 @@ export function PreviewStep({
   const chosenIncident = useIncident(chosenIncidentId);
   const incident = chosenIncident && canEditFeature(chosenIncident) ? chosenIncident : null;
   const incidentId = incident?.id ?? null;
-  const { isReady, features, selectedFeatures, skipGroups, setSelected } = useImportSelection(
-    imported.candidates,
-    incidentId,
-  );
+  const { isReady, features, selectedFeatures, skipGroups, skipReasons, setSelected } =
+    useImportSelection(imported.candidates, incidentId);
   const { progress, startTask, cancelTask } = useCancelableTask();
   const saveImport = useSaveImport();
   const { showSaveError } = useFeedback();
@@ -73,7 +62,7 @@ export function PreviewStep({
     <Screen title="Import" subtitle={file.fileName} footer={footer}>
       <FeatureSummaryCard
         features={selectedFeatures.length > 0 ? selectedFeatures : features}
-        mapHeight={220}
+        incidentId={incidentId}
       />
       {imported.warnings.length > 0 && (
         <Notice tone="warning" message={imported.warnings.join('\n')} />
@@ -95,14 +84,19 @@ export function PreviewStep({
           <FeatureChoiceRow
             features={features}
             selectedFeatures={selectedFeatures}
+            getSkipText={(feature) => {
+              const reason = skipReasons.get(feature);
+              return reason && SKIP_DETAILS[reason].explanation;
+            }}
             onChange={setSelected}
           />
         )}
         {skipGroups.map((group) => (
           <SwitchRow
             key={group.reason}
-            title={`Skip ${formatCount(group.features.length, SKIP_TEXTS[group.reason].noun)}`}
-            subtitle={SKIP_TEXTS[group.reason].explanation}
+            icon={SKIP_DETAILS[group.reason].icon}
+            title={`Skip ${formatCount(group.features.length, SKIP_DETAILS[group.reason].noun)}`}
+            subtitle={SKIP_DETAILS[group.reason].explanation}
             isOn={group.isSkipped}
             onChange={(isSkipped) => setSelected(group.features, !isSkipped)}
           />

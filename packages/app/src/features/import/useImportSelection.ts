@@ -1,16 +1,12 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import type {
-  ExclusionReason,
-  ImportCandidate,
-} from '@wildland/core/formats/import/buildCandidates';
+import type { ImportCandidate } from '@wildland/core/formats/import/buildCandidates';
 import { findDuplicates } from '@wildland/core/formats/import/findDuplicates';
 import type { FeatureFields } from '@wildland/core/model/feature';
 import { runTask } from '@wildland/core/time/task';
 import { useId, useMemo, useState } from 'react';
 import { useRuntime } from '../../runtime/useRuntime';
 import { useFeatures } from '../map/useFeatures';
-
-export type SkipReason = ExclusionReason | 'duplicate';
+import type { SkipReason } from './skipReasons';
 
 /** Features that start deselected for the same reason. */
 interface SkipGroup {
@@ -25,6 +21,7 @@ interface ImportSelection {
   features: FeatureFields[];
   selectedFeatures: FeatureFields[];
   skipGroups: SkipGroup[];
+  skipReasons: Map<FeatureFields, SkipReason>;
   setSelected: (features: FeatureFields[], isSelected: boolean) => void;
 }
 
@@ -32,8 +29,9 @@ function applyChoices(
   candidates: ImportCandidate[],
   duplicates: Set<FeatureFields> | undefined,
   choices: Map<FeatureFields, boolean>,
-): Pick<ImportSelection, 'selectedFeatures' | 'skipGroups'> {
+): Pick<ImportSelection, 'selectedFeatures' | 'skipGroups' | 'skipReasons'> {
   const selectedFeatures: FeatureFields[] = [];
+  const skipReasons = new Map<FeatureFields, SkipReason>();
   const groupsByReason = new Map<SkipReason, SkipGroup>();
   for (const { feature, exclusionReason } of candidates) {
     const reason = exclusionReason ?? (duplicates?.has(feature) ? 'duplicate' : null);
@@ -41,12 +39,13 @@ function applyChoices(
     if (isSelected) selectedFeatures.push(feature);
     if (!reason) continue;
 
+    skipReasons.set(feature, reason);
     const group = groupsByReason.get(reason) ?? { reason, features: [], isSkipped: true };
     group.features.push(feature);
     group.isSkipped &&= !isSelected;
     groupsByReason.set(reason, group);
   }
-  return { selectedFeatures, skipGroups: [...groupsByReason.values()] };
+  return { selectedFeatures, skipReasons, skipGroups: [...groupsByReason.values()] };
 }
 
 /** Which of `candidates` to add to the map of `incidentId`. */

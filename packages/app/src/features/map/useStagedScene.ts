@@ -29,6 +29,8 @@ export function useStagedScene(scene: MapScene): MapScene {
   return useMemo(() => {
     const stagedSources = { ...splitScene.sources };
     for (const id of splitScene.partIds) stagedSources[id] = sentParts[id] ?? EMPTY_SOURCE;
-    return { ...splitScene, sources: stagedSources };
-  }, [splitScene, sentParts]);
+    // The copies of the layers wait too, because the render that brings new features is already long.
+    const { layers } = Object.keys(sentParts).length > 0 ? splitScene : scene;
+    return { ...scene, sources: stagedSources, layers };
+  }, [scene, splitScene, sentParts]);
 }

@@ -3,7 +3,7 @@ import {
   splitIntoChunks,
   type Attachment,
 } from '@wildland/core/attachments/attachment';
-import { concatenateBytes } from '@wildland/core/featureTransfer/transferCodec';
+import { concatenateBytes } from '@wildland/core/files/concatenateBytes';
 import type { FileStore } from '@wildland/core/files/FileStore';
 
 const ROOT_DIRECTORY = 'attachments';

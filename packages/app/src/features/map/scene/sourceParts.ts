@@ -3,11 +3,11 @@ import { sumValues } from '@wildland/core/sumValues';
 import type { Feature, Geometry as GeoJsonGeometry } from 'geojson';
 import type { GeoJsonSource, MapScene, SceneLayer } from './mapScene';
 
-/** Sizes are in vertices. Sending a part of this size to the map engine takes about 100 ms. */
-const MIN_PART_SIZE = 100_000;
+/** Sizes are in vertices. Sending a part of this size to the map engine takes about 150 ms. */
+const MIN_PART_SIZE = 150_000;
 const PROPERTIES_SIZE = 10;
 /** Each part needs its own copy of every layer of its source. */
-const MAX_PART_COUNT = 8;
+const MAX_PART_COUNT = 6;
 
 // Renderers compare sources and layers by identity.
 const partsBySource = new WeakMap<GeoJsonSource, GeoJsonSource[]>();
