@@ -1,5 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 import { expectAccessibleControls } from './accessibility';
+import { setMapDrawing } from './mapDrawing';
 
 export function pressControl(
   page: Page,
@@ -31,10 +32,19 @@ export async function waitForMaps(page: Page) {
   });
 }
 
+/** Takes a screenshot in which the maps are drawn. */
+export async function takeScreenshot(page: Page, options?: Parameters<Page['screenshot']>[0]) {
+  await waitForMaps(page);
+  await setMapDrawing(page, true);
+  await waitForMaps(page);
+  const screenshot = await page.screenshot(options);
+  await setMapDrawing(page, false);
+  return screenshot;
+}
+
 /** Saves screenshots/<variant>/<name>.png, and checks the controls on screen. */
 export async function captureScreen(page: Page, name: string) {
   await page.mouse.move(0, 0);
-  await waitForMaps(page);
-  await page.screenshot({ path: `screenshots/${test.info().project.name}/${name}.png` });
+  await takeScreenshot(page, { path: `screenshots/${test.info().project.name}/${name}.png` });
   await expectAccessibleControls(page, name);
 }

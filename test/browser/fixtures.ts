@@ -9,6 +9,7 @@ import type { Position } from '@wildland/core/model/geometry';
 import { systemClock } from '@wildland/core/time/clock';
 import { TestClient } from '../support/TestClient';
 import { pressControl, signIn } from './actions';
+import { suspendMapDrawing } from './mapDrawing';
 
 interface DeviceOptions extends BrowserContextOptions {
   user?: { email: string; password: string };
@@ -45,6 +46,7 @@ export const test = baseTest.extend<Fixtures>({
         ...contextOptions,
       });
       contexts.push(context);
+      await suspendMapDrawing(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error));
 

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { buildPoint } from '@wildland/core/testing/factories';
 import sharp from 'sharp';
-import { pressControl } from '../browser/actions';
+import { pressControl, takeScreenshot } from '../browser/actions';
 import { test } from '../browser/fixtures';
 
 /** A part of the map with no control and no feature on it. */
@@ -9,7 +9,7 @@ const BARE_MAP_AREA = { x: 60, y: 170, width: 200, height: 100 };
 
 /** 0 for the map's plain background. */
 async function measureMapContrast(page: Page) {
-  const { channels } = await sharp(await page.screenshot({ clip: BARE_MAP_AREA })).stats();
+  const { channels } = await sharp(await takeScreenshot(page, { clip: BARE_MAP_AREA })).stats();
   return channels[0].stdev;
 }
 

@@ -1,12 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
-import { pressControl } from '../browser/actions';
+import { pressControl, takeScreenshot } from '../browser/actions';
 import { chooseFile, openMoreAction } from '../browser/fileActions';
 import { test } from '../browser/fixtures';
 import { buildSamplePdf, SAMPLE_PDF_NAME } from '../support/pdfSamples';
 
 async function readPixel(page: Page, x: number, y: number) {
-  const screenshot = await page.screenshot({ clip: { x, y, width: 1, height: 1 } });
+  const screenshot = await takeScreenshot(page, { clip: { x, y, width: 1, height: 1 } });
   return [...(await sharp(screenshot).removeAlpha().raw().toBuffer())];
 }
 
