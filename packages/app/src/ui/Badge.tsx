@@ -5,6 +5,7 @@ import { Row } from './layout';
 import { Text } from './Text';
 import { TONES, type Tone } from './themes';
 import { RADIUS, SPACING } from './tokens';
+import { MAX_LABEL_FONT_SCALE } from './useFontScale';
 import { useColors } from './useTheme';
 
 interface BadgeProps {
@@ -19,7 +20,7 @@ export function Badge({ label, icon, tone = 'neutral' }: BadgeProps): ReactNode 
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: useColors()[background] }]}>
       {icon && <Icon icon={icon} color={foreground} size={16} />}
-      <Text variant="label" color={foreground}>
+      <Text variant="label" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} color={foreground}>
         {label}
       </Text>
     </Row>

@@ -5,10 +5,9 @@ import { Text } from './Text';
 import type { ColorPair } from './themes';
 import { RADIUS, SPACING, TARGET_SIZE } from './tokens';
 import { Touchable } from './Touchable';
+import { MAX_LABEL_FONT_SCALE } from './useFontScale';
 import { useColors } from './useTheme';
 import { useIsNarrowLayout } from './useWindowClass';
-
-const MAX_LABEL_FONT_SCALE = 1.5;
 
 const COLORS_BY_VARIANT = {
   primary: { background: 'primary', foreground: 'onPrimary' },

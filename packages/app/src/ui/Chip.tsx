@@ -4,6 +4,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { RADIUS, SPACING, TARGET_SIZE } from './tokens';
 import { Touchable } from './Touchable';
+import { MAX_LABEL_FONT_SCALE } from './useFontScale';
 import { createStyles } from './useTheme';
 
 interface ChipProps extends Action {
@@ -23,7 +24,7 @@ export function Chip({ label, onPress, icon, isSelected, disabled }: ChipProps):
       style={[styles.chip, isSelected && styles.selected]}
     >
       {icon && <Icon icon={icon} color={color} size={18} />}
-      <Text variant="label" color={color}>
+      <Text variant="label" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} color={color}>
         {label}
       </Text>
     </Touchable>

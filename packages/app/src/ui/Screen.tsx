@@ -9,8 +9,12 @@ import { Column, Row } from './layout';
 import { navigateBack } from './navigation';
 import { Text } from './Text';
 import { MAX_CONTENT_WIDTH, SPACING, type TextVariant } from './tokens';
+import { MaxFontScaleContext } from './useFontScale';
 import { createStyles, useThemeName } from './useTheme';
 import { useIsShortLayout } from './useWindowClass';
+
+// The header does not scroll, so larger text would leave no room for the content.
+const MAX_HEADER_FONT_SCALE = 1.15;
 
 interface ScreenProps {
   title: string;
@@ -66,30 +70,32 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <ThemedStatusBar />
       <Column grow style={safeArea}>
-        <Row
-          gap={isTab ? 'sm' : 'xs'}
-          style={[
-            styles.column,
-            styles.header,
-            isShort && styles.shortHeader,
-            !isTab && styles.stackHeader,
-          ]}
-        >
-          {!isTab && (
-            <IconButton label="Back" icon={ChevronLeft} variant="plain" onPress={navigateBack} />
-          )}
-          <Column grow>
-            <Text role="heading" variant={titleVariant} numberOfLines={2}>
-              {title}
-            </Text>
-            {subtitle !== undefined && (
-              <Text variant="secondary" color="textMuted" numberOfLines={isTab ? undefined : 2}>
-                {subtitle}
-              </Text>
+        <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+          <Row
+            gap={isTab ? 'sm' : 'xs'}
+            style={[
+              styles.column,
+              styles.header,
+              isShort && styles.shortHeader,
+              !isTab && styles.stackHeader,
+            ]}
+          >
+            {!isTab && (
+              <IconButton label="Back" icon={ChevronLeft} variant="plain" onPress={navigateBack} />
             )}
-          </Column>
-          {headerActions}
-        </Row>
+            <Column grow>
+              <Text role="heading" variant={titleVariant} numberOfLines={2}>
+                {title}
+              </Text>
+              {subtitle !== undefined && (
+                <Text variant="secondary" color="textMuted" numberOfLines={isTab ? undefined : 2}>
+                  {subtitle}
+                </Text>
+              )}
+            </Column>
+            {headerActions}
+          </Row>
+        </MaxFontScaleContext>
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"

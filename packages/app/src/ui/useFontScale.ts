@@ -3,6 +3,9 @@ import { StyleSheet, useWindowDimensions, type TextProps } from 'react-native';
 
 export const MAX_FONT_SCALE = 2;
 
+/** The limit for the short label of a button, chip or badge, which has no room to wrap. */
+export const MAX_LABEL_FONT_SCALE = 1.4;
+
 /** The factor of the app's own Text size setting, which multiplies the system's font scale. */
 export const AppFontScaleContext = createContext(1);
 

@@ -4,8 +4,8 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useSettingValue } from '../../runtime/useSetting';
 import { FeedbackProvider } from '../../ui/feedback/FeedbackProvider';
+import { FontScaleProvider } from '../../ui/FontScaleProvider';
 import { COLORS_BY_THEME } from '../../ui/themes';
-import { AppFontScaleContext } from '../../ui/useFontScale';
 import { ThemeContext } from '../../ui/useTheme';
 import { AccountMonitor } from '../account/AccountMonitor';
 import { AttachmentsHost } from '../attachments/AttachmentsHost';
@@ -36,7 +36,7 @@ export function AppShell(): ReactNode {
 
   return (
     <ThemeContext value={themeName}>
-      <AppFontScaleContext value={fontScale}>
+      <FontScaleProvider appFontScale={fontScale}>
         <ThemeProvider value={navigationTheme}>
           <FeedbackProvider>
             <OnboardingGate>
@@ -53,7 +53,7 @@ export function AppShell(): ReactNode {
             </ErrorBoundary>
           </FeedbackProvider>
         </ThemeProvider>
-      </AppFontScaleContext>
+      </FontScaleProvider>
     </ThemeContext>
   );
 }
