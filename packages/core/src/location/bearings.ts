@@ -6,10 +6,9 @@ import {
   type Quantity,
   type UnitSystem,
 } from '../units/quantities';
+import { NAMED_COMPASS_POINTS } from './compassPointNames';
 
 export type NorthReference = 'true' | 'magnetic';
-
-const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 
 function formatDegrees(bearingDeg: number): string {
   return `${String(normalizeBearingDeg(Math.round(bearingDeg))).padStart(3, '0')}°`;
@@ -28,7 +27,7 @@ export function formatBearing(bearingDeg: number, reference: NorthReference): st
 /** The nearest of the eight compass points: "NE". */
 export function formatCompassPoint(bearingDeg: number): string {
   // Bearings from 337.5° round to index 8, which is north again.
-  return COMPASS_POINTS[Math.round(normalizeBearingDeg(bearingDeg) / 45)] ?? 'N';
+  return NAMED_COMPASS_POINTS[Math.round(normalizeBearingDeg(bearingDeg) / 45)] ?? 'N';
 }
 
 /** Where `to` is as seen from `from`: "2.4 mi NE". */

@@ -15,10 +15,12 @@ import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
+import { FeatureSheet } from '../editor/FeatureSheet';
 import { useIncident } from '../incidents/useIncidents';
 import { useLocationController } from '../location/useLocationController';
 import { useFeatures } from '../map/useFeatures';
 import { useMap } from '../map/useMap';
+import { useMapContent } from '../map/useMapContent';
 import { FeatureIcon } from '../symbols/FeatureIcon';
 import { SymbolPicker } from '../symbols/SymbolPicker';
 import { TrackPreview } from './TrackPreview';
@@ -41,7 +43,9 @@ export function SaveTrackSheet({ incidentId }: { incidentId: string | null }): R
   const sourceIncident = useIncident(incidentId) ?? null;
   const incident = canEditFeature(sourceIncident) ? sourceIncident : null;
   const mapName = incident?.name ?? 'My map';
-  const existingFeatures = useFeatures(incident?.id ?? null) ?? [];
+  const destinationId = incident?.id ?? null;
+  const existingFeatures = useFeatures(destinationId) ?? [];
+  const openIncidentId = useMapContent().incidentId;
 
   const paths = useTrackPaths();
   const line = useMemo(() => buildTrackLine(paths), [paths]);
@@ -59,8 +63,9 @@ export function SaveTrackSheet({ incidentId }: { incidentId: string | null }): R
     // Closing first keeps a second press from saving a duplicate. A failed save keeps the recording.
     map.closePanel();
     const name = generateFeatureName(feature, existingFeatures);
-    await recorder.saveTrack(incident?.id ?? null, { ...feature, name });
-    showSnackbar({ icon: Check, message: `${name} saved to ${mapName}` });
+    const { id } = await recorder.saveTrack(destinationId, { ...feature, name });
+    if (destinationId === openIncidentId) map.openPanel(<FeatureSheet featureId={id} />);
+    else showSnackbar({ icon: Check, message: `${name} saved to ${mapName}` });
   }
 
   async function confirmDiscard(): Promise<void> {

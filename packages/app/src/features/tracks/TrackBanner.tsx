@@ -24,6 +24,7 @@ function ActiveTrackBanner({ recording }: { recording: Recording }): ReactNode {
   const pauseAction = usePauseAction(recording);
   const paths = useTrackPaths();
   const line = useMemo(() => buildTrackLine(paths), [paths]);
+  const lengthM = useMemo(() => (line ? getLengthM(line) : 0), [line]);
   useOwnLineScene('track', line, 'solid');
 
   return (
@@ -31,7 +32,7 @@ function ActiveTrackBanner({ recording }: { recording: Recording }): ReactNode {
       icon={Footprints}
       title={recording.resumedAt === null ? 'Track paused' : 'Recording'}
       value={joinDetails(
-        formatQuantity(getDistanceQuantity(line ? getLengthM(line) : 0, unitSystem)),
+        formatQuantity(getDistanceQuantity(lengthM, unitSystem)),
         formatDuration(getRecordedDurationMs(recording, nowMs)),
       )}
       onPress={() => map.openPanel(<TrackSheet />)}

@@ -25,12 +25,14 @@ async function recordThreeSides(app) {
 
 async function saveTrack({ runtime }) {
   await pressControl('Save');
-  await screen.findByText(/saved to/);
-  const [feature] = await runtime.documents.readDocuments(featureCollection);
-  return feature;
+  return waitFor(async () => {
+    const features = await runtime.documents.readDocuments(featureCollection);
+    expect(features).toHaveLength(1);
+    return features[0];
+  });
 }
 
-test('saves a track as a line type', async () => {
+test('saves a track as a line type, and opens it', async () => {
   const app = await renderApp();
   await recordThreeSides(app);
   await pressControl('Finish');
@@ -39,11 +41,13 @@ test('saves a track as a line type', async () => {
   await fillField('Search symbols', 'completed hand line');
   await pressControl('Completed Hand Line');
 
-  expect(await saveTrack(app)).toMatchObject({
+  const feature = await saveTrack(app);
+  expect(feature).toMatchObject({
     symbolCode: 'completed-hand-line',
     captureMethod: 'track',
     geometry: { type: 'LineString' },
   });
+  expect(await screen.findByRole('heading', { name: feature.name })).toBeOnTheScreen();
 });
 
 test('closing a track into a polygon gives its acres and chains', async () => {
@@ -91,6 +95,7 @@ test("a viewer's track is saved to the personal map", async () => {
   await pressControl('Finish');
 
   expect((await saveTrack(app)).incidentId).toBeNull();
+  expect(await screen.findByText(/saved to My map$/)).toBeOnTheScreen();
 });
 
 test('discarding a track stops background updates', async () => {
