@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { getDestination } from '@wildland/core/geo/sphere';
 import { DEMO_USERS } from '../../dev/demoIncident';
+import { setEntitlementEndpoint } from '../../dev/devBillingEndpoints';
 import { findDemoRoute } from '../../dev/server/seed/demoRoutes';
 import { captureScreen, pressControl, waitForMaps } from '../browser/actions';
 import { test } from '../browser/fixtures';
@@ -23,6 +24,21 @@ test('sharing and heading-up mode', async ({ openDevice }) => {
   await captureScreen(page, 'location-settings');
   await page.goto('/location/background');
   await captureScreen(page, 'location-background');
+});
+
+test('an expired subscription and an empty map', async ({ server, openDevice }) => {
+  const incident = await server.createIncident({ name: 'North Fork Feather River Canyon Complex' });
+  const user = await server.addMember(incident, 'editor');
+  await server.postRequest(user, setEntitlementEndpoint, { status: 'expired' });
+  const page = await openDevice({ ...DEMO_DEVICE, user, incidentName: incident.name });
+  await pressControl(page, 'Share location');
+  await captureScreen(page, 'location-sharing-locked');
+  for (const name of ['Close', 'More', 'Guide me']) await pressControl(page, name);
+  await captureScreen(page, 'guide-me-destinations-empty');
+  for (const name of ['Close', 'More', 'Record track', 'Finish']) await pressControl(page, name);
+  await captureScreen(page, 'track-save-empty');
+  await page.goto('/alerts');
+  await captureScreen(page, 'alert-zones-empty');
 });
 
 test('member marker', async ({ openDevice }) => {

@@ -15,8 +15,9 @@ import { FLOATING_SHADOW, RADIUS, SPACING, TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { createStyles } from '../../ui/useTheme';
 import { useLocationController } from '../location/useLocationController';
+import { useLocationState } from '../location/useOwnFix';
 import { unitSystemSetting } from '../settings/displaySettings';
-import { formatAlertRange } from './alertText';
+import { formatHazardLocation } from './alertText';
 import { useOpenZone } from './useOpenZone';
 
 /** Shows the newest alert until it is opened or dismissed. */
@@ -27,6 +28,10 @@ export function AlertBanner(): ReactNode {
   const [alert, ...olderAlerts] = useStore(alerts.state, (state) => state.raisedAlerts);
   const unitSystem = useSettingValue(unitSystemSetting);
   const openZone = useOpenZone();
+  // Measuring a large perimeter for each fix would cost battery in the background.
+  const position = useLocationState(
+    ({ fix, isForeground }) => isForeground && alert && fix?.position,
+  );
   if (!alert) return null;
 
   const { zone, timeMs } = alert;
@@ -45,7 +50,7 @@ export function AlertBanner(): ReactNode {
             </Text>
             <Text variant="label" color="onDanger">
               {joinDetails(
-                formatAlertRange(zone, unitSystem),
+                position && formatHazardLocation(zone.geometry, position, unitSystem),
                 format(timeMs, 'HH:mm'),
                 olderAlerts.length > 0 && `${olderAlerts.length} more`,
               )}

@@ -10,7 +10,7 @@ import { defineSetting } from '../../data/SettingsStore';
 import type { Runtime } from '../../runtime/runtime';
 import { announceEvent } from '../location/announceEvent';
 import { unitSystemSetting } from '../settings/displaySettings';
-import { formatAlertRange } from './alertText';
+import { formatHazardLocation } from './alertText';
 import { watchAlertZones } from './watchAlertZones';
 
 export const alertLogSetting = defineSetting('alertLog', v.array(alertEventSchema), []);
@@ -74,7 +74,7 @@ export class AlertMonitor {
       const output = evaluateAlerts({ zoneIndex, log, previousFix, fix });
       log = output.log;
       for (const zone of output.triggeredZones) {
-        operations.push(this.raiseAlert({ zone, timeMs: fix.timeMs }));
+        operations.push(this.raiseAlert(zone, fix));
       }
     }
     if (log !== storedLog) operations.push(settings.setValue(alertLogSetting, log));
@@ -90,14 +90,16 @@ export class AlertMonitor {
     return this.zoneIndex;
   }
 
-  private raiseAlert(alert: RaisedAlert): Promise<void> {
-    const { zone } = alert;
+  private raiseAlert(zone: AlertZone, { position, timeMs }: LocationFix): Promise<void> {
+    const unitSystem = this.runtime.settings.getValue(unitSystemSetting);
     this.dismissAlert(zone.id);
-    this.state.setState(({ raisedAlerts }) => ({ raisedAlerts: [alert, ...raisedAlerts] }));
+    this.state.setState(({ raisedAlerts }) => ({
+      raisedAlerts: [{ zone, timeMs }, ...raisedAlerts],
+    }));
     return announceEvent(this.runtime, {
       kind: 'proximity',
       title: `Proximity alert: ${getFeatureTitle(zone)}`,
-      body: formatAlertRange(zone, this.runtime.settings.getValue(unitSystemSetting)),
+      body: formatHazardLocation(zone.geometry, position, unitSystem),
       path: `/alerts/${zone.id}`,
     });
   }

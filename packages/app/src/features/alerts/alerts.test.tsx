@@ -14,7 +14,7 @@ test('acceptance 6: entering a 100 m zone notifies once, and moving to 90 m and 
   for (const eastM of [300, 80, 90, 80]) await moveDevice(app, { eastM });
 
   expect(app.services.notifier.notifications).toMatchObject([
-    { kind: 'proximity', title: 'Proximity alert: Burning snag', body: 'Within 328 ft' },
+    { kind: 'proximity', title: 'Proximity alert: Burning snag', body: '262 ft W of you' },
   ]);
   expect(app.services.notifier.sounds).toEqual(['proximity']);
 });

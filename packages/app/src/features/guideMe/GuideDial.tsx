@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import LocateOff from 'lucide-react-native/icons/locate-off';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
@@ -45,7 +46,7 @@ interface GuideDialProps {
   size: number;
   /** The true direction at the top of the dial. */
   headingDeg: number;
-  /** Null hides the arrow. */
+  /** Null without a GPS fix. */
   bearingDeg: number | null;
   hasArrived: boolean;
   isStale: boolean;
@@ -80,11 +81,10 @@ export function GuideDial({
           </View>
         ))}
       </RotatingView>
-      {hasArrived && (
-        <Column grow align="center" justify="center">
-          <Icon icon={Check} color="primary" size={size * 0.4} />
-        </Column>
-      )}
+      <Column grow align="center" justify="center">
+        {hasArrived && <Icon icon={Check} color="primary" size={size * 0.4} />}
+        {bearingDeg === null && <Icon icon={LocateOff} color="textMuted" size={size * 0.22} />}
+      </Column>
       {!hasArrived && bearingDeg !== null && (
         <RotatingView angleDeg={bearingDeg - headingDeg}>
           <Svg width="100%" height="100%" viewBox={VIEW_BOX}>

@@ -97,9 +97,11 @@ export function GuideInstruments({ guidance }: { guidance: Guidance | null }): R
           />
         )}
         {fix && guidance && <GuideStats origin={fix.position} guidance={guidance} />}
-        <Column align="center">
-          <GpsBadge />
-        </Column>
+        {fix && (
+          <Column align="center">
+            <GpsBadge />
+          </Column>
+        )}
       </Column>
     </ScrollView>
   );

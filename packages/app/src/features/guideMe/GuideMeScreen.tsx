@@ -11,6 +11,7 @@ import { useSetting } from '../../runtime/useSetting';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useFeedback } from '../../ui/feedback/useFeedback';
+import { FontScaleLimit } from '../../ui/FontScaleLimit';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/layout';
 import { navigateBack, navigateToMap } from '../../ui/navigation';
@@ -115,7 +116,9 @@ export function GuideMeScreen(): ReactNode {
   // The yellow arrow has the most contrast on a dark background, which also draws less power.
   return (
     <ThemeContext value={isNightRed ? 'nightRed' : 'dark'}>
-      <GuideContent target={target} onStop={stopGuiding} />
+      <FontScaleLimit>
+        <GuideContent target={target} onStop={stopGuiding} />
+      </FontScaleLimit>
     </ThemeContext>
   );
 }

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 import { useRuntime } from '../../runtime/useRuntime';
+import { FontScaleLimit } from '../../ui/FontScaleLimit';
 import { AlertBanner } from '../alerts/AlertBanner';
 import { getMemberPositions } from '../sharing/MemberPositions';
 import { getLocationController } from './LocationController';
@@ -47,5 +48,9 @@ export function LocationHost(): ReactNode {
     [runtime],
   );
 
-  return <AlertBanner />;
+  return (
+    <FontScaleLimit>
+      <AlertBanner />
+    </FontScaleLimit>
+  );
 }
