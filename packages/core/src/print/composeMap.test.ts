@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { projectPosition } from '../geo/mercator';
 import { getDestination } from '../geo/sphere';
+import { PERIMETER_SYMBOL_CODE } from '../model/fireArea';
 import type { Position } from '../model/geometry';
 import { parseMapFileName } from '../pdf/mapFileName';
 import { createPageProjection } from '../pdf/pageProjection';
@@ -44,11 +45,15 @@ async function readProjection(bytes: Uint8Array) {
   return createPageProjection((await readPdfMap(bytes)).value.pages[0]);
 }
 
+async function openPage(bytes: Uint8Array) {
+  return (await getDocument({ data: bytes, verbosity: 0 }).promise).getPage(1);
+}
+
 /** Returns a function that gives the printed color where the PDF's georeference puts a position. */
 async function renderJob(overrides: Partial<PrintJob>) {
   const { bytes } = await composeJob({ hasGrid: false, ...overrides });
   const { toPagePoint } = await readProjection(bytes);
-  const page = await (await getDocument({ data: bytes, verbosity: 0 }).promise).getPage(1);
+  const page = await openPage(bytes);
   const viewport = page.getViewport({ scale: 1 });
   const canvas = createCanvas(viewport.width, viewport.height);
   await page.render({ canvas, viewport }).promise;
@@ -192,15 +197,39 @@ describe('features', () => {
     );
   });
 
+  test('the legend lists the fire before facilities and plain features', async () => {
+    const features = [null, 'camp', 'fire-origin'].map((symbolCode) =>
+      buildFeature({ symbolCode }),
+    );
+
+    expect((await readTexts({ features })).join()).toContain('Legend,Fire Origin,Camp,Waypoint');
+  });
+
   test('the legend omits a symbol that is off the page', async () => {
     const features = [buildFeature({ geometry: buildPoint([-118, 37]), symbolCode: 'helispot' })];
 
     expect(await readTexts({ features })).not.toContain('Helispot');
   });
 
+  test('copies of a feature share one name', async () => {
+    const features = Array.from({ length: 10 }, () => buildFeature({ name: 'Summit Dip' }));
+
+    expect(await readTexts({ features })).toEqual(
+      await readTexts({ features: features.slice(0, 1) }),
+    );
+  });
+
+  test('a drop point is drawn over a repair symbol', async () => {
+    const features = ['drop-point', 'culvert'].map((symbolCode) =>
+      buildFeature({ geometry: buildPoint(CENTER), symbolCode }),
+    );
+
+    expect((await renderJob({ features }))(CENTER)).toEqual(BLUE);
+  });
+
   test('names without room are counted', async () => {
     const { warnings } = await composeJob({
-      features: Array.from({ length: 10 }, () => buildFeature()),
+      features: Array.from({ length: 10 }, (_, index) => buildFeature({ name: `Spot ${index}` })),
     });
 
     expect(warnings).toEqual([expect.stringMatching(/no room for \d names/)]);
@@ -224,19 +253,47 @@ describe('text', () => {
     expect(texts.join('\n')).not.toMatch(/Scale|Grid/);
   });
 
-  test.each([
-    [') Tj \\ Q', ') Tj \\ Q'],
-    ['Cañón', 'Cañón'],
-    ['Kīlauea', 'Kilauea'],
-  ])('the title %s prints as %s', async (title, expected) => {
-    expect(await readTexts({ title })).toContain(expected);
-  });
+  test.each([') Tj \\ Q', 'Kīlauea', 'Tsé Bitʼaʼí', 'Tk’emlúps → slope ≥ 60%', 'Ridge 🔥'])(
+    'a reader extracts the title %s',
+    async (title) => {
+      const page = await openPage((await composeJob({ title })).bytes);
+
+      expect((await page.getTextContent()).items).toContainEqual(
+        expect.objectContaining({ str: title }),
+      );
+    },
+  );
 
   test('a character that the font lacks is reported', async () => {
     const { warnings } = await composeJob({ title: 'Ridge 🔥' });
 
-    expect(warnings).toEqual([expect.stringContaining('can’t be printed')]);
+    expect(warnings).toEqual(['Characters such as 🔥 print as a box.']);
   });
+
+  test('the sources give the time of the latest perimeter', async () => {
+    const features = [13, 14].map((day) =>
+      buildFeature({
+        geometry: buildPolygon(buildSquareRing(CENTER, 0.01)),
+        symbolCode: PERIMETER_SYMBOL_CODE,
+        createdAt: new Date(2026, 7, day, 21, 5).getTime(),
+      }),
+    );
+
+    expect((await readTexts({ features })).join()).toContain('perimeter of Aug 14, 2026 2105 hrs');
+  });
+
+  test.each([
+    [24_000, '0 0.1 0.2 0.3 0.4 0.5 mi'],
+    [50_000, '0 0.25 0.5 0.75 1 mi'],
+  ])('the scale bar at 1:%d is divided at %s', async (scale, expectedLabels) => {
+    expect((await readTexts({ scale })).join(' ')).toContain(expectedLabels);
+  });
+});
+
+test('composing stops when it is aborted', async () => {
+  const options = { clock: systemClock, signal: AbortSignal.abort() };
+
+  await expect(composeMap(buildPrintJob(), options)).rejects.toThrow('aborted');
 });
 
 test('the file name is a standard one', () => {

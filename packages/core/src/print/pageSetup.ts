@@ -31,7 +31,7 @@ export type PrintLayout = Record<
 >;
 
 const MARGIN_PT = 30;
-const GAP_PT = 18;
+const GAP_PT = 20;
 const HEADER_HEIGHT_PT = 46;
 const CREDITS_HEIGHT_PT = 24;
 const PANEL_WIDTH_PT = 150;

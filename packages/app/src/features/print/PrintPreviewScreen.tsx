@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import type { PageBox } from '@wildland/core/pdf/pdfMap';
 import { getPrintLayout, PAPERS } from '@wildland/core/print/pageSetup';
 import { formatScale } from '@wildland/core/print/printArea';
@@ -26,6 +26,14 @@ function PrintActions({ job, bytes }: { job: PrintJob; bytes: Uint8Array }): Rea
   const { printer, shareSheet } = useServices();
   const { showError } = useFeedback();
   const file = { name: getPrintFileName(job), mimeType: 'application/pdf', bytes };
+  const sharing = useMutation({
+    mutationFn: () => shareSheet.shareFile(file),
+    onError: () => showError('Couldn’t share the PDF. Try again.'),
+  });
+  const printing = useMutation({
+    mutationFn: () => printer.printPdf(file, job.orientation),
+    onError: () => showError('Couldn’t print. Try again, or share the PDF.'),
+  });
   return (
     <Row gap="sm">
       <Button
@@ -33,21 +41,15 @@ function PrintActions({ job, bytes }: { job: PrintJob; bytes: Uint8Array }): Rea
         icon={Share}
         variant="secondary"
         grow
-        onPress={() =>
-          void shareSheet
-            .shareFile(file)
-            .catch(() => showError('Couldn’t share the PDF. Try again.'))
-        }
+        isLoading={sharing.isPending}
+        onPress={() => sharing.mutate()}
       />
       <Button
         label="Print"
         icon={Printer}
         grow
-        onPress={() =>
-          void printer
-            .printPdf(file, job.orientation)
-            .catch(() => showError('Couldn’t print. Try again, or share the PDF.'))
-        }
+        isLoading={printing.isPending}
+        onPress={() => printing.mutate()}
       />
     </Row>
   );

@@ -1,13 +1,12 @@
 import type { PDFContext, PDFDict, PDFRef } from '@cantoo/pdf-lib';
 
-type ResourceKind = 'ExtGState' | 'Font' | 'Pattern' | 'XObject';
+type ResourceKind = 'ExtGState' | 'Pattern' | 'XObject';
 
 /** The named objects that a page's content refers to. Each is written once. */
 export class PageResources {
   private readonly namesByKey = new Map<unknown, string>();
   private readonly refsByKind: Record<ResourceKind, Record<string, PDFRef>> = {
     ExtGState: {},
-    Font: {},
     Pattern: {},
     XObject: {},
   };
@@ -36,7 +35,7 @@ export class PageResources {
     return this.context.obj({ ExtGState: this.refsByKind.ExtGState });
   }
 
-  buildPageDictionary(): PDFDict {
-    return this.context.obj(this.refsByKind);
+  buildPageDictionary(fontRefs: Record<string, PDFRef>): PDFDict {
+    return this.context.obj({ ...this.refsByKind, Font: fontRefs });
   }
 }

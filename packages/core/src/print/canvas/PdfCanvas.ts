@@ -1,12 +1,15 @@
 import { PDFName, type PDFDocument, type PDFPage, type PDFRef } from '@cantoo/pdf-lib';
+import { strToU8 } from 'fflate';
 import { RADIANS_PER_DEGREE } from '../../geo/sphere';
 import type { Point } from '../../pdf/affine';
 import type { Drawing, Shape } from '../../symbols/drawings/shapes';
 import { BLACK } from '../../symbols/drawings/symbolColors';
+import type { Task } from '../../time/task';
 import type { Rectangle } from '../pageSetup';
+import { compressBytes } from './compressBytes';
 import { convertPath, convertShape, formatColor, formatOperands } from './operators';
 import { PageResources } from './PageResources';
-import { Typeface, type FontStyle } from './Typeface';
+import { measureWidthPt, Typeface, type FontStyle } from './Typeface';
 
 const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 
@@ -30,12 +33,11 @@ function formatPlacement([x, y]: Point, rotationDeg: number, scale: number): str
  * operators as text, because pdf-lib's drawing methods allocate several objects for each vertex.
  */
 export class PdfCanvas {
-  readonly typeface: Typeface;
+  readonly typeface = new Typeface();
   private readonly resources: PageResources;
   private readonly operators: string[] = [];
 
   constructor(readonly pdf: PDFDocument) {
-    this.typeface = new Typeface(pdf);
     this.resources = new PageResources(pdf.context);
   }
 
@@ -45,8 +47,8 @@ export class PdfCanvas {
   }
 
   /** Applies to what is drawn until the matching `endGroup`. `clipPath` has the even-odd rule. */
-  beginGroup({ clipPath, opacity }: { clipPath: string; opacity?: number }): void {
-    this.operators.push(`q ${convertPath(clipPath)}W* n`);
+  beginGroup({ clipPath, opacity }: { clipPath?: string; opacity?: number }): void {
+    this.operators.push(clipPath ? `q ${convertPath(clipPath)}W* n` : 'q');
     if (opacity !== undefined) this.operators.push(this.resources.getOpacityOperator(opacity));
   }
 
@@ -83,12 +85,9 @@ export class PdfCanvas {
   /** `anchor` is on the baseline. */
   drawText(text: string, anchor: Point, style: TextStyle): void {
     const { sizePt, color = BLACK, align = 'left', rotationDeg = 0, maxWidthPt = Infinity } = style;
-    const font = this.typeface.getFont(style);
-    const fontName = this.resources.getName('Font', font, () => font.ref);
-    const widthPt = this.typeface.measureWidthPt(text, style);
-    const hexText = font.encodeText(this.typeface.toPrintableText(text)).toString();
+    const widthPt = measureWidthPt(text, style);
     const matrix = formatOperands(1, 0, 0, -1, -widthPt * ALIGNMENT_FRACTIONS[align], 0);
-    const textObject = `BT ${fontName} ${formatOperands(sizePt)} Tf ${matrix} Tm ${hexText} Tj ET`;
+    const textObject = `BT ${matrix} Tm ${this.typeface.formatText(text, style)} ET`;
 
     this.operators.push(
       `q ${formatPlacement(anchor, rotationDeg, Math.min(1, maxWidthPt / widthPt))}`,
@@ -98,12 +97,16 @@ export class PdfCanvas {
   }
 
   /** Adds a page with everything that was drawn. */
-  addPage({ width, height }: Rectangle): PDFPage {
+  *addPage({ width, height }: Rectangle): Task<PDFPage> {
     const { context } = this.pdf;
     const page = this.pdf.addPage([width, height]);
     const content = `1 0 0 -1 0 ${height} cm\n${this.operators.join('\n')}`;
-    page.node.set(PDFName.of('Contents'), context.register(context.flateStream(content)));
-    page.node.set(PDFName.of('Resources'), this.resources.buildPageDictionary());
+    const stream = context.stream(yield* compressBytes(strToU8(content)), {
+      Filter: 'FlateDecode',
+    });
+    const resources = this.resources.buildPageDictionary(this.typeface.embedFonts(context));
+    page.node.set(PDFName.of('Contents'), context.register(stream));
+    page.node.set(PDFName.of('Resources'), resources);
     return page;
   }
 

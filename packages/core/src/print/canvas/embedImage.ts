@@ -1,7 +1,9 @@
 import type { PDFDocument, PDFRef } from '@cantoo/pdf-lib';
-import { unzlibSync, zlibSync } from 'fflate';
+import { unzlibSync } from 'fflate';
 import { parsePng } from '../../terrain/png';
 import { detectTileContentType } from '../../tiles/tileFormat';
+import { runSubtask, runTask, type Task, type TaskOptions } from '../../time/task';
+import { compressBytes } from './compressBytes';
 
 const PNG_COLOR_TYPES: Partial<Record<number, { colorCount: number; hasAlpha: boolean }>> = {
   0: { colorCount: 1, hasAlpha: false },
@@ -11,12 +13,12 @@ const PNG_COLOR_TYPES: Partial<Record<number, { colorCount: number; hasAlpha: bo
 };
 
 /** PNG filters each channel by itself, so both halves of a row keep its leading filter byte. */
-function splitAlpha(
+function* splitAlpha(
   rows: Uint8Array,
   width: number,
   height: number,
   colorCount: number,
-): { color: Uint8Array; alpha: Uint8Array } {
+): Task<{ color: Uint8Array; alpha: Uint8Array }> {
   const color = new Uint8Array(height * (width * colorCount + 1));
   const alpha = new Uint8Array(height * (width + 1));
   let index = 0;
@@ -30,6 +32,7 @@ function splitAlpha(
         color[colorIndex++] = rows[index++] ?? 0;
       alpha[alphaIndex++] = rows[index++] ?? 0;
     }
+    yield row / height;
   }
   return { color, alpha };
 }
@@ -38,7 +41,7 @@ function splitAlpha(
  * Embeds a PNG's filtered rows, which PDF can read, because pdf-lib's decoding is slow without a
  * JIT. Returns null for a PNG with a palette, a transparent color, interlacing or another depth.
  */
-function embedPngRows({ context }: PDFDocument, bytes: Uint8Array): PDFRef | null {
+function* embedPngRows({ context }: PDFDocument, bytes: Uint8Array): Task<PDFRef | null> {
   const { width, height, bitDepth, colorType, interlace, hasTransparentColor, data } =
     parsePng(bytes);
   const format = PNG_COLOR_TYPES[colorType];
@@ -61,15 +64,23 @@ function embedPngRows({ context }: PDFDocument, bytes: Uint8Array): PDFRef | nul
   }
 
   if (!format.hasAlpha) return embedStream(data, format.colorCount);
-  const { color, alpha } = splitAlpha(unzlibSync(data), width, height, format.colorCount);
-  const mask = embedStream(zlibSync(alpha, { level: 1 }), 1);
-  return embedStream(zlibSync(color, { level: 1 }), format.colorCount, mask);
+  const { color, alpha } = yield* runSubtask(
+    splitAlpha(unzlibSync(data), width, height, format.colorCount),
+    0,
+    0.3,
+  );
+  const mask = embedStream(yield* runSubtask(compressBytes(alpha), 0.3, 0.5), 1);
+  return embedStream(yield* runSubtask(compressBytes(color), 0.5, 1), format.colorCount, mask);
 }
 
 /** Embeds a PNG or JPEG image. */
-export async function embedImage(pdf: PDFDocument, bytes: Uint8Array): Promise<PDFRef> {
+export async function embedImage(
+  pdf: PDFDocument,
+  bytes: Uint8Array,
+  options: TaskOptions,
+): Promise<PDFRef> {
   const isPng = detectTileContentType(bytes, 'raster') === 'image/png';
-  const rowsRef = isPng && embedPngRows(pdf, bytes);
+  const rowsRef = isPng && (await runTask(embedPngRows(pdf, bytes), options));
   if (rowsRef) return rowsRef;
 
   const image = await (isPng ? pdf.embedPng(bytes) : pdf.embedJpg(bytes));

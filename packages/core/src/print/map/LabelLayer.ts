@@ -1,114 +1,110 @@
 import type { Point } from '../../pdf/affine';
 import type { PdfCanvas, TextStyle } from '../canvas/PdfCanvas';
+import { measureWidthPt, wrapText } from '../canvas/Typeface';
 import type { Rectangle } from '../pageSetup';
-import { getLineLengthPt, sampleLine } from './pagePaths';
+import { CollisionGrid, OCCUPANCY, type CenteredBox } from './CollisionGrid';
+import { movePlacement, type LabelSize, type Placement } from './labelPlacements';
+import { MeasuredLine } from './MeasuredLine';
 
-const CELL_SIZE_PT = 2;
-const BLOCKED_CELL = 1;
-/** A label crosses a line only when it fits nowhere else. */
-const LINE_CELL = 2;
-const LABEL_STYLE: TextStyle = { sizePt: 7.5, isBold: true, align: 'center', hasHalo: true };
-const LINE_WIDTH_PT = 6;
-const LINE_CLEARANCE_PT = 7;
-const LINE_FRACTIONS = [0.5, 0.3, 0.7, 0.1, 0.9];
-/** In order of preference: below, right, above, left, then the corners. */
-// prettier-ignore
-const DIRECTIONS: Point[] = [[0, 1], [1, 0], [0, -1], [-1, 0], [1, 1], [1, -1], [-1, 1], [-1, -1]];
+const MAX_ROW_WIDTH_PT = 110;
+const ROW_HEIGHT_EM = 1.1;
+/** How far the baseline is below the middle of a row. */
+const BASELINE_EM = 0.3;
+const PADDING_PT = 1.5;
+
+export interface Label {
+  text: string;
+  style: TextStyle;
+  /** In order of preference. */
+  listPlacements: (size: LabelSize) => Placement[];
+  /** A label that is not optional crosses a line when it fits nowhere else. */
+  isOptional?: boolean;
+  /** The distance that later labels keep from this one. */
+  marginPt?: number;
+}
+
+/** A rotated label is approximated by a row of squares. */
+function listBoxes(placement: Placement, { widthPt, heightPt }: LabelSize): CenteredBox[] {
+  if (placement.rotationDeg === 0) return [{ center: placement.center, widthPt, heightPt }];
+  const count = Math.ceil(widthPt / heightPt);
+  return Array.from({ length: count }, (_, index) => ({
+    center: movePlacement(placement, widthPt * ((index + 0.5) / count - 0.5), 0).center,
+    widthPt: heightPt,
+    heightPt,
+  }));
+}
 
 /** Places labels within the frame so that none covers a point symbol or another label. */
 export class LabelLayer {
-  private readonly columnCount: number;
-  private readonly rowCount: number;
-  private readonly occupiedCells: Uint8Array;
+  private readonly grid: CollisionGrid;
 
   constructor(
-    private readonly canvas: PdfCanvas,
-    private readonly frame: Rectangle,
+    private readonly canvas: Pick<PdfCanvas, 'drawText'>,
+    frame: Rectangle,
   ) {
-    this.columnCount = Math.floor(frame.width / CELL_SIZE_PT);
-    this.rowCount = Math.floor(frame.height / CELL_SIZE_PT);
-    this.occupiedCells = new Uint8Array(this.columnCount * this.rowCount);
+    this.grid = new CollisionGrid(frame);
+  }
+
+  /** Call it before `reserveSymbol` and `drawLabel`. */
+  reserveLine(path: Point[], widthPt: number): void {
+    const line = new MeasuredLine(path);
+    for (const distancePt of line.listDistancesPt(0, widthPt)) {
+      this.grid.reserveBox(
+        { center: line.getPoint(distancePt), widthPt, heightPt: widthPt },
+        OCCUPANCY.line,
+      );
+    }
   }
 
   reserveSymbol(center: Point, sizePt: number): void {
-    for (const cells of this.listCellRows(center, sizePt, sizePt).rows) cells.fill(BLOCKED_CELL);
+    this.grid.reserveBox({ center, widthPt: sizePt, heightPt: sizePt }, OCCUPANCY.blocked);
   }
 
-  /** Call it before `reserveSymbol`, whose cells it would overwrite. */
-  reserveLine(line: Point[]): void {
-    for (const { point } of sampleLine(line, 0, LINE_WIDTH_PT)) {
-      for (const cells of this.listCellRows(point, LINE_WIDTH_PT, LINE_WIDTH_PT).rows)
-        cells.fill(LINE_CELL);
-    }
-  }
+  /** Returns false when there is no room. */
+  drawLabel({ text, style, listPlacements, isOptional = false, marginPt = 0 }: Label): boolean {
+    const rows = wrapText(text, style, MAX_ROW_WIDTH_PT);
+    const rowHeightPt = ROW_HEIGHT_EM * style.sizePt;
+    const size = {
+      widthPt: Math.max(...rows.map((row) => measureWidthPt(row, style))) + 2 * PADDING_PT,
+      heightPt: rows.length * rowHeightPt + PADDING_PT,
+    };
+    const placement = this.choosePlacement(listPlacements(size), size, isOptional);
+    if (!placement) return false;
 
-  /** Draws `text` once, `clearancePt` from one of `points`. Returns false when there is no room. */
-  labelPoints(text: string, points: Point[], clearancePt: number): boolean {
-    const widthPt = this.canvas.typeface.measureWidthPt(text, LABEL_STYLE) + CELL_SIZE_PT;
-    const heightPt = LABEL_STYLE.sizePt + 1;
-    const gapPt = clearancePt + 0.1;
-    const candidates = points
-      .flatMap(([x, y]) =>
-        DIRECTIONS.map(([signX, signY]): Point => [
-          x + signX * (gapPt + widthPt / 2),
-          y + signY * (gapPt + heightPt / 2),
-        ]),
-      )
-      .map((center) => ({ center, ...this.listCellRows(center, widthPt, heightPt) }))
-      .filter(
-        ({ rows, isInFrame }) => isInFrame && !rows.some((cells) => cells.includes(BLOCKED_CELL)),
-      );
-    const best =
-      candidates.find(({ rows }) => !rows.some((cells) => cells.includes(LINE_CELL))) ??
-      candidates[0];
-    if (!best) return false;
-
-    for (const cells of best.rows) cells.fill(BLOCKED_CELL);
-    this.canvas.drawText(
-      text,
-      [best.center[0], best.center[1] + LABEL_STYLE.sizePt / 3],
-      LABEL_STYLE,
-    );
+    const reservedSize = {
+      widthPt: size.widthPt + 2 * marginPt,
+      heightPt: size.heightPt + 2 * marginPt,
+    };
+    for (const box of listBoxes(placement, reservedSize))
+      this.grid.reserveBox(box, OCCUPANCY.blocked);
+    rows.forEach((row, index) => {
+      const baselinePt = (index - (rows.length - 1) / 2) * rowHeightPt + BASELINE_EM * style.sizePt;
+      const { center, rotationDeg } = movePlacement(placement, 0, baselinePt);
+      this.canvas.drawText(row, center, { ...style, align: 'center', hasHalo: true, rotationDeg });
+    });
     return true;
   }
 
-  /** Draws `text` once, beside the longest of `lines`. Returns false when there is no room. */
-  labelLines(text: string, lines: Point[][]): boolean {
-    const [longest] = lines
-      .map((line) => ({ line, lengthPt: getLineLengthPt(line) }))
-      .sort((a, b) => b.lengthPt - a.lengthPt);
-    if (!longest) return false;
-    const samples = LINE_FRACTIONS.flatMap((fraction) =>
-      sampleLine(longest.line, fraction * longest.lengthPt),
-    );
-    return this.labelPoints(
-      text,
-      samples.map(({ point }) => point),
-      LINE_CLEARANCE_PT,
-    );
+  private choosePlacement(
+    placements: Placement[],
+    size: LabelSize,
+    isOptional: boolean,
+  ): Placement | undefined {
+    let placementAcrossLine: Placement | undefined;
+    for (const placement of placements) {
+      const occupancy = this.getOccupancy(listBoxes(placement, size));
+      if (occupancy === OCCUPANCY.free) return placement;
+      if (occupancy === OCCUPANCY.line && !isOptional) placementAcrossLine ??= placement;
+    }
+    return placementAcrossLine;
   }
 
-  private listCellRows(
-    [x, y]: Point,
-    widthPt: number,
-    heightPt: number,
-  ): { rows: Uint8Array[]; isInFrame: boolean } {
-    const { columnCount, rowCount, frame } = this;
-    const left = Math.round((x - frame.x - widthPt / 2) / CELL_SIZE_PT);
-    const right = Math.round((x - frame.x + widthPt / 2) / CELL_SIZE_PT);
-    const top = Math.round((y - frame.y - heightPt / 2) / CELL_SIZE_PT);
-    const bottom = Math.round((y - frame.y + heightPt / 2) / CELL_SIZE_PT);
-
-    const rows: Uint8Array[] = [];
-    for (let row = Math.max(0, top); row < Math.min(rowCount, bottom); row++) {
-      const offset = row * columnCount;
-      rows.push(
-        this.occupiedCells.subarray(
-          offset + Math.max(0, left),
-          offset + Math.max(0, Math.min(columnCount, right)),
-        ),
-      );
+  private getOccupancy(boxes: CenteredBox[]): number {
+    let occupancy = OCCUPANCY.free;
+    for (const box of boxes) {
+      occupancy = Math.max(occupancy, this.grid.getOccupancy(box));
+      if (occupancy === OCCUPANCY.blocked) break;
     }
-    return { rows, isInFrame: left >= 0 && top >= 0 && right <= columnCount && bottom <= rowCount };
+    return occupancy;
   }
 }

@@ -3,8 +3,9 @@ import { expandBounds } from '../../geo/rectangles';
 import { buildGrid } from '../../overlays/grid';
 import type { Grid, GridLine } from '../../overlays/gridLine';
 import type { Point } from '../../pdf/affine';
-import { strokePath } from '../../symbols/drawings/shapes';
+import { addHalo, strokePath } from '../../symbols/drawings/shapes';
 import type { PdfCanvas, TextStyle } from '../canvas/PdfCanvas';
+import { measureWidthPt } from '../canvas/Typeface';
 import type { Rectangle } from '../pageSetup';
 import type { PrintArea } from '../printArea';
 import { clipLines, formatLines, getEdges, projectPath } from './pagePaths';
@@ -13,22 +14,31 @@ const MIN_SPACING_PT = 64;
 /** Lines start outside the frame, so that clipping ends them exactly on its edges. */
 const OVERSHOOT_PT = 4;
 const GRID_COLOR = '#27415C';
-const LABEL_STYLE: TextStyle = { sizePt: 6.5, align: 'center', color: GRID_COLOR };
+const GRID_OPACITY = 0.6;
+const TICK_LENGTH_PT = 2.5;
+const LABEL_STYLE: TextStyle = { sizePt: 7, align: 'center', color: GRID_COLOR };
 
-function labelEnd(
-  canvas: PdfCanvas,
-  frame: Rectangle,
-  { kind, label }: GridLine,
-  [x, y]: Point,
-): void {
+/** Draws a tick and a label outside the frame if `point` is on an edge that `line` is read from. */
+function labelEnd(canvas: PdfCanvas, frame: Rectangle, line: GridLine, [x, y]: Point): void {
   const [left, top, right, bottom] = getEdges(frame);
-  if (kind === 'horizontal') {
-    if (x === left) canvas.drawText(label, [x - 3, y], { ...LABEL_STYLE, rotationDeg: -90 });
-    if (x === right) canvas.drawText(label, [x + 3, y], { ...LABEL_STYLE, rotationDeg: 90 });
-  } else {
-    if (y === top) canvas.drawText(label, [x, y - 3], LABEL_STYLE);
-    if (y === bottom) canvas.drawText(label, [x, y + 8], LABEL_STYLE);
+  const isHorizontal = line.kind === 'horizontal';
+  const cornerDistancePt = isHorizontal
+    ? Math.min(y - top, bottom - y)
+    : Math.min(x - left, right - x);
+  if (cornerDistancePt < measureWidthPt(line.label, LABEL_STYLE) / 2) return;
+
+  function drawTick([signX, signY]: Point, baselinePt: number): void {
+    const getPoint = (offsetPt: number): Point => [x + signX * offsetPt, y + signY * offsetPt];
+    canvas.drawShapes(
+      strokePath(formatLines([[0, TICK_LENGTH_PT].map(getPoint)]), GRID_COLOR, 0.6),
+    );
+    canvas.drawText(line.label, getPoint(baselinePt), { ...LABEL_STYLE, rotationDeg: 90 * signX });
   }
+
+  if (isHorizontal && x === left) drawTick([-1, 0], 4);
+  if (isHorizontal && x === right) drawTick([1, 0], 4);
+  if (!isHorizontal && y === top) drawTick([0, -1], 4);
+  if (!isHorizontal && y === bottom) drawTick([0, 1], 9);
 }
 
 /** Draws the lines in the frame and their labels around it. */
@@ -41,9 +51,10 @@ export function drawGrid(canvas: PdfCanvas, area: PrintArea, format: CoordinateF
   );
   for (const line of grid.lines) {
     const parts = clipLines([projectPath(line.path, area)], frame);
-    canvas.drawShapes(
-      strokePath(formatLines(parts), GRID_COLOR, line.kind === 'zone' ? 1.2 : 0.35),
-    );
+    const stroke = strokePath(formatLines(parts), GRID_COLOR, line.kind === 'zone' ? 1.2 : 0.4);
+    canvas.beginGroup({ opacity: GRID_OPACITY });
+    canvas.drawShapes(...addHalo(stroke, 0.3));
+    canvas.endGroup();
     for (const point of parts.flat()) labelEnd(canvas, frame, line, point);
   }
   return grid;

@@ -1,26 +1,27 @@
 import type { PDFRef } from '@cantoo/pdf-lib';
 import { intersectBounds } from '../../geo/rectangles';
-import { forEachConcurrently } from '../../offline/forEachConcurrently';
 import { formatTilePath, type Tile } from '../../tiles/tileCoordinates';
-import { detectTileContentType } from '../../tiles/tileFormat';
 import { getTileZoom, isTileSetVisible } from '../../tiles/tileLayers';
-import { countTiles, getTileRange, iterateTiles } from '../../tiles/tileRanges';
-import type { TaskOptions } from '../../time/task';
+import { countTiles, getTileRange } from '../../tiles/tileRanges';
+import { runSubtask, runTask, type Task, type TaskOptions } from '../../time/task';
 import { embedImage } from '../canvas/embedImage';
 import type { PdfCanvas } from '../canvas/PdfCanvas';
 import type { Rectangle } from '../pageSetup';
 import type { PrintArea } from '../printArea';
 import type { PrintLayer } from '../printJob';
+import { getStepOptions } from '../stepOptions';
 import { drawContours } from './drawContours';
+import type { Label } from './LabelLayer';
+import { loadTiles, type LoadedTile } from './loadTiles';
 import { formatRectangle } from './pagePaths';
 
 /** About 130 dpi. More would make the text in a base map's tiles too small to read. */
 const SCREEN_POINTS_PER_PAPER_POINT = 1.8;
-const CONCURRENCY = 8;
 
-interface LoadedTile {
-  tile: Tile;
-  bytes: Uint8Array;
+export interface DrawnLayer {
+  labels: Label[];
+  /** For the user, when some or all of the layer is missing. */
+  warning: string | null;
 }
 
 function getTileRectangle({ z, x, y }: Tile, area: PrintArea): Rectangle {
@@ -29,69 +30,69 @@ function getTileRectangle({ z, x, y }: Tile, area: PrintArea): Rectangle {
   return { x: left, y: top, width: sizePt, height: sizePt };
 }
 
-/** `tile`, or else its nearest ancestor that is stored. */
-async function findStoredTile(layer: PrintLayer, tile: Tile): Promise<LoadedTile | null> {
-  const bytes = await layer.readStoredTile(tile);
-  if (bytes && detectTileContentType(bytes, layer.tileSet.type)) return { tile, bytes };
-  const { z, x, y } = tile;
-  return z > layer.tileSet.minZoom
-    ? findStoredTile(layer, { z: z - 1, x: x >> 1, y: y >> 1 })
-    : null;
+async function drawRasterTiles(
+  canvas: PdfCanvas,
+  area: PrintArea,
+  tiles: LoadedTile[],
+  options: TaskOptions,
+): Promise<void> {
+  const imageRefsByPath = new Map<string, PDFRef>();
+  for (const [index, { tile, source }] of tiles.entries()) {
+    await new Promise<void>((resolve) => options.clock.setTimer(resolve, 0));
+    const path = formatTilePath(source.tile);
+    const imageRef =
+      imageRefsByPath.get(path) ??
+      (await embedImage(canvas.pdf, source.bytes, getStepOptions(options, index, tiles.length)));
+    imageRefsByPath.set(path, imageRef);
+
+    // Viewers leave a hairline along a clip, so an image that fits its tile is not clipped to it.
+    const isAncestor = source.tile.z < tile.z;
+    canvas.beginGroup(
+      isAncestor ? { clipPath: formatRectangle(getTileRectangle(tile, area)) } : {},
+    );
+    canvas.drawImage(imageRef, getTileRectangle(source.tile, area));
+    canvas.endGroup();
+  }
 }
 
-async function loadBestTile(layer: PrintLayer, tile: Tile): Promise<LoadedTile | null> {
-  const storedTile = await findStoredTile(layer, tile);
-  const bytes = storedTile?.tile === tile ? null : await layer.fetchTile?.(tile);
-  return bytes ? { tile, bytes } : storedTile;
+function* drawVectorTiles(canvas: PdfCanvas, area: PrintArea, tiles: LoadedTile[]): Task<Label[]> {
+  const labelsByPath = new Map<string, Label[]>();
+  for (const [index, { tile, source }] of tiles.entries()) {
+    canvas.beginGroup({ clipPath: formatRectangle(getTileRectangle(tile, area)) });
+    const task = drawContours(canvas, area, source);
+    const labels = yield* runSubtask(task, index / tiles.length, (index + 1) / tiles.length);
+    labelsByPath.set(formatTilePath(source.tile), labels);
+    canvas.endGroup();
+  }
+  return [...labelsByPath.values()].flat();
 }
 
-/** Returns a warning for the user when some or all of the layer is missing. */
 export async function drawTileLayer(
   canvas: PdfCanvas,
   area: PrintArea,
   layer: PrintLayer,
-  { clock, signal, onProgress }: TaskOptions,
-): Promise<string | null> {
+  options: TaskOptions,
+): Promise<DrawnLayer> {
   const { name, tileSet, opacity } = layer;
-  const bounds = intersectBounds(area.bounds, layer.bounds ?? area.bounds);
-  if (!bounds) return null;
   const mapZoom = Math.log2((area.worldSizePt * SCREEN_POINTS_PER_PAPER_POINT) / 512);
-  if (!layer.bounds && !isTileSetVisible(tileSet, mapZoom))
-    return `${name} isn’t shown at this scale.`;
+  if (!layer.bounds && !isTileSetVisible(tileSet, mapZoom)) {
+    return { labels: [], warning: `${name} isn’t shown at this scale.` };
+  }
 
+  const bounds = (layer.bounds && intersectBounds(area.bounds, layer.bounds)) ?? area.bounds;
   const range = getTileRange(bounds, getTileZoom(tileSet, mapZoom));
-  const imagesByPath = new Map<string, Promise<PDFRef>>();
-  let drawnCount = 0;
+  const tiles = await loadTiles(layer, range, getStepOptions(options, 0, 2));
 
-  function embedTileOnce({ tile, bytes }: LoadedTile): Promise<PDFRef> {
-    const path = formatTilePath(tile);
-    const image = imagesByPath.get(path) ?? embedImage(canvas.pdf, bytes);
-    imagesByPath.set(path, image);
-    return image;
-  }
+  const drawOptions = getStepOptions(options, 1, 2);
+  let labels: Label[] = [];
+  canvas.beginGroup({ clipPath: formatRectangle(area.frame), opacity });
+  if (tileSet.type === 'raster') await drawRasterTiles(canvas, area, tiles, drawOptions);
+  else labels = await runTask(drawVectorTiles(canvas, area, tiles), drawOptions);
+  canvas.endGroup();
 
-  async function drawTile(tile: Tile): Promise<void> {
-    const loadedTile = await loadBestTile(layer, tile);
-    if (!loadedTile) return;
-    await new Promise<void>((resolve) => clock.setTimer(resolve, 0));
-    const imageRef = tileSet.type === 'raster' && (await embedTileOnce(loadedTile));
-
-    // Viewers leave a hairline along a clip, so an image that fits its tile is not clipped to it.
-    const clipBox =
-      imageRef && loadedTile.tile === tile ? area.frame : getTileRectangle(tile, area);
-    canvas.beginGroup({ clipPath: formatRectangle(clipBox), opacity });
-    if (imageRef) canvas.drawImage(imageRef, getTileRectangle(loadedTile.tile, area));
-    else drawContours(canvas, area, loadedTile.tile, loadedTile.bytes);
-    canvas.endGroup();
-    drawnCount += 1;
-    onProgress?.(drawnCount / countTiles(range));
-  }
-
-  await forEachConcurrently(
-    iterateTiles(range),
-    { concurrency: CONCURRENCY, shouldStop: () => signal?.aborted === true },
-    drawTile,
-  );
-  if (drawnCount === countTiles(range)) return null;
-  return `${name} is missing from ${drawnCount === 0 ? 'this map' : 'part of this map'}.`;
+  const gap = tiles.length === 0 ? 'this map' : 'part of this map';
+  return {
+    labels,
+    warning: tiles.length < countTiles(range) ? `${name} is missing from ${gap}.` : null,
+  };
 }

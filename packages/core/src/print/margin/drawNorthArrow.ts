@@ -32,11 +32,11 @@ export function drawNorthArrow(
 
   const textX = box.x + 42;
   canvas.drawText(`Declination ${formatDeclination(declinationDeg)}`, [textX, box.y + 24], {
-    sizePt: 9,
+    sizePt: 9.5,
     isBold: true,
   });
   canvas.drawText(`Magnetic north, ${format(timeMs, 'MMM yyyy')}`, [textX, box.y + 35], {
-    sizePt: 7,
+    sizePt: 7.5,
   });
-  canvas.drawText('True north is up', [textX, box.y + 44], { sizePt: 7 });
+  canvas.drawText('True north is up', [textX, box.y + 44], { sizePt: 7.5 });
 }

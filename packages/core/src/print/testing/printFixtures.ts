@@ -1,5 +1,11 @@
-import { decodePDFRawStream, PDFDocument, PDFName, type PDFRawStream } from '@cantoo/pdf-lib';
+import {
+  decodePDFRawStream,
+  PDFDocument,
+  type PDFObject,
+  type PDFRawStream,
+} from '@cantoo/pdf-lib';
 import { strFromU8 } from 'fflate';
+import { getEntry } from '../../pdf/pdfValues';
 import type { PrintJob } from '../printJob';
 
 export function buildPrintJob(overrides: Partial<PrintJob> = {}): PrintJob {
@@ -23,13 +29,24 @@ export function buildPrintJob(overrides: Partial<PrintJob> = {}): PrintJob {
   };
 }
 
+function readStream(stream: PDFObject | undefined): string {
+  return strFromU8(decodePDFRawStream(stream as PDFRawStream).decode());
+}
+
 /** The size, content stream and strings of a page from `composeMap`. */
 export async function readPrintedPage(bytes: Uint8Array) {
   const page = (await PDFDocument.load(bytes)).getPage(0);
-  const stream = page.node.lookup(PDFName.of('Contents')) as PDFRawStream;
-  const content = strFromU8(decodePDFRawStream(stream).decode());
-  const texts = [...content.matchAll(/<(\w*)> Tj/g)].map(([, hex = '']) =>
-    Buffer.from(hex, 'hex').toString('latin1'),
+  const content = readStream(page.node.Contents());
+  const unicodeMap = readStream(
+    ['Font', 'regular', 'ToUnicode'].reduce(getEntry, page.node.Resources()),
+  );
+  const characters = [...unicodeMap.matchAll(/<(\w+)> endbfchar/g)].map(([, hex = '']) =>
+    Buffer.from(hex, 'hex').swap16().toString('utf16le'),
+  );
+  const texts = [...content.matchAll(/BT .*? ET/g)].map(([textObject]) =>
+    [...textObject.matchAll(/<(\w+)>/g)]
+      .map(([, code = '']) => characters[parseInt(code, 16)])
+      .join(''),
   );
   return { size: page.getSize(), content, texts };
 }

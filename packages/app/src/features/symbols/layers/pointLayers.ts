@@ -1,12 +1,20 @@
 import { WHITE } from '@wildland/core/symbols/drawings/symbolColors';
 import { SYMBOLS } from '@wildland/core/symbols/symbolCatalog';
+import { getGroupPriority } from '@wildland/core/symbols/symbolGroups';
 import type { SceneLayer } from '../../map/scene/mapScene';
-import { buildIconLayout, matchKinds, matchSymbols, scaleByZoom } from './expressions';
+import {
+  buildIconLayout,
+  matchKinds,
+  matchSymbols,
+  scaleByZoom,
+  selectBySymbol,
+} from './expressions';
 import type { SymbolPalette } from './symbolPalette';
 
 export const IS_ROTATABLE = matchSymbols(SYMBOLS.filter(({ isRotatable }) => isRotatable));
-const IS_SAFETY_SYMBOL = matchSymbols(
-  SYMBOLS.filter(({ group }) => group === 'Safety zone' || group === 'Hazard'),
+const PRIORITY = selectBySymbol(
+  SYMBOLS.map(({ code, group }) => [code, getGroupPriority(group)]),
+  0,
 );
 
 export function buildPointLayers(source: string, palette: SymbolPalette): SceneLayer[] {
@@ -40,8 +48,7 @@ export function buildPointLayers(source: string, palette: SymbolPalette): SceneL
       type: 'symbol',
       source,
       filter: ['all', matchKinds('symbol'), ['!', IS_ROTATABLE]],
-      // Where symbols overlap, a hazard or safety zone is on top.
-      layout: { ...iconLayout, 'symbol-sort-key': ['case', IS_SAFETY_SYMBOL, 1, 0] },
+      layout: { ...iconLayout, 'symbol-sort-key': PRIORITY },
     },
   ];
 }
