@@ -18,6 +18,9 @@ const NAD83_WKT = createGeographicWkt('D_North_American_1983', '6378137,298.2572
 const ESRI_NAD27_WKT = createGeographicWkt('D_North_American_1927', CLARKE_1866);
 const OGC_NAD27_WKT = createGeographicWkt('North_American_Datum_1927', CLARKE_1866);
 const OLD_HAWAIIAN_WKT = createGeographicWkt('D_Old_Hawaiian', CLARKE_1866);
+const COUNTY_WKT = createGeographicWkt('D_NAD_1983_HARN_Adj_MN_Anoka', '6378418.941,298.257222101');
+const ESRI_COMPOUND_WKT = `${NAD83_WKT},VERTCS["NAVD_1988",VDATUM["North_American_Vertical_Datum_1988"],UNIT["Meter",1.0]]`;
+const OGC_COMPOUND_WKT = `COMPD_CS["NAD83 + PRVD02",${NAD83_WKT},VERT_CS["PRVD02 height",VERT_DATUM["Puerto Rico Vertical Datum of 2002",2005],UNIT["metre",1]]]`;
 const ALASKA_ZONE_1_WKT = `PROJCS["Alaska 1",${NAD83_WKT},PROJECTION["Hotine_Oblique_Mercator"],PARAMETER["latitude_of_center",57],PARAMETER["longitude_of_center",-133.666666666667],PARAMETER["azimuth",323.130102361111],PARAMETER["rectified_grid_angle",323.130102361111],PARAMETER["scale_factor",0.9999],PARAMETER["false_easting",5000000],PARAMETER["false_northing",-5000000],UNIT["metre",1]]`;
 
 // The expected values are from gdaltransform 3.6.2.
@@ -33,6 +36,9 @@ const CASES: [title: string, definition: string, point: CrsPoint, position: Posi
   ['NAD27 in Esri WKT', ESRI_NAD27_WKT, [-111.999257, 35.999996], [-112, 36]],
   ['NAD27 in OGC WKT', OGC_NAD27_WKT, [-111.999257, 35.999996], [-112, 36]],
   ['Old Hawaiian', OLD_HAWAIIAN_WKT, [-156.302742, 20.80314], [-156.3, 20.8]],
+  ['NAD83 with an Esri vertical system', ESRI_COMPOUND_WKT, [-66, 18], [-66, 18]],
+  ['NAD83 with the vertical datum of Puerto Rico', OGC_COMPOUND_WKT, [-66, 18], [-66, 18]],
+  ['NAD83 on a county ellipsoid', COUNTY_WKT, [-93, 45], [-93, 45]],
 ];
 
 describe('parseCrs', () => {

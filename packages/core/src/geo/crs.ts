@@ -27,7 +27,12 @@ type Projection = InstanceType<typeof proj4.Proj>;
 type DatumShiftLookup = (lon: number, lat: number) => Converter;
 
 const WGS84_SEMI_MAJOR_AXIS_M = 6_378_137;
-const NAD27_DATUM_PATTERN = /\+datum=NAD27|DATUM\s*\[\s*"[^"]*(1927|NAD.?27|Hawaiian|Puerto.Rico)/i;
+const NAD27_DATUM_PATTERN =
+  /\+datum=NAD27|\bDATUM\s*\[\s*"[^"]*(1927|NAD.?27|Hawaiian|Puerto.Rico)/i;
+/** Some county systems put NAD83 on an ellipsoid that is enlarged to the height of the ground. */
+const NAD83_DATUM_PATTERN = /\bDATUM\s*\[\s*"[^"]*NAD.?(19)?83/i;
+/** Esri appends the vertical system to the horizontal one, which is then not valid WKT. */
+const VERTICAL_SYSTEM_PATTERN = /,\s*VERTCS\s*\[[^]*/i;
 
 // proj4 accepts these but returns wrong positions: it reads a local grid as degrees, and ignores
 // the azimuth of a WKT 2 oblique Mercator and the standard parallel of Esri's Mercator.
@@ -43,7 +48,7 @@ const LON_LAT_WITHOUT_DATUM = new proj4.Proj('+proj=longlat');
 /** `definition` is OGC or Esri WKT, a PROJ string, or a code such as `EPSG:26911`. */
 export function parseCrs(definition: string): Result<Crs, CrsError> {
   const name = /"([^"]+)"/.exec(definition)?.[1]?.replaceAll('_', ' ') ?? definition.trim();
-  const expandedDefinition = expandEpsgCode(definition.trim());
+  const expandedDefinition = expandEpsgCode(definition.trim().replace(VERTICAL_SYSTEM_PATTERN, ''));
   const projection = parseProjection(expandedDefinition);
   const getDatumShift = projection && findDatumShiftLookup(expandedDefinition, projection);
   if (!getDatumShift) return createFailure({ kind: 'unsupported-crs', crsName: name });
@@ -84,7 +89,8 @@ function findDatumShiftLookup(definition: string, projection: Projection): Datum
 
   const { datum } = projection;
   const hasKnownShift = datum.datum_type !== LON_LAT_WITHOUT_DATUM.datum.datum_type;
-  const isEarthCentered = datum.a === WGS84_SEMI_MAJOR_AXIS_M || datum.es === 0;
+  const isEarthCentered =
+    datum.a === WGS84_SEMI_MAJOR_AXIS_M || datum.es === 0 || NAD83_DATUM_PATTERN.test(definition);
   if (!hasKnownShift && !isEarthCentered) return null;
 
   const shift = proj4(new proj4.Proj({ title: '', projName: 'longlat', datum }), 'WGS84');
