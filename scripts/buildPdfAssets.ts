@@ -16,7 +16,8 @@ const BINARY_PATHS = [
 const { resolve: resolveModule } = createRequire(import.meta.url);
 
 const { outputFiles } = await build({
-  entryPoints: [resolveModule('pdfjs-dist/legacy/build/pdf.worker.mjs')],
+  entryPoints: [resolveModule('../packages/app/src/features/pdfMaps/browser/pdfWorker.ts')],
+  bundle: true,
   // Such a page cannot start a module worker either.
   format: 'iife',
   define: { 'import.meta.url': 'self.location.href' },

@@ -12,8 +12,10 @@ async function readPixel(page: Page, x: number, y: number) {
 
 test('an imported PDF is drawn on the map with north up', async ({ openDevice, server }) => {
   const page = await openDevice({ user: (await server.createIncident()).owner });
+  const redImage = sharp({ create: { width: 64, height: 64, channels: 3, background: 'red' } });
+  const jpegBytes = new Uint8Array(await redImage.jpeg().toBuffer());
   await page.goto('/import');
-  await chooseFile(page, SAMPLE_PDF_NAME, Buffer.from(await buildSamplePdf()));
+  await chooseFile(page, SAMPLE_PDF_NAME, Buffer.from(await buildSamplePdf({ jpegBytes })));
 
   await pressControl(page, 'Add PDF map');
 

@@ -4,14 +4,26 @@ import type { Bounds } from '@wildland/core/model/geometry';
 export const SAMPLE_PDF_NAME = 'ops_arch_e_land_20250812_2105_BearCreek_ORDEF000412_0813day.pdf';
 const SAMPLE_PDF_BOUNDS: Bounds = [-119.56, 37.7, -119.5, 37.75];
 
-/** A Letter page whose map frame is green, with a red northwest quarter. */
-export async function buildSamplePdf({ isGeoreferenced = true, hasCover = false } = {}) {
+interface SampleOptions {
+  isGeoreferenced?: boolean;
+  hasCover?: boolean;
+  jpegBytes?: Uint8Array;
+}
+
+/** A Letter page whose map frame is green, with the image `jpegBytes` in its northwest quarter. */
+export async function buildSamplePdf({
+  isGeoreferenced = true,
+  hasCover = false,
+  jpegBytes,
+}: SampleOptions = {}) {
   const [west, south, east, north] = SAMPLE_PDF_BOUNDS;
   const pdf = await PDFDocument.create();
   if (hasCover) pdf.addPage([612, 792]).drawText('Incident Action Plan', { x: 36, y: 700 });
   const page = pdf.addPage([612, 792]);
   page.drawRectangle({ x: 36, y: 180, width: 540, height: 570, color: rgb(0, 1, 0) });
-  page.drawRectangle({ x: 36, y: 465, width: 270, height: 285, color: rgb(1, 0, 0) });
+  if (jpegBytes) {
+    page.drawImage(await pdf.embedJpg(jpegBytes), { x: 36, y: 465, width: 270, height: 285 });
+  }
   page.drawText('Legend', { x: 36, y: 130 });
   const measure = {
     Subtype: 'GEO',

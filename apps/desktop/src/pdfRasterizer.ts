@@ -9,12 +9,8 @@ async function loadSession(pdfPath: string): Promise<PdfSession> {
 
   const pdf = new BrowserPdf(bytes);
   return {
-    async renderImages(request) {
-      const images = await pdf.renderImages(request);
-      await Promise.all(
-        images.map(({ path, base64 }) => fileStore.writeFile(path, decodeBase64(base64))),
-      );
-    },
+    renderImages: (request) =>
+      pdf.renderImages(request, (path, base64) => fileStore.writeFile(path, decodeBase64(base64))),
     closePdf: () => void pdf.closePdf(),
   };
 }

@@ -5,22 +5,26 @@ import type { DOMProps } from 'expo/dom';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import type { WebViewActions } from './WebViewSession';
 
+const CHUNK_SIZE_BYTES = 768 * 1024;
+
 // pdf.js draws between animation frames, which a WebView that nobody sees may not get.
 window.requestAnimationFrame = (callback) => window.setTimeout(callback);
 
-async function readPdfBytes({ readChunk }: WebViewActions): Promise<Uint8Array> {
-  const chunks: Uint8Array<ArrayBuffer>[] = [];
-  for (let chunk = await readChunk(0); chunk; chunk = await readChunk(chunks.length)) {
-    chunks.push(decodeBase64(chunk));
+async function readPdfBytes({ getSizeBytes, readChunk }: WebViewActions): Promise<Uint8Array> {
+  const bytes = new Uint8Array(await getSizeBytes());
+  for (let position = 0; position < bytes.length; position += CHUNK_SIZE_BYTES) {
+    const length = Math.min(CHUNK_SIZE_BYTES, bytes.length - position);
+    bytes.set(decodeBase64(await readChunk(position, length)), position);
   }
-  return new Uint8Array(await new Blob(chunks).arrayBuffer());
+  return bytes;
 }
 
 async function serveRequests(actions: WebViewActions): Promise<never> {
+  // An error in the worker is reported here, and would otherwise leave pdf.js waiting.
+  window.addEventListener('error', ({ message }) => actions.failSession(message));
   const pdf = new BrowserPdf(await readPdfBytes(actions));
   for (;;) {
-    const images = await pdf.renderImages(await actions.waitForRequest());
-    for (const { path, base64 } of images) await actions.saveImage(path, base64);
+    await pdf.renderImages(await actions.waitForRequest(), actions.saveImage);
     await actions.completeRequest();
   }
 }

@@ -1,14 +1,16 @@
 import type { RasterRequest } from '@wildland/core/pdf/rasterRequest';
+import { systemClock } from '@wildland/core/time/clock';
 import { File } from 'expo-file-system';
 import { readAsStringAsync, writeAsStringAsync } from 'expo-file-system/legacy';
 import { fileStore } from '../offline/fileStore';
 
-const CHUNK_SIZE_BYTES = 768 * 1024;
+const LOAD_TIMEOUT_MS = 60_000;
 
 /** What the WebView calls. Values cross the bridge as JSON, so bytes are base64. */
 export interface WebViewActions {
-  /** Resolves to null past the end of the PDF. */
-  readChunk: (chunkIndex: number) => Promise<string | null>;
+  /** The first call of a page that has loaded. */
+  getSizeBytes: () => Promise<number>;
+  readChunk: (position: number, length: number) => Promise<string>;
   waitForRequest: () => Promise<RasterRequest>;
   saveImage: (path: string, base64: string) => Promise<void>;
   completeRequest: () => Promise<void>;
@@ -27,20 +29,28 @@ export class WebViewSession {
   private deliverRequest: ((request: RasterRequest) => void) | null = null;
   private failure: Error | null = null;
 
+  // The WebView has no event for a page that fails to load.
+  private readonly cancelLoadTimeout = systemClock.setTimer(
+    () => this.actions.failSession(`the WebView did not load within ${LOAD_TIMEOUT_MS} ms`),
+    LOAD_TIMEOUT_MS,
+  );
+
   constructor(private readonly pdfPath: string) {}
 
   readonly actions: WebViewActions = {
-    readChunk: async (chunkIndex) => {
-      const position = chunkIndex * CHUNK_SIZE_BYTES;
-      const sizeBytes = (await fileStore.getFileSize(this.pdfPath)) ?? 0;
-      if (position >= sizeBytes) return null;
-      const length = Math.min(CHUNK_SIZE_BYTES, sizeBytes - position);
-      return readAsStringAsync(fileStore.getMapUrl(this.pdfPath), {
+    getSizeBytes: async () => {
+      this.cancelLoadTimeout();
+      const sizeBytes = await fileStore.getFileSize(this.pdfPath);
+      if (sizeBytes === null) throw new Error(`No PDF is stored at ${this.pdfPath}`);
+      return sizeBytes;
+    },
+
+    readChunk: (position, length) =>
+      readAsStringAsync(fileStore.getMapUrl(this.pdfPath), {
         encoding: 'base64',
         position,
         length,
-      });
-    },
+      }),
 
     waitForRequest: () =>
       new Promise((resolve) => {
@@ -61,6 +71,7 @@ export class WebViewSession {
     },
 
     failSession: (reason) => {
+      this.cancelLoadTimeout();
       this.failure = new Error(`Rasterizing ${this.pdfPath} failed: ${reason}`);
       this.pendingRequest?.reject(this.failure);
       this.pendingRequest = null;

@@ -11,8 +11,11 @@ jest.mock('expo-file-system/legacy', () => ({
   writeAsStringAsync: jest.fn(),
 }));
 
+jest.useFakeTimers();
+
 const REQUEST: RasterRequest = {
   pageIndex: 0,
+  jpegScale: 1,
   pageToCanvas: [1, 0, 0, -1, 0, 792],
   outline: [],
   images: [],
@@ -46,15 +49,39 @@ test('delivers the next request to a waiting WebView', async () => {
   expect(await nextRequest).toMatchObject({ pageIndex: 1 });
 });
 
-test('reads the PDF in chunks up to its end', async () => {
-  jest.mocked(getInfoAsync).mockResolvedValue({ exists: true, size: 1_000_000 });
-  jest
-    .mocked(readAsStringAsync)
-    .mockImplementation(async (_uri, { position, length }) => `${position}+${length}`);
+test('reads a part of the PDF as base64', async () => {
+  await getWebView().readChunk(100, 50);
 
-  const chunks = await Promise.all([0, 1, 2].map(getWebView().readChunk));
+  expect(readAsStringAsync).toHaveBeenCalledWith(fileStore.getMapUrl('maps/source.pdf'), {
+    encoding: 'base64',
+    position: 100,
+    length: 50,
+  });
+});
 
-  expect(chunks).toEqual(['0+786432', '786432+213568', null]);
+test('reports a PDF that is not stored', async () => {
+  jest.mocked(getInfoAsync).mockResolvedValue({ exists: false });
+
+  await expect(getWebView().getSizeBytes()).rejects.toThrow('No PDF is stored');
+});
+
+test('rejects a request when the WebView never loads', async () => {
+  const result = session.renderImages(REQUEST);
+
+  jest.advanceTimersByTime(60_000);
+
+  await expect(result).rejects.toThrow('did not load');
+});
+
+test('sets no time limit once the WebView has loaded', async () => {
+  jest.mocked(getInfoAsync).mockResolvedValue({ exists: true, size: 1000 });
+  const result = session.renderImages(REQUEST);
+  await getWebView().getSizeBytes();
+
+  jest.advanceTimersByTime(60_000);
+  await getWebView().completeRequest();
+
+  await expect(result).resolves.toBeUndefined();
 });
 
 test('saves an image where the map loads it', async () => {

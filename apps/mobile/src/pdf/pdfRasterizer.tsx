@@ -32,7 +32,10 @@ export const pdfRasterizer: Required<PdfRasterizer> = {
     openViews.setState((views) => [...views, { key, actions }], true);
     return {
       renderImages,
-      closePdf: () => openViews.setState((views) => views.filter((view) => view.key !== key), true),
+      closePdf() {
+        actions.failSession('the session is closed');
+        openViews.setState((views) => views.filter((view) => view.key !== key), true);
+      },
     };
   },
 };

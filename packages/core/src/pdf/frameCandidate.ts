@@ -16,6 +16,7 @@ export type GeoreferenceResult = Result<
 
 /** A frame that failed keeps its outline, so that an inset cannot be taken for the main map. */
 export interface FrameCandidate {
+  name: string | undefined;
   outline: PagePoint[];
   georeference: GeoreferenceResult;
 }

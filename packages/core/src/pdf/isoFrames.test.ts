@@ -2,6 +2,7 @@ import { PDFHexString, PDFString } from '@cantoo/pdf-lib';
 import { describe, expect, it } from 'vitest';
 import {
   createPdf,
+  createStrings,
   createViewport,
   getPlacementErrorM,
   readErrorKind,
@@ -30,6 +31,14 @@ describe('the ISO 32000 encoding', () => {
     const GPTS = [4427757, 500000, 4433757, 500000, 4433757, 504000, 4427757, 504000];
     const page = await readSinglePage({ VP: [createViewport({ GPTS, GCS: { EPSG: 26911 } })] });
     expect(getPlacementErrorM(page, [100, 100], [-117, 40])).toBeLessThan(0.5);
+  });
+
+  it('prefers the precise ground points of TerraGo', async () => {
+    const precisePoints = createStrings([
+      39.0004, -121, 40.0004, -121, 40.0004, -120, 39.0004, -120,
+    ]);
+    const page = await readSinglePage({ VP: [createViewport({ 'lgit:GPTS': precisePoints })] });
+    expect(getPlacementErrorM(page, [100, 100], [-121, 39.0004])).toBeLessThan(0.01);
   });
 
   it('measures from the top when the BBox runs top to bottom', async () => {

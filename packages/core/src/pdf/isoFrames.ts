@@ -16,26 +16,31 @@ export function readIsoFrames(page: LoadedPage): FrameCandidate[] {
     const measure = getEntry(viewport, 'Measure');
     if (readText(getEntry(measure, 'Subtype')) !== 'GEO') return [];
     return {
-      outline: removeClosingPoint(readViewportPoints(viewport, getEntry(measure, 'Bounds'))),
-      georeference: readMeasure(measure, readViewportPoints(viewport, getEntry(measure, 'LPTS'))),
+      name: readText(getEntry(viewport, 'Name')),
+      outline: removeClosingPoint(convertToPage(viewport, readMeasurePoints(measure, 'Bounds'))),
+      georeference: readMeasure(
+        measure,
+        convertToPage(viewport, readMeasurePoints(measure, 'LPTS')),
+      ),
     };
   });
 }
 
+/** TerraGo rounds each standard array, and adds a precise copy under a key of its own. */
+function readMeasurePoints(measure: PDFObject | undefined, key: string): Point[] {
+  return readPoints(getEntry(measure, `lgit:${key}`) ?? getEntry(measure, key));
+}
+
 /** Converts points given as fractions of the viewport's BBox; they default to its corners. */
-function readViewportPoints(
-  viewport: PDFObject | undefined,
-  array: PDFObject | undefined,
-): PagePoint[] {
+function convertToPage(viewport: PDFObject | undefined, points: Point[]): PagePoint[] {
   // The BBox must not be normalized: ArcMap writes it top to bottom and measures from the top.
   const [x1 = NaN, y1 = NaN, x2 = NaN, y2 = NaN] = readNumbers(getEntry(viewport, 'BBox'));
   const unitToPage: AffineMatrix = [x2 - x1, 0, 0, y2 - y1, x1, y1];
-  const points = readPoints(array);
   return (points.length > 0 ? points : UNIT_SQUARE).map((point) => applyMatrix(unitToPage, point));
 }
 
 function readMeasure(measure: PDFObject | undefined, pagePoints: PagePoint[]): GeoreferenceResult {
-  const groundPoints = readPoints(getEntry(measure, 'GPTS'));
+  const groundPoints = readMeasurePoints(measure, 'GPTS');
   const system = getEntry(measure, 'GCS');
   if (!system || groundPoints.length !== pagePoints.length) {
     return createFailure('invalid-georeference');

@@ -1,6 +1,9 @@
 import { ParseSpeeds, PDFDocument, type PDFDict, type PDFPage } from '@cantoo/pdf-lib';
 import { normalizeBearingDeg } from '../geo/sphere';
 import { createFailure, createSuccess, type Result } from '../result';
+import { systemClock } from '../time/clock';
+import { runTask } from '../time/task';
+import { countJpegPixels } from './countJpegPixels';
 import { intersectBoxes } from './pageGeometry';
 import type { PageBox, PageLayout } from './pdfMap';
 import { removeStreams } from './removeStreams';
@@ -9,13 +12,14 @@ export interface LoadedPage extends PageLayout {
   dictionary: PDFDict;
 }
 
-// At this speed the parser yields to the event loop after every 500 objects.
-const LOAD_OPTIONS = { parseSpeed: ParseSpeeds.Medium, updateMetadata: false };
+// At this speed the parser yields to the event loop after every 100 objects.
+const LOAD_OPTIONS = { parseSpeed: ParseSpeeds.Slow, updateMetadata: false };
 
 export async function loadPdfPages(
   bytes: Uint8Array,
 ): Promise<Result<LoadedPage[], 'encrypted' | 'unreadable'>> {
-  const structure = removeStreams(bytes);
+  // pdf-lib yields through the global timer, so an injected clock would govern only this part.
+  const structure = await runTask(removeStreams(bytes), { clock: systemClock });
   if (!structure) return createFailure('unreadable');
   try {
     const rawPdf = await PDFDocument.load(structure, { ...LOAD_OPTIONS, ignoreEncryption: true });
@@ -38,6 +42,7 @@ function describePage(page: PDFPage, pageIndex: number): LoadedPage {
     mediaBox,
     cropBox: intersectBoxes(convertRectangle(page.getCropBox()), mediaBox),
     rotationDeg: normalizeBearingDeg(page.getRotation().angle),
+    jpegPixelCount: countJpegPixels(page.node.Resources()),
     dictionary: page.node,
   };
 }

@@ -15,6 +15,7 @@ const UTM_ZONE_11 = { ProjectionType: 'UT', Zone: 11, Hemisphere: 'N', Datum: 'N
 // By gdaltransform 3.6.2, these put the page's origin at 40° N, 117° W.
 const NAD83_MATRIX = [10, 0, 0, 10, 500000, 4427757.2];
 const NAD27_MATRIX = [10, 0, 0, 10, 500079.3, 4427558.6];
+const NAD27_SHIFT = { dx: -8, dy: 159, dz: 175 };
 
 function createPage(frame: Dictionary = {}): Dictionary {
   return { LGIDict: { CTM: NAD83_MATRIX, Projection: UTM_ZONE_11, ...frame } };
@@ -33,13 +34,30 @@ describe('the OGC encoding', () => {
       'an ellipsoid and a shift',
       {
         Ellipsoid: { SemiMajorAxis: 6378206.4, InvFlattening: 294.9786982 },
-        ToWGS84: { dx: -8, dy: 159, dz: 175 },
+        ToWGS84: NAD27_SHIFT,
       },
+    ],
+    ['an ellipsoid code and a shift', { Ellipsoid: 'CC', ToWGS84: NAD27_SHIFT }],
+    [
+      'two axes and a shift',
+      { Ellipsoid: { SemiMajorAxis: 6378206.4, SemiMinorAxis: 6356583.8 }, ToWGS84: NAD27_SHIFT },
     ],
   ])('shifts NAD27 given as %s', async (_title, Datum) => {
     const frame = { CTM: NAD27_MATRIX, Projection: { ...UTM_ZONE_11, Datum } };
     const page = await readSinglePage(createPage(frame));
     expect(getPlacementErrorM(page, [0, 0], [-117, 40])).toBeLessThan(2);
+  });
+
+  it('projects Web Mercator on its sphere', async () => {
+    const Datum = {
+      Description: PDFString.of('WGS_1984_Major_Auxiliary_Sphere'),
+      Ellipsoid: { SemiMajorAxis: 6378137, InvFlattening: 0 },
+    };
+    const CTM = [10, 0, 0, 10, -13247019.4, 4028802];
+    const page = await readSinglePage(
+      createPage({ CTM, Projection: { ProjectionType: 'MC', Datum } }),
+    );
+    expect(getPlacementErrorM(page, [0, 0], [-119, 34])).toBeLessThan(0.1);
   });
 
   it('reads a southern UTM zone', async () => {

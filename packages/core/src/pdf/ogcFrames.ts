@@ -12,6 +12,7 @@ import { getEntry, readList, readNumbers, readPoints, readText } from './pdfValu
 /** Reads the page's LGI dictionaries (the OGC best practice, also called TerraGo GeoPDF). */
 export function readOgcFrames(page: LoadedPage): FrameCandidate[] {
   return readList(getEntry(page.dictionary, 'LGIDict')).map((frame) => ({
+    name: readText(getEntry(frame, 'Description')),
     outline: readNeatline(frame, page.cropBox),
     georeference: readGeoreference(frame),
   }));

@@ -23,11 +23,13 @@ export interface PageLayout {
   cropBox: PageBox;
   /** How far a viewer turns the page clockwise: 0, 90, 180 or 270. */
   rotationDeg: number;
+  /** The pixels of all the page's JPEG images. Where it is unknown, they are not scaled. */
+  jpegPixelCount?: number;
 }
 
 /** A page and its main frame. It is plain JSON, so it can be stored as it is. */
 export interface PdfMapPage extends PageLayout, MapFrame {
-  /** The WGS 84 extent of `outline`. */
+  /** The WGS 84 extent of the part of `outline` that is within `cropBox`. */
   bounds: Bounds;
 }
 

@@ -1,9 +1,12 @@
+import { getBoundsCenter } from '../geo/bounds';
 import { projectPosition } from '../geo/mercator';
+import { normalizeSignedDeg } from '../geo/sphere';
 import type { Position } from '../model/geometry';
 import { countTiles, getTileRange, type TileRange } from '../tiles/tileRanges';
 import { getOutlineBox } from './pageGeometry';
 import type { PagePoint, PdfMapPage } from './pdfMap';
 import { MAX_CANVAS_SIZE_PX } from './rasterRequest';
+import { getVisibleOutline } from './visibleFrame';
 
 export const PDF_TILE_SIZE_PX = 512;
 /** Two pixels a point. The map then requests tiles of one zoom level above its own. */
@@ -37,10 +40,13 @@ export function planRasterPage(
   toPosition: (point: PagePoint) => Position,
   pageCount: number,
 ): RasterPage {
-  const [left, bottom, right, top] = getOutlineBox(page.outline);
+  const outline = getVisibleOutline(page);
+  const [left, bottom, right, top] = getOutlineBox(outline);
+  const [centerLon] = getBoundsCenter(page.bounds);
   const getCorner = (x: number, y: number): LonLat => {
     const [lon, lat] = toPosition([x, y]);
-    return [lon, lat];
+    // A corner beyond the 180th meridian must stay on the same copy of the world as the others.
+    return [centerLon + normalizeSignedDeg(lon - centerLon), lat];
   };
   const start = projectPosition(getCorner(left, top));
   const end = projectPosition(getCorner(right, bottom));
@@ -59,6 +65,7 @@ export function planRasterPage(
   const overviewScale = overviewSizePx / Math.max(right - left, top - bottom);
   return {
     ...page,
+    outline,
     overview: {
       widthPx: Math.round((right - left) * overviewScale),
       heightPx: Math.round((top - bottom) * overviewScale),

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { projectPosition } from '../geo/mercator';
 import { countTiles, getTileRange } from '../tiles/tileRanges';
 import { applyMatrix } from './affine';
-import { getBoxCorners } from './pageGeometry';
+import { getBoxCorners, getOutlineBox } from './pageGeometry';
 import { createPageProjection } from './pageProjection';
 import type { PageBox, PdfMapPage } from './pdfMap';
 import { countRasterSteps, getCompletedZoom, planRasterPage, type RasterPage } from './rasterPage';
@@ -95,4 +95,20 @@ test('a 200-inch page has at most 2,500 tiles in a zoom level', () => {
 
 test('a map book gets smaller overviews', () => {
   expect(planSheet([0, 0, 612, 792], 32).overview.heightPx).toBe(512);
+});
+
+test.each([
+  [undefined, 1],
+  [40_000_000, 1],
+  [320_000_000, 0.5],
+])('%s pixels of JPEG images are decoded at a scale of %d', (jpegPixelCount, expectedScale) => {
+  expect(buildStepRequest('id', { ...planSheet(), jpegPixelCount }).jpegScale).toBe(expectedScale);
+});
+
+test('the cropped part of a frame is not drawn', () => {
+  const page = { ...planSheet(), cropBox: [0, 0, 1000, 500] as PageBox };
+
+  const { outline } = planRasterPage(page, createPageProjection(page).toPosition, 1);
+
+  expect(getOutlineBox(outline)).toEqual([0, 0, 1000, 500]);
 });

@@ -12,7 +12,7 @@ import {
 } from './pageGeometry';
 import { createPageProjection } from './pageProjection';
 import { listTileBlocks, PDF_TILE_SIZE_PX, type RasterPage } from './rasterPage';
-import type { RasterRequest } from './rasterRequest';
+import { getJpegScale, type RasterRequest } from './rasterRequest';
 
 /** The page's projection is not Web Mercator, so each block gets a matrix of its own. */
 function fitPageToBlock(page: RasterPage, { z, minX, minY, maxX, maxY }: TileRange): AffineMatrix {
@@ -39,19 +39,18 @@ function fitPageToBlock(page: RasterPage, { z, minX, minY, maxX, maxY }: TileRan
 /** The request for the next step of an incomplete page. */
 export function buildStepRequest(pdfId: string, page: RasterPage): RasterRequest {
   const { pageIndex, outline, overview, completedStepCount } = page;
+  const pageFields = { pageIndex, outline, jpegScale: getJpegScale(page) };
   const block = completedStepCount > 0 && listTileBlocks(page)[completedStepCount - 1];
   if (!block) {
     const { widthPx, heightPx } = overview;
     return {
-      pageIndex,
-      outline,
+      ...pageFields,
       pageToCanvas: getBoxToCanvas(getOutlineBox(outline), widthPx, heightPx),
       images: [{ path: getOverviewPath(pdfId, pageIndex), leftPx: 0, topPx: 0, widthPx, heightPx }],
     };
   }
   return {
-    pageIndex,
-    outline,
+    ...pageFields,
     pageToCanvas: fitPageToBlock(page, block),
     images: [...iterateTiles(block)].map((tile) => ({
       path: fillTileTemplate(getTilePathTemplate(pdfId, pageIndex), tile),

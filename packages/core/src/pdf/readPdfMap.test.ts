@@ -5,37 +5,8 @@ import { createPdf, createViewport, readErrorKind, readSinglePage } from './test
 
 const MAP_PAGE = { VP: [createViewport()] };
 const MAP_BOUNDS = [-121, 39, -120, 40].map((degrees) => expect.closeTo(degrees, 8));
-const INSET = createViewport({ GPTS: [30, -125, 45, -125, 45, -110, 30, -110] }, [10, 10, 90, 90]);
-const UNSUPPORTED_VIEWPORT = createViewport({ GCS: { EPSG: 99999 } });
 
 describe('readPdfMap', () => {
-  it('uses the main frame when an inset is listed first', async () => {
-    const page = await readSinglePage({ VP: [INSET, createViewport()] });
-    expect(page.bounds).toEqual(MAP_BOUNDS);
-  });
-
-  it('ignores a larger frame that is cropped off the page', async () => {
-    const page = await readSinglePage({ VP: [createViewport(), INSET], CropBox: [0, 0, 95, 95] });
-    expect(page.bounds[0]).toBeCloseTo(-125);
-  });
-
-  it('does not fall back to an inset when the main frame is unsupported', async () => {
-    const bytes = await createPdf([{ VP: [INSET, UNSUPPORTED_VIEWPORT] }]);
-    expect(await readErrorKind(bytes)).toBe('unsupported-crs');
-  });
-
-  it('uses the readable encoding of a frame that has both', async () => {
-    const page = await readSinglePage({
-      VP: [UNSUPPORTED_VIEWPORT],
-      LGIDict: {
-        CTM: [0.001, 0, 0, 0.001, -121, 39],
-        Neatline: [100, 100, 500, 699],
-        Projection: { ProjectionType: 'GEOGRAPHIC', Datum: 'WGE' },
-      },
-    });
-    expect(page.encoding).toBe('ogc');
-  });
-
   it('reports rotation and crop without moving the map', async () => {
     const page = await readSinglePage({ ...MAP_PAGE, Rotate: -90, CropBox: [50, 900, 550, 60] });
     expect(page).toMatchObject({
@@ -44,6 +15,17 @@ describe('readPdfMap', () => {
       cropBox: [50, 60, 550, 792],
       bounds: MAP_BOUNDS,
     });
+  });
+
+  it('leaves the cropped part of a frame out of its bounds', async () => {
+    const page = await readSinglePage({ ...MAP_PAGE, CropBox: [300, 0, 612, 792] });
+    expect(page.bounds[0]).toBeCloseTo(-120.5);
+  });
+
+  it('cuts a map of Alaska off at the 180th meridian', async () => {
+    const GPTS = [0, -2_400_000, 2_400_000, -2_400_000, 2_400_000, 0, 0, 0];
+    const page = await readSinglePage({ VP: [createViewport({ GPTS, GCS: { EPSG: 3338 } })] });
+    expect([page.bounds[0], page.bounds[2]]).toEqual([-180, expect.closeTo(-154)]);
   });
 
   it('lists only the georeferenced pages', async () => {

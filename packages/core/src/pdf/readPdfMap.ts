@@ -1,21 +1,19 @@
 import * as v from 'valibot';
-import { getBounds } from '../geo/bounds';
 import { positionSchema, type Bounds } from '../model/geometry';
 import { createFailure, createSuccess, type Result } from '../result';
 import { invertMatrix } from './affine';
-import type { FrameCandidate } from './frameCandidate';
 import { readIsoFrames } from './isoFrames';
 import { loadPdfPages, type LoadedPage } from './loadPdfPages';
+import { findMainFrame } from './mainFrame';
 import { readOgcFrames } from './ogcFrames';
-import { densifyOutline, getBoxArea, getOutlineBox, intersectBoxes } from './pageGeometry';
+import { densifyOutline } from './pageGeometry';
 import { createPageProjection } from './pageProjection';
-import type { MapFrame, PageBox, PdfMap, PdfMapPage } from './pdfMap';
+import type { MapFrame, PageLayout, PdfMap, PdfMapPage } from './pdfMap';
 import { createPdfMapError, type PdfMapError, type PdfMapErrorKind } from './pdfMapError';
+import { getFrameBounds, getVisibleOutline } from './visibleFrame';
 
 /** A straight edge on the page is a curve in longitude and latitude. */
 const SEGMENTS_PER_EDGE = 16;
-/** The two encodings of one frame differ slightly in area. */
-const MIN_MAIN_FRAME_AREA_RATIO = 0.99;
 
 /** A page with no georeference is left out; a page with a faulty one fails the whole file. */
 export async function readPdfMap(bytes: Uint8Array): Promise<Result<PdfMap, PdfMapError>> {
@@ -41,29 +39,18 @@ function readPage(page: LoadedPage): Result<PdfMapPage, PdfMapErrorKind> {
   if (!mainFrame) return createFailure('invalid-georeference');
   if (!mainFrame.georeference.ok) return mainFrame.georeference;
 
-  const frame = { ...mainFrame.georeference.value, outline: mainFrame.outline };
-  const bounds = getFrameBounds(frame);
-  if (!bounds) return createFailure('invalid-georeference');
   const { dictionary, ...layout } = page;
-  return createSuccess({ ...layout, ...frame, bounds });
-}
-
-/** Returns the frame with the largest visible area, in whichever of its encodings is readable. */
-function findMainFrame(candidates: FrameCandidate[], cropBox: PageBox): FrameCandidate | undefined {
-  function getVisibleArea({ outline }: FrameCandidate): number {
-    return getBoxArea(intersectBoxes(getOutlineBox(outline), cropBox));
-  }
-
-  const minArea = MIN_MAIN_FRAME_AREA_RATIO * Math.max(...candidates.map(getVisibleArea));
-  const largestFrames = candidates.filter((candidate) => getVisibleArea(candidate) > minArea);
-  return largestFrames.find(({ georeference }) => georeference.ok) ?? largestFrames[0];
+  const placedPage = { ...layout, ...mainFrame.georeference.value, outline: mainFrame.outline };
+  const bounds = findVisibleBounds(placedPage);
+  return bounds ? createSuccess({ ...placedPage, bounds }) : createFailure('invalid-georeference');
 }
 
 /** Returns null when the frame's matrix is singular or its outline is not on the Earth. */
-function getFrameBounds(frame: MapFrame): Bounds | null {
-  if (!invertMatrix(frame.pageToCrs).every(Number.isFinite)) return null;
-  const { toPosition } = createPageProjection(frame);
-  const coordinates = densifyOutline(frame.outline, SEGMENTS_PER_EDGE).map(toPosition);
-  if (!v.is(v.array(positionSchema), coordinates)) return null;
-  return getBounds({ type: 'LineString', coordinates });
+function findVisibleBounds(page: PageLayout & MapFrame): Bounds | null {
+  if (!invertMatrix(page.pageToCrs).every(Number.isFinite)) return null;
+  const { toPosition } = createPageProjection(page);
+  const positions = densifyOutline(getVisibleOutline(page), SEGMENTS_PER_EDGE).map(toPosition);
+  return v.is(v.pipe(v.array(positionSchema), v.nonEmpty()), positions)
+    ? getFrameBounds(positions)
+    : null;
 }

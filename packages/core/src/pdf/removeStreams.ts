@@ -1,9 +1,11 @@
 import { mergeUint8Arrays } from '@cantoo/pdf-lib';
 import { strFromU8, strToU8 } from 'fflate';
+import type { Task } from '../time/task';
 
 const STREAM_KEYWORD = 'stream';
 /** Enough for `>>` and the white space that writers put between it and the keyword. */
 const LOOKBEHIND_BYTE_COUNT = 32;
+const STEP_BYTE_COUNT = 65_536;
 
 const findStreamKeyword = createByteSearch(STREAM_KEYWORD);
 const findEndOfFile = createByteSearch('%%EOF');
@@ -15,26 +17,40 @@ const STRUCTURE_TYPE_SEARCHES = ['/ObjStm', '/XRef'].map(createByteSearch);
  * one whose length is an indirect object, as ArcGIS Pro's are: over a second per MB without a JIT.
  * It reads objects in file order, so the cross-reference offsets need no update.
  */
-export function removeStreams(bytes: Uint8Array): Uint8Array | null {
+export function* removeStreams(bytes: Uint8Array): Task<Uint8Array | null> {
   const chunks: Uint8Array[] = [];
   let offset = 0;
-  for (const { start, end } of findStreams(bytes)) {
+  for (const { start, end } of pairKeywords(bytes, yield* findKeywordIndexes(bytes))) {
     const objects = bytes.subarray(offset, start);
     const holdsStructure = STRUCTURE_TYPE_SEARCHES.some((findType) => findType(objects, 0) >= 0);
     chunks.push(holdsStructure ? bytes.subarray(offset, end) : objects);
     offset = end;
+    yield 1;
   }
   if (findEndOfFile(bytes, offset) < 0) return null;
   return mergeUint8Arrays([...chunks, bytes.subarray(offset)]);
 }
 
+function* findKeywordIndexes(bytes: Uint8Array): Task<number[]> {
+  const indexes: number[] = [];
+  for (let start = 0; start < bytes.length; start += STEP_BYTE_COUNT) {
+    // A keyword that starts within this step can end after it.
+    const prefix = bytes.subarray(0, start + STEP_BYTE_COUNT + STREAM_KEYWORD.length - 1);
+    let index = findStreamKeyword(prefix, start);
+    for (; index >= 0; index = findStreamKeyword(prefix, index + 1)) indexes.push(index);
+    yield start / bytes.length;
+  }
+  return indexes;
+}
+
 /** Yields each range from `stream` through `endstream`. An embedded PDF nests these keywords. */
-function* findStreams(bytes: Uint8Array): Generator<{ start: number; end: number }> {
+function* pairKeywords(
+  bytes: Uint8Array,
+  indexes: number[],
+): Generator<{ start: number; end: number }> {
   let depth = 0;
   let start = 0;
-  let index = findStreamKeyword(bytes, 0);
-  while (index >= 0) {
-    const end = index + STREAM_KEYWORD.length;
+  for (const index of indexes) {
     const lookbehind = bytes.subarray(Math.max(0, index - LOOKBEHIND_BYTE_COUNT), index);
     const precedingText = strFromU8(lookbehind, true);
     if (precedingText.trimEnd().endsWith('>>')) {
@@ -42,9 +58,8 @@ function* findStreams(bytes: Uint8Array): Generator<{ start: number; end: number
       depth += 1;
     } else if (depth > 0 && precedingText.endsWith('end')) {
       depth -= 1;
-      if (depth === 0) yield { start, end };
+      if (depth === 0) yield { start, end: index + STREAM_KEYWORD.length };
     }
-    index = findStreamKeyword(bytes, end);
   }
 }
 

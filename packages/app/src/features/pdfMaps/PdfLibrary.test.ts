@@ -40,7 +40,7 @@ test('closes the PDF when its tiles are complete', async () => {
 });
 
 test('resumes after a restart without repeating a step', async () => {
-  vi.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  vi.spyOn(console, 'warn').mockImplementation(() => {});
   const { library, pdfRasterizer, context, readPdfs } = createDevice();
   pdfRasterizer.maxRequestCount = 2;
   await library.addPdf(FILE);
@@ -51,6 +51,17 @@ test('resumes after a restart without repeating a step', async () => {
 
   const paths = pdfRasterizer.requests.map(({ images }) => images[0].path);
   expect(paths).toEqual([...new Set(paths)]);
+  expect((await readPdfs()).map(getRasterProgress)).toEqual([1]);
+});
+
+test('continues in a new session when one ends midway', async () => {
+  vi.spyOn(console, 'warn').mockImplementation(() => {});
+  const { library, pdfRasterizer, readPdfs } = createDevice();
+  pdfRasterizer.maxSessionRequestCount = 2;
+
+  await library.addPdf(FILE);
+  await library.queue.runPendingWork();
+
   expect((await readPdfs()).map(getRasterProgress)).toEqual([1]);
 });
 

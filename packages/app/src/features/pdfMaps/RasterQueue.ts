@@ -12,6 +12,7 @@ export class RasterQueue {
   readonly state = createStore<{ failedIds: string[] }>(() => ({ failedIds: [] }));
   private queueTail = Promise.resolve();
   private openPdf: { pdfId: string; session: PdfSession } | null = null;
+  private hasSessionCompletedStep = false;
 
   constructor(private readonly context: PdfContext) {}
 
@@ -39,12 +40,18 @@ export class RasterQueue {
         pdfs.filter(({ id, isDeleted }) => !isDeleted && !failedIds.includes(id)),
       );
       if (!pending) return;
-      await this.runStep(pending.pdfId, pending.page).catch((error: unknown) => {
-        console.warn(`Rasterizing PDF map ${pending.pdfId} failed`, error);
-        this.closeSession();
-        this.state.setState((state) => ({ failedIds: [...state.failedIds, pending.pdfId] }));
-      });
+      await this.runStep(pending.pdfId, pending.page).catch((error: unknown) =>
+        this.handleFailure(pending.pdfId, error),
+      );
     }
+  }
+
+  /** The system can end the rasterizer's process, so a session that has worked is opened again. */
+  private handleFailure(pdfId: string, error: unknown): void {
+    console.warn(`Rasterizing PDF map ${pdfId} failed`, error);
+    const canRetry = this.hasSessionCompletedStep;
+    this.closeSession();
+    if (!canRetry) this.state.setState(({ failedIds }) => ({ failedIds: [...failedIds, pdfId] }));
   }
 
   private async runStep(pdfId: string, page: RasterPage): Promise<void> {
@@ -55,6 +62,7 @@ export class RasterQueue {
     await updatePdf(this.context, pdfId, ({ pages }) => ({
       pages: pages.map((other) => (other.pageIndex === page.pageIndex ? advancedPage : other)),
     }));
+    this.hasSessionCompletedStep = true;
   }
 
   private async erasePdf(pdfId: string): Promise<void> {
@@ -74,5 +82,6 @@ export class RasterQueue {
   private closeSession(): void {
     this.openPdf?.session.closePdf();
     this.openPdf = null;
+    this.hasSessionCompletedStep = false;
   }
 }

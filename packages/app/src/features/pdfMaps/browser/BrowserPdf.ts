@@ -8,6 +8,7 @@ import {
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import pdfAssets from '../../../../generated/pdfAssets.json';
 import { createCanvas, encodeImage, releaseCanvas } from './canvasImages';
+import type { JpegScaleMessage } from './installJpegDecoder';
 
 const WORKER_URL = URL.createObjectURL(
   new Blob([pdfAssets.workerSource], { type: 'text/javascript' }),
@@ -40,13 +41,17 @@ export class BrowserPdf {
       worker: PDFWorker.create({ port: this.worker }),
       BinaryDataFactory: EmbeddedDataFactory,
       isEvalSupported: false,
+      isImageDecoderSupported: true,
     });
   }
 
-  /** Returns the encoded content of each of `request.images`. */
-  async renderImages(request: RasterRequest): Promise<{ path: string; base64: string }[]> {
-    const { pageIndex, pageToCanvas, images } = request;
-    const page = await this.loadPage(pageIndex);
+  /** Encodes and saves `request.images` one at a time. */
+  async renderImages(
+    request: RasterRequest,
+    saveImage: (path: string, base64: string) => Promise<void>,
+  ): Promise<void> {
+    const { pageToCanvas, images } = request;
+    const page = await this.loadPage(request);
     const canvas = createCanvas(
       Math.max(...images.map(({ leftPx, widthPx }) => leftPx + widthPx)),
       Math.max(...images.map(({ topPx, heightPx }) => topPx + heightPx)),
@@ -56,10 +61,7 @@ export class BrowserPdf {
     const transform = Util.transform(pageToCanvas, Util.inverseTransform(viewport.transform));
     try {
       await page.render({ canvas, viewport, transform }).promise;
-      return images.map((image) => ({
-        path: image.path,
-        base64: encodeImage(canvas, request, image),
-      }));
+      for (const image of images) await saveImage(image.path, encodeImage(canvas, request, image));
     } finally {
       releaseCanvas(canvas);
     }
@@ -71,7 +73,8 @@ export class BrowserPdf {
   }
 
   /** Only one page at a time keeps its parsed content and decoded images. */
-  private async loadPage(pageIndex: number): Promise<PDFPageProxy> {
+  private async loadPage({ pageIndex, jpegScale }: RasterRequest): Promise<PDFPageProxy> {
+    this.worker.postMessage({ jpegScale } satisfies JpegScaleMessage);
     const pdf = await this.loadingTask.promise;
     const page = await pdf.getPage(pageIndex + 1);
     if (page !== this.currentPage) this.currentPage?.cleanup();

@@ -13,11 +13,15 @@ export function releaseCanvas(canvas: HTMLCanvasElement): void {
   canvas.height = 0;
 }
 
-function isOpaque({ data }: ImageData): boolean {
-  for (let alphaIndex = 3; alphaIndex < data.length; alphaIndex += 4) {
-    if (data[alphaIndex] !== 255) return false;
-  }
-  return true;
+/** An outline has no holes, so it covers the whole canvas if it covers the four edges. */
+function isOpaque(context: CanvasRenderingContext2D): boolean {
+  const { width, height } = context.canvas;
+  return [
+    context.getImageData(0, 0, width, 1),
+    context.getImageData(0, height - 1, width, 1),
+    context.getImageData(0, 0, 1, height),
+    context.getImageData(width - 1, 0, 1, height),
+  ].every(({ data }) => data.every((value, index) => index % 4 !== 3 || value === 255));
 }
 
 /** Cuts `image` from `pageCanvas`, as base64: a PNG if the outline crosses it, or else a JPEG. */
@@ -35,7 +39,7 @@ export function encodeImage(
   context.clip();
   context.drawImage(pageCanvas, 0, 0);
 
-  const type = isOpaque(context.getImageData(0, 0, widthPx, heightPx)) ? 'image/jpeg' : 'image/png';
+  const type = isOpaque(context) ? 'image/jpeg' : 'image/png';
   const dataUrl = canvas.toDataURL(type, JPEG_QUALITY);
   releaseCanvas(canvas);
   return dataUrl.slice(dataUrl.indexOf(',') + 1);

@@ -47,8 +47,7 @@ export class PageRenderer {
 
   closePdf(): Promise<void> {
     return this.enqueueTask(() => {
-      this.session?.closePdf();
-      this.session = null;
+      this.closeSession();
       return this.runtime.services.fileStore.deleteDirectory(this.directory);
     });
   }
@@ -57,9 +56,15 @@ export class PageRenderer {
     const id = `page-image-${this.imageCount++}`;
     const path = `${this.directory}/${id}`;
     this.session ??= await this.openSession();
-    await this.session.renderImages(
-      buildPageViewRequest(layout, bounds, { path, sizePx: getImageSizePx() }),
-    );
+    try {
+      await this.session.renderImages(
+        buildPageViewRequest(layout, bounds, { path, sizePx: getImageSizePx() }),
+      );
+    } catch (error) {
+      // A session whose process the system has ended would fail every later request too.
+      this.closeSession();
+      throw error;
+    }
 
     const [west, south, east, north] = bounds;
     const url = this.runtime.services.fileStore.getMapUrl(path);
@@ -86,6 +91,11 @@ export class PageRenderer {
     const path = `${this.directory}/source.pdf`;
     await fileStore.writeFile(path, this.source);
     return pdfRasterizer.openPdf(path);
+  }
+
+  private closeSession(): void {
+    this.session?.closePdf();
+    this.session = null;
   }
 
   private enqueueTask<Value>(runTask: () => Promise<Value>): Promise<Value> {
