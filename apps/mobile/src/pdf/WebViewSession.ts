@@ -30,7 +30,7 @@ export class WebViewSession {
   private failure: Error | null = null;
 
   // The WebView has no event for a page that fails to load.
-  private readonly cancelLoadTimeout = systemClock.setTimer(
+  readonly cancelLoadTimeout = systemClock.setTimer(
     () => this.actions.failSession(`the WebView did not load within ${LOAD_TIMEOUT_MS} ms`),
     LOAD_TIMEOUT_MS,
   );
@@ -71,7 +71,6 @@ export class WebViewSession {
     },
 
     failSession: (reason) => {
-      this.cancelLoadTimeout();
       this.failure = new Error(`Rasterizing ${this.pdfPath} failed: ${reason}`);
       this.pendingRequest?.reject(this.failure);
       this.pendingRequest = null;

@@ -27,13 +27,13 @@ export const pdfRasterizer: Required<PdfRasterizer> = {
   Host: WebViewHost,
 
   openPdf(path) {
-    const { actions, renderImages } = new WebViewSession(path);
+    const { actions, renderImages, cancelLoadTimeout } = new WebViewSession(path);
     const key = sessionCount++;
     openViews.setState((views) => [...views, { key, actions }], true);
     return {
       renderImages,
       closePdf() {
-        actions.failSession('the session is closed');
+        cancelLoadTimeout();
         openViews.setState((views) => views.filter((view) => view.key !== key), true);
       },
     };

@@ -4,7 +4,7 @@ import { getEntry, readList, readNumber, readText } from './pdfValues';
 
 function listXObjects(resources: PDFObject | undefined): (PDFObject | undefined)[] {
   const objects = getEntry(resources, 'XObject');
-  return objects instanceof PDFDict ? objects.keys().map((key) => objects.lookup(key)) : [];
+  return objects instanceof PDFDict ? Array.from(objects.keys(), (key) => objects.lookup(key)) : [];
 }
 
 function isJpeg(object: PDFObject | undefined): boolean {

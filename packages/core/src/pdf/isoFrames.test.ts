@@ -52,6 +52,12 @@ describe('the ISO 32000 encoding', () => {
     expect(getPlacementErrorM(page, [400, 700], [-121, 39.75])).toBeLessThan(0.01);
   });
 
+  it('pairs the ground points with Bounds when there is no LPTS', async () => {
+    const viewport = createViewport({ LPTS: undefined, Bounds: [0, 1, 1, 1, 1, 0, 0, 0] });
+    const page = await readSinglePage({ VP: [viewport] });
+    expect(getPlacementErrorM(page, [100, 700], [-121, 39])).toBeLessThan(0.01);
+  });
+
   it('takes the outline from Bounds', async () => {
     const viewport = createViewport({ Bounds: [0, 0, 0.5, 1, 1, 0, 0, 0] });
     const page = await readSinglePage({ VP: [viewport] });

@@ -15,13 +15,12 @@ export function readIsoFrames(page: LoadedPage): FrameCandidate[] {
   return readList(getEntry(page.dictionary, 'VP')).flatMap((viewport) => {
     const measure = getEntry(viewport, 'Measure');
     if (readText(getEntry(measure, 'Subtype')) !== 'GEO') return [];
+    const outline = removeClosingPoint(readPagePoints(viewport, 'Bounds', UNIT_SQUARE));
+    const controlPoints = readPagePoints(viewport, 'LPTS');
     return {
       name: readText(getEntry(viewport, 'Name')),
-      outline: removeClosingPoint(convertToPage(viewport, readMeasurePoints(measure, 'Bounds'))),
-      georeference: readMeasure(
-        measure,
-        convertToPage(viewport, readMeasurePoints(measure, 'LPTS')),
-      ),
+      outline,
+      georeference: readMeasure(measure, controlPoints.length > 0 ? controlPoints : outline),
     };
   });
 }
@@ -31,12 +30,19 @@ function readMeasurePoints(measure: PDFObject | undefined, key: string): Point[]
   return readPoints(getEntry(measure, `lgit:${key}`) ?? getEntry(measure, key));
 }
 
-/** Converts points given as fractions of the viewport's BBox; they default to its corners. */
-function convertToPage(viewport: PDFObject | undefined, points: Point[]): PagePoint[] {
+/** Reads a measure's points that are given as fractions of the viewport's BBox. */
+function readPagePoints(
+  viewport: PDFObject | undefined,
+  key: string,
+  defaultPoints: Point[] = [],
+): PagePoint[] {
   // The BBox must not be normalized: ArcMap writes it top to bottom and measures from the top.
   const [x1 = NaN, y1 = NaN, x2 = NaN, y2 = NaN] = readNumbers(getEntry(viewport, 'BBox'));
   const unitToPage: AffineMatrix = [x2 - x1, 0, 0, y2 - y1, x1, y1];
-  return (points.length > 0 ? points : UNIT_SQUARE).map((point) => applyMatrix(unitToPage, point));
+  const points = readMeasurePoints(getEntry(viewport, 'Measure'), key);
+  return (points.length > 0 ? points : defaultPoints).map((point) =>
+    applyMatrix(unitToPage, point),
+  );
 }
 
 function readMeasure(measure: PDFObject | undefined, pagePoints: PagePoint[]): GeoreferenceResult {

@@ -1,17 +1,8 @@
-import { createCanvas } from '@napi-rs/canvas';
-import Pbf from 'pbf';
-import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import { projectPosition } from '../geo/mercator';
 import { getDestination } from '../geo/sphere';
 import { PERIMETER_SYMBOL_CODE } from '../model/fireArea';
-import type { Position } from '../model/geometry';
 import { parseMapFileName } from '../pdf/mapFileName';
-import { createPageProjection } from '../pdf/pageProjection';
-import { readPdfMap } from '../pdf/readPdfMap';
 import { SYMBOLS } from '../symbols/symbolCatalog';
-import { CONTOUR_SOURCE_LAYER } from '../terrain/contourIntervals';
 import {
   buildFeature,
   buildLine,
@@ -19,92 +10,21 @@ import {
   buildPolygon,
   buildSquareRing,
 } from '../testing/factories';
-import { getTileAt, type Tile } from '../tiles/tileCoordinates';
-import { TILE_LAYERS, type TileLayerId } from '../tiles/tileLayers';
 import { systemClock } from '../time/clock';
 import { composeMap } from './composeMap';
-import { getPrintFileName, type PrintJob, type PrintLayer } from './printJob';
-import { buildPrintJob, readPrintedPage } from './testing/printFixtures';
-
-const { center: CENTER } = buildPrintJob();
-const NORTHEAST = getDestination(CENTER, 45, 1800);
-const [BLUE, WHITE] = [
-  [0, 0, 255],
-  [255, 255, 255],
-];
-
-function composeJob(overrides: Partial<PrintJob> = {}) {
-  return composeMap(buildPrintJob(overrides), { clock: systemClock });
-}
-
-async function readTexts(overrides?: Partial<PrintJob>) {
-  return (await readPrintedPage((await composeJob(overrides)).bytes)).texts;
-}
-
-async function readProjection(bytes: Uint8Array) {
-  return createPageProjection((await readPdfMap(bytes)).value.pages[0]);
-}
-
-async function openPage(bytes: Uint8Array) {
-  return (await getDocument({ data: bytes, verbosity: 0 }).promise).getPage(1);
-}
-
-/** Returns a function that gives the printed color where the PDF's georeference puts a position. */
-async function renderJob(overrides: Partial<PrintJob>) {
-  const { bytes } = await composeJob({ hasGrid: false, ...overrides });
-  const { toPagePoint } = await readProjection(bytes);
-  const page = await openPage(bytes);
-  const viewport = page.getViewport({ scale: 1 });
-  const canvas = createCanvas(viewport.width, viewport.height);
-  await page.render({ canvas, viewport }).promise;
-  return (position: Position) => {
-    const [x, y] = toPagePoint(position);
-    return [
-      ...canvas
-        .getContext('2d')
-        .getImageData(x, viewport.height - y, 1, 1)
-        .data.subarray(0, 3),
-    ];
-  };
-}
-
-function buildLayer(id: TileLayerId, getBytes: (tile: Tile) => Uint8Array | null): PrintLayer {
-  return {
-    name: 'Slope',
-    tileSet: TILE_LAYERS[id],
-    opacity: 1,
-    readStoredTile: async (tile) => getBytes(tile),
-  };
-}
-
-function buildBlueLayer(isStored: (tile: Tile) => boolean): PrintLayer {
-  const canvas = createCanvas(4, 4);
-  Object.assign(canvas.getContext('2d'), { fillStyle: 'blue' }).fillRect(0, 0, 4, 4);
-  const bytes = new Uint8Array(canvas.toBuffer('image/png'));
-  return buildLayer('slope', (tile) => (isStored(tile) ? bytes : null));
-}
-
-/** A vector tile with one index contour of 5,000 ft across it. The numbers are protobuf fields. */
-function buildContourTile() {
-  const pbf = new Pbf();
-  pbf.writeMessage(3, () => {
-    pbf.writeStringField(1, CONTOUR_SOURCE_LAYER);
-    pbf.writeMessage(2, () => {
-      pbf.writePackedVarint(2, [0, 0, 1, 1]);
-      pbf.writePackedVarint(4, [9, 0, 4096, 10, 8192, 0]);
-    });
-    pbf.writeStringField(3, 'label');
-    pbf.writeStringField(3, 'isIndex');
-    pbf.writeMessage(4, () => pbf.writeStringField(1, '5,000 ft'));
-    pbf.writeMessage(4, () => pbf.writeBooleanField(7, true));
-  });
-  return pbf.finish();
-}
-
-function isCenterTile({ z, x, y }: Tile) {
-  const centerTile = getTileAt(projectPosition(CENTER), 15);
-  return z === 15 && x === centerTile.x && y === centerTile.y;
-}
+import { getPrintFileName } from './printJob';
+import {
+  BLUE,
+  CENTER,
+  composeJob,
+  NORTHEAST,
+  openPage,
+  readProjection,
+  readTexts,
+  renderJob,
+  WHITE,
+} from './testing/composeJob';
+import { buildPrintJob } from './testing/printFixtures';
 
 describe('georeference', () => {
   test('puts 2,000 feet on an inch at 1:24,000', async () => {
@@ -121,51 +41,6 @@ describe('georeference', () => {
     });
 
     expect(getColor(NORTHEAST)).toEqual(BLUE);
-  });
-});
-
-describe('tiles', () => {
-  test('a tile is printed on its own ground', async () => {
-    const getColor = await renderJob({ layers: [buildBlueLayer(isCenterTile)] });
-
-    expect([getColor(CENTER), getColor(NORTHEAST)]).toEqual([BLUE, WHITE]);
-  });
-
-  test('a coarser stored tile replaces a missing one', async () => {
-    const getColor = await renderJob({ layers: [buildBlueLayer(({ z }) => z === 13)] });
-
-    expect(getColor(NORTHEAST)).toEqual(BLUE);
-  });
-
-  test.each([
-    ['srgb', '#0000FF33', [204, 204, 255]],
-    ['b-w', '#00000033', [204, 204, 204]],
-  ])('a translucent %s PNG blends with the paper', async (colorSpace, background, expected) => {
-    const bytes = await sharp({ create: { width: 8, height: 8, channels: 4, background } })
-      .toColorspace(colorSpace)
-      .png({ adaptiveFiltering: true })
-      .toBuffer();
-    const getColor = await renderJob({ layers: [buildLayer('slope', () => bytes)] });
-
-    expect(getColor(NORTHEAST)).toEqual(expected);
-  });
-
-  test('index contours are labeled', async () => {
-    expect(await readTexts({ layers: [buildLayer('contours-us', buildContourTile)] })).toContain(
-      '5,000 ft',
-    );
-  });
-
-  test('a gap is reported', async () => {
-    const { warnings } = await composeJob({ layers: [buildBlueLayer(isCenterTile)] });
-
-    expect(warnings).toEqual(['Slope is missing from part of this map.']);
-  });
-
-  test('an overlay that the scale rules out is reported', async () => {
-    const { warnings } = await composeJob({ scale: 500_000, layers: [buildBlueLayer(() => true)] });
-
-    expect(warnings).toEqual(['Slope isn’t shown at this scale.']);
   });
 });
 

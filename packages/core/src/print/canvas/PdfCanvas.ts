@@ -84,7 +84,7 @@ export class PdfCanvas {
 
   /** `anchor` is on the baseline. */
   drawText(text: string, anchor: Point, style: TextStyle): void {
-    const { sizePt, color = BLACK, align = 'left', rotationDeg = 0, maxWidthPt = Infinity } = style;
+    const { color = BLACK, align = 'left', rotationDeg = 0, maxWidthPt = Infinity } = style;
     const widthPt = measureWidthPt(text, style);
     const matrix = formatOperands(1, 0, 0, -1, -widthPt * ALIGNMENT_FRACTIONS[align], 0);
     const textObject = `BT ${matrix} Tm ${this.typeface.formatText(text, style)} ET`;
