@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
@@ -15,6 +15,7 @@ import { useIsShortLayout } from './useWindowClass';
 
 // The header does not scroll, so larger text would leave no room for the content.
 const MAX_HEADER_FONT_SCALE = 1.15;
+const MAX_FIXED_FOOTER_FRACTION = 0.3;
 
 interface ScreenProps {
   title: string;
@@ -24,7 +25,7 @@ interface ScreenProps {
   /** A tab's first screen: a large title, no Back button, and the tab bar below. */
   isTab?: boolean;
   headerActions?: ReactNode;
-  /** Stays at the bottom, above the keyboard. In a short window it follows the content. */
+  /** Stays at the bottom, above the keyboard. One too tall for that follows the content. */
   footer?: ReactNode;
   /** False when `children` scroll by themselves, as a FlashList does. */
   isScrollable?: boolean;
@@ -59,7 +60,14 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isShort = useIsShortLayout();
-  const isFooterFixed = !(isShort && isScrollable);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const maxFooterHeight = useWindowDimensions().height * MAX_FIXED_FOOTER_FRACTION;
+  const isFooterFixed = !isScrollable || footerHeight <= maxFooterHeight;
+  const footerContent = (
+    <Column gap="sm" onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+      {footer}
+    </Column>
+  );
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -102,13 +110,15 @@ export function Screen({
             contentContainerStyle={[styles.column, styles.scrollContent]}
           >
             {children}
-            {footer && !isFooterFixed ? <View style={styles.scrollingFooter}>{footer}</View> : null}
+            {footer && !isFooterFixed ? (
+              <View style={styles.scrollingFooter}>{footerContent}</View>
+            ) : null}
           </ScrollView>
         ) : (
           <View style={[styles.column, styles.fixedContent]}>{children}</View>
         )}
         {footer && isFooterFixed ? (
-          <View style={[styles.column, styles.footer]}>{footer}</View>
+          <View style={[styles.column, styles.footer]}>{footerContent}</View>
         ) : null}
       </Column>
     </KeyboardAvoidingView>
@@ -128,6 +138,6 @@ const useStyles = createStyles((colors) => ({
   stackHeader: { paddingLeft: SPACING.xs },
   scrollContent: { flexGrow: 1, gap: SPACING.lg, paddingBottom: SPACING.lg },
   fixedContent: { flex: 1, gap: SPACING.md },
-  scrollingFooter: { marginTop: 'auto', gap: SPACING.sm },
-  footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+  scrollingFooter: { marginTop: 'auto' },
+  footer: { paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
 }));

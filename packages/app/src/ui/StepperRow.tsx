@@ -8,7 +8,6 @@ import { Column, Row } from './layout';
 import { Text } from './Text';
 import { TextInput } from './TextInput';
 import { SPACING, TARGET_SIZE } from './tokens';
-import { useColors } from './useTheme';
 import { useIsNarrowLayout } from './useWindowClass';
 
 const INPUT_WIDTH = 72;
@@ -37,7 +36,6 @@ export function StepperRow({
   initialValue,
   onChange,
 }: StepperRowProps): ReactNode {
-  const colors = useColors();
   const isNarrow = useIsNarrowLayout();
   const [typedText, setTypedText] = useState('');
 
@@ -83,8 +81,6 @@ export function StepperRow({
             keyboardType="number-pad"
             returnKeyType="done"
             selectTextOnFocus
-            // The system's highlight is blue, also in night red.
-            selectionColor={colors.border}
             maxFontSizeMultiplier={1.2}
             onChangeText={changeText}
             style={styles.input}

@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
@@ -37,6 +38,9 @@ export function TextInput({
       keyboardAppearance={useThemeName() === 'light' ? 'light' : 'dark'}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
+      // iOS uses this for the caret and a translucent highlight, and Android for an opaque one.
+      selectionColor={Platform.OS === 'ios' ? colors.primary : colors.border}
       {...scaledProps}
       {...props}
     />
