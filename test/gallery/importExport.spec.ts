@@ -21,6 +21,7 @@ function buildEventGeoJson() {
     [buildPoint(getPosition(110, 2)), { FeatureCategory: 'Helispot', Label: 'H-3' }],
     [buildPoint(getPosition(115, 2)), { FeatureCategory: 'Helispot', GDB_TO_DATE: '2026-08-14' }],
     [buildPoint(getPosition(200, 2)), { FeatureCategory: 'Hazard', DeleteThis: 'Yes' }],
+    [buildPoint([0, 0]), { FeatureCategory: 'Water Source' }],
     [null, { Label: 'Div B' }],
   );
 }

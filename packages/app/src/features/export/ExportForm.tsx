@@ -17,6 +17,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { FeatureChoiceRow } from '../import/FeatureChoiceRow';
 import { FeatureSummaryCard } from '../import/FeatureSummaryCard';
+import { formatFileName } from '../import/formatFileName';
 import { TaskProgress } from '../import/TaskProgress';
 import { useCancelableTask } from '../import/useCancelableTask';
 import { exportFormatSetting, FORMAT_DETAILS } from './exportFormats';
@@ -108,7 +109,9 @@ export function ExportForm({
         </Text>
       </Section>
       <Section title="File name">
-        <Text variant="secondary">{getExportFileName(exportDocument, format, nowMs)}</Text>
+        <Text variant="secondary">
+          {formatFileName(getExportFileName(exportDocument, format, nowMs))}
+        </Text>
       </Section>
     </Screen>
   );

@@ -38,7 +38,7 @@ test('leaves out deselected features', async () => {
   const app = await renderIncidentApp({ url: '/export', features: FEATURES });
   await pressControl(/^Features/);
   await pressControl('Clear all');
-  await fillField('Search by name or type', 'canon');
+  await fillField('Name or type', 'canon');
   await pressControl('Select these');
   await pressControl('Done');
 

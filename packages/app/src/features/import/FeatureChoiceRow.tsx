@@ -66,7 +66,7 @@ function FeatureChecklistSheet<Item extends FeatureFields>({
         </Row>
       }
     >
-      <SearchField placeholder="Search by name or type" value={query} onChangeText={setQuery} />
+      <SearchField placeholder="Name or type" value={query} onChangeText={setQuery} />
       <FlashList
         data={matches}
         extraData={selection}

@@ -17,10 +17,12 @@ import { Column, Row } from '../../ui/layout';
 import { StatRow } from '../../ui/StatRow';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
+import { useIsShortLayout } from '../../ui/useWindowClass';
 import { MapPreview } from '../map/MapPreview';
 import { unitSystemSetting } from '../settings/displaySettings';
 
 const MAP_HEIGHT = 220;
+const SHORT_MAP_HEIGHT = 150;
 const KIND_LABELS = { point: 'Points', line: 'Lines', polygon: 'Polygons' };
 
 /** Null when `features` include no fire perimeter. */
@@ -42,6 +44,7 @@ export const FeatureSummaryCard = memo(function FeatureSummaryCard({
   incidentId,
 }: FeatureSummaryCardProps): ReactNode {
   const unitSystem = useSettingValue(unitSystemSetting);
+  const mapHeight = useIsShortLayout() ? SHORT_MAP_HEIGHT : MAP_HEIGHT;
   const fireArea = formatFireArea(features, unitSystem);
   const stats = Object.entries(KIND_LABELS).map(([kind, label]) => ({
     label,
@@ -50,7 +53,7 @@ export const FeatureSummaryCard = memo(function FeatureSummaryCard({
   }));
   return (
     <Card variant="flush">
-      <MapPreview features={features} height={MAP_HEIGHT} incidentId={incidentId} />
+      <MapPreview features={features} height={mapHeight} incidentId={incidentId} />
       <Column gap="md" style={{ padding: SPACING.lg }}>
         <Row justify="space-between" gap="sm" wrap>
           <Text variant="sheetTitle">{formatCount(features.length, 'feature')}</Text>

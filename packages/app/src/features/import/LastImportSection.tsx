@@ -11,6 +11,7 @@ import { Section } from '../../ui/Section';
 import { getMapName } from '../incidents/incidentText';
 import { useIncident } from '../incidents/useIncidents';
 import { useFeatures } from '../map/useFeatures';
+import { formatFileName } from './formatFileName';
 import { getLastImportStore, useUndoImport, type CompletedImport } from './useSaveImport';
 
 function UndoableImport({ fileName, incidentId, features }: CompletedImport): ReactNode {
@@ -37,7 +38,7 @@ function UndoableImport({ fileName, incidentId, features }: CompletedImport): Re
     <Section title="Last import">
       <ListGroup>
         <ListRow
-          title={fileName}
+          title={formatFileName(fileName)}
           subtitle={summary}
           trailing={
             <Button label="Undo import" variant="link" onPress={() => void confirmUndo()} />

@@ -21,7 +21,7 @@ export function LinkSheet({ onClose }: { onClose: () => void }): ReactNode {
 
   return (
     <ModalSheet
-      title="Import from a link"
+      title="From a link"
       onClose={onClose}
       footer={<Button label="Download" icon={Download} onPress={submitForm} />}
     >

@@ -5,6 +5,7 @@ import FileSearch from 'lucide-react-native/icons/file-search';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
+import { formatFileName } from './formatFileName';
 import { useImportController } from './ImportController';
 import { TaskProgress } from './TaskProgress';
 
@@ -37,7 +38,7 @@ export function DownloadingStep({
     >
       <EmptyState
         icon={CloudDownload}
-        title={fileName}
+        title={formatFileName(fileName)}
         message="Stay in signal until it finishes."
       />
     </Screen>
@@ -59,7 +60,7 @@ export function ReadingStep({
     >
       <EmptyState
         icon={FileSearch}
-        title={fileName}
+        title={formatFileName(fileName)}
         message="Nothing is added until you confirm."
       />
     </Screen>

@@ -30,14 +30,15 @@ function parseRotationDeg(text: string): number | undefined {
   return Number.isFinite(Number(text)) ? normalizeBearingDeg(Number(text)) : undefined;
 }
 
-function readName(attributes: AttributeReader): string | undefined {
+function readName(attributes: AttributeReader, fallbackName?: string): string | undefined {
   const name = attributes.consumeValue(keys.NAME_KEYS, String);
   if (name) return name;
 
   // Every row of the NWCG Event schema names its incident, which would label them all alike.
   if (attributes.getText(keys.CATEGORY_KEYS)) return attributes.getText(keys.PERIMETER_NAME_KEYS);
   const otherNameKeys = attributes.listKeys().filter((key) => key.endsWith('name'));
-  return attributes.getText([...keys.FIRE_NAME_KEYS, ...otherNameKeys, ...keys.FALLBACK_NAME_KEYS]);
+  const nameKeys = [...keys.FIRE_NAME_KEYS, ...otherNameKeys, ...keys.FALLBACK_NAME_KEYS];
+  return attributes.getText(nameKeys) ?? fallbackName;
 }
 
 function readNotes(attributes: AttributeReader): string | undefined {
@@ -60,7 +61,10 @@ export function buildImportedFeature(
 ): NewFeature {
   const kind = getSymbolKind(geometry);
   const { name: recordName = '', notes: recordNotes = '', time = '' } = record;
-  const name = v.parse(singleLineTextSchema, recordName || (readName(attributes) ?? ''));
+  const name = v.parse(
+    singleLineTextSchema,
+    recordName || (readName(attributes, record.fallbackName) ?? ''),
+  );
   const sourceNotes = recordNotes.trim() || (readNotes(attributes) ?? '');
   const notes = (name.length > MAX_FEATURE_NAME_LENGTH ? `${name}\n${sourceNotes}` : sourceNotes)
     .replace(/\r\n?/g, '\n')

@@ -1,6 +1,8 @@
 import type { FeatureFields } from '../../model/feature';
 import { positionSchema, type Position } from '../../model/geometry';
 
+const MAX_ELEVATION_M = 100_000;
+
 /** How ArcGIS writes a null value in KML and in copied tables. */
 export const ARCGIS_NULL_TEXT = '<Null>';
 
@@ -24,6 +26,8 @@ export interface SourceRecord {
   notes?: string;
   color?: string;
   time?: string;
+  /** The name if no attribute gives one. */
+  fallbackName?: string;
   /** The shapefile or KML folder that holds the record. */
   layerName?: string;
 }
@@ -44,9 +48,13 @@ export function hasValidPosition(parts: GeometryParts): boolean {
   return listPaths(parts).some((path) => path.some(isValidPosition));
 }
 
-/** Omits an `elevationM` of 0, which writers use for "on the ground" and for "unknown". */
+/** For an unknown elevation, most writers use 0, ATAK uses 9999999, and Garmin uses 1e25. */
+export function isMeasuredElevation(elevationM: number): boolean {
+  return elevationM !== 0 && Math.abs(elevationM) < MAX_ELEVATION_M;
+}
+
 export function createPosition(lon: number, lat: number, elevationM = NaN): Position {
-  return Number.isFinite(elevationM) && elevationM !== 0 ? [lon, lat, elevationM] : [lon, lat];
+  return isMeasuredElevation(elevationM) ? [lon, lat, elevationM] : [lon, lat];
 }
 
 /** Returns NaN for blank `text`, which `Number` reads as 0 and would place on the equator. */

@@ -7,11 +7,13 @@ const PLAIN_LATITUDE_PATTERN = /^lat(t?itude)?$/;
 // Each list is ordered from the most to the least specific header.
 const LATITUDE_PATTERNS = [
   PLAIN_LATITUDE_PATTERN,
+  /^((dd|dec|decimal) ?lat(itude)?$|lat(itude)? ?(dd|dec|decimal)( deg\w*)?$)/,
   /\blat(t?itude|dd|ddm|dms)?\b/,
   /^(point )?y( ?coord\w*)?$/,
 ];
 const LONGITUDE_PATTERNS = [
   /^(lon|long|lng|longt?itude)$/,
+  /^((dd|dec|decimal) ?(long?|longitude)$|(long?|longitude) ?(dd|dec|decimal)( deg\w*)?$)/,
   /\b(long?(dd|ddm|dms)?|lng|longt?itude)\b/,
   /^(point )?x( ?coord\w*)?$/,
 ];
@@ -29,10 +31,12 @@ const UTM_PATTERNS = {
   northing: /^(utm ?(n|y|north)|(utm ?)?northing)( m)?$/,
 };
 const GEOMETRY_PATTERN = /^(wkt( geom)?|geometry|(the )?geom)$/;
-const COMPONENT_PATTERN = /\b(d|deg|degrees?|m|min|minutes?|s|sec|seconds?|hem\w*|dir\w*|ref)\b/;
+const WKT_PATTERN = /^(MULTI)?(POINT|LINESTRING|POLYGON) ?Z?M? ?\(/i;
+const COMPONENT_PATTERN =
+  /^(?!.*\bdec(imal)? deg).*\b(d|deg|degrees?|m|min|minutes?|s|sec|seconds?|hem\w*|dir\w*|ref)\b/;
 
 /** Lowercase words separated by single spaces: `LatWGS84_DDM` becomes `lat wgs 84 ddm`. */
-function normalizeHeader(header: string): string {
+export function normalizeHeader(header: string): string {
   const spacedHeader = header.replace(/([a-z])(?=[A-Z])/g, '$1 ').toLowerCase();
   return spacedHeader.match(/[a-z]+|\d+/g)?.join(' ') ?? '';
 }
@@ -59,7 +63,8 @@ function findAxisColumns(
     patterns.some((pattern) => pattern.test(header)) && !LAT_LON_PATTERN.test(header) ? header : '',
   );
   const components = findColumns(headers, COMPONENT_PATTERN);
-  const indexes = components.length > 1 ? components : findUniqueColumn(headers, patterns);
+  const isSplit = components.length > 1 && !headers.some((header) => patterns[0]?.test(header));
+  const indexes = isSplit ? components : findUniqueColumn(headers, patterns);
   const hemispheres = [
     ...findColumns(headers, /\b(hem|dir|ref)/),
     ...findColumns(allHeaders, hemispherePattern),
@@ -93,14 +98,17 @@ function findGeometryColumns(
 export function detectColumns(headerRow: string[], sampleRow: string[] = []): CsvColumns {
   const headers = headerRow.map(normalizeHeader);
   const utmColumns = findUtmColumns(headers);
+  const latitude = findAxisColumns(headers, LATITUDE_PATTERNS, /^n ?s$/);
+  const geometry = findUniqueColumn(headers, [GEOMETRY_PATTERN]);
   const hasPlainLatitude = headers.some((header) => PLAIN_LATITUDE_PATTERN.test(header));
   return {
     name: [],
-    latitude: findAxisColumns(headers, LATITUDE_PATTERNS, /^n ?s$/),
+    latitude,
     longitude: findAxisColumns(headers, LONGITUDE_PATTERNS, /^e ?w$/),
     // An attribute such as `InitialLatitude` does not follow a feature that is moved.
     ...(!hasPlainLatitude && findGeometryColumns(headers, sampleRow)),
     position: utmColumns.length > 0 ? utmColumns : findUniqueColumn(headers, POSITION_PATTERNS),
-    geometry: findUniqueColumn(headers, [GEOMETRY_PATTERN]),
+    geometry:
+      latitude.length + geometry.length > 0 ? geometry : findUniqueColumn(sampleRow, [WKT_PATTERN]),
   };
 }

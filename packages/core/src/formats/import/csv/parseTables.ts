@@ -3,14 +3,19 @@ import { hasValidPosition } from '../sourceRecord';
 import { hasCoordinateColumns, type CsvColumns } from './csvLayout';
 import { detectColumns } from './detectColumns';
 import { countValues, detectDialect } from './detectDialect';
+import { addMinuteColumns } from './minuteColumns';
 import { parseRows, type Row } from './parseRows';
 import { readRowGeometry } from './readRowGeometry';
+
+// Rows of units or subheadings can lie between a header and its first values.
+const MAX_SUBHEADING_COUNT = 10;
 
 export interface Table {
   /** "Column 1" and so on for a table without a header row. */
   headers: string[];
   columns: CsvColumns;
   rows: Row[];
+  sampleRow: string[];
 }
 
 interface ParsedTables {
@@ -26,9 +31,28 @@ function getUniqueHeaders(cells: string[]): string[] {
   });
 }
 
-function createTable(headerCells: string[], firstRow: Row | undefined): Table {
-  const columns = detectColumns(headerCells, firstRow?.cells);
-  return { headers: getUniqueHeaders(headerCells), columns, rows: [] };
+/** The cells of the first row from `startIndex` on that holds a number. */
+function findSampleRow(rows: Row[], startIndex: number): string[] {
+  const candidates = rows.slice(startIndex, startIndex + MAX_SUBHEADING_COUNT + 1);
+  return (
+    (
+      candidates.find(({ cells }) => countValues(cells) > 1 && /\d/.test(cells.join())) ??
+      candidates[0]
+    )?.cells ?? []
+  );
+}
+
+function createTable(
+  headerCells: string[],
+  sampleRow: string[],
+  columns = detectColumns(headerCells, sampleRow),
+): Table {
+  return {
+    headers: getUniqueHeaders(headerCells),
+    columns: addMinuteColumns(columns, headerCells, sampleRow),
+    rows: [],
+    sampleRow,
+  };
 }
 
 /** Whether `row` names coordinate columns, in which `nextRow` has a position. */
@@ -62,15 +86,14 @@ export function* parseTables(sourceText: string, chosenColumns?: CsvColumns): Ta
   const headerCells = hasHeader ? firstCells : firstCells.map(() => '');
   const rows = allRows.slice(hasHeader ? startIndex + 1 : startIndex);
 
-  const firstTable = createTable(headerCells, rows[0]);
-  firstTable.columns = chosenColumns ?? firstTable.columns;
+  const firstTable = createTable(headerCells, findSampleRow(rows, 0), chosenColumns);
   const tables: ParsedTables['tables'] = [firstTable];
   let table = firstTable;
   for (const [index, row] of rows.entries()) {
     if (row.cells.every((cell, columnIndex) => cell === headerCells[columnIndex])) {
       table = firstTable;
     } else if (isCoordinateHeader(row, rows[index + 1]) || isBaseCampHeader(row, firstTable)) {
-      table = createTable(row.cells, rows[index + 1]);
+      table = createTable(row.cells, findSampleRow(rows, index + 1));
       tables.push(table);
     } else {
       table.rows.push(row);

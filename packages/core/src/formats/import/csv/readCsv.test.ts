@@ -26,6 +26,15 @@ test.each([
     'separate degree and minute columns',
     'Name,Lat Deg,Lat Min,Long Deg,Long Min\nH-1,37,13.5,119,18.75',
   ],
+  ['bare minute and second headers', 'Name,Lat,Min,Sec,Long,Min,Sec\nH-1,37,13,30,119,18,45'],
+  [
+    'degrees under a plain header',
+    'Name,Lat,Lat Min,Lat Sec,Lon,Lon Min,Lon Sec\nH-1,37,13,30,-119,18,45',
+  ],
+  ['merged header cells', 'Name,Latitude,,Longitude,\n,Deg,Min,Deg,Min\nH-1,37,13.5,-119,18.75'],
+  ['two notations', 'Name,Lat_DDM,Long_DDM,Lat_DD,Long_DD\nH-1,37 13,-119 18,37.225,-119.3125'],
+  ['names under another header', 'Helispot,Lat,Lon\nH-1,37.225,-119.3125'],
+  ['WKT under another header', 'Name,Shape\nH-1,POINT (-119.3125 37.225)'],
   ['hemisphere columns', 'Name,Lat,N/S,Lon,E/W\nH-1,37.225,N,119.3125,W'],
   ['a hemisphere in the header', 'Name,Lat (N),Long (W)\nH-1,37.225,119.3125'],
   ['one coordinate column', 'Name,Lat/Long\nH-1,"37.225, -119.3125"'],
@@ -128,6 +137,12 @@ test('reports how it read a longitude without a sign', async () => {
     coordinates: [[119.3, 37.2]],
     warnings: ['Read 1 longitude with no minus sign or W as east: Row 2.'],
   });
+});
+
+test('reads a longitude without a sign as west among nearby west longitudes', async () => {
+  const { coordinates } = await importContent('Lat,Lon\n37.2,-119.3\n37.3,119.4');
+
+  expect(coordinates[1]).toEqual([-119.4, 37.3]);
 });
 
 test('uses the chosen hemisphere for a longitude without a sign', async () => {

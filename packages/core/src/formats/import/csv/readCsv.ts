@@ -9,6 +9,7 @@ import {
   type CsvLayout,
   type CsvMapping,
 } from './csvLayout';
+import { inferHemisphere } from './inferHemisphere';
 import { parseTables } from './parseTables';
 import { joinCells } from './readRowGeometry';
 import { readTable, type CsvRecord } from './readTable';
@@ -22,15 +23,6 @@ function assertSupportedDatum(heading: string): void {
   );
 }
 
-/** Software writes signed decimal degrees, whereas people omit the W from degrees and minutes. */
-function inferHemisphere(records: CsvRecord[], lonHeader: string): 'east' | 'west' {
-  if (/[^a-z]w(est)?\b/i.test(lonHeader)) return 'west';
-  const hasMinutes = records.some(
-    ({ unsignedCoordinates }) => unsignedCoordinates && unsignedCoordinates.format !== 'dd',
-  );
-  return hasMinutes ? 'west' : 'east';
-}
-
 /** Reads delimited text with `chosenMapping`, or with the mapping that its headers imply. */
 export function* readCsv(
   text: string,
@@ -38,8 +30,7 @@ export function* readCsv(
   chosenMapping?: CsvMapping,
 ): Task<{ records: SourceRecord[]; csvLayout: CsvLayout }> {
   const { title, tables } = yield* runSubtask(parseTables(text, chosenMapping?.columns), 0, 0.4);
-  const [{ headers, columns, rows }] = tables;
-  const sampleRow = rows[0]?.cells ?? [];
+  const [{ headers, columns, sampleRow }] = tables;
   const mapping: CsvMapping = { columns, unsignedHemisphere: null };
   const csvLayout = { headers, sampleRow, mapping };
   if (!tables.some((table) => hasCoordinateColumns(table.columns))) {
@@ -73,6 +64,7 @@ export function* readCsv(
     );
   }
 
+  if (!records.some((record) => record.unsignedCoordinates)) return { records, csvLayout };
   const hemisphere =
     chosenMapping?.unsignedHemisphere ??
     inferHemisphere(records, joinCells(headers, columns.longitude));

@@ -33,7 +33,8 @@ export function* readTable(
     } else {
       const attributes = readAttributes(cells, headers, usedIndexes);
       const name = joinCells(cells, columns.name);
-      records.push({ label, attributes, name, ...readRowGeometry(cells, columns) });
+      const fallbackName = usedIndexes.includes(0) ? undefined : cells[0]?.match(/^[a-z].*/i)?.[0];
+      records.push({ label, attributes, name, fallbackName, ...readRowGeometry(cells, columns) });
     }
     yield index / rows.length;
   }

@@ -24,6 +24,10 @@ test('reads the fields of a waypoint', async () => {
   ]);
 });
 
+test('reads attributes with spaces around the equals sign', async () => {
+  expect((await importGpx('<wpt lat = "37" lon = "-119"/>')).coordinates).toEqual([[-119, 37]]);
+});
+
 test('keeps the segments of a track apart', async () => {
   const { features } = await importGpx(`<trk>${SEGMENT}${SEGMENT}</trk>`);
 

@@ -1,5 +1,5 @@
 import type { Position } from '../../../model/geometry';
-import { createPosition, parseNumber } from '../sourceRecord';
+import { createPosition, isMeasuredElevation, parseNumber } from '../sourceRecord';
 
 // Some writers append a measure to longitude, latitude and altitude.
 const MAX_TUPLE_SIZE = 4;
@@ -44,8 +44,7 @@ function parseRegularPath(text: string): Position[] | null {
     const positions = JSON.parse(`[[${text.replace(/\s+/g, '],[')}]]`) as Position[];
     for (const position of positions) {
       if (position.length > 3) return null;
-      // As in `createPosition`, 0 is not a measured elevation.
-      if (position[2] === 0) position.pop();
+      if (position[2] !== undefined && !isMeasuredElevation(position[2])) position.pop();
     }
     return positions;
   } catch {

@@ -5,6 +5,12 @@ import { parseCoordinates, parseCoordinate } from './kmlCoordinates';
 
 const GEOMETRY_ELEMENTS = new Set(['Point', 'LineString', 'LinearRing', 'Polygon', 'Track']);
 
+function readPoint(point: XmlElement): Position {
+  const position = parseCoordinate(getChildText(point, 'coordinates'));
+  const isHeightAboveGround = getChildText(point, 'altitudeMode').startsWith('relative');
+  return isHeightAboveGround ? [position[0], position[1]] : position;
+}
+
 function readPath(geometry: XmlElement): Position[] {
   return parseCoordinates(getChildText(geometry, 'coordinates'));
 }
@@ -30,7 +36,7 @@ export function readPlacemarkParts(placemark: XmlElement): GeometryParts {
   for (const geometry of findDescendants(placemark, ({ name }) => GEOMETRY_ELEMENTS.has(name))) {
     switch (geometry.name) {
       case 'Point':
-        parts.points.push(parseCoordinate(getChildText(geometry, 'coordinates')));
+        parts.points.push(readPoint(geometry));
         break;
       case 'Polygon':
         parts.polygons.push(...readPolygons(geometry));

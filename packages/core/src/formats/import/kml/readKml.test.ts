@@ -38,6 +38,15 @@ test('puts the outer ring first whatever the order of the boundaries', async () 
   expect(feature?.geometry.coordinates.map(String)).toEqual(['0,0,9,0,9,9,0,0', '2,1,3,1,3,2,2,1']);
 });
 
+test.each([
+  '<coordinates>-119,37,9999999.0</coordinates>',
+  '<altitudeMode>relativeToGround</altitudeMode><coordinates>-119,37,50</coordinates>',
+])('reads no elevation from %s', async (content) => {
+  const feature = await importPlacemark(`<Point>${content}</Point>`);
+
+  expect(feature?.geometry.coordinates).toEqual([-119, 37]);
+});
+
 test('reads a track as a line with its start time', async () => {
   const feature = await importPlacemark(
     '<gx:Track><when>2026-08-15T21:00:00Z</when><gx:coord>-119 37 5</gx:coord><gx:coord>-118 38 6</gx:coord></gx:Track>',

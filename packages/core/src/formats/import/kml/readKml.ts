@@ -54,6 +54,7 @@ function readPlacemark(
     parts,
     attributes: {
       address: getChildText(placemark, 'address'),
+      snippet: getChildText(placemark, 'Snippet'),
       ...description.fields,
       ...extendedData,
     },

@@ -7,6 +7,12 @@ import type { XmlElement } from './xmlElement';
 const CHUNK_LENGTH = 32_768;
 const MAX_DEPTH = 256;
 
+/** XML allows spaces around the equals sign of an attribute, but saxen then skips the attribute. */
+function removeAttributeSpaces(xml: string): string {
+  if (!xml.includes('= "')) return xml;
+  return xml.replace(/<\w[^<>]*>/g, (tag) => tag.replace(/ ?= "/g, '="'));
+}
+
 /**
  * Parses `text` into a tree and returns the document node. `consumeElement` sees each element as
  * it closes, and returns true to keep it out of the tree, which bounds memory on long tracks.
@@ -45,7 +51,7 @@ export function* parseXml(
     // saxen copies an unfinished text node on every write, so each chunk ends at a tag.
     const tagIndex = text.indexOf('<', offset + CHUNK_LENGTH);
     const end = tagIndex === -1 ? text.length : tagIndex;
-    parser.write(text.slice(offset, end));
+    parser.write(removeAttributeSpaces(text.slice(offset, end)));
     offset = end;
     yield offset / text.length;
   }
