@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { removeMemberEndpoint, setMemberRoleEndpoint } from '@wildland/core/api/incidentEndpoints';
 import { getDestination } from '@wildland/core/geo/sphere';
 import { buildLine, buildPoint } from '@wildland/core/testing/factories';
+import { buildIncidentChange } from '@wildland/core/testing/syncFactories';
 import { MINUTE_MS } from '@wildland/core/time/durations';
 import { captureScreen, pressControl } from '../browser/actions';
 import { installFakeCamera } from '../browser/fakeCamera';
@@ -72,6 +73,13 @@ test('sync status, conflicts and history', async ({ server, openDevice }) => {
   await pressControl(page, /Added/);
   await expect(page.getByText('Restore this version')).toBeVisible();
   await captureScreen(page, 'history-version');
+
+  const changes = ['Ridge 4 North', 'Ridge Complex'].map((name) =>
+    buildIncidentChange({ incidentId: incident.id, baseVersion: 1, fields: { name } }),
+  );
+  await server.postSync(owner, { changes });
+  await pressControl(page, 'Review');
+  await captureScreen(page, 'sync-incident-replaced');
 });
 
 test('sync offline, rejected and removed', async ({ server, openDevice }) => {

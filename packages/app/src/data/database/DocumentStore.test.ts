@@ -171,3 +171,14 @@ test('a live query is not notified of a write to another partition', async () =>
 
   expect(listener).not.toHaveBeenCalled();
 });
+
+test('reads by id from an open live query and from storage in one call', async () => {
+  const store = new DocumentStore(createMemoryDriver());
+  await putNotes(store, buildNote(), buildNote({ id: 'second', group: 'b' }));
+  const query = await store.openLiveQuery(notes, 'a');
+
+  const notesById = await store.readDocumentsById(notes, ['first', 'second']);
+
+  expect(notesById.get('first')).toBe(query.getDocument('first'));
+  expect(notesById.get('second')).toEqual(buildNote({ id: 'second', group: 'b' }));
+});

@@ -31,13 +31,23 @@ export class DocumentStore {
     return this.queryDocuments(column, [getQueryKey(collection, partition)]);
   }
 
+  /** A document that a live query holds is not read and parsed again. */
   async readDocumentsById<Document>(
     collection: Collection<Document>,
     ids: string[],
   ): Promise<Map<string, Document>> {
-    const keys = ids.map((id) => getStorageKey(collection, id));
-    const documents = await this.queryDocuments<Document>('document_key', keys);
-    return new Map(documents.map((document) => [collection.getId(document), document]));
+    const documentsById = new Map<string, Document>();
+    const liveQueries = this.listLiveQueries(collection);
+    const missingKeys: string[] = [];
+    for (const id of ids) {
+      const document = liveQueries.find((query) => query.getDocument(id))?.getDocument(id);
+      if (document === undefined) missingKeys.push(getStorageKey(collection, id));
+      else documentsById.set(id, document);
+    }
+    for (const document of await this.queryDocuments<Document>('document_key', missingKeys)) {
+      documentsById.set(collection.getId(document), document);
+    }
+    return documentsById;
   }
 
   async readDocument<Document>(
@@ -80,6 +90,11 @@ export class DocumentStore {
   ): LiveQuery<Document> | undefined {
     const query = this.liveQueriesByKey.get(getQueryKey(collection, partition));
     return query as LiveQuery<Document> | undefined;
+  }
+
+  private listLiveQueries<Document>({ name }: Collection<Document>): LiveQuery<Document>[] {
+    const queries = [...this.liveQueriesByKey.values()] as LiveQuery<Document>[];
+    return queries.filter((query) => query.collection.name === name);
   }
 
   private async queryDocuments<Document>(

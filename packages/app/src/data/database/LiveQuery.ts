@@ -8,7 +8,7 @@ export class LiveQuery<Document> {
   private snapshot: Document[] | null;
 
   constructor(
-    private readonly collection: Collection<Document>,
+    readonly collection: Collection<Document>,
     private readonly partition: string | undefined,
     documents: Document[],
   ) {

@@ -7,8 +7,10 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
+import { useIsNarrowLayout } from '../../ui/useWindowClass';
 import { FeatureList } from '../editor/list/FeatureList';
 import { useCurrentIncident } from '../incidents/useIncidents';
 import { useFeatures } from '../map/useFeatures';
@@ -25,12 +27,13 @@ function FeatureChooser({ features }: { features: Feature[] }): ReactNode {
     () => new Set(features.flatMap(({ id, localChangeIds }) => (localChangeIds.length ? id : []))),
   );
   const featureIds = features.flatMap(({ id }) => (selectedIds.has(id) ? id : []));
+  const ReceiveButton = useIsNarrowLayout() ? IconButton : Chip;
   const hasSelection = featureIds.length > 0;
   return (
     <Screen
       {...HEADER}
       isScrollable={false}
-      headerActions={<Chip label="Receive" icon={ScanLine} onPress={openReceiveScreen} />}
+      headerActions={<ReceiveButton label="Receive" icon={ScanLine} onPress={openReceiveScreen} />}
       footer={
         <Button
           label={

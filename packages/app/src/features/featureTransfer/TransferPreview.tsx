@@ -69,7 +69,7 @@ export function TransferPreview({ transfer }: { transfer: Transfer }): ReactNode
     add: `New on ${mapName}`,
     replace: `Updated on ${mapName}`,
     relay: 'Merged at your next sync',
-    copy: 'Copied to My map',
+    copy: 'Copies for My map',
     none: 'Already on this device',
   };
   const groups = Object.entries(titlesByAction).map(([action, title]) => {

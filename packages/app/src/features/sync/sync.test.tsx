@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { removeMemberEndpoint, setMemberRoleEndpoint } from '@wildland/core/api/incidentEndpoints';
 import { buildPoint } from '@wildland/core/testing/factories';
+import { buildIncidentChange } from '@wildland/core/testing/syncFactories';
 import { MINUTE_MS } from '@wildland/core/time/durations';
 import { postConcurrentEdits } from '../../../../../test/support/concurrentEdits';
 import { pressControl, renderApp, renderIncidentApp } from '../../testing/renderApp';
@@ -75,8 +76,7 @@ test('an expired subscription shows as paused, with a way to renew', async () =>
 test('conflict review shows both values, and Keep both leaves two features', async () => {
   const { owner, dozer, openApp, postEdits } = await createIncident();
   await postEdits([owner, { name: 'DP-2' }], [dozer, { name: 'DP-3' }]);
-  const { expectMapNames } = await openApp();
-  await pressControl(/1 needs review/);
+  const { expectMapNames } = await openApp('/sync');
   await pressControl(/DOZER 2/);
   await screen.findByLabelText('You: DP-2');
   await screen.findByLabelText('DOZER 2: DP-3');
@@ -107,6 +107,20 @@ test('the author of a replaced value is told at once, and can put it back', asyn
   await pressControl('Use mine');
 
   await expectMapNames(['DP-2']);
+});
+
+test('an owner can put back an incident name that a later change replaced', async () => {
+  const { incident, owner, openApp } = await createIncident();
+  const changes = ['Ridge 5', 'Ridge 6'].map((name) =>
+    buildIncidentChange({ incidentId: incident.id, baseVersion: 1, fields: { name } }),
+  );
+  await server.postSync(owner, { changes });
+  await openApp('/sync');
+  await screen.findByText(/You had set the name “Ridge 5”/);
+
+  await pressControl('Use mine');
+
+  expect(await screen.findByText('Ridge 5')).toBeOnTheScreen();
 });
 
 test('a rejected edit can be copied to My map', async () => {
@@ -165,9 +179,7 @@ test('history explains that earlier versions need a connection', async () => {
 test('Recently deleted restores a feature that someone else deleted', async () => {
   const { dozer, openApp, postEdits } = await createIncident();
   await postEdits([dozer, { deleted: true }]);
-  const { expectMapNames } = await openApp();
-  await pressControl(/Ridge 4/);
-  await pressControl(/Recently deleted/);
+  const { expectMapNames } = await openApp('/recently-deleted');
   await screen.findByText(/30 days left/);
 
   await pressControl('Restore');

@@ -1,16 +1,14 @@
 import type { FeatureFields } from '@wildland/core/model/feature';
-import { dequal as isEqual } from 'dequal/lite';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../../ui/layout';
 import { ListGroup } from '../../../ui/ListGroup';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
+import { useIsNarrowLayout } from '../../../ui/useWindowClass';
 import { FeatureIcon } from '../../symbols/FeatureIcon';
 import { useFieldDescriptions, type FieldDescription } from './useFieldDescriptions';
 import { VersionMap, VersionMarker } from './VersionMap';
-
-const SUMMARY_FIELD_NAMES: (keyof FeatureFields)[] = ['name', 'symbolCode', 'geometry', 'notes'];
 
 export interface Version {
   title: string;
@@ -18,60 +16,73 @@ export interface Version {
   fields: FeatureFields;
 }
 
-function FieldValue({
-  field,
-  fields,
-}: {
-  field: FieldDescription;
-  fields: FeatureFields;
-}): ReactNode {
-  if (field.name === 'color') return <FeatureIcon feature={{ ...fields, symbolCode: null }} />;
+interface VersionComparisonProps {
+  first: Version;
+  second?: Version;
+}
+
+interface VersionCellsProps extends VersionComparisonProps {
+  isHeading?: boolean;
+  renderCell: (version: Version) => ReactNode;
+}
+
+/** A cell for each version: side by side, or with large text, stacked behind their letters. */
+function VersionCells({ first, second, isHeading, renderCell }: VersionCellsProps): ReactNode {
+  const isNarrow = useIsNarrowLayout();
+  if (!second) return renderCell(first);
+  const Container = isNarrow ? Column : Row;
+  return (
+    <Container gap="md" align="stretch">
+      {[first, second].map((version, index) => (
+        <Row key={index} gap="sm" align="flex-start" grow={!isNarrow}>
+          {(isNarrow || isHeading) && <VersionMarker letter={index === 0 ? 'A' : 'B'} />}
+          <Column grow>{renderCell(version)}</Column>
+        </Row>
+      ))}
+    </Container>
+  );
+}
+
+function renderHeading({ title, detail }: Version): ReactNode {
+  return (
+    <>
+      <Text variant="button">{title}</Text>
+      <Text variant="secondary" color="textMuted">
+        {detail}
+      </Text>
+    </>
+  );
+}
+
+function renderValue(field: FieldDescription, { title, fields }: Version): ReactNode {
   const text = field.formatValue(fields);
-  return <Text color={text === '' ? 'textMuted' : 'text'}>{text || 'None'}</Text>;
+  return (
+    <Column accessible aria-label={`${title}: ${text || 'None'}`}>
+      {field.name === 'color' ? (
+        <FeatureIcon feature={{ ...fields, symbolCode: null }} />
+      ) : (
+        <Text color={text === '' ? 'textMuted' : 'text'}>{text || 'None'}</Text>
+      )}
+    </Column>
+  );
 }
 
 /** Two versions of a feature on a map and in the fields where they differ, or a summary of one. */
-export function VersionComparison({ versions }: { versions: Version[] }): ReactNode {
-  const [first, second] = versions.map(({ fields }) => fields);
-  const shownFields = useFieldDescriptions(first?.geometry.type === 'Point').filter(({ name }) =>
-    second ? !isEqual(first?.[name], second[name]) : SUMMARY_FIELD_NAMES.includes(name),
-  );
-
+export function VersionComparison(versions: VersionComparisonProps): ReactNode {
+  const { first, second } = versions;
+  const shownFields = useFieldDescriptions(first.fields, second?.fields);
   return (
     <ListGroup>
-      {first && <VersionMap first={first} second={second} />}
-      <Row gap="md" align="flex-start" style={styles.row}>
-        {versions.map(({ title, detail }, index) => (
-          <Column key={index} grow gap="xs">
-            <Row gap="sm">
-              {second && <VersionMarker letter={index === 0 ? 'A' : 'B'} />}
-              <Text variant="button" numberOfLines={2}>
-                {title}
-              </Text>
-            </Row>
-            <Text variant="secondary" color="textMuted">
-              {detail}
-            </Text>
-          </Column>
-        ))}
-      </Row>
+      <VersionMap first={first.fields} second={second?.fields} />
+      <Column style={styles.row}>
+        <VersionCells {...versions} isHeading renderCell={renderHeading} />
+      </Column>
       {shownFields.map((field) => (
         <Column key={field.name} gap="xs" style={styles.row}>
           <Text variant="sectionLabel" color="textMuted">
             {field.label}
           </Text>
-          <Row gap="md" align="flex-start">
-            {versions.map(({ title, fields }, index) => (
-              <Column
-                key={index}
-                grow
-                accessible
-                aria-label={`${title}: ${field.formatValue(fields) || 'None'}`}
-              >
-                <FieldValue field={field} fields={fields} />
-              </Column>
-            ))}
-          </Row>
+          <VersionCells {...versions} renderCell={(version) => renderValue(field, version)} />
         </Column>
       ))}
     </ListGroup>

@@ -1,12 +1,17 @@
 import { formatCoordinateParts } from '@wildland/core/coordinates/formatCoordinates';
 import { getAreaM2, getLengthM } from '@wildland/core/geo/measurements';
+import { getDistanceM } from '@wildland/core/geo/sphere';
 import { getFeatureKind, type FeatureFields } from '@wildland/core/model/feature';
 import { getFeatureCategory } from '@wildland/core/model/featureCategory';
 import { getPaths } from '@wildland/core/model/geometry';
 import { formatCount, formatNumber, formatQuantity } from '@wildland/core/units/quantities';
+import { dequal as isEqual } from 'dequal/lite';
 import { useSettingValue } from '../../../runtime/useSetting';
+import { joinDetails } from '../../../ui/joinDetails';
 import { useMeasurementFormat } from '../../editor/useMeasurementFormat';
 import { coordinateFormatSetting } from '../../settings/displaySettings';
+
+const SUMMARY_FIELD_NAMES: (keyof FeatureFields)[] = ['symbolCode', 'geometry', 'notes'];
 
 export interface FieldDescription {
   name: keyof FeatureFields;
@@ -21,8 +26,11 @@ function formatAttributes({ attributes }: FeatureFields): string {
     .join('\n');
 }
 
-/** The fields that a user can tell two versions apart by, in the user's units. */
-export function useFieldDescriptions(isPoint: boolean): FieldDescription[] {
+/** The fields in which `first` and `second` differ; without `second`, those that summarize `first`. */
+export function useFieldDescriptions(
+  first: FeatureFields,
+  second: FeatureFields | undefined,
+): FieldDescription[] {
   const { getArea, getLength } = useMeasurementFormat();
   const coordinateFormat = useSettingValue(coordinateFormatSetting);
 
@@ -41,7 +49,14 @@ export function useFieldDescriptions(isPoint: boolean): FieldDescription[] {
     return alertRadiusM === 0 ? 'On entry' : formatQuantity(getLength(alertRadiusM));
   }
 
-  return [
+  function getGeometryLabel(): string {
+    if (first.geometry.type !== 'Point') return 'Shape';
+    if (second?.geometry.type !== 'Point') return 'Position';
+    const distanceM = getDistanceM(first.geometry.coordinates, second.geometry.coordinates);
+    return joinDetails('Position', `${formatQuantity(getLength(distanceM))} apart`);
+  }
+
+  const descriptions: FieldDescription[] = [
     {
       name: 'deleted',
       label: 'Status',
@@ -53,7 +68,7 @@ export function useFieldDescriptions(isPoint: boolean): FieldDescription[] {
       label: 'Symbol',
       formatValue: (fields) => getFeatureCategory(fields).name,
     },
-    { name: 'geometry', label: isPoint ? 'Position' : 'Shape', formatValue: formatGeometry },
+    { name: 'geometry', label: getGeometryLabel(), formatValue: formatGeometry },
     { name: 'notes', label: 'Notes', formatValue: ({ notes }) => notes },
     { name: 'alertRadiusM', label: 'Alert', formatValue: formatAlert },
     { name: 'color', label: 'Color', formatValue: ({ color }) => color },
@@ -64,4 +79,9 @@ export function useFieldDescriptions(isPoint: boolean): FieldDescription[] {
     },
     { name: 'attributes', label: 'From the file', formatValue: formatAttributes },
   ];
+  return descriptions.filter(({ name, formatValue }) =>
+    second
+      ? !isEqual(first[name], second[name])
+      : SUMMARY_FIELD_NAMES.includes(name) && formatValue(first) !== '',
+  );
 }

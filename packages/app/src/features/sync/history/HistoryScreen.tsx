@@ -12,6 +12,7 @@ import { ListRow } from '../../../ui/ListRow';
 import { LoadingState } from '../../../ui/LoadingState';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
+import { useIsNarrowLayout } from '../../../ui/useWindowClass';
 import { useFormatTime } from '../../editor/useFeature';
 import { NotFoundScreen } from '../../shell/NotFoundScreen';
 import { FeatureIcon } from '../../symbols/FeatureIcon';
@@ -22,6 +23,7 @@ import { useFeatureHistory } from './useFeatureHistory';
 
 function HistoryRow({ feature, item }: { feature: Feature; item: HistoryItem }): ReactNode {
   const formatTime = useFormatTime();
+  const isNarrow = useIsNarrowLayout();
   const { changeId, version, relayName } = item;
   const { text, icon } = describeChange(feature, item.fieldNames, item.previewFields);
   const authorName = item.authorName ?? UNKNOWN_AUTHOR_NAME;
@@ -32,7 +34,7 @@ function HistoryRow({ feature, item }: { feature: Feature; item: HistoryItem }):
   const hasLostValues = item.lostFieldNames.length > 0;
   return (
     <ListRow
-      leading={<IconTile icon={icon} tone={hasLostValues ? 'warning' : 'primary'} />}
+      leading={!isNarrow && <IconTile icon={icon} tone={hasLostValues ? 'warning' : 'primary'} />}
       title={text}
       subtitle={hasLostValues ? `${detail}\nA later change took its place` : detail}
       onPress={() =>

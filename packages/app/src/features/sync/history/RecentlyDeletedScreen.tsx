@@ -19,6 +19,7 @@ import { ListRow } from '../../../ui/ListRow';
 import { LoadingState } from '../../../ui/LoadingState';
 import { Screen } from '../../../ui/Screen';
 import { SPACING } from '../../../ui/tokens';
+import { useIsNarrowLayout } from '../../../ui/useWindowClass';
 import { useExclusiveSave } from '../../editor/useExclusiveSave';
 import { useFormatTime } from '../../editor/useFeature';
 import { getMapName } from '../../incidents/incidentText';
@@ -33,6 +34,8 @@ function DeletedFeatureRow({ feature, nowMs }: { feature: Feature; nowMs: number
   const { readOnlyReason } = useMapContent();
   const formatTime = useFormatTime();
   const runSave = useExclusiveSave();
+  const isNarrow = useIsNarrowLayout();
+  const Container = isNarrow ? Column : Row;
   const title = getFeatureTitle(feature);
 
   async function restoreFeature(): Promise<void> {
@@ -41,8 +44,8 @@ function DeletedFeatureRow({ feature, nowMs }: { feature: Feature; nowMs: number
   }
 
   return (
-    <Row style={styles.row}>
-      <Column grow>
+    <Container>
+      <Column grow={!isNarrow}>
         <ListRow
           leading={<FeatureIcon feature={feature} />}
           title={title}
@@ -54,8 +57,12 @@ function DeletedFeatureRow({ feature, nowMs }: { feature: Feature; nowMs: number
           onPress={() => router.push(`/feature/${feature.id}/history`)}
         />
       </Column>
-      {readOnlyReason === null && <Chip label="Restore" onPress={() => runSave(restoreFeature)} />}
-    </Row>
+      {readOnlyReason === null && (
+        <Row style={isNarrow ? styles.stackedAction : styles.inlineAction}>
+          <Chip label="Restore" onPress={() => runSave(restoreFeature)} />
+        </Row>
+      )}
+    </Container>
   );
 }
 
@@ -97,5 +104,6 @@ export function RecentlyDeletedScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingRight: SPACING.md },
+  inlineAction: { paddingRight: SPACING.md },
+  stackedAction: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
 });

@@ -91,8 +91,8 @@ function FeatureVersion(props: VersionReference & { feature: Feature }): ReactNo
     }
     const selected = { title: 'This version', detail, fields: result.value };
     const current = { title: 'Current', detail: formatTime(feature.updatedAt), fields: feature };
-    const isCurrent = hasSameContent(feature, result.value);
-    return <VersionComparison versions={isCurrent ? [selected] : [current, selected]} />;
+    if (hasSameContent(feature, result.value)) return <VersionComparison first={selected} />;
+    return <VersionComparison first={current} second={selected} />;
   }
 
   return (

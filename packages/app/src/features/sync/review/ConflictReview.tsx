@@ -27,14 +27,17 @@ export function ConflictReview({ feature, conflict }: ConflictReviewProps): Reac
   const formatTime = useFormatTime();
   const saveAndClose = useSaveAndClose();
 
-  const versions = [conflict.winner, conflict.loser].map((edit): Version => {
+  function buildVersion(edit: Conflict['winner']): Version {
     const fields = { ...feature, ...edit.fields };
     const detail = joinDetails(
       formatTime(edit.updatedAt),
       hasSameContent(fields, feature) && 'Current',
     );
     return { title: getAuthorName(edit.authorId), detail, fields };
-  });
+  }
+
+  const winner = buildVersion(conflict.winner);
+  const loser = buildVersion(conflict.loser);
 
   function keepVersion(choice: ConflictChoice): void {
     saveAndClose('Conflict resolved', () => reviews.resolveConflict(feature, conflict, choice));
@@ -46,7 +49,7 @@ export function ConflictReview({ feature, conflict }: ConflictReviewProps): Reac
         <Button label="Keep A" grow onPress={() => keepVersion('winner')} />
         <Button label="Keep B" grow onPress={() => keepVersion('loser')} />
       </Row>
-      {versions.every(({ fields }) => !fields.deleted) && (
+      {!winner.fields.deleted && !loser.fields.deleted && (
         <Button label="Keep both" variant="secondary" onPress={() => keepVersion('both')} />
       )}
     </>
@@ -58,7 +61,7 @@ export function ConflictReview({ feature, conflict }: ConflictReviewProps): Reac
       subtitle="Changed twice at the same time"
       footer={readOnlyReason ? <ReadOnlyNotice reason={readOnlyReason} /> : buttons}
     >
-      <VersionComparison versions={versions} />
+      <VersionComparison first={winner} second={loser} />
     </Screen>
   );
 }

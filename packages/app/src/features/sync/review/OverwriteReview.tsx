@@ -27,18 +27,16 @@ export function OverwriteReview({ feature, notice }: OverwriteReviewProps): Reac
   const saveAndClose = useSaveAndClose();
   const { winner, lostFields } = notice;
 
-  const versions = [
-    {
-      title: 'Current',
-      detail: joinDetails(getAuthorName(winner.authorId), formatTime(winner.updatedAt)),
-      fields: feature,
-    },
-    {
-      title: 'Yours',
-      detail: 'Made earlier',
-      fields: { ...feature, deleted: false, ...lostFields },
-    },
-  ];
+  const currentVersion = {
+    title: 'Current',
+    detail: joinDetails(getAuthorName(winner.authorId), formatTime(winner.updatedAt)),
+    fields: feature,
+  };
+  const ownVersion = {
+    title: 'Yours',
+    detail: 'Made earlier',
+    fields: { ...feature, deleted: false, ...lostFields },
+  };
 
   const footer = (
     <>
@@ -70,7 +68,7 @@ export function OverwriteReview({ feature, notice }: OverwriteReviewProps): Reac
       subtitle="A later change replaced yours"
       footer={footer}
     >
-      <VersionComparison versions={versions} />
+      <VersionComparison first={currentVersion} second={ownVersion} />
     </Screen>
   );
 }

@@ -36,9 +36,11 @@ export function RejectionReview({ feature, edit }: RejectionReviewProps): ReactN
   const saveAndClose = useSaveAndClose();
 
   const ownVersion = { title: 'Yours', detail: formatTime(edit.updatedAt), fields: edit.fields };
-  const versions = feature
-    ? [{ title: 'Current', detail: formatTime(feature.updatedAt), fields: feature }, ownVersion]
-    : [ownVersion];
+  const currentVersion = feature && {
+    title: 'Current',
+    detail: formatTime(feature.updatedAt),
+    fields: feature,
+  };
 
   async function discardEdit(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -79,7 +81,10 @@ export function RejectionReview({ feature, edit }: RejectionReviewProps): ReactN
       footer={footer}
     >
       <Notice tone="warning" message={REASON_MESSAGES[edit.reason]} />
-      <VersionComparison versions={versions} />
+      <VersionComparison
+        first={currentVersion ?? ownVersion}
+        second={currentVersion && ownVersion}
+      />
     </Screen>
   );
 }

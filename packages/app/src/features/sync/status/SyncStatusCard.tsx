@@ -15,6 +15,7 @@ import { Column, Row } from '../../../ui/layout';
 import { StatRow, type Stat } from '../../../ui/StatRow';
 import { Text } from '../../../ui/Text';
 import type { Tone } from '../../../ui/themes';
+import { useIsNarrowLayout } from '../../../ui/useWindowClass';
 import { useSyncAgeMs, useSyncCondition, type SyncCondition } from '../useSyncCondition';
 
 interface Status {
@@ -89,6 +90,7 @@ interface SyncStatusCardProps {
 
 export function SyncStatusCard({ pendingCount, reviewCount }: SyncStatusCardProps): ReactNode {
   const condition = useSyncCondition();
+  const isNarrow = useIsNarrowLayout();
   const { icon, tone, title, message } = STATUSES[condition];
   const stats = [
     { label: 'To send', value: formatNumber(pendingCount), unit: '' },
@@ -98,7 +100,7 @@ export function SyncStatusCard({ pendingCount, reviewCount }: SyncStatusCardProp
   return (
     <Card>
       <Row gap="md">
-        <IconTile icon={icon} tone={tone} />
+        {!isNarrow && <IconTile icon={icon} tone={tone} />}
         <Column grow>
           <Text aria-live="polite" variant="sheetTitle">
             {title}
