@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { defineEndpoint } from '@wildland/core/api/endpoint';
 import { createFailure, createSuccess } from '@wildland/core/result';
 import { buildAccount } from '@wildland/core/testing/factories';
@@ -32,6 +33,7 @@ async function openDevice(buildResponse: (clock: FakeClock, signal: AbortSignal)
 
   async function callEndpoint(body: unknown = {}) {
     const result = api.callEndpoint(endpoint, body);
+    await setImmediate();
     await clock.advanceTime(HOUR_MS);
     return result;
   }

@@ -1,14 +1,12 @@
 import type { Clock } from '@wildland/core/time/clock';
 import { SECOND_MS } from '@wildland/core/time/durations';
-import { gzipSync } from 'fflate';
 import type { Network } from '../../services/Network';
+import { compressBody } from './compressBody';
 
 const IDLE_TIMEOUT_MS = 10 * SECOND_MS;
 // Half of a 64 kbit/s link. `fetch` reports no upload progress, so the timeout grows with the body.
 const MIN_UPLOAD_BYTES_PER_MS = 4;
 const MIN_COMPRESSED_BYTES = 1024;
-// A hash table that fits in the CPU cache halves the time, and the output is 0.1% larger.
-const GZIP_OPTIONS = { level: 4, mem: 4 } as const;
 
 interface JsonRequest {
   url: string;
@@ -17,10 +15,10 @@ interface JsonRequest {
   signal?: AbortSignal;
 }
 
-function buildRequestInit({
-  body,
-  token,
-}: JsonRequest): RequestInit & { body: Uint8Array<ArrayBuffer> } {
+async function buildRequestInit(
+  { body, token, signal }: JsonRequest,
+  clock: Clock,
+): Promise<RequestInit & { body: Uint8Array<ArrayBuffer> }> {
   const bytes = new TextEncoder().encode(JSON.stringify(body));
   const isCompressed = bytes.length >= MIN_COMPRESSED_BYTES;
   return {
@@ -30,7 +28,7 @@ function buildRequestInit({
       ...(isCompressed && { 'content-encoding': 'gzip' }),
       ...(token !== null && { authorization: `Bearer ${token}` }),
     },
-    body: isCompressed ? gzipSync(bytes, GZIP_OPTIONS) : bytes,
+    body: isCompressed ? await compressBody(bytes, { clock, signal }) : bytes,
   };
 }
 
@@ -52,7 +50,7 @@ export async function postJson(
   { network, clock }: { network: Network; clock: Clock },
   request: JsonRequest,
 ): Promise<{ isOk: boolean; text: string }> {
-  const init = buildRequestInit(request);
+  const init = await buildRequestInit(request, clock);
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
   if (request.signal?.aborted) abortRequest();
