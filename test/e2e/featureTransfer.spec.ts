@@ -18,7 +18,7 @@ test('a waypoint scanned offline reaches the server through the receiver, under 
   const showToCamera = await installFakeCamera(receiver);
   await Promise.all([sender, receiver].map((page) => page.context().setOffline(true)));
   await pressControl(sender, 'Mark');
-  await pressControl(sender, /1 to send/);
+  await pressControl(sender, /^Ridge 4.*1 to send/);
   await pressControl(sender, /^Hand off/);
   await pressControl(sender, 'Hand off 1 feature');
   await pressControl(receiver, 'More');

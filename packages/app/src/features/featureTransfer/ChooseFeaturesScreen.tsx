@@ -15,7 +15,7 @@ import { FeatureList } from '../editor/list/FeatureList';
 import { useCurrentIncident } from '../incidents/useIncidents';
 import { useFeatures } from '../map/useFeatures';
 
-const HEADER = { title: 'Hand off', subtitle: 'Works without signal' };
+const HEADER = { title: 'Hand off', subtitle: 'Works offline' };
 
 function openReceiveScreen(): void {
   router.push('/hand-off/receive');

@@ -64,7 +64,7 @@ export function ReceiveTransferScreen(): ReactNode {
   return (
     <Screen
       title="Receive"
-      subtitle="Works without signal"
+      subtitle="Works offline"
       footer={
         <Button
           label="Open a file"

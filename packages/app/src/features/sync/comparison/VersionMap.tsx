@@ -7,12 +7,15 @@ import { Text } from '../../../ui/Text';
 import { COLORS_BY_THEME } from '../../../ui/themes';
 import { RADIUS } from '../../../ui/tokens';
 import { useColors, useThemeName } from '../../../ui/useTheme';
+import { useIsShortLayout } from '../../../ui/useWindowClass';
 import { MapPreview } from '../../map/MapPreview';
 import type { DrawableFeature } from '../../map/scene/featureScene';
 import { useMapContent } from '../../map/useMapContent';
 
 const MAP_HEIGHT = 220;
+const SHORT_MAP_HEIGHT = 150;
 const MAX_ZOOM = 15.5;
+const MAX_MARKER_FONT_SCALE = 1.4;
 
 // Map colors, which do not follow the theme. Magenta is neither fire, water nor the user's position.
 const { primary, onPrimary } = COLORS_BY_THEME.light;
@@ -33,6 +36,7 @@ interface VersionMapProps {
 /** Shows two different geometries as A and B, and otherwise `first` as the map draws it. */
 export function VersionMap({ first, second }: VersionMapProps): ReactNode {
   const { incidentId } = useMapContent();
+  const height = useIsShortLayout() ? SHORT_MAP_HEIGHT : MAP_HEIGHT;
   const { geometry, name, color, symbolCode, rotationDeg } = first;
   const secondGeometry = second?.geometry ?? geometry;
   const features = useMemo(
@@ -43,12 +47,7 @@ export function VersionMap({ first, second }: VersionMapProps): ReactNode {
     [geometry, secondGeometry, name, color, symbolCode, rotationDeg],
   );
   return (
-    <MapPreview
-      features={features}
-      height={MAP_HEIGHT}
-      maxZoom={MAX_ZOOM}
-      incidentId={incidentId}
-    />
+    <MapPreview features={features} height={height} maxZoom={MAX_ZOOM} incidentId={incidentId} />
   );
 }
 
@@ -61,7 +60,7 @@ export function VersionMarker({ letter }: { letter: Letter }): ReactNode {
       : [COLORS_BY_LETTER[letter], onPrimary];
   return (
     <View style={[styles.marker, { backgroundColor }]}>
-      <Text variant="label" style={{ color }}>
+      <Text variant="label" maxFontSizeMultiplier={MAX_MARKER_FONT_SCALE} style={{ color }}>
         {letter}
       </Text>
     </View>

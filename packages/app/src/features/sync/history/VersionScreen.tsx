@@ -98,7 +98,7 @@ function FeatureVersion(props: VersionReference & { feature: Feature }): ReactNo
   return (
     <Screen
       title={getFeatureTitle(feature)}
-      subtitle="A version from its history"
+      subtitle="From its history"
       footer={result?.ok && <RestoreButton feature={feature} fields={result.value} />}
     >
       {renderContent()}

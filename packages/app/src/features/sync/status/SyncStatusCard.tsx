@@ -30,7 +30,7 @@ const STATUSES: Record<SyncCondition, Status> = {
     icon: Smartphone,
     tone: 'neutral',
     title: 'Saved on this device',
-    message: 'Sign in to back up this map and share it. Everything you’ve made comes with you.',
+    message: 'Sign in to back up and share this map. You keep everything you’ve made.',
   },
   session_expired: {
     icon: CircleAlert,
@@ -72,7 +72,7 @@ const STATUSES: Record<SyncCondition, Status> = {
     icon: CircleCheck,
     tone: 'primary',
     title: 'Up to date',
-    message: 'This device has the latest changes.',
+    message: 'You have the latest changes.',
   },
 };
 
@@ -92,11 +92,13 @@ export function SyncStatusCard({ pendingCount, reviewCount }: SyncStatusCardProp
   const condition = useSyncCondition();
   const isNarrow = useIsNarrowLayout();
   const { icon, tone, title, message } = STATUSES[condition];
-  const stats = [
+  const lastSyncStat = getLastSyncStat(useSyncAgeMs());
+  const countStats = [
     { label: 'To send', value: formatNumber(pendingCount), unit: '' },
     { label: 'To review', value: formatNumber(reviewCount), unit: '' },
-    getLastSyncStat(useSyncAgeMs()),
   ];
+  // Stacked, the counts would push the lists that they count off the screen.
+  const stats = isNarrow ? [lastSyncStat] : [...countStats, lastSyncStat];
   return (
     <Card>
       <Row gap="md">
@@ -107,7 +109,9 @@ export function SyncStatusCard({ pendingCount, reviewCount }: SyncStatusCardProp
           </Text>
         </Column>
       </Row>
-      <Text color="textMuted">{message}</Text>
+      <Text variant={isNarrow ? 'secondary' : 'body'} color="textMuted">
+        {message}
+      </Text>
       {condition !== 'signed_out' && <StatRow stats={stats} />}
     </Card>
   );
