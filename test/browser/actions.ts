@@ -43,8 +43,8 @@ export async function takeScreenshot(page: Page, options?: Parameters<Page['scre
 }
 
 /** Saves screenshots/<variant>/<name>.png, and checks the controls on screen. */
-export async function captureScreen(page: Page, name: string) {
-  await page.mouse.move(0, 0);
+export async function captureScreen(page: Page, name: string, [mouseX, mouseY] = [0, 0]) {
+  await page.mouse.move(mouseX, mouseY);
   await takeScreenshot(page, { path: `screenshots/${test.info().project.name}/${name}.png` });
   await expectAccessibleControls(page, name);
 }

@@ -26,8 +26,9 @@ export async function openFeature(page: Page, name: string) {
 
 async function getMapPoint(page: Page, xFraction: number, yFraction: number): Promise<PagePoint> {
   const box = await page.getByTestId('map-canvas').boundingBox();
-  if (!box) throw new Error('The map is not visible');
-  return [box.x + box.width * xFraction, box.y + box.height * yFraction];
+  const uncoveredBox = await page.getByTestId('map-controls').boundingBox();
+  if (!box || !uncoveredBox) throw new Error('The map is not visible');
+  return [uncoveredBox.x + uncoveredBox.width * xFraction, box.y + box.height * yFraction];
 }
 
 /** Drags the map by `x` and `y` points, from a spot that no sheet covers. */
@@ -39,4 +40,8 @@ export async function panMap(page: Page, x: number, y: number) {
 /** Taps the center of the area that the controls leave uncovered, where a map frames its features. */
 export async function tapFramedPoint(page: Page) {
   await tapMap(page, await getMapPoint(page, 0.5, 0.435));
+}
+
+export async function longPressMap(page: Page) {
+  await page.mouse.click(...(await getMapPoint(page, 0.55, 0.3)), { button: 'right' });
 }

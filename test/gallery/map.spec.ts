@@ -1,5 +1,7 @@
+import { buildPoint } from '@wildland/core/testing/factories';
 import { DEMO_USERS } from '../../dev/demoIncident';
-import { captureScreen, pressControl } from '../browser/actions';
+import { RED_FLAG_POSITION } from '../../dev/server/fakeLiveFire';
+import { captureScreen, pressControl, waitForMaps } from '../browser/actions';
 import { test } from '../browser/fixtures';
 import { DEMO_DEVICE } from './demoDevice';
 
@@ -17,4 +19,41 @@ test('map of an incident', async ({ openDevice }) => {
 test('map of a viewer without a GPS fix', async ({ openDevice }) => {
   const page = await openDevice({ ...DEMO_DEVICE, user: DEMO_USERS.medic, position: undefined });
   await captureScreen(page, 'map-viewer');
+});
+
+test('map with an alert and several notices', async ({ server, openDevice }) => {
+  const incident = await server.createIncident({ name: 'Sentinel Dome Lightning Complex' });
+  await server.addFeatures(incident, [
+    { symbolCode: 'drop-point', geometry: buildPoint(RED_FLAG_POSITION) },
+  ]);
+  const page = await openDevice({
+    user: incident.owner,
+    incidentName: incident.name,
+    position: RED_FLAG_POSITION,
+  });
+  await page.getByText(/^Red Flag Warning/).waitFor();
+  for (const name of ['More', 'Features', 'Categories', 'Hide Drop Point', 'Close', 'Back']) {
+    await pressControl(page, name);
+  }
+  await waitForMaps(page);
+  await page.context().setOffline(true);
+  await captureScreen(page, 'map-notices');
+  await pressControl(page, /^Offline/);
+  await captureScreen(page, 'map-notice-list');
+  await pressControl(page, 'Close');
+  const dismissButton = page.getByRole('button', { name: 'Dismiss' });
+  while (await dismissButton.isVisible()) await dismissButton.click();
+  await captureScreen(page, 'map-notices-dismissed');
+});
+
+test('unknown link', async ({ openDevice }) => {
+  const page = await openDevice();
+  await page.goto('/no-such-screen');
+  await captureScreen(page, 'not-found');
+});
+
+test('second tab', async ({ openDevice }) => {
+  const page = await (await openDevice()).context().newPage();
+  await page.goto('/');
+  await captureScreen(page, 'other-tab');
 });

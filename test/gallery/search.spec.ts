@@ -1,5 +1,6 @@
 import { DEMO_USERS } from '../../dev/demoIncident';
 import { captureScreen, fillField, pressControl, waitForMaps } from '../browser/actions';
+import { longPressMap } from '../browser/editorActions';
 import { test } from '../browser/fixtures';
 import { DEMO_DEVICE } from './demoDevice';
 
@@ -27,7 +28,7 @@ test('map search', async ({ openDevice }) => {
 test('long press and radio card', async ({ openDevice }) => {
   const page = await openDevice(DEMO_DEVICE);
   await waitForMaps(page);
-  await page.mouse.click(200, 220, { button: 'right' });
+  await longPressMap(page);
   await captureScreen(page, 'coordinates-long-press');
   await pressControl(page, 'Close');
   await pressControl(page, /You ·/);
@@ -39,7 +40,7 @@ test('long press and radio card', async ({ openDevice }) => {
 test('coordinates for a viewer without a GPS fix', async ({ openDevice }) => {
   const page = await openDevice({ ...DEMO_DEVICE, user: DEMO_USERS.medic, position: undefined });
   await waitForMaps(page);
-  await page.mouse.click(200, 120, { button: 'right' });
+  await longPressMap(page);
   await captureScreen(page, 'coordinates-long-press-viewer');
   await pressControl(page, 'Close');
   await pressControl(page, /Map center/);

@@ -3,24 +3,19 @@ import { StandaloneScreen } from '@wildland/app/src/features/shell/StandaloneScr
 import type { Services } from '@wildland/app/src/services/Services';
 import { EmptyState } from '@wildland/app/src/ui/EmptyState';
 import { FONT_ASSETS } from '@wildland/app/src/ui/fonts';
-import { RADIUS, TEXT_STYLES } from '@wildland/app/src/ui/tokens';
-import { Toaster } from 'burnt/web';
 import { useFonts } from 'expo-font';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import type { ReactNode } from 'react';
-import { handleShortcut } from './keyboardShortcuts';
+import { getLastThemeName } from './chrome/documentTheme';
 import { installQrDetector } from './QrDetector';
 import { useTabLock } from './useTabLock';
 
-const { fontFamily, fontSize } = TEXT_STYLES.rowTitle;
-
 installQrDetector();
-addEventListener('keydown', handleShortcut, { capture: true });
 
 function OtherTabScreen({ takeOver }: { takeOver: () => void }): ReactNode {
   useFonts(FONT_ASSETS);
   return (
-    <StandaloneScreen>
+    <StandaloneScreen themeName={getLastThemeName()}>
       <EmptyState
         icon={AppWindow}
         title="Your maps are open in another tab"
@@ -41,14 +36,5 @@ export function DesktopApp({ services, storageName }: DesktopAppProps): ReactNod
 
   if (status === 'requesting') return null;
   if (status === 'heldElsewhere') return <OtherTabScreen takeOver={takeOver} />;
-  return (
-    <>
-      <App services={services} />
-      <Toaster
-        position="top-center"
-        theme="system"
-        toastOptions={{ style: { fontFamily, fontSize, borderRadius: RADIUS.card } }}
-      />
-    </>
-  );
+  return <App services={services} />;
 }

@@ -3,6 +3,7 @@ import { createPaymentBrowser } from '@wildland/app/src/features/subscription/pa
 import type { Services } from '@wildland/app/src/services/Services';
 import { systemClock } from '@wildland/core/time/clock';
 import { createBrowserStorage } from './browserStorage';
+import { DesktopChrome } from './chrome/DesktopChrome';
 import { DateInput } from './DateInput';
 import { filePicker } from './filePicker';
 import { fileStore } from './fileStore';
@@ -28,6 +29,7 @@ export function createDesktopServices({ apiUrl, storageName }: DesktopOptions): 
     clock: systemClock,
     createPurchases: (api) => createBackendPurchases(api, createPaymentBrowser('desktop')),
     DateInput,
+    DesktopChrome,
     filePicker,
     fileStore,
     generateId: () => crypto.randomUUID(),

@@ -1,4 +1,4 @@
-import { mergeScenes } from '@wildland/app/src/features/map/scene/mapScene';
+import { MAP_BACKGROUND_LAYER, mergeScenes } from '@wildland/app/src/features/map/scene/mapScene';
 import type { MapRendererProps } from '@wildland/app/src/services/MapRenderer';
 import type { Map as MapLibreMap } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
@@ -12,6 +12,9 @@ import {
 } from 'react';
 import { applyScene, loadSceneImages } from './applyScene';
 import { createMap } from './createMap';
+
+// It arrives with the first scene, because without that scene's shade it is bright in night red.
+const BACKGROUND_SCENE = { sources: {}, layers: [MAP_BACKGROUND_LAYER] };
 
 export function MapLibreRenderer(props: MapRendererProps): ReactNode {
   const { ref, scene } = props;
@@ -43,13 +46,20 @@ export function MapLibreRenderer(props: MapRendererProps): ReactNode {
     let isCurrent = true;
     void loadSceneImages(map, scene).then(() => {
       if (!isCurrent) return;
-      applyScene(map, appliedSceneRef.current, scene);
-      appliedSceneRef.current = scene;
+      const fullScene = mergeScenes([BACKGROUND_SCENE, scene]);
+      applyScene(map, appliedSceneRef.current, fullScene);
+      appliedSceneRef.current = fullScene;
     });
     return () => {
       isCurrent = false;
     };
   }, [scene, isStyleLoaded]);
+
+  const cursor = props.mouse?.cursor ?? 'grab';
+  useEffect(() => {
+    // MapLibre's own `grab` cursor closes its hand during a drag.
+    mapRef.current?.getCanvas().style.setProperty('cursor', cursor === 'grab' ? null : cursor);
+  }, [cursor]);
 
   useImperativeHandle(
     ref,

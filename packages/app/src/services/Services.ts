@@ -17,6 +17,8 @@ import type { ShareSheet } from './ShareSheet';
 /** Everything that differs between the phone, the desktop and tests. Each entry point builds one. */
 export interface Services extends DataServices {
   DateInput: ComponentType<DateInputProps>;
+  /** Rendered with every screen, inside the theme. The phone has none. */
+  DesktopChrome?: ComponentType;
   MapRenderer: ComponentType<MapRendererProps>;
   createPurchases: (api: ApiClient) => Purchases;
   filePicker: FilePicker;

@@ -5,7 +5,7 @@ import type { Action } from './Button';
 import { FontScaleLimit } from './FontScaleLimit';
 import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
-import { Row } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './Text';
 import { FLOATING_SHADOW, RADIUS, SPACING, TARGET_SIZE } from './tokens';
 import { Touchable } from './Touchable';
@@ -19,7 +19,9 @@ export interface BannerProps {
   action?: Action;
 }
 
-interface BannerHandlers {
+interface BannerOptions {
+  /** A second line, below the message. */
+  footer?: ReactNode;
   /** Makes the message a button. */
   onPress?: () => void;
   /** Adds a Dismiss button. */
@@ -32,23 +34,27 @@ export function Banner({
   icon,
   detail,
   action,
+  footer,
   onPress,
   onClose,
-}: BannerProps & BannerHandlers): ReactNode {
+}: BannerProps & BannerOptions): ReactNode {
   const styles = useStyles();
   const content = (
     <>
       {icon && <Icon icon={icon} color="accent" size={20} />}
-      <Row grow wrap justify="space-between" style={styles.text}>
-        <Text aria-live="polite" variant="label" color="onBanner">
-          {message}
-        </Text>
-        {detail ? (
-          <Text variant="caption" color="onBanner">
-            {detail}
+      <Column grow>
+        <Row wrap justify="space-between" style={styles.text}>
+          <Text aria-live="polite" variant="label" color="onBanner">
+            {message}
           </Text>
-        ) : null}
-      </Row>
+          {detail ? (
+            <Text variant="caption" color="onBanner">
+              {detail}
+            </Text>
+          ) : null}
+        </Row>
+        {footer}
+      </Column>
     </>
   );
   return (

@@ -1,14 +1,18 @@
 import type { ReactNode } from 'react';
 import { Overlay } from './Overlay';
-import { Sheet, SheetInsetsContext, type SheetProps } from './Sheet';
+import { Sheet, SheetHostContext, type SheetProps } from './Sheet';
+import { MAX_FONT_SCALE, MaxFontScaleContext } from './useFontScale';
 
 /** A sheet above everything else, for a menu or a picker. It is open while it is rendered. */
 export function ModalSheet(props: SheetProps): ReactNode {
+  // The limits of the control that opened the sheet do not apply inside it.
   return (
     <Overlay onClose={props.onClose}>
-      <SheetInsetsContext value={null}>
-        <Sheet {...props} />
-      </SheetInsetsContext>
+      <SheetHostContext value={null}>
+        <MaxFontScaleContext value={MAX_FONT_SCALE}>
+          <Sheet wideVariant="dialog" maxHeightFraction={1} {...props} />
+        </MaxFontScaleContext>
+      </SheetHostContext>
     </Overlay>
   );
 }

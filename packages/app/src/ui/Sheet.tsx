@@ -1,16 +1,24 @@
-import X from 'lucide-react-native/icons/x';
 import { createContext, use, type ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from './IconButton';
-import { Column, Row } from './layout';
-import { Text } from './Text';
+import { FontScaleLimit } from './FontScaleLimit';
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+import { SheetScrollView } from './SheetScrollView';
 import { FLOATING_SHADOW, RADIUS, SPACING } from './tokens';
 import { useIsWideLayout } from './useIsWideLayout';
 import { useSheetMotion } from './useSheetMotion';
+import { useSheetWidth } from './useSheetWidth';
 import { createStyles } from './useTheme';
+import { useIsShortLayout } from './useWindowClass';
 
-const SIDE_PANEL_WIDTH = 390;
+const DEFAULT_MAX_HEIGHT_FRACTION = 0.6;
 
 /** How far a sheet reaches in from the bottom edge or, as a side panel, from the left. */
 export interface SheetInsets {
@@ -18,86 +26,102 @@ export interface SheetInsets {
   bottom: number;
 }
 
-/** Lets the screen behind a sheet keep its subject in the uncovered area. */
-export const SheetInsetsContext = createContext<((insets: SheetInsets) => void) | null>(null);
+/** A screen that keeps its subject in the area that a sheet leaves uncovered. */
+interface SheetHost {
+  /** The height below the status bar that the sheet must not cover. */
+  reservedHeight: number;
+  onInsetsChange: (insets: SheetInsets) => void;
+}
 
-export interface SheetProps {
-  title: string;
-  subtitle?: string;
-  leading?: ReactNode;
-  onClose: () => void;
+export const SheetHostContext = createContext<SheetHost | null>(null);
+
+export interface SheetProps extends SheetHeaderProps {
   /** Stays below the scrolling content. */
   footer?: ReactNode;
   /** False gives the sheet its full height, for `children` that scroll by themselves. */
   isScrollable?: boolean;
+  /** The part of the window that a scrollable bottom sheet covers at most, until it is dragged up. */
+  maxHeightFraction?: number;
+  /** The form that the sheet takes in a wide window. */
+  wideVariant?: 'sidePanel' | 'dialog';
   children?: ReactNode;
 }
 
 /** A bottom sheet that leaves the screen behind it usable; a side panel in a wide window. */
 export function Sheet({
-  title,
-  subtitle,
-  leading,
-  onClose,
   footer,
   isScrollable = true,
+  maxHeightFraction = DEFAULT_MAX_HEIGHT_FRACTION,
+  wideVariant = 'sidePanel',
   children,
+  ...headerProps
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isSidePanel = useIsWideLayout();
-  const reportInsets = use(SheetInsetsContext);
-  const { translateY, dragHandlers } = useSheetMotion(onClose);
+  const host = use(SheetHostContext);
+  const width = useSheetWidth();
+  const collapsedHeight = useWindowDimensions().height * maxHeightFraction;
+  const isShort = useIsShortLayout();
+  const variant = useIsWideLayout() ? wideVariant : 'bottomSheet';
+  const isBottomSheet = variant === 'bottomSheet';
+  const { translateY, isExpanded, dragHandlers } = useSheetMotion(headerProps.onClose);
+
+  const variantStyles: Record<typeof variant, Animated.WithAnimatedObject<ViewStyle>> = {
+    bottomSheet: {
+      maxHeight: isScrollable && !isExpanded ? collapsedHeight : undefined,
+      marginTop: insets.top + SPACING.xl + (host?.reservedHeight ?? 0),
+      paddingBottom: insets.bottom,
+      transform: [{ translateY }],
+    },
+    sidePanel: {
+      width,
+      paddingTop: insets.top,
+      paddingBottom: insets.bottom,
+      // A host lies beside the tab rail, which already clears the left safe area.
+      marginLeft: host ? 0 : insets.left,
+    },
+    dialog: { marginTop: insets.top + SPACING.sm, marginBottom: insets.bottom + SPACING.sm },
+  };
+
+  function reportInsets({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // The screen behind holds still while the sheet is expanded over it.
+    const bottom = isScrollable ? Math.min(layout.height, collapsedHeight) : layout.height;
+    host?.onInsetsChange(isBottomSheet ? { left: 0, bottom } : { left: width, bottom: 0 });
+  }
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.overlay, { paddingTop: insets.top, paddingLeft: insets.left }]}
+      style={[styles.overlay, variant === 'dialog' && styles.centered]}
     >
       <Animated.View
-        onLayout={({ nativeEvent: { layout } }) =>
-          reportInsets?.(
-            isSidePanel
-              ? { left: layout.x + layout.width, bottom: 0 }
-              : { left: 0, bottom: layout.height },
-          )
-        }
+        onLayout={reportInsets}
         style={[
           styles.sheet,
-          isSidePanel ? styles.sidePanel : styles.bottomSheet,
+          styles[variant],
+          variantStyles[variant],
           !isScrollable && styles.fullHeight,
-          { paddingBottom: insets.bottom, transform: [{ translateY }] },
         ]}
       >
-        <View {...dragHandlers}>
-          {!isSidePanel && <View style={styles.handle} />}
-          <Row gap="md" style={styles.header}>
-            {leading}
-            <Column grow>
-              <Text role="heading" variant="sheetTitle" numberOfLines={2}>
-                {title}
-              </Text>
-              {subtitle !== undefined && (
-                <Text variant="secondary" color="textMuted" numberOfLines={2}>
-                  {subtitle}
-                </Text>
-              )}
-            </Column>
-            <IconButton label="Close" shortcut="Escape" icon={X} onPress={onClose} />
-          </Row>
+        <View
+          {...(isBottomSheet && dragHandlers)}
+          style={[styles.header, isShort && styles.shortHeader]}
+        >
+          {isBottomSheet && <View style={styles.handle} />}
+          <FontScaleLimit>
+            <SheetHeader {...headerProps} />
+          </FontScaleLimit>
         </View>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.scrollContent}
-          >
-            {children}
-          </ScrollView>
+          <SheetScrollView>{children}</SheetScrollView>
         ) : (
           <View style={styles.fixedContent}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, isShort && styles.shortFooter]}>
+            <FontScaleLimit>{footer}</FontScaleLimit>
+          </View>
+        ) : null}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -111,22 +135,26 @@ const useStyles = createStyles((colors) => ({
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },
-  sheet: { flexShrink: 1, backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
+  centered: { justifyContent: 'center', alignItems: 'center' },
+  sheet: { flexShrink: 1, borderColor: colors.border, backgroundColor: colors.surface },
   bottomSheet: {
-    marginTop: SPACING.xl,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
+    boxShadow: FLOATING_SHADOW,
   },
-  sidePanel: {
-    width: SIDE_PANEL_WIDTH,
-    maxWidth: '60%',
-    margin: SPACING.md,
+  sidePanel: { flexGrow: 1, borderRightWidth: 1 },
+  dialog: {
+    width: 520,
+    maxWidth: '100%',
+    maxHeight: 760,
+    overflow: 'hidden',
+    borderWidth: 1,
     borderRadius: RADIUS.sheet,
   },
   fullHeight: { flex: 1 },
   handle: {
     position: 'absolute',
-    top: SPACING.sm,
+    top: 6,
     alignSelf: 'center',
     width: 40,
     height: 4,
@@ -134,7 +162,8 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.border,
   },
   header: { paddingHorizontal: SPACING.lg, paddingTop: 20, paddingBottom: SPACING.md },
-  scrollContent: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  shortHeader: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
   fixedContent: { flex: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
+  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.xs },
+  shortFooter: { marginTop: 'auto', gap: SPACING.xs, paddingBottom: SPACING.sm },
 }));

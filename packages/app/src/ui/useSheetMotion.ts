@@ -1,21 +1,23 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import {
   Animated,
-  BackHandler,
   Easing,
   PanResponder,
   Platform,
   type GestureResponderHandlers,
 } from 'react-native';
+import { useAndroidBack } from './useAndroidBack';
 import { useAnimationDurationMs } from './useAnimationDurationMs';
 
 const ENTRY_OFFSET = 48;
 const DRAG_START_DISTANCE = 8;
 const DISMISS_DISTANCE = 80;
+const EXPAND_DISTANCE = 24;
 
 interface SheetMotion {
   translateY: Animated.Value;
+  /** True once the sheet has been dragged up. */
+  isExpanded: boolean;
   dragHandlers: GestureResponderHandlers;
 }
 
@@ -26,11 +28,15 @@ export function useSheetMotion(onClose: () => void): SheetMotion {
     onCloseRef.current = onClose;
   });
 
-  const [motion] = useState((): SheetMotion => {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [motion] = useState(() => {
     const translateY = new Animated.Value(ENTRY_OFFSET);
     const { panHandlers } = PanResponder.create({
-      onMoveShouldSetPanResponder: (_event, { dy }) => dy > DRAG_START_DISTANCE,
-      onPanResponderMove: (_event, { dy }) => translateY.setValue(Math.max(0, dy)),
+      onMoveShouldSetPanResponder: (_event, { dy }) => Math.abs(dy) > DRAG_START_DISTANCE,
+      onPanResponderMove: (_event, { dy }) => {
+        translateY.setValue(Math.max(0, dy));
+        if (dy < -EXPAND_DISTANCE) setIsExpanded(true);
+      },
       onPanResponderEnd: (_event, { dy }) => {
         translateY.setValue(0);
         if (dy > DISMISS_DISTANCE) onCloseRef.current();
@@ -46,15 +52,7 @@ export function useSheetMotion(onClose: () => void): SheetMotion {
     Animated.timing(motion.translateY, { toValue: 0, duration, easing, useNativeDriver }).start();
   }, [motion, duration]);
 
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !isFocused) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onCloseRef.current();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isFocused]);
+  useAndroidBack(onClose);
 
-  return motion;
+  return { ...motion, isExpanded };
 }

@@ -1,38 +1,36 @@
-import { formatCoordinates } from '@wildland/core/coordinates/formatCoordinates';
 import { isFixCurrent } from '@wildland/core/location/locationFix';
 import { SECOND_MS } from '@wildland/core/time/durations';
 import { formatDuration } from '@wildland/core/time/formatDuration';
 import { formatQuantity, getShortDistanceQuantity } from '@wildland/core/units/quantities';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { useNowMs } from '../../runtime/useNowMs';
 import { useSettingValue } from '../../runtime/useSetting';
 import { Card } from '../../ui/Card';
+import { FontScaleLimit } from '../../ui/FontScaleLimit';
 import { joinDetails } from '../../ui/joinDetails';
 import { Text } from '../../ui/Text';
-import { SPACING, TARGET_SIZE } from '../../ui/tokens';
+import { RADIUS, SPACING, TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useOwnFix } from '../location/useOwnFix';
+import { useIsSmallPhone } from '../map/layout/useIsSmallPhone';
+import { getMapCenter } from '../map/mapCenter';
 import { useMap, useMapState } from '../map/useMap';
-import { coordinateFormatSetting, unitSystemSetting } from '../settings/displaySettings';
+import { unitSystemSetting } from '../settings/displaySettings';
 import { usePointTerrain } from '../terrain/useTerrain';
 import { OwnPositionCard } from './OwnPositionCard';
-
-/** In a narrower window, the full-size coordinates would wrap inside the longitude. */
-const MIN_FULL_SIZE_WINDOW_WIDTH = 350;
+import { PositionText } from './PositionText';
 
 /** The user's position with its accuracy and age, or the map's center when there is no fix. */
 export function PositionReadout(): ReactNode {
   const map = useMap();
-  const format = useSettingValue(coordinateFormatSetting);
   const unitSystem = useSettingValue(unitSystemSetting);
-  const isNarrow = useWindowDimensions().width < MIN_FULL_SIZE_WINDOW_WIDTH;
+  const isSmallPhone = useIsSmallPhone();
   const fix = useOwnFix();
   const terrain = usePointTerrain(fix?.position ?? null);
   const nowMs = useNowMs(5 * SECOND_MS);
-  const coordinates = useMapState(({ camera }) =>
-    formatCoordinates(fix?.position ?? camera.center, format),
-  );
+  const position = useMapState(useShallow((state) => fix?.position ?? getMapCenter(state)));
   const isCurrent = fix !== null && isFixCurrent(fix, nowMs);
   const details = fix
     ? joinDetails(
@@ -43,15 +41,15 @@ export function PositionReadout(): ReactNode {
       )
     : joinDetails('Map center', 'No GPS fix');
   return (
-    <Card variant="floating">
+    <Card variant="floating" style={styles.card}>
       <Touchable
         accessibilityHint="Shows the position in large type"
         onPress={() => map.openPanel(<OwnPositionCard />)}
         style={styles.button}
       >
-        <Text variant="readout" style={isNarrow && styles.narrowCoordinates}>
-          {coordinates}
-        </Text>
+        <FontScaleLimit maxScale={isSmallPhone ? 1 : undefined}>
+          <PositionText position={position} variant="readout" />
+        </FontScaleLimit>
         <Text variant="secondary" color={isCurrent ? 'textMuted' : 'warning'}>
           {details}
         </Text>
@@ -61,10 +59,12 @@ export function PositionReadout(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  narrowCoordinates: { fontSize: 16 },
+  card: { alignSelf: 'flex-start', maxWidth: '100%' },
   button: {
     minHeight: TARGET_SIZE.primary,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.card,
   },
 });

@@ -11,7 +11,6 @@ import { joinDetails } from '../../ui/joinDetails';
 import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
 import { RADIUS, SPACING, TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { createStyles } from '../../ui/useTheme';
@@ -23,6 +22,7 @@ import { READ_ONLY_MESSAGES, useMapContent } from '../map/useMapContent';
 import { coordinateFormatSetting } from '../settings/displaySettings';
 import { PointTerrainStats } from '../terrain/PointTerrainStats';
 import { CopyButton } from './CopyButton';
+import { PositionText } from './PositionText';
 import { RadioCard } from './RadioCard';
 import { useDistanceOrigin } from './useDistanceOrigin';
 import { usePositionMarker } from './usePositionMarker';
@@ -80,6 +80,7 @@ export function PositionSheet({
           origin.name === 'you' && `${origin.formatOffset(position)} of you`,
         ) || undefined
       }
+      maxHeightFraction={0.5}
       onClose={map.closePanel}
       footer={
         <Row gap="sm" wrap>
@@ -88,6 +89,7 @@ export function PositionSheet({
             grow
             variant="accent"
             label="Mark"
+            shortcut="M"
             icon={MapPinPlus}
             disabled={readOnlyReason !== null}
             onPress={markPosition}
@@ -95,6 +97,7 @@ export function PositionSheet({
           <Button
             grow
             label="Guide me"
+            shortcut="G"
             icon={Navigation}
             onPress={() => guideTo({ type: 'position', position, name: title })}
           />
@@ -106,7 +109,7 @@ export function PositionSheet({
         onPress={() => setIsEnlarged(true)}
         style={styles.coordinates}
       >
-        <Text variant="statValue">{coordinates}</Text>
+        <PositionText position={position} />
         <Icon icon={Maximize2} color="textMuted" size={18} />
       </Touchable>
       <PointTerrainStats position={position} />

@@ -42,7 +42,8 @@ export function RadioCard({
   return (
     <Sheet
       title={title}
-      subtitle={joinDetails(COORDINATE_FORMAT_NAMES[format], 'Datum WGS 84')}
+      subtitle={joinDetails(COORDINATE_FORMAT_NAMES[format], 'Datum\u00A0WGS\u00A084')}
+      maxHeightFraction={1}
       onClose={onClose}
       footer={
         <Row gap="sm">

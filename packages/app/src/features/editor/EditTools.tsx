@@ -6,6 +6,7 @@ import Spline from 'lucide-react-native/icons/spline';
 import { useState, type ReactNode } from 'react';
 import { useSettingValue } from '../../runtime/useSetting';
 import { Button } from '../../ui/Button';
+import { useIsSmallPhone } from '../map/layout/useIsSmallPhone';
 import { ToolbarButton } from '../map/ToolbarButton';
 import { useMap } from '../map/useMap';
 import { useMapContent } from '../map/useMapContent';
@@ -19,6 +20,7 @@ import { useMarkWaypoint } from './useMarkWaypoint';
 export function EditTools(): ReactNode {
   const map = useMap();
   const isReadOnly = useMapContent().readOnlyReason !== null;
+  const isSmallPhone = useIsSmallPhone();
   const markWaypoint = useMarkWaypoint();
   const { startDrawing } = useDrawingActions();
   const lastSymbolCodes = useSettingValue(lastSymbolCodesSetting);
@@ -39,7 +41,7 @@ export function EditTools(): ReactNode {
       <Button
         label="Mark"
         shortcut="M"
-        icon={MapPinPlus}
+        icon={isSmallPhone ? undefined : MapPinPlus}
         variant="accent"
         grow
         disabled={isReadOnly}

@@ -2,10 +2,10 @@ import type { Feature } from '@wildland/core/model/feature';
 import { formatCount } from '@wildland/core/units/quantities';
 import type { ReactNode } from 'react';
 import { ListGroup } from '../../ui/ListGroup';
+import { Sheet } from '../../ui/Sheet';
 import { useMap } from '../map/useMap';
 import { FeatureRow } from './FeatureRow';
 import { FeatureSheet } from './FeatureSheet';
-import { LowSheet } from './sheet/LowSheet';
 
 const MAX_CHOICE_COUNT = 20;
 
@@ -13,7 +13,7 @@ const MAX_CHOICE_COUNT = 20;
 export function FeatureChoiceSheet({ features }: { features: Feature[] }): ReactNode {
   const map = useMap();
   return (
-    <LowSheet
+    <Sheet
       title={`${formatCount(features.length, 'feature')} here`}
       subtitle={
         features.length > MAX_CHOICE_COUNT
@@ -31,6 +31,6 @@ export function FeatureChoiceSheet({ features }: { features: Feature[] }): React
           />
         ))}
       </ListGroup>
-    </LowSheet>
+    </Sheet>
   );
 }

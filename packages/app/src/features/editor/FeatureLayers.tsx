@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useMapScene } from '../map/useMap';
 import { DrawingPanelOpener } from './drawing/DrawingPanelOpener';
+import { FeatureHoverLabel } from './FeatureHoverLabel';
 import { MapPressHandler } from './MapPressHandler';
 import { useFeatureScene } from './scene/useFeatureScene';
 import { useVisibleFeatures } from './useHiddenCategories';
@@ -12,6 +13,7 @@ export function FeatureLayers(): ReactNode {
   return (
     <>
       <MapPressHandler features={features} />
+      <FeatureHoverLabel features={features} />
       <DrawingPanelOpener />
     </>
   );

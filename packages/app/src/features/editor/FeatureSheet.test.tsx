@@ -68,7 +68,7 @@ test('shows the coordinates, author and time of a point', async () => {
   await selectFeature([waypoint]);
 
   expect(await screen.findByText(/^Waypoint · Crew 7 · \d\d:\d\d$/)).toBeOnTheScreen();
-  expect(screen.getByLabelText(/37° 44\.214.*119° 30\.870/)).toBeOnTheScreen();
+  expect(screen.getByText('N 37° 44.214′ W 119° 30.870′')).toBeOnTheScreen();
 });
 
 test('offers a choice between overlapping features', async () => {

@@ -6,7 +6,9 @@ import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { joinDetails } from '../../ui/joinDetails';
 import { Row } from '../../ui/layout';
+import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { useIsDesktopLayout } from '../../ui/useIsWideLayout';
 import { PhotosChip } from '../attachments/photos/PhotosChip';
 import { useMap, useMapScene } from '../map/useMap';
 import { useMapContent } from '../map/useMapContent';
@@ -18,13 +20,14 @@ import { buildHighlightScene } from './scene/highlightScene';
 import { AlertBadge } from './sheet/AlertBadge';
 import { FeatureActions } from './sheet/FeatureActions';
 import { FeatureStats } from './sheet/FeatureStats';
-import { LowSheet } from './sheet/LowSheet';
+import { SymbolShortcuts } from './sheet/SymbolShortcuts';
 import { useKeepInView } from './sheet/useKeepInView';
+import { SplitPanel } from './split/SplitPanel';
 import { useAuthorName, useFeature, useFormatTime } from './useFeature';
 import { useClosePanelWhen } from './usePanelGuards';
 
 const MAX_NOTES_LINE_COUNT = 3;
-const MIN_WINDOW_HEIGHT_FOR_CHART = 750;
+const MIN_TALL_WINDOW_HEIGHT = 750;
 
 interface FeatureSheetProps {
   featureId: string;
@@ -35,19 +38,26 @@ interface FeatureSheetProps {
 function FeatureSummary({ feature, isFramed }: { feature: Feature; isFramed: boolean }): ReactNode {
   const map = useMap();
   const { readOnlyReason } = useMapContent();
+  const isDesktop = useIsDesktopLayout();
   const authorName = useAuthorName(feature);
   const formatTime = useFormatTime();
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   // Control line needs the room for its status buttons. The editor always has the chart.
-  const hasChart =
-    useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_CHART && !findLineStatus(feature);
+  const hasChart = isTallWindow && !findLineStatus(feature);
   useMapScene(
     'zones',
     useMemo(() => buildHighlightScene(feature.geometry), [feature.geometry]),
   );
   useKeepInView(feature.geometry, isFramed);
 
+  const openFeature = (featureId: string): void =>
+    map.openPanel(<FeatureSheet featureId={featureId} />);
+  const startSplit = (): void =>
+    map.openPanel(<SplitPanel featureId={feature.id} openFeature={openFeature} />);
+  const actions = <FeatureActions feature={feature} isExpanded={isDesktop} onSplit={startSplit} />;
+
   return (
-    <LowSheet
+    <Sheet
       title={getFeatureTitle(feature)}
       subtitle={joinDetails(
         getFeatureCategory(feature).shortName,
@@ -55,16 +65,13 @@ function FeatureSummary({ feature, isFramed }: { feature: Feature; isFramed: boo
         formatTime(feature.updatedAt),
       )}
       leading={<FeatureIcon feature={feature} />}
+      maxHeightFraction={isTallWindow ? undefined : 0.5}
       onClose={map.closePanel}
-      footer={
-        <FeatureActions
-          feature={feature}
-          openFeature={(featureId) => map.openPanel(<FeatureSheet featureId={featureId} />)}
-        />
-      }
+      footer={!isDesktop && actions}
     >
       <FeatureConflictNotice feature={feature} />
       <FeatureStats feature={feature} hasChart={hasChart} />
+      {!readOnlyReason && <SymbolShortcuts feature={feature} onSplit={startSplit} />}
       {feature.notes !== '' && <Text numberOfLines={MAX_NOTES_LINE_COUNT}>{feature.notes}</Text>}
       <Row gap="sm" wrap>
         <FeatureSyncBadge feature={feature} />
@@ -72,7 +79,8 @@ function FeatureSummary({ feature, isFramed }: { feature: Feature; isFramed: boo
         <PhotosChip featureId={feature.id} />
       </Row>
       {readOnlyReason && <ReadOnlyNotice reason={readOnlyReason} />}
-    </LowSheet>
+      {isDesktop && actions}
+    </Sheet>
   );
 }
 

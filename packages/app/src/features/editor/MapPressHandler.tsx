@@ -14,11 +14,7 @@ export function MapPressHandler({ features }: { features: Feature[] }): ReactNod
 
   useMapEvent('press', (position) => {
     if (openMemberAt(position)) return;
-    const hits = findFeaturesAt(
-      features,
-      position,
-      getPressToleranceM(map.state.getState().camera),
-    );
+    const hits = findFeaturesAt(features, position, getPressToleranceM(map.state.getState()));
     const [bestHit] = hits;
     if (!bestHit) map.closePanel();
     else if (hits.length === 1) map.openPanel(<FeatureSheet featureId={bestHit.id} />);

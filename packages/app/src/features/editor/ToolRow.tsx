@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import type { MapAction } from '../map/moreActions';
 import { ToolbarButton } from '../map/ToolbarButton';
 
 export function ToolRow({ tools }: { tools: MapAction[] }): ReactNode {
   return (
-    <Row align="flex-start">
+    <Row>
       {tools.map((tool) => (
-        <Column key={tool.label} grow>
-          <ToolbarButton {...tool} />
-        </Column>
+        <ToolbarButton key={tool.label} {...tool} />
       ))}
     </Row>
   );

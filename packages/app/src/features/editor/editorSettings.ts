@@ -23,3 +23,5 @@ export const featureOrderSetting = defineSetting(
   v.picklist(FEATURE_ORDERS),
   'newest',
 );
+
+export const isSidebarOpenSetting = defineSetting('isSidebarOpen', v.boolean(), true);

@@ -1,7 +1,13 @@
-import { getMetersPerPoint, type Camera } from '@wildland/core/geo/camera';
+import { getMetersPerPoint } from '@wildland/core/geo/camera';
 import { TARGET_SIZE } from '../../ui/tokens';
+import type { MapState } from '../map/MapController';
+
+const TOLERANCES_PT = { mouse: 12, touch: TARGET_SIZE.minimum / 2 };
 
 /** The ground distance by which a press may miss its target. */
-export function getPressToleranceM(camera: Camera): number {
-  return (getMetersPerPoint(camera) * TARGET_SIZE.minimum) / 2;
+export function getPressToleranceM({
+  camera,
+  mouseOffset,
+}: Pick<MapState, 'camera' | 'mouseOffset'>): number {
+  return getMetersPerPoint(camera) * TOLERANCES_PT[mouseOffset ? 'mouse' : 'touch'];
 }

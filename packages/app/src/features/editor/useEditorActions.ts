@@ -15,6 +15,7 @@ export function useMeasureAction(): MapAction {
   return {
     label: 'Measure',
     icon: Ruler,
+    shortcut: 'R',
     onPress: () => startDrawing({ purpose: 'measure', kind: 'line' }, null),
   };
 }

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../ui/Card';
@@ -7,7 +6,7 @@ import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { TONES } from '../../ui/themes';
-import { SPACING, TARGET_SIZE } from '../../ui/tokens';
+import { RADIUS, SPACING, TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { getMapName } from '../incidents/incidentText';
 import { MemberCount } from '../members/MemberCount';
@@ -32,11 +31,10 @@ export function IncidentHeader(): ReactNode {
           <Text
             variant="secondary"
             color={tone === 'warning' ? 'warning' : 'textMuted'}
-            numberOfLines={1}
+            numberOfLines={2}
           >
             {label}
           </Text>
-          <Icon icon={ChevronRight} color="textMuted" size={16} />
         </Row>
       </Touchable>
       {incident && <MemberCount incidentId={incident.id} />}
@@ -45,11 +43,14 @@ export function IncidentHeader(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm },
+  card: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingRight: 6 },
   title: {
     flex: 1,
     minHeight: TARGET_SIZE.primary,
     justifyContent: 'center',
-    paddingHorizontal: 14,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+    paddingVertical: 2,
+    borderRadius: RADIUS.card,
   },
 });

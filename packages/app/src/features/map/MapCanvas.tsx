@@ -1,8 +1,11 @@
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { useServices } from '../../runtime/useRuntime';
-import type { MapHandle } from '../../services/MapRenderer';
+import type { MapHandle, MapMouse } from '../../services/MapRenderer';
 import { NightFilter } from '../../ui/NightFilter';
+import { SPACING } from '../../ui/tokens';
+import { useIsDesktopLayout } from '../../ui/useIsWideLayout';
 import { useThemeName } from '../../ui/useTheme';
 import { useTileAuthorization } from '../layers/useTileAuthorization';
 import { SCENE_SLOTS, type MapState } from './MapController';
@@ -22,6 +25,23 @@ function buildMapScene(scenesById: MapState['scenesById']): MapScene {
   );
 }
 
+/** In a window of a phone's size, the mouse acts as a finger. */
+function useMapMouse(): MapMouse | undefined {
+  const map = useMap();
+  const cursor = useMapState(
+    ({ toolCursor, isFeatureHovered }) => toolCursor ?? (isFeatureHovered ? 'pointer' : 'grab'),
+  );
+  if (!useIsDesktopLayout()) return undefined;
+  return {
+    cursor,
+    onMove: (mouseOffset) =>
+      map.state.setState(mouseOffset ? { mouseOffset, hasMouse: true } : { mouseOffset }),
+    onDoubleClick: (position) => map.emitEvent('doubleClick', position),
+    onDragStart: (position) => map.emitEvent('dragStart', position),
+    onDragEnd: (position) => map.emitEvent('dragEnd', position),
+  };
+}
+
 /** Connects the map controller to the platform's renderer. */
 export function MapCanvas(): ReactNode {
   const { MapRenderer } = useServices();
@@ -31,6 +51,13 @@ export function MapCanvas(): ReactNode {
   const scenesById = useMapState((state) => state.scenesById);
   const scene = useStagedScene(useMemo(() => buildMapScene(scenesById), [scenesById]));
   const authorization = useTileAuthorization();
+  const logoPosition = useMapState(
+    useShallow(({ topInset, sheetInsets }) => ({
+      top: topInset,
+      left: sheetInsets.left + SPACING.md,
+    })),
+  );
+  const mouse = useMapMouse();
   useMapScene('shade', SHADE_SCENES[useThemeName()]);
   useCameraRequests(handleRef);
 
@@ -53,6 +80,8 @@ export function MapCanvas(): ReactNode {
         initialCamera={initialCamera}
         isInteractive
         authorization={authorization}
+        mouse={mouse}
+        logoPosition={logoPosition}
         onCameraChange={(camera, isGesture) => {
           map.state.setState({ camera });
           if (isGesture) map.emitEvent('gesture', camera);

@@ -1,4 +1,4 @@
-import type { Camera } from '@wildland/core/geo/camera';
+import type { Camera, ScreenOffset } from '@wildland/core/geo/camera';
 import type { Bounds, Position } from '@wildland/core/model/geometry';
 import type { ReactElement } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -25,9 +25,10 @@ export type SceneSlot = (typeof SCENE_SLOTS)[number];
 
 const WESTERN_US_CAMERA: Camera = { center: [-114.5, 41], zoom: 3.6, bearingDeg: 0 };
 const CLOSE_ZOOM = 14;
-const NO_INSETS: SheetInsets = { left: 0, bottom: 0 };
 
 export type CameraRequest = { camera: Partial<Camera> } | { bounds: Bounds; maxZoom: number };
+
+export type ToolCursor = 'crosshair' | 'move';
 
 export interface MapState {
   /** Changes on every frame of a gesture. */
@@ -39,11 +40,23 @@ export interface MapState {
   panel: { key: number; element: ReactElement } | null;
   sheetInsets: SheetInsets;
   scenesById: Record<string, { slot: SceneSlot; scene: MapScene }>;
+  /** The distance from the top of the map to the first point below its header and banners. */
+  topInset: number;
+  /** Null unless a mouse is over the map. */
+  mouseOffset: ScreenOffset | null;
+  /** Whether a mouse has been over the map since the app started. */
+  hasMouse: boolean;
+  isFeatureHovered: boolean;
+  /** Null unless a tool is waiting for a position. */
+  toolCursor: ToolCursor | null;
 }
 
 export interface MapEvents {
   press: Position;
   longPress: Position;
+  doubleClick: Position;
+  dragStart: Position;
+  dragEnd: Position;
   /** The user moved the map. */
   gesture: Camera;
 }
@@ -57,6 +70,9 @@ export class MapController {
   private readonly handlers: HandlerLists = {
     press: [],
     longPress: [],
+    doubleClick: [],
+    dragStart: [],
+    dragEnd: [],
     gesture: [],
   };
   private panelCount = 0;
@@ -67,8 +83,13 @@ export class MapController {
       size: null,
       cameraRequest: null,
       panel: null,
-      sheetInsets: NO_INSETS,
+      sheetInsets: { left: 0, bottom: 0 },
       scenesById: {},
+      topInset: 0,
+      mouseOffset: null,
+      hasMouse: false,
+      isFeatureHovered: false,
+      toolCursor: null,
     }));
   }
 
@@ -93,7 +114,7 @@ export class MapController {
   }
 
   closePanel = (): void => {
-    this.state.setState({ panel: null, sheetInsets: NO_INSETS });
+    this.state.setState({ panel: null });
   };
 
   setSheetInsets = (sheetInsets: SheetInsets): void => {

@@ -1,11 +1,17 @@
 import type { ReactNode } from 'react';
+import { useSettingValue } from '../../runtime/useSetting';
 import { Column } from '../../ui/layout';
 import { ThemedStatusBar } from '../../ui/Screen';
+import { useIsDesktopLayout } from '../../ui/useIsWideLayout';
 import { AttachmentBanners } from '../attachments/AttachmentBanners';
+import { CenterMarker } from '../coordinates/CenterMarker';
 import { LongPressHandler } from '../coordinates/LongPressHandler';
+import { PointerReadout } from '../coordinates/PointerReadout';
 import { PositionReadout } from '../coordinates/PositionReadout';
+import { isSidebarOpenSetting } from '../editor/editorSettings';
 import { FeatureLayers } from '../editor/FeatureLayers';
 import { HiddenFeaturesBanner } from '../editor/HiddenFeaturesBanner';
+import { FeatureSidebar, SidebarButton } from '../editor/list/FeatureSidebar';
 import { useCurrentIncident } from '../incidents/useIncidents';
 import { LayersButton } from '../layers/LayersButton';
 import { MapAttribution } from '../layers/MapAttribution';
@@ -23,14 +29,32 @@ import { SearchButton } from '../search/SearchButton';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { CameraMemory } from './CameraMemory';
 import { IncidentHeader } from './IncidentHeader';
+import { MapLayout } from './layout/MapLayout';
 import { MapCanvas } from './MapCanvas';
-import { MapLayout } from './MapLayout';
 import { MapToolbar } from './MapToolbar';
+import { DismissedNotices } from './notices/DismissedNotices';
 import { NoticeBanner } from './notices/NoticeBanner';
 import { ScaleBar } from './ScaleBar';
+import { ZoomButtons } from './ZoomButtons';
+
+/** Of notices that appear at the same time, the last one here is shown first. */
+function NoticeSources(): ReactNode {
+  return (
+    <>
+      <DownloadBanner />
+      <AttachmentBanners />
+      <HiddenFeaturesBanner />
+      <TileErrorBanner />
+      <OfflineBanner />
+      <LocationProblemBanner />
+    </>
+  );
+}
 
 export function MapScreen(): ReactNode {
   const incident = useCurrentIncident();
+  const isDesktop = useIsDesktopLayout();
+  const isSidebarOpen = useSettingValue(isSidebarOpenSetting);
   if (incident === undefined) return null;
 
   return (
@@ -43,16 +67,13 @@ export function MapScreen(): ReactNode {
       <LiveFireLayers />
       <FeatureLayers />
       <LocationLayers />
-      {/* Of notices that appear together, the last one is shown first. */}
-      <DownloadBanner />
-      <AttachmentBanners />
-      <HiddenFeaturesBanner />
-      <OfflineBanner />
-      <TileErrorBanner />
-      <LocationProblemBanner />
+      <CenterMarker />
+      <NoticeSources />
       <MapLayout
+        sidebar={isDesktop && isSidebarOpen ? <FeatureSidebar key={incident?.id} /> : null}
         header={
           <>
+            {isDesktop && <SidebarButton />}
             <IncidentHeader />
             <SearchButton />
           </>
@@ -61,12 +82,18 @@ export function MapScreen(): ReactNode {
           <>
             <WeatherAlertBanner />
             <LocationBanners />
-            <NoticeBanner />
-            <LiveFireAgeBadges />
-            <SlopeLegendCard />
-            <MapCompass />
           </>
         }
+        notice={<NoticeBanner />}
+        indicators={
+          <>
+            <DismissedNotices />
+            <LiveFireAgeBadges />
+            <SlopeLegendCard />
+          </>
+        }
+        compass={<MapCompass />}
+        pointerReadout={<PointerReadout />}
         captions={
           <>
             <ScaleBar />
@@ -76,6 +103,7 @@ export function MapScreen(): ReactNode {
         readout={<PositionReadout />}
         edgeButtons={
           <>
+            {isDesktop && <ZoomButtons />}
             <LayersButton />
             <LocationButtons />
           </>

@@ -1,18 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Action } from '../../ui/Button';
-import { Icon, type IconComponent } from '../../ui/Icon';
+import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import type { ColorName } from '../../ui/themes';
-import { SPACING, TARGET_SIZE } from '../../ui/tokens';
+import { RADIUS, SPACING, TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-
-interface ToolbarButtonProps extends Action {
-  icon: IconComponent;
-  color?: ColorName;
-  disabled?: boolean;
-  shortcut?: string;
-}
+import type { MapAction } from './moreActions';
 
 export function ToolbarButton({
   label,
@@ -21,11 +13,13 @@ export function ToolbarButton({
   onPress,
   disabled,
   shortcut,
-}: ToolbarButtonProps): ReactNode {
+}: MapAction): ReactNode {
   return (
     <Touchable
       disabled={disabled}
       shortcut={shortcut}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={() => onPress()}
       style={styles.button}
     >
@@ -45,5 +39,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
+    borderRadius: RADIUS.tile,
   },
 });

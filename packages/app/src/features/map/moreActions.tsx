@@ -1,6 +1,6 @@
 import type { IconComponent } from '../../ui/Icon';
 import type { ColorName } from '../../ui/themes';
-import { FEATURE_LIST_ACTION, useMeasureAction } from '../editor/useEditorActions';
+import { FEATURE_LIST_ACTION } from '../editor/useEditorActions';
 import { TRANSFER_ACTION } from '../featureTransfer/transferAction';
 import { useGuideMeAction } from '../guideMe/useGuideMeAction';
 import { usePrintAction } from '../print/usePrintAction';
@@ -21,7 +21,6 @@ export interface MapAction {
 /** The actions that the toolbar's More button reveals. */
 export function useMoreActions(): MapAction[] {
   return [
-    useMeasureAction(),
     useGuideMeAction(),
     usePrintAction(),
     useRecordTrackAction(),

@@ -4,9 +4,13 @@ import { useEffect, type RefObject } from 'react';
 import type { MapHandle } from '../../services/MapRenderer';
 import type { SheetInsets } from '../../ui/Sheet';
 import { useAnimationDurationMs } from '../../ui/useAnimationDurationMs';
+import type { MapState } from './MapController';
 import { useMap, useMapState } from './useMap';
 
 const EDGE_MARGIN = 36;
+/** Without a panel there is room to spare for a banner that appears after the map has moved. */
+const SPARE_MARGIN = 32;
+const BANNER_MARGIN = 16;
 // The fractions of the map's height that the header, and the toolbar with the tabs, cover.
 const TOP_CONTROLS_FRACTION = 0.15;
 const BOTTOM_CONTROLS_FRACTION = 0.28;
@@ -27,6 +31,17 @@ export function getUncoveredViewport(
   };
 }
 
+/** The part of the uncovered area in which a subject is also clear of the banners. */
+export function getFramingViewport(
+  size: { width: number; height: number },
+  { panel, sheetInsets, topInset }: MapState,
+): Viewport {
+  const { padding } = getUncoveredViewport(size, sheetInsets);
+  const margin = panel ? 0 : SPARE_MARGIN;
+  const top = Math.max(padding.top + margin, topInset + BANNER_MARGIN);
+  return { ...size, padding: { ...padding, top, bottom: padding.bottom + margin } };
+}
+
 /** Passes the controller's camera requests to the renderer once the map is on screen. */
 export function useCameraRequests(handleRef: RefObject<MapHandle | null>): void {
   const map = useMap();
@@ -37,15 +52,12 @@ export function useCameraRequests(handleRef: RefObject<MapHandle | null>): void 
 
   useEffect(() => {
     if (!request || !size || !isFocused) return;
-    const { camera: current, sheetInsets } = map.state.getState();
+    const state = map.state.getState();
+    const current = state.camera;
     const camera =
       'camera' in request
         ? request.camera
-        : fitCameraToBounds(
-            request.bounds,
-            getUncoveredViewport(size, sheetInsets),
-            request.maxZoom,
-          );
+        : fitCameraToBounds(request.bounds, getFramingViewport(size, state), request.maxZoom);
     // Animating across many zoom levels would load tiles for each of them.
     const isFar = Math.abs((camera.zoom ?? current.zoom) - current.zoom) > 3;
     handleRef.current?.moveCamera(camera, isFar ? 0 : durationMs);

@@ -1,4 +1,3 @@
-import { containsPosition, getNearestPoint } from '@wildland/core/geo/nearestPoint';
 import type { Feature } from '@wildland/core/model/feature';
 import { formatNumber } from '@wildland/core/units/quantities';
 import type { ReactNode } from 'react';
@@ -26,11 +25,7 @@ export function FeatureResults({ features, origin }: FeatureResultsProps): React
         <FeatureRow
           key={feature.id}
           feature={feature}
-          value={
-            containsPosition(feature.geometry, origin.position)
-              ? 'Inside'
-              : origin.formatOffset(getNearestPoint(feature.geometry, origin.position))
-          }
+          value={origin.formatGeometryOffset(feature.geometry)}
           onPress={() => showFeature(feature)}
         />
       ))}

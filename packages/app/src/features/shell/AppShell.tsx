@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { useServices } from '../../runtime/useRuntime';
 import { useSettingValue } from '../../runtime/useSetting';
 import { FeedbackProvider } from '../../ui/feedback/FeedbackProvider';
 import { FontScaleProvider } from '../../ui/FontScaleProvider';
@@ -21,8 +22,12 @@ import { useAutomaticSync } from '../sync/useAutomaticSync';
 import { HostErrorBanner } from './HostErrorBanner';
 import { renderInErrorBoundary } from './RecoveryScreen';
 
+// From iOS 26, a back swipe starts anywhere by default, so a glove could close a screen by accident.
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 /** The theme, the navigation stack, and everything that runs whichever screen is open. */
 export function AppShell(): ReactNode {
+  const { DesktopChrome } = useServices();
   const themeName = useRouteThemeName();
   const fontScale = useSettingValue(fontScaleSetting);
   const { background } = COLORS_BY_THEME[themeName];
@@ -40,7 +45,7 @@ export function AppShell(): ReactNode {
         <ThemeProvider value={navigationTheme}>
           <FeedbackProvider>
             <OnboardingGate>
-              <Stack screenOptions={{ headerShown: false }} screenLayout={renderInErrorBoundary} />
+              <Stack screenOptions={STACK_OPTIONS} screenLayout={renderInErrorBoundary} />
             </OnboardingGate>
             <ErrorBoundary FallbackComponent={HostErrorBanner}>
               <AccountMonitor />
@@ -51,6 +56,7 @@ export function AppShell(): ReactNode {
               <PdfMapsHost />
               <IncomingFileListener />
             </ErrorBoundary>
+            {DesktopChrome && <DesktopChrome />}
           </FeedbackProvider>
         </ThemeProvider>
       </FontScaleProvider>

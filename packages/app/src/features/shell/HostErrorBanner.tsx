@@ -6,13 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../ui/Banner';
 import { SPACING } from '../../ui/tokens';
 
-const HEADER_CLEARANCE = 76;
-
-/** Stays on screen after an error in a component that runs behind every screen. */
+/** Stays below every screen after an error in a component that runs behind them all. */
 export function HostErrorBanner({ resetErrorBoundary }: FallbackProps): ReactNode {
-  const top = useSafeAreaInsets().top + HEADER_CLEARANCE;
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.sm;
   return (
-    <View style={{ position: 'absolute', top, left: SPACING.md, right: SPACING.md }}>
+    <View style={{ padding: SPACING.sm, paddingBottom }}>
       <Banner
         icon={CircleAlert}
         message="Something went wrong. Alerts and sharing may have stopped."

@@ -1,12 +1,19 @@
 import type { ReactNode } from 'react';
 import { ScrollView, useColorScheme } from 'react-native';
-import { COLORS_BY_THEME } from '../../ui/themes';
+import { COLORS_BY_THEME, type ThemeName } from '../../ui/themes';
 import { SPACING } from '../../ui/tokens';
 import { ThemeContext } from '../../ui/useTheme';
 
-/** A screen shown while the database is closed. It follows the system's theme, not the setting. */
-export function StandaloneScreen({ children }: { children: ReactNode }): ReactNode {
-  const themeName = useColorScheme() === 'dark' ? 'dark' : 'light';
+interface StandaloneScreenProps {
+  /** By default the system's theme, because the setting is in the database. */
+  themeName?: ThemeName;
+  children: ReactNode;
+}
+
+/** A screen shown while the database is closed. */
+export function StandaloneScreen({ children, ...props }: StandaloneScreenProps): ReactNode {
+  const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const themeName = props.themeName ?? systemThemeName;
   return (
     <ThemeContext value={themeName}>
       <ScrollView

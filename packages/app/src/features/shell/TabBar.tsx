@@ -29,7 +29,7 @@ export function TabBar({ selectedRouteName, onSelect }: TabBarProps): ReactNode 
     : [styles.bar, isOverMap && styles.overMap, { paddingBottom: insets.bottom }];
   return (
     <View role="tablist" style={containerStyle}>
-      {TABS.map(({ routeName, label, icon }) => {
+      {TABS.map(({ routeName, label, icon }, index) => {
         const isSelected = routeName === selectedRouteName;
         const color = isSelected ? 'primary' : 'textMuted';
         return (
@@ -37,13 +37,16 @@ export function TabBar({ selectedRouteName, onSelect }: TabBarProps): ReactNode 
             key={routeName}
             role="tab"
             aria-selected={isSelected}
+            shortcut={String(index + 1)}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
             onPress={() => onSelect(routeName)}
             style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
           >
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
               <Icon icon={icon} color={color} />
             </View>
-            <Text variant="caption" color={color} maxFontSizeMultiplier={1.15}>
+            <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
               {label}
             </Text>
           </Touchable>

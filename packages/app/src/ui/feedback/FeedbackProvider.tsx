@@ -6,42 +6,26 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner, type BannerProps } from '../Banner';
 import { SPACING } from '../tokens';
-import { MaxFontScaleContext } from '../useFontScale';
+import { useIsWideLayout } from '../useIsWideLayout';
 import { useThemeName } from '../useTheme';
 import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
+import { SnackbarContext } from './SnackbarOutlet';
 import { FeedbackContext, type Feedback } from './useFeedback';
 
 const SNACKBAR_DURATION_MS = 7000;
 const TOAST_DURATION_S = 3;
-// Clears the tab bar and, above it, the map's toolbar or a screen's footer.
-const SNACKBAR_BOTTOM_OFFSET = 152;
-const MAX_SNACKBAR_FONT_SCALE = 1.4;
+const MAX_TOAST_LENGTH = 28;
+// These clear a screen's footer and, in portrait, the tab bar below it.
+const SNACKBAR_BOTTOM_OFFSETS = { portrait: 152, wide: 88 };
 const SAVE_ERROR_MESSAGE = 'Couldn’t save. Check that this device has free space, then try again.';
-
-function Snackbar({
-  action,
-  onDismiss,
-  ...bannerProps
-}: BannerProps & { onDismiss: () => void }): ReactNode {
-  const bottom = useSafeAreaInsets().bottom + SNACKBAR_BOTTOM_OFFSET;
-  function runAction(): void {
-    onDismiss();
-    action?.onPress();
-  }
-  return (
-    <View style={[styles.snackbar, { bottom }]}>
-      <MaxFontScaleContext value={MAX_SNACKBAR_FONT_SCALE}>
-        {' '}
-        <Banner {...bannerProps} action={action && { label: action.label, onPress: runAction }} />
-      </MaxFontScaleContext>
-    </View>
-  );
-}
 
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactNode {
   const isNightRed = useThemeName() === 'nightRed';
   const [snackbar, setSnackbar] = useState<BannerProps | null>(null);
   const [dialog, setDialog] = useState<ConfirmDialogProps | null>(null);
+  const [hasOutlet, setHasOutlet] = useState(false);
+  const bottom =
+    useSafeAreaInsets().bottom + SNACKBAR_BOTTOM_OFFSETS[useIsWideLayout() ? 'wide' : 'portrait'];
 
   useEffect(() => {
     if (!snackbar) return;
@@ -61,8 +45,8 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
       showError,
       showSaveError,
       showToast(message) {
-        // The system's toast is white.
-        if (isNightRed) setSnackbar({ message });
+        // The system's toast is white, and on iOS has one short line.
+        if (isNightRed || message.length > MAX_TOAST_LENGTH) setSnackbar({ message });
         else toast({ title: message, preset: 'done', duration: TOAST_DURATION_S });
       },
       runSave: (save) => void save().then(() => impactAsync(), showSaveError),
@@ -79,10 +63,21 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
     };
   }, [isNightRed]);
 
+  function runSnackbarAction(): void {
+    setSnackbar(null);
+    snackbar?.action?.onPress();
+  }
+  const banner = snackbar && (
+    <Banner
+      {...snackbar}
+      action={snackbar.action && { label: snackbar.action.label, onPress: runSnackbarAction }}
+    />
+  );
+
   return (
     <FeedbackContext value={feedback}>
-      {children}
-      {snackbar && <Snackbar {...snackbar} onDismiss={() => setSnackbar(null)} />}
+      <SnackbarContext value={{ snackbar: banner, setHasOutlet }}>{children}</SnackbarContext>
+      {banner && !hasOutlet && <View style={[styles.snackbar, { bottom }]}>{banner}</View>}
       {dialog && <ConfirmDialog {...dialog} />}
     </FeedbackContext>
   );

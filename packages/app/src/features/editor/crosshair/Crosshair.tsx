@@ -1,26 +1,24 @@
 import { getPositionAtOffset, getScreenOffset, type ScreenOffset } from '@wildland/core/geo/camera';
 import type { Position } from '@wildland/core/model/geometry';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import Svg, { Circle, G, Path } from 'react-native-svg';
-import { Text } from '../../../ui/Text';
-import { RADIUS, SPACING, TARGET_SIZE } from '../../../ui/tokens';
-import { createStyles, useColors } from '../../../ui/useTheme';
-import { useMapState } from '../../map/useMap';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TARGET_SIZE } from '../../../ui/tokens';
+import type { ToolCursor } from '../../map/MapController';
+import { MapOverlay, OverlayLabel } from '../../map/MapOverlay';
+import { useMap, useMapState } from '../../map/useMap';
+import { DashedLine, Reticle } from './crosshairShapes';
 import { getCrosshairOffset } from './useCrosshair';
 import { useDragOffset } from './useDragOffset';
 
-const RETICLE_PATH = 'M-17 0a17 17 0 1 0 34 0a17 17 0 1 0-34 0M0-27v19M0 27v-19M-27 0h19M27 0h-19';
-const LABEL_CLEARANCE = 38;
-/** A far vertex would otherwise be joined by millions of off-screen dashes. */
-const MAX_GUIDE_LENGTH = 3000;
+const LABEL_OFFSETS = { reticle: { x: 0, y: -54 }, mouse: { x: 0, y: -36 } };
 
 interface CrosshairProps {
   /** Each is joined to the crosshair by a dashed line. */
   neighbors?: Position[];
+  cursor?: ToolCursor;
   /** The text above the crosshair while it is at `position`. */
   formatLabel?: (position: Position) => string | undefined;
-  /** Lets the crosshair be dragged. */
+  /** Lets the crosshair be dragged by touch. */
   onDrop?: (position: Position) => void;
 }
 
@@ -28,83 +26,67 @@ function addOffsets(a: ScreenOffset, b: ScreenOffset): ScreenOffset {
   return { x: a.x + b.x, y: a.y + b.y };
 }
 
-function buildGuidePath(from: ScreenOffset, to: ScreenOffset): string {
-  const [x, y] = [to.x - from.x, to.y - from.y];
-  const scale = Math.min(1, MAX_GUIDE_LENGTH / Math.hypot(x, y));
-  return `M0 0L${(x * scale).toFixed(1)} ${(y * scale).toFixed(1)}`;
-}
-
-/** Drawn over the map instead of in its scene, so that panning sends nothing to the map engine. */
-export function Crosshair({ neighbors = [], formatLabel, onDrop }: CrosshairProps): ReactNode {
-  const styles = useStyles();
-  const colors = useColors();
+/** Shows where the next position goes: at a fixed reticle, or at the mouse while that is on the map. */
+export function Crosshair({
+  neighbors = [],
+  cursor = 'crosshair',
+  formatLabel,
+  onDrop,
+}: CrosshairProps): ReactNode {
+  const map = useMap();
   const camera = useMapState((state) => state.camera);
   const size = useMapState((state) => state.size);
   const sheetInsets = useMapState((state) => state.sheetInsets);
+  const mouseOffset = useMapState((state) => state.mouseOffset);
   const restOffset = getCrosshairOffset({ size, sheetInsets });
   const { dragOffset, dragHandlers } = useDragOffset((dropOffset) =>
     onDrop?.(getPositionAtOffset(camera, addOffsets(restOffset, dropOffset))),
   );
+  useLayoutEffect(() => {
+    map.state.setState({ toolCursor: cursor });
+    return () => map.state.setState({ toolCursor: null });
+  }, [map, cursor]);
   if (!size) return null;
 
-  const offset = addOffsets(restOffset, dragOffset);
-  const { x, y } = addOffsets(offset, { x: size.width / 2, y: size.height / 2 });
-  const guidePath = neighbors
-    .map((neighbor) => buildGuidePath(offset, getScreenOffset(camera, neighbor)))
-    .join('');
+  const offset = mouseOffset ?? addOffsets(restOffset, dragOffset);
   const label = formatLabel?.(getPositionAtOffset(camera, offset));
 
   return (
     <>
-      <View style={styles.overlay}>
-        <Svg aria-hidden {...size}>
-          <G transform={`translate(${x} ${y})`} fill="none">
-            <Path
-              d={RETICLE_PATH + guidePath}
-              stroke={colors.surface}
-              strokeOpacity={0.75}
-              strokeWidth={5.5}
-              strokeLinecap="round"
-            />
-            {guidePath !== '' && (
-              <Path d={guidePath} stroke={colors.text} strokeWidth={2.5} strokeDasharray="6 5" />
-            )}
-            <Path d={RETICLE_PATH} stroke={colors.text} strokeWidth={2.5} />
-            <Circle r={2} fill={colors.text} />
-          </G>
-        </Svg>
-        {label !== undefined && (
-          <View
-            style={[styles.labelRow, { left: offset.x, bottom: size.height - y + LABEL_CLEARANCE }]}
-          >
-            <View style={styles.label}>
-              <Text variant="readout" color="onBanner">
-                {label}
-              </Text>
-            </View>
-          </View>
-        )}
-      </View>
-      {onDrop && (
+      {neighbors.map((neighbor, index) => (
+        <DashedLine
+          key={index}
+          from={offset}
+          to={getScreenOffset(camera, neighbor)}
+          maxLength={Math.hypot(size.width, size.height)}
+        />
+      ))}
+      {!mouseOffset && (
+        <MapOverlay offset={offset}>
+          <Reticle />
+        </MapOverlay>
+      )}
+      {label !== undefined && (
+        <OverlayLabel
+          offset={addOffsets(offset, LABEL_OFFSETS[mouseOffset ? 'mouse' : 'reticle'])}
+          text={label}
+        />
+      )}
+      {onDrop && !mouseOffset && (
         <View
           testID="drag-handle"
           {...dragHandlers}
-          style={[styles.dragHandle, { left: x, top: y }]}
+          style={[
+            styles.dragHandle,
+            { left: size.width / 2 + offset.x, top: size.height / 2 + offset.y },
+          ]}
         />
       )}
     </>
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  overlay: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
-  labelRow: { position: 'absolute', width: '100%', alignItems: 'center' },
-  label: {
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.banner,
-  },
+const styles = StyleSheet.create({
   dragHandle: {
     position: 'absolute',
     width: TARGET_SIZE.primary,
@@ -113,4 +95,4 @@ const useStyles = createStyles((colors) => ({
     cursor: 'pointer',
     userSelect: 'none',
   },
-}));
+});

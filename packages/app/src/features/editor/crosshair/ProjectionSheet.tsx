@@ -11,6 +11,7 @@ import { FormTextField } from '../../../ui/FormTextField';
 import { Column, Row } from '../../../ui/layout';
 import { ModalSheet } from '../../../ui/ModalSheet';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { useIsNarrowLayout } from '../../../ui/useWindowClass';
 import { northReferenceSetting, unitSystemSetting } from '../../settings/displaySettings';
 import { LabeledControl } from '../LabeledControl';
 
@@ -51,6 +52,9 @@ export function ProjectionSheet({ origins, onPlace, onClose }: ProjectionSheetPr
   });
   const north = useController({ control, name: 'northReference' }).field;
   const unit = useController({ control, name: 'distanceUnit' }).field;
+  const isNarrow = useIsNarrowLayout();
+  const FieldPair = isNarrow ? Column : Row;
+  const segmentsWidth = isNarrow ? undefined : SEGMENTS_WIDTH;
 
   const submitForm = handleSubmit((projection) => {
     if (!origin) return;
@@ -71,8 +75,8 @@ export function ProjectionSheet({ origins, onPlace, onClose }: ProjectionSheetPr
       <LabeledControl label="From">
         <SegmentedControl label="From" options={origins} value={origin} onChange={setOrigin} />
       </LabeledControl>
-      <Row gap="sm" align="flex-start">
-        <Column grow>
+      <FieldPair gap="sm" align="stretch">
+        <Column grow={!isNarrow}>
           <FormTextField
             control={control}
             name="bearingDeg"
@@ -83,7 +87,7 @@ export function ProjectionSheet({ origins, onPlace, onClose }: ProjectionSheetPr
             maxLength={6}
           />
         </Column>
-        <LabeledControl label="North" width={SEGMENTS_WIDTH}>
+        <LabeledControl label="North" width={segmentsWidth}>
           <SegmentedControl
             label="North"
             options={NORTH_OPTIONS}
@@ -91,9 +95,9 @@ export function ProjectionSheet({ origins, onPlace, onClose }: ProjectionSheetPr
             onChange={north.onChange}
           />
         </LabeledControl>
-      </Row>
-      <Row gap="sm" align="flex-start">
-        <Column grow>
+      </FieldPair>
+      <FieldPair gap="sm" align="stretch">
+        <Column grow={!isNarrow}>
           <FormTextField
             control={control}
             name="distance"
@@ -103,7 +107,7 @@ export function ProjectionSheet({ origins, onPlace, onClose }: ProjectionSheetPr
             maxLength={9}
           />
         </Column>
-        <LabeledControl label="Unit" width={SEGMENTS_WIDTH}>
+        <LabeledControl label="Unit" width={segmentsWidth}>
           <SegmentedControl
             label="Unit"
             options={DISTANCE_UNITS[unitSystem].map((value) => ({ value, label: value }))}
@@ -111,7 +115,7 @@ export function ProjectionSheet({ origins, onPlace, onClose }: ProjectionSheetPr
             onChange={unit.onChange}
           />
         </LabeledControl>
-      </Row>
+      </FieldPair>
     </ModalSheet>
   );
 }

@@ -6,16 +6,17 @@ import {
   type ScreenOffset,
 } from '@wildland/core/geo/camera';
 import type { Position } from '@wildland/core/model/geometry';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { MapState } from '../../map/MapController';
 import { getUncoveredViewport } from '../../map/useCameraRequests';
+import { useIdleMapState } from '../../map/useIdleMapState';
 import { useMap, useMapEvent, useMapState } from '../../map/useMap';
+import { getPressToleranceM } from '../pressTolerance';
 
-const MIN_SHEET_CLEARANCE = 36;
-const CAMERA_IDLE_DELAY_MS = 100;
+const MIN_SHEET_CLEARANCE = 72;
 
-/** The crosshair ignores the height of the sheet unless that would cover it, so it holds its aim. */
+/** Where the reticle rests. It ignores the height of the sheet unless that would cover it, so it holds its aim. */
 export function getCrosshairOffset({
   size,
   sheetInsets,
@@ -26,8 +27,11 @@ export function getCrosshairOffset({
   return { x, y: Math.min(y, maxY) };
 }
 
-export function getCrosshairPosition(state: MapState): Position {
-  return getPositionAtOffset(state.camera, getCrosshairOffset(state));
+/** The position under the mouse or, without one, under the reticle. */
+export function getCrosshairPosition(
+  state: Pick<MapState, 'camera' | 'size' | 'sheetInsets' | 'mouseOffset'>,
+): Position {
+  return getPositionAtOffset(state.camera, state.mouseOffset ?? getCrosshairOffset(state));
 }
 
 interface CrosshairControls {
@@ -52,8 +56,12 @@ export function useCrosshair(): CrosshairControls {
   );
 }
 
-/** Aims at `target`, and again whenever the sheet displaces the crosshair, until the user moves the map. */
+/**
+ * Aims at `target`, and again whenever the sheet displaces the reticle, until the user moves the
+ * map. The map holds still under a mouse.
+ */
 export function useInitialAim(target: Position | undefined): void {
+  const map = useMap();
   const crosshair = useCrosshair();
   const { x, y } = useMapState(useShallow(getCrosshairOffset));
   const abandonedTargetRef = useRef<Position>(undefined);
@@ -61,35 +69,27 @@ export function useInitialAim(target: Position | undefined): void {
     abandonedTargetRef.current = target;
   });
   useEffect(() => {
-    if (target && target !== abandonedTargetRef.current) crosshair.aimAt(target);
-  }, [crosshair, target, x, y]);
+    if (!target || target === abandonedTargetRef.current) return;
+    if (!map.state.getState().mouseOffset) crosshair.aimAt(target);
+  }, [map, crosshair, target, x, y]);
 }
 
 interface Aim {
   camera: Camera;
   position: Position;
+  toleranceM: number;
 }
 
-function getAim(state: MapState): Aim {
-  return { camera: state.camera, position: getCrosshairPosition(state) };
-}
-
-/** Where the crosshair last came to rest, for work that is too slow to repeat on every frame. */
-export function useIdleAim(): Aim {
-  const map = useMap();
-  const [aim, setAim] = useState(() => getAim(map.state.getState()));
-
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const unsubscribe = map.state.subscribe((state, previous) => {
-      if (state.camera === previous.camera && state.sheetInsets === previous.sheetInsets) return;
-      clearTimeout(timer);
-      timer = setTimeout(() => setAim(getAim(state)), CAMERA_IDLE_DELAY_MS);
-    });
-    return () => {
-      unsubscribe();
-      clearTimeout(timer);
+/** What the crosshair points at. It follows a mouse at once, and the map once that comes to rest. */
+export function useAim(): Aim {
+  const idleState = useIdleMapState();
+  const mouseOffset = useMapState((state) => state.mouseOffset);
+  return useMemo(() => {
+    const state = { ...idleState, mouseOffset };
+    return {
+      camera: state.camera,
+      position: getCrosshairPosition(state),
+      toleranceM: getPressToleranceM(state),
     };
-  }, [map]);
-  return aim;
+  }, [idleState, mouseOffset]);
 }

@@ -22,13 +22,15 @@ export function DraftLayers({
 }: DraftLayersProps): ReactNode {
   const radiusPt = useMapState(({ size }) => (size ? Math.max(size.width, size.height) : 0));
   const outlineScene = useMemo(() => buildOutlineScene(geometry), [geometry]);
+  const positions = useMemo(
+    () => getHandlePositions(shape, camera, radiusPt),
+    [shape, camera, radiusPt],
+  );
   const handleScene = useMemo(() => {
-    const handles: Handle[] = getHandlePositions(shape, camera, radiusPt).map((position) => ({
-      position,
-    }));
+    const handles: Handle[] = positions.map((position) => ({ position }));
     if (activePosition) handles.push({ position: activePosition, isActive: true });
     return buildHandleScene(handles);
-  }, [shape, camera, radiusPt, activePosition]);
+  }, [positions, activePosition]);
 
   useMapScene('draft', outlineScene);
   useMapScene('draft', handleScene);

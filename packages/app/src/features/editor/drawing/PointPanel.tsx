@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../../ui/Button';
 import { Sheet, type SheetProps } from '../../../ui/Sheet';
+import { PositionText } from '../../coordinates/PositionText';
 import { useMapEvent, useMapState } from '../../map/useMap';
 import { Crosshair } from '../crosshair/Crosshair';
 import { getCrosshairPosition, useCrosshair } from '../crosshair/useCrosshair';
 import { usePlacementTools } from '../crosshair/usePlacementTools';
-import { PositionText } from '../PositionText';
 import { ToolRow } from '../ToolRow';
 import { useExclusiveSave } from '../useExclusiveSave';
 import { useGetGpsPlacement } from '../useGetGpsPlacement';
@@ -29,15 +29,16 @@ function CrosshairCoordinates(): ReactNode {
 /** Asks for one position, and saves it at once. */
 export function PointPanel({ origin, savePlacement, ...sheetProps }: PointPanelProps): ReactNode {
   const crosshair = useCrosshair();
+  const hasMouse = useMapState((state) => state.hasMouse);
   const getGpsPlacement = useGetGpsPlacement();
   const { formatSegment } = useMeasurementFormat();
   const runSave = useExclusiveSave();
   const placePoint = (placement: Placement): void => runSave(() => savePlacement(placement));
-  const placeByHand = (position: Position): void =>
+  const placeDrawnPosition = (position: Position): void =>
     placePoint({ position, captureMethod: 'drawn' });
   const { placementTools, placementSheet } = usePlacementTools(placePoint, origin);
-  useMapEvent('press', placeByHand);
-  useMapEvent('longPress', placeByHand);
+  useMapEvent('press', placeDrawnPosition);
+  useMapEvent('longPress', placeDrawnPosition);
   useCloseWhenReadOnly();
 
   function formatLabel(position: Position): string | undefined {
@@ -53,7 +54,8 @@ export function PointPanel({ origin, savePlacement, ...sheetProps }: PointPanelP
       <Button
         {...PLACE_BUTTON}
         variant="accent"
-        onPress={() => placeByHand(crosshair.getPosition())}
+        shortcut="A"
+        onPress={() => placeDrawnPosition(crosshair.getPosition())}
       />
     </>
   );
@@ -62,9 +64,13 @@ export function PointPanel({ origin, savePlacement, ...sheetProps }: PointPanelP
       <Crosshair
         neighbors={origin && [origin]}
         formatLabel={formatLabel}
-        onDrop={origin && placeByHand}
+        onDrop={origin && placeDrawnPosition}
       />
-      <Sheet {...sheetProps} subtitle="Move the map, or tap the spot" footer={footer}>
+      <Sheet
+        {...sheetProps}
+        subtitle={hasMouse ? 'Click the spot' : 'Move the map, or tap the spot'}
+        footer={footer}
+      >
         <CrosshairCoordinates />
       </Sheet>
       {placementSheet}

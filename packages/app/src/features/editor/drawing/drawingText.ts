@@ -10,34 +10,39 @@ import type { IconComponent } from '../../../ui/Icon';
 
 export const PLACE_BUTTON = { label: 'Place here', icon: ArrowDownToDot };
 
-/** The sheet's instruction, and the primary button that carries it out. */
-interface Prompt {
-  hint: string;
-  label: string;
-  icon: IconComponent;
+const HINTS = {
+  touch: {
+    add: 'Move the map, then add a point',
+    rejoin: 'Draw the new edge, then Join',
+    select: 'Aim at a point or edge, or tap it',
+    moveVertex: 'Move the map, or drag the point',
+    insertVertex: 'Move the map, or drag the point',
+    translate: 'The shape follows this point',
+  },
+  mouse: {
+    add: 'Click each point, double-click the last',
+    rejoin: 'Draw the new edge, then press J where it meets the old one',
+    select: 'Drag a point or an edge',
+    moveVertex: 'Click where the point goes',
+    insertVertex: 'Click where the point goes',
+    translate: 'Click where this point goes',
+  },
+};
+
+export function getHint(mode: DraftMode, inputDevice: keyof typeof HINTS): string {
+  const isRejoining = mode.type === 'add' && mode.startIndex !== undefined;
+  return HINTS[inputDevice][isRejoining ? 'rejoin' : mode.type];
 }
 
-export function getPrompt(mode: DraftMode, isAimedAtEdge: boolean): Prompt {
-  switch (mode.type) {
-    case 'add': {
-      const hint =
-        mode.startIndex === undefined
-          ? 'Move the map, then add a point'
-          : 'Draw the new edge, then Join';
-      return { hint, label: 'Add point', icon: Plus };
-    }
-    case 'select': {
-      const button = isAimedAtEdge
-        ? { label: 'Insert point', icon: Plus }
-        : { label: 'Move point', icon: Move };
-      return { hint: 'Aim at a point or edge, or tap it', ...button };
-    }
-    case 'moveVertex':
-    case 'insertVertex':
-      return { hint: 'Move the map, or drag the point', ...PLACE_BUTTON };
-    case 'translate':
-      return { hint: 'The shape follows this point', ...PLACE_BUTTON };
-  }
+export function getPrimaryButton(
+  mode: DraftMode,
+  isAimedAtEdge: boolean,
+): { label: string; icon: IconComponent } {
+  if (mode.type === 'add') return { label: 'Add point', icon: Plus };
+  if (mode.type !== 'select') return PLACE_BUTTON;
+  return isAimedAtEdge
+    ? { label: 'Insert point', icon: Plus }
+    : { label: 'Move point', icon: Move };
 }
 
 export function getDrawingTitle(drawing: Drawing): string {

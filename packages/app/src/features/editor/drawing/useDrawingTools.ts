@@ -40,7 +40,7 @@ export function useDrawingTools(
   const redoTool = {
     label: 'Redo',
     icon: Redo2,
-    shortcut: 'Control+Y',
+    shortcut: 'Control+Y Control+Shift+Z',
     disabled: draft.undoneSteps.length === 0,
     onPress: () => setDraft(redoEdit(draft)),
   };
@@ -60,6 +60,7 @@ export function useDrawingTools(
     return {
       label: 'Join',
       icon: GitMerge,
+      shortcut: 'J',
       disabled: endIndex === startIndex,
       onPress: () =>
         editShape({
@@ -86,6 +87,7 @@ export function useDrawingTools(
     const extendTool = {
       label: 'Extend',
       icon: PenLine,
+      shortcut: 'E',
       onPress: () => setMode(getExtendMode(shape, crosshair.getPosition())),
     };
     if (shape.kind === 'polygon') return [moveTool, extendTool];
@@ -111,6 +113,7 @@ export function useDrawingTools(
         {
           label: 'Adjust',
           icon: SplinePointer,
+          shortcut: 'V',
           disabled: vertexCount === 0,
           onPress: () => setMode(SELECT_MODE),
         },
@@ -124,6 +127,7 @@ export function useDrawingTools(
         {
           label: 'Delete',
           icon: Trash,
+          shortcut: 'Delete Backspace',
           color: 'danger',
           disabled: vertexCount === 1,
           onPress: () => editShape({ type: 'deleteVertex', address: mode.address }),

@@ -54,7 +54,9 @@ export function ColorField({
             <NightFilter style={styles.swatch}>
               <View style={{ flex: 1, backgroundColor: color }} />
             </NightFilter>
-            <Text variant="caption">{name}</Text>
+            <Text variant="caption" maxFontSizeMultiplier={1.3}>
+              {name}
+            </Text>
           </Touchable>
         ))}
       </Row>

@@ -13,9 +13,11 @@ import { Card } from '../../../ui/Card';
 import { useDiscardGuard } from '../../../ui/feedback/useDiscardGuard';
 import { useFeedback } from '../../../ui/feedback/useFeedback';
 import { FormTextField } from '../../../ui/FormTextField';
+import { Row } from '../../../ui/layout';
 import { navigateBack, navigateToMap } from '../../../ui/navigation';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
+import { useIsNarrowLayout } from '../../../ui/useWindowClass';
 import { useFeatures } from '../../map/useFeatures';
 import { useMapContent } from '../../map/useMapContent';
 import { unitSystemSetting } from '../../settings/displaySettings';
@@ -45,6 +47,7 @@ export function FeatureForm({ original, current }: FeatureFormProps): ReactNode 
   const deleteFeatures = useDeleteFeatures();
   const editGeometry = useGeometryEditor();
   const explainAlerts = useAlertExplainer();
+  const isNarrow = useIsNarrowLayout();
   const isReadOnly = readOnlyReason !== null;
 
   const { control, formState, handleSubmit, getValues, setValue } = useForm({
@@ -83,10 +86,11 @@ export function FeatureForm({ original, current }: FeatureFormProps): ReactNode 
     navigateToMap();
   });
 
+  const syncBadge = current && <FeatureSyncBadge feature={current} />;
   return (
     <Screen
       title={getFeatureTitle(original)}
-      headerActions={current && <FeatureSyncBadge feature={current} />}
+      headerActions={!isNarrow && syncBadge}
       footer={
         !isReadOnly && (
           <Button
@@ -104,15 +108,6 @@ export function FeatureForm({ original, current }: FeatureFormProps): ReactNode 
           message="This feature was deleted. Saving a change puts it back on the map."
         />
       )}
-      <Card>
-        <FeatureStats feature={preview} hasChart />
-        <Button
-          {...getGeometryEditorButton(preview)}
-          variant="secondary"
-          disabled={isReadOnly || !current}
-          onPress={() => runSave(submitAndEditGeometry)}
-        />
-      </Card>
       <FormTextField
         control={control}
         name="name"
@@ -133,6 +128,16 @@ export function FeatureForm({ original, current }: FeatureFormProps): ReactNode 
         />
       )}
       <FormTextField control={control} name="notes" label="Notes" readOnly={isReadOnly} multiline />
+      <Card>
+        <FeatureStats feature={preview} hasChart />
+        {isNarrow && <Row>{syncBadge}</Row>}
+        <Button
+          {...getGeometryEditorButton(preview)}
+          variant="secondary"
+          disabled={isReadOnly || !current}
+          onPress={() => runSave(submitAndEditGeometry)}
+        />
+      </Card>
       <AlertRadiusField
         control={control}
         unitSystem={unitSystem}

@@ -11,6 +11,7 @@ import { ListGroup } from '../../../ui/ListGroup';
 import { ListRow } from '../../../ui/ListRow';
 import { ModalSheet } from '../../../ui/ModalSheet';
 import { SPACING } from '../../../ui/tokens';
+import { useIsNarrowLayout } from '../../../ui/useWindowClass';
 import { FeatureIcon } from '../../symbols/FeatureIcon';
 import { useHiddenCategories } from '../useHiddenCategories';
 
@@ -23,6 +24,7 @@ interface CategorySheetProps {
 export function CategorySheet({ features, onSelect, onClose }: CategorySheetProps): ReactNode {
   const groups = useMemo(() => groupByCategory(features), [features]);
   const [hiddenCodes, setHiddenCodes] = useHiddenCategories();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <ModalSheet
@@ -42,7 +44,7 @@ export function CategorySheet({ features, onSelect, onClose }: CategorySheetProp
                     formatCount(members.length, 'feature'),
                     isHidden && 'Hidden',
                   )}
-                  leading={<FeatureIcon feature={members[0]} />}
+                  leading={!isNarrow && <FeatureIcon feature={members[0]} />}
                   trailing={null}
                   onPress={() => onSelect(code)}
                 />

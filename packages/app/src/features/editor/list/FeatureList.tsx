@@ -5,16 +5,17 @@ import {
   sortFeatures,
   type FeatureFilter,
 } from '@wildland/core/editing/featureQuery';
-import { containsPosition, getNearestPoint } from '@wildland/core/geo/nearestPoint';
 import type { Feature } from '@wildland/core/model/feature';
 import { getFeatureCategory } from '@wildland/core/model/featureCategory';
 import { formatCount } from '@wildland/core/units/quantities';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSettingValue } from '../../../runtime/useSetting';
 import { Chip } from '../../../ui/Chip';
 import { EmptyState } from '../../../ui/EmptyState';
+import { FontScaleLimit } from '../../../ui/FontScaleLimit';
 import { joinDetails } from '../../../ui/joinDetails';
 import { Column, Row } from '../../../ui/layout';
 import { ListCell } from '../../../ui/ListCell';
@@ -30,36 +31,39 @@ import { FeatureTotals } from './FeatureTotals';
 import { FilterBar } from './FilterBar';
 import { OrderChip } from './OrderChip';
 
+export const EMPTY_MAP_STATE = {
+  icon: MapPinned,
+  title: 'Nothing on this map yet',
+  message: 'Mark a waypoint, place a symbol or draw a line, and it shows up here.',
+};
+
 interface FeatureListProps {
   features: Feature[];
-  /** Null outside selection mode. */
-  selectedIds: Set<string> | null;
-  onSelectionChange: (selectedIds: Set<string>) => void;
-}
-
-function formatDistance({ geometry }: Feature, { position, formatOffset }: DistanceOrigin): string {
-  return containsPosition(geometry, position)
-    ? 'Inside'
-    : formatOffset(getNearestPoint(geometry, position));
+  /** By default it is fixed when the list opens, so that rows do not swap under a finger. */
+  origin?: DistanceOrigin;
+  /** Present only in selection mode. */
+  selectedIds?: Set<string>;
+  onSelectionChange?: (selectedIds: Set<string>) => void;
 }
 
 export function FeatureList({
   features,
   selectedIds,
   onSelectionChange,
+  ...props
 }: FeatureListProps): ReactNode {
   const showFeature = useShowFeature();
   const formatTime = useFormatTime();
   const [hiddenCodes] = useHiddenCategories();
   const order = useSettingValue(featureOrderSetting);
   const [filter, setFilter] = useState<FeatureFilter>(NO_FILTER);
-  // The origin is fixed when the list opens, so that rows do not swap under a finger.
-  const [origin] = useState(useDistanceOrigin());
+  const [initialOrigin] = useState(useDistanceOrigin());
+  const origin = props.origin ?? initialOrigin;
 
   const deferredFilter = useDeferredValue(filter);
   const sortedFeatures = useMemo(
     () => sortFeatures(features, order, origin.position),
-    [features, order, origin],
+    [features, order, origin.position],
   );
   const matches = useMemo(
     () => filterFeatures(sortedFeatures, deferredFilter),
@@ -69,7 +73,7 @@ export function FeatureList({
   function toggleFeature({ id }: Feature): void {
     const newIds = new Set(selectedIds);
     if (!newIds.delete(id)) newIds.add(id);
-    onSelectionChange(newIds);
+    onSelectionChange?.(newIds);
   }
 
   function renderRow({ item: feature, index }: { item: Feature; index: number }): ReactElement {
@@ -79,7 +83,7 @@ export function FeatureList({
           feature={feature}
           value={
             order === 'nearest'
-              ? formatDistance(feature, origin)
+              ? origin.formatGeometryOffset(feature.geometry)
               : formatTime(feature.updatedAt, { isShort: true })
           }
           isHidden={hiddenCodes.includes(getFeatureCategory(feature).code)}
@@ -93,8 +97,12 @@ export function FeatureList({
   const areAllSelected = matches.every(({ id }) => selectedIds?.has(id));
   const header = (
     <Column gap="sm" style={styles.header}>
-      <FeatureTotals features={matches} />
-      <Row gap="sm" justify="space-between">
+      {!selectedIds && (
+        <FontScaleLimit maxScale={1.5}>
+          <FeatureTotals features={matches} />
+        </FontScaleLimit>
+      )}
+      <Row gap="sm" justify="space-between" wrap>
         <Text variant="sectionLabel" color="textMuted">
           {joinDetails(
             formatCount(matches.length, 'feature'),
@@ -105,7 +113,7 @@ export function FeatureList({
           <Chip
             label={areAllSelected ? 'Select none' : 'Select all'}
             onPress={() =>
-              onSelectionChange(new Set(areAllSelected ? [] : matches.map(({ id }) => id)))
+              onSelectionChange?.(new Set(areAllSelected ? [] : matches.map(({ id }) => id)))
             }
           />
         ) : (
@@ -117,7 +125,9 @@ export function FeatureList({
 
   return (
     <>
-      <FilterBar features={features} filter={filter} onChange={setFilter} />
+      <FontScaleLimit>
+        <FilterBar features={features} filter={filter} onChange={setFilter} />
+      </FontScaleLimit>
       <FlashList
         data={matches}
         renderItem={renderRow}

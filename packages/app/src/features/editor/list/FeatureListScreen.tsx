@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import MapPinned from 'lucide-react-native/icons/map-pinned';
+import X from 'lucide-react-native/icons/x';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Chip } from '../../../ui/Chip';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -9,16 +9,19 @@ import { IconButton } from '../../../ui/IconButton';
 import { LoadingState } from '../../../ui/LoadingState';
 import { navigateToMap } from '../../../ui/navigation';
 import { Screen } from '../../../ui/Screen';
+import { useIsNarrowLayout } from '../../../ui/useWindowClass';
+import { getMapName } from '../../incidents/incidentText';
 import { useCurrentIncident } from '../../incidents/useIncidents';
 import { useFeatures } from '../../map/useFeatures';
-import { FeatureList } from './FeatureList';
+import { EMPTY_MAP_STATE, FeatureList } from './FeatureList';
 import { SelectionActions } from './SelectionActions';
 
 export function FeatureListScreen(): ReactNode {
   const incident = useCurrentIncident();
   const features = useFeatures(incident?.id ?? null);
-  // Null outside selection mode.
-  const [selectedIds, setSelectedIds] = useState<Set<string> | null>(null);
+  const isNarrow = useIsNarrowLayout();
+  // Undefined outside selection mode.
+  const [selectedIds, setSelectedIds] = useState<Set<string>>();
   const selectedFeatures = useMemo(
     () => features?.filter(({ id }) => selectedIds?.has(id)) ?? [],
     [features, selectedIds],
@@ -33,15 +36,14 @@ export function FeatureListScreen(): ReactNode {
   }
 
   const hasFeatures = features.length > 0;
-  const selectButton = selectedIds ? (
-    <Chip label="Cancel" onPress={() => setSelectedIds(null)} />
-  ) : (
-    <Chip label="Select" icon={ListChecks} onPress={() => setSelectedIds(new Set())} />
-  );
+  const selectAction = selectedIds
+    ? { label: 'Cancel', icon: X, onPress: () => setSelectedIds(undefined) }
+    : { label: 'Select', icon: ListChecks, onPress: () => setSelectedIds(new Set()) };
+  const SelectButton = isNarrow ? IconButton : Chip;
   return (
     <Screen
       title="Features"
-      subtitle={incident?.name ?? 'My map'}
+      subtitle={isNarrow ? undefined : getMapName(incident)}
       isScrollable={!hasFeatures}
       headerActions={
         <>
@@ -52,12 +54,15 @@ export function FeatureListScreen(): ReactNode {
               onPress={() => router.push('/recently-deleted')}
             />
           )}
-          {hasFeatures && selectButton}
+          {hasFeatures && <SelectButton {...selectAction} />}
         </>
       }
       footer={
         selectedIds && (
-          <SelectionActions features={selectedFeatures} onFinish={() => setSelectedIds(null)} />
+          <SelectionActions
+            features={selectedFeatures}
+            onFinish={() => setSelectedIds(undefined)}
+          />
         )
       }
     >
@@ -69,9 +74,7 @@ export function FeatureListScreen(): ReactNode {
         />
       ) : (
         <EmptyState
-          icon={MapPinned}
-          title="Nothing on this map yet"
-          message="Mark a waypoint, place a symbol or draw a line, and it shows up here."
+          {...EMPTY_MAP_STATE}
           action={{ label: 'Go to the map', onPress: navigateToMap }}
         />
       )}

@@ -8,6 +8,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../../ui/Chip';
 import { SearchField } from '../../../ui/SearchField';
 import { SPACING } from '../../../ui/tokens';
+import { useIsDesktopLayout } from '../../../ui/useIsWideLayout';
 import { CategorySheet } from './CategorySheet';
 
 const KIND_OPTIONS: { kind: FeatureKind; label: string }[] = [
@@ -26,6 +27,8 @@ interface FilterBarProps {
 /** A category has one kind, so choosing either of them clears the other. */
 export function FilterBar({ features, filter, onChange }: FilterBarProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // A mouse cannot scroll sideways.
+  const isDesktop = useIsDesktopLayout();
   const category =
     filter.categoryCode &&
     features.map(getFeatureCategory).find(({ code }) => code === filter.categoryCode);
@@ -43,11 +46,11 @@ export function FilterBar({ features, filter, onChange }: FilterBarProps): React
         onChangeText={(text) => onChange({ ...filter, text })}
       />
       <ScrollView
-        horizontal
+        horizontal={!isDesktop}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         style={styles.scroller}
-        contentContainerStyle={styles.chips}
+        contentContainerStyle={[styles.chips, isDesktop && styles.wrappedChips]}
       >
         {category ? (
           <Chip
@@ -84,4 +87,5 @@ export function FilterBar({ features, filter, onChange }: FilterBarProps): React
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  wrappedChips: { flexDirection: 'row', flexWrap: 'wrap' },
 });

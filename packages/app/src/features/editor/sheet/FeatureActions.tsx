@@ -17,24 +17,23 @@ import { AlertMuteRow } from '../../alerts/AlertMuteRow';
 import { EXPORT_ACTION, useOpenExport } from '../../export/useOpenExport';
 import { useGuideMe } from '../../guideMe/useGuideMe';
 import type { MapAction } from '../../map/moreActions';
-import { useMap } from '../../map/useMap';
 import { useMapContent } from '../../map/useMapContent';
 import { buildHandOffAction } from '../buildHandOffAction';
-import { SplitPanel } from '../split/SplitPanel';
 import { useDeleteFeatures } from '../useDeleteFeatures';
 import { getGeometryEditorButton, useGeometryEditor } from '../useGeometryEditor';
-import { ActionMenu } from './ActionMenu';
-import { SymbolShortcuts } from './SymbolShortcuts';
+import { ActionList, ActionMenu } from './ActionMenu';
+import { useHasRoomForIcons } from './useHasRoomForIcons';
 
 interface FeatureActionsProps {
   feature: Feature;
-  /** Returns from a tool to the sheet of a feature. */
-  openFeature: (featureId: string) => void;
+  /** Lists every action, instead of keeping most of them in a menu. */
+  isExpanded: boolean;
+  onSplit: () => void;
 }
 
-export function FeatureActions({ feature, openFeature }: FeatureActionsProps): ReactNode {
+export function FeatureActions({ feature, isExpanded, onSplit }: FeatureActionsProps): ReactNode {
   const { id, incidentId } = feature;
-  const map = useMap();
+  const hasIcons = useHasRoomForIcons();
   const isReadOnly = useMapContent().readOnlyReason !== null;
   const editGeometry = useGeometryEditor();
   const deleteFeatures = useDeleteFeatures();
@@ -43,14 +42,12 @@ export function FeatureActions({ feature, openFeature }: FeatureActionsProps): R
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const openEditor = (): void => router.push(`/feature/${id}`);
-  const startSplit = (): void =>
-    map.openPanel(<SplitPanel featureId={id} openFeature={openFeature} />);
 
   const geometryActions: MapAction[] = [
-    { ...getGeometryEditorButton(feature), onPress: () => editGeometry(feature) },
+    { ...getGeometryEditorButton(feature), shortcut: 'V', onPress: () => editGeometry(feature) },
   ];
   if (getFeatureKind(feature) === 'line')
-    geometryActions.push({ label: 'Split line', icon: Scissors, onPress: startSplit });
+    geometryActions.push({ label: 'Split line', icon: Scissors, onPress: onSplit });
 
   const menuActions: MapAction[] = [
     ...geometryActions.map((action) => ({ ...action, disabled: isReadOnly })),
@@ -62,42 +59,50 @@ export function FeatureActions({ feature, openFeature }: FeatureActionsProps): R
       label: 'Delete',
       icon: Trash,
       color: 'danger',
+      shortcut: 'Delete Backspace',
       disabled: isReadOnly,
       onPress: () => deleteFeatures([feature]),
     },
   ];
 
+  const muteRow = isAlertZone(feature) && <AlertMuteRow feature={feature} />;
+
   return (
     <>
-      {!isReadOnly && <SymbolShortcuts feature={feature} onSplit={startSplit} />}
       <Row gap="sm">
         <Button
           label="Guide me"
           icon={Navigation}
+          shortcut="G"
           grow
           onPress={() => guideTo({ type: 'feature', incidentId, featureId: id })}
         />
         <Button
           label="Edit"
-          icon={Pencil}
+          icon={hasIcons ? Pencil : undefined}
+          shortcut="E"
+          grow={isExpanded}
           variant="secondary"
           disabled={isReadOnly}
           onPress={openEditor}
         />
-        <IconButton
-          label="More actions"
-          icon={Ellipsis}
-          variant="square"
-          onPress={() => setIsMenuOpen(true)}
-        />
+        {!isExpanded && (
+          <IconButton
+            label="More actions"
+            icon={Ellipsis}
+            variant="square"
+            onPress={() => setIsMenuOpen(true)}
+          />
+        )}
       </Row>
+      {isExpanded && <ActionList actions={menuActions}>{muteRow}</ActionList>}
       {isMenuOpen && (
         <ActionMenu
           title={getFeatureTitle(feature)}
           actions={menuActions}
           onClose={() => setIsMenuOpen(false)}
         >
-          {isAlertZone(feature) && <AlertMuteRow feature={feature} />}
+          {muteRow}
         </ActionMenu>
       )}
     </>

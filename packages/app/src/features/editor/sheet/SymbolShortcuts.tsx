@@ -54,7 +54,7 @@ export function SymbolShortcuts({
   if (actions.length === 0) return null;
 
   return (
-    <Row gap="sm">
+    <Row gap="sm" wrap>
       {actions.map(({ label, icon, onPress }) => (
         <Button key={label} label={label} icon={icon} variant="secondary" grow onPress={onPress} />
       ))}

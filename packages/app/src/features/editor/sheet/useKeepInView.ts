@@ -9,8 +9,7 @@ import {
 import { getNearestPoint } from '@wildland/core/geo/nearestPoint';
 import type { Geometry } from '@wildland/core/model/geometry';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import type { SheetInsets } from '../../../ui/Sheet';
-import { getUncoveredViewport } from '../../map/useCameraRequests';
+import { getFramingViewport } from '../../map/useCameraRequests';
 import { useMap, useMapEvent, useMapState } from '../../map/useMap';
 
 /** Keeps `geometry` clear of the sheet as its height changes, until the user moves the map. */
@@ -22,14 +21,14 @@ export function useKeepInView(geometry: Geometry, isFramed: boolean): void {
     hasUserMovedRef.current = true;
   });
 
-  const revealGeometry = useEffectEvent((sheetInsets: SheetInsets) => {
+  const revealGeometry = useEffectEvent(() => {
     const { camera, size } = map.state.getState();
     if (!size || hasUserMovedRef.current) return;
     if (isFramed) {
       map.showBounds(getBounds(geometry));
       return;
     }
-    const viewport = getUncoveredViewport(size, sheetInsets);
+    const viewport = getFramingViewport(size, map.state.getState());
     const center = getUncoveredCenter(viewport);
     const position = getNearestPoint(geometry, getPositionAtOffset(camera, center));
     const offset = getScreenOffset(camera, position);
@@ -40,6 +39,6 @@ export function useKeepInView(geometry: Geometry, isFramed: boolean): void {
   });
 
   useEffect(() => {
-    if (left + bottom > 0) revealGeometry({ left, bottom });
+    if (left + bottom > 0) revealGeometry();
   }, [left, bottom]);
 }

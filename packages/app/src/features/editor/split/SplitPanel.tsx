@@ -10,10 +10,10 @@ import { Notice } from '../../../ui/Notice';
 import { Sheet } from '../../../ui/Sheet';
 import { StatRow } from '../../../ui/StatRow';
 import { useFeatures } from '../../map/useFeatures';
-import { useMap, useMapEvent, useMapScene } from '../../map/useMap';
+import { useMap, useMapEvent, useMapScene, useMapState } from '../../map/useMap';
 import { FeatureIcon } from '../../symbols/FeatureIcon';
 import { Crosshair } from '../crosshair/Crosshair';
-import { useCrosshair, useIdleAim, useInitialAim } from '../crosshair/useCrosshair';
+import { useAim, useCrosshair, useInitialAim } from '../crosshair/useCrosshair';
 import { buildHighlightScene } from '../scene/highlightScene';
 import { useExclusiveSave } from '../useExclusiveSave';
 import { useFeature } from '../useFeature';
@@ -35,7 +35,8 @@ function LineSplitter({
   const map = useMap();
   const mapFeatures = useFeatures(line.incidentId) ?? [];
   const crosshair = useCrosshair();
-  const { position } = useIdleAim();
+  const { position } = useAim();
+  const hasMouse = useMapState((state) => state.hasMouse);
   const { getLength } = useMeasurementFormat();
   const runSave = useExclusiveSave();
   const preview = useMemo(() => splitLine(line.geometry, position), [line.geometry, position]);
@@ -45,7 +46,11 @@ function LineSplitter({
     useMemo(() => buildHighlightScene(line.geometry), [line.geometry]),
   );
   useSplitMarkers(preview);
-  useMapEvent('press', crosshair.aimAt);
+  useMapEvent('press', (pressedPosition) => {
+    // The preview already follows a mouse, so its click confirms the split.
+    if (map.state.getState().mouseOffset) saveSplit();
+    else crosshair.aimAt(pressedPosition);
+  });
   useMapEvent('longPress', crosshair.aimAt);
   useCloseWhenReadOnly();
 
@@ -80,7 +85,7 @@ function LineSplitter({
       <Crosshair neighbors={preview ? [preview.position] : []} />
       <Sheet
         title="Split line"
-        subtitle="Move the map, or tap the line"
+        subtitle={hasMouse ? 'Click where it splits' : 'Move the map, or tap the line'}
         leading={<FeatureIcon feature={line} />}
         onClose={() => openFeature(line.id)}
         footer={

@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { Button } from '../../../ui/Button';
 import { ChoiceRow } from '../../../ui/ChoiceRow';
+import { FontScaleLimit } from '../../../ui/FontScaleLimit';
 import { joinDetails } from '../../../ui/joinDetails';
 import { Row } from '../../../ui/layout';
 import { ListGroup } from '../../../ui/ListGroup';
@@ -18,6 +19,7 @@ import { Sheet } from '../../../ui/Sheet';
 import { useFeatures } from '../../map/useFeatures';
 import { useMap } from '../../map/useMap';
 import { FeatureIcon } from '../../symbols/FeatureIcon';
+import { useKeepInView } from '../sheet/useKeepInView';
 import { useExclusiveSave } from '../useExclusiveSave';
 import { useMeasurementFormat } from '../useMeasurementFormat';
 import { useCloseWhenReadOnly } from '../usePanelGuards';
@@ -46,6 +48,7 @@ export function SplitResultSheet({
   const mapFeatures = useFeatures(original.incidentId) ?? [];
   const parts = partIds.flatMap((partId) => mapFeatures.find(({ id }) => id === partId) ?? []);
   useSplitMarkers(split);
+  useKeepInView(original.geometry, true);
   useCloseWhenReadOnly();
 
   async function undoSplit(): Promise<void> {
@@ -104,7 +107,9 @@ export function SplitResultSheet({
         </Row>
       }
     >
-      <ListGroup>{parts.map(renderPart)}</ListGroup>
+      <FontScaleLimit>
+        <ListGroup>{parts.map(renderPart)}</ListGroup>
+      </FontScaleLimit>
     </Sheet>
   );
 }

@@ -1,64 +1,48 @@
-import { formatCount } from '@wildland/core/units/quantities';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Banner } from '../../../ui/Banner';
-import { Icon } from '../../../ui/Icon';
-import { joinDetails } from '../../../ui/joinDetails';
-import { FLOATING_SHADOW, RADIUS, SPACING, TARGET_SIZE } from '../../../ui/tokens';
-import { Touchable } from '../../../ui/Touchable';
-import { createStyles } from '../../../ui/useTheme';
-import { useMap } from '../useMap';
+import { Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { useMap, useMapState } from '../useMap';
 import { NoticeSheet } from './NoticeSheet';
 
-/** The newest notice that has not been dismissed or, without one, an icon for each that has. */
-export function NoticeBanner(): ReactNode {
-  const styles = useStyles();
-  const store = useMap().notices;
-  const notices = useStore(store.state, (state) => state.notices);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const openSheet = (): void => setIsSheetOpen(true);
+function NextNotices({ messages: [message, ...otherMessages] }: { messages: string[] }): ReactNode {
+  if (message === undefined) return null;
+  return (
+    <Row gap="sm">
+      <Text variant="caption" color="onBanner" numberOfLines={1}>
+        {message}
+      </Text>
+      {otherMessages.length > 0 && (
+        <Text variant="caption" color="accent" style={{ flexShrink: 0 }}>
+          +{otherMessages.length} more
+        </Text>
+      )}
+    </Row>
+  );
+}
 
-  if (notices.length === 0) {
-    if (isSheetOpen) setIsSheetOpen(false);
-    return null;
-  }
-  const shownNotice = notices.find(({ isDismissed }) => !isDismissed);
-  const otherCount = notices.length - 1;
+/** The newest notice that has not been dismissed, above a preview of the next. A press lists all. */
+export function NoticeBanner(): ReactNode {
+  const store = useMap().notices;
+  const { notices } = useStore(store.state);
+  const hasPanel = useMapState(({ panel }) => panel !== null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // An action would interrupt the work in a panel, so its notice waits until that closes.
+  const [notice, ...nextNotices] = notices.filter(
+    ({ isDismissed, content }) => !isDismissed && !(hasPanel && content.action),
+  );
   return (
     <>
-      {shownNotice ? (
+      {notice && (
         <Banner
-          {...shownNotice.content}
-          detail={joinDetails(shownNotice.content.detail, otherCount > 0 && `${otherCount} more`)}
-          onPress={openSheet}
-          onClose={() => store.dismissNotice(shownNotice.id)}
+          {...notice.content}
+          footer={<NextNotices messages={nextNotices.map(({ content }) => content.message)} />}
+          onPress={() => setIsSheetOpen(true)}
+          onClose={() => store.dismissNotice(notice.id)}
         />
-      ) : (
-        <Touchable
-          aria-label={formatCount(notices.length, 'notice')}
-          onPress={openSheet}
-          style={styles.icons}
-        >
-          {notices.map(({ id, content }) => (
-            <Icon key={id} icon={content.icon} color="accent" size={20} />
-          ))}
-        </Touchable>
       )}
       {isSheetOpen && <NoticeSheet notices={notices} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  icons: {
-    height: TARGET_SIZE.minimum,
-    alignSelf: 'flex-start',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.banner,
-    boxShadow: FLOATING_SHADOW,
-  },
-}));

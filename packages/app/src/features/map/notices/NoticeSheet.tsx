@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { joinDetails } from '../../../ui/joinDetails';
 import { ListGroup } from '../../../ui/ListGroup';
 import { ListRow } from '../../../ui/ListRow';
@@ -7,10 +7,15 @@ import type { NoticeEntry } from './NoticeStore';
 
 interface NoticeSheetProps {
   notices: NoticeEntry[];
+  /** Also called when the last notice ends. */
   onClose: () => void;
 }
 
 export function NoticeSheet({ notices, onClose }: NoticeSheetProps): ReactNode {
+  useEffect(() => {
+    if (notices.length === 0) onClose();
+  }, [notices, onClose]);
+
   return (
     <ModalSheet title="Notices" onClose={onClose}>
       <ListGroup>

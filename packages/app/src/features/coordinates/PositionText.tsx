@@ -5,26 +5,22 @@ import {
 import type { Position } from '@wildland/core/model/geometry';
 import type { ReactNode } from 'react';
 import { useSettingValue } from '../../runtime/useSetting';
-import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/tokens';
 import { coordinateFormatSetting } from '../settings/displaySettings';
 
+const NO_BREAK_SPACE = '\u00A0';
+
+interface PositionTextProps {
+  position: Position;
+  variant?: 'statValue' | 'readout';
+}
+
 /** Wraps between latitude and longitude, never within one. */
-export function PositionText({ position }: { position: Position }): ReactNode {
+export function PositionText({ position, variant = 'statValue' }: PositionTextProps): ReactNode {
   const format = useSettingValue(coordinateFormatSetting);
-  return (
-    <Row
-      accessible
-      aria-label={formatCoordinates(position, format)}
-      wrap
-      style={{ columnGap: SPACING.md }}
-    >
-      {formatCoordinateParts(position, format).map((part, index) => (
-        <Text key={index} variant="statValue">
-          {part}
-        </Text>
-      ))}
-    </Row>
+  const text = formatCoordinateParts(position, format).reduce(
+    (line, part) => line.replace(part, part.replaceAll(' ', NO_BREAK_SPACE)),
+    formatCoordinates(position, format),
   );
+  return <Text variant={variant}>{text}</Text>;
 }
