@@ -1,4 +1,3 @@
-import { getBounds } from '@wildland/core/geo/bounds';
 import type { Feature } from '@wildland/core/model/feature';
 import { navigateToMap } from '../../ui/navigation';
 import { useMap } from '../map/useMap';
@@ -9,7 +8,7 @@ export function useShowFeature(): (feature: Feature) => void {
   const map = useMap();
   return (feature) => {
     map.openPanel(<FeatureSheet featureId={feature.id} isFramed />);
-    map.showBounds(getBounds(feature.geometry));
+    map.showGeometry(feature.geometry);
     navigateToMap();
   };
 }

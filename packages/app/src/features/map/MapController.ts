@@ -1,5 +1,6 @@
+import { getBounds } from '@wildland/core/geo/bounds';
 import type { Camera, ScreenOffset } from '@wildland/core/geo/camera';
-import type { Bounds, Position } from '@wildland/core/model/geometry';
+import type { Bounds, Geometry, Position } from '@wildland/core/model/geometry';
 import type { ReactElement } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { memoizePerRuntime } from '../../runtime/runtime';
@@ -25,6 +26,7 @@ export type SceneSlot = (typeof SCENE_SLOTS)[number];
 
 const WESTERN_US_CAMERA: Camera = { center: [-114.5, 41], zoom: 3.6, bearingDeg: 0 };
 const CLOSE_ZOOM = 14;
+const MAX_SHAPE_ZOOM = 16.5;
 
 export type CameraRequest = { camera: Partial<Camera> } | { bounds: Bounds; maxZoom: number };
 
@@ -100,6 +102,11 @@ export class MapController {
   /** Frames `bounds`, north up, in the area that controls and sheets leave uncovered. */
   showBounds(bounds: Bounds, maxZoom = CLOSE_ZOOM): void {
     this.state.setState({ cameraRequest: { bounds, maxZoom } });
+  }
+
+  /** Frames a point with its surroundings, and any other geometry as large as it fits. */
+  showGeometry(geometry: Geometry): void {
+    this.showBounds(getBounds(geometry), geometry.type === 'Point' ? CLOSE_ZOOM : MAX_SHAPE_ZOOM);
   }
 
   /** Centers the position in the uncovered area, zooming in if the map is far out. */

@@ -20,7 +20,8 @@ import { SHADE_SCENES } from './scene/shadeScene';
 import { useStagedScene } from './useStagedScene';
 
 const MAX_ZOOM = 14;
-const PADDING = { top: SPACING.lg, right: SPACING.xl, bottom: SPACING.xl, left: SPACING.xl };
+// A point's label is below it.
+const PADDING = { top: SPACING.lg, right: SPACING.xl, bottom: 40, left: SPACING.xl };
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
 interface StaticMapProps {

@@ -1,4 +1,3 @@
-import { getBounds } from '@wildland/core/geo/bounds';
 import {
   getCenterForOffset,
   getPositionAtOffset,
@@ -25,7 +24,7 @@ export function useKeepInView(geometry: Geometry, isFramed: boolean): void {
     const { camera, size } = map.state.getState();
     if (!size || hasUserMovedRef.current) return;
     if (isFramed) {
-      map.showBounds(getBounds(geometry));
+      map.showGeometry(geometry);
       return;
     }
     const viewport = getFramingViewport(size, map.state.getState());
