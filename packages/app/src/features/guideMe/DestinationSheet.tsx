@@ -103,11 +103,7 @@ export function DestinationSheet(): ReactNode {
       isScrollable={false}
       onClose={map.closePanel}
     >
-      <SearchField
-        placeholder="Name, callsign or coordinates"
-        value={text}
-        onChangeText={setText}
-      />
+      <SearchField placeholder="Name or coordinates" value={text} onChangeText={setText} />
       {coordinates.ok && (
         <CoordinateReading
           coordinates={coordinates.value}

@@ -83,7 +83,7 @@ test('guides to typed coordinates', async () => {
   await moveDevice(await renderApp(), { northM: 100 });
   await openDestinations();
 
-  await fillField('Name, callsign or coordinates', '37.7369, -119.5145');
+  await fillField('Name or coordinates', '37.7369, -119.5145');
   await pressControl(/Read as/);
 
   expect(await screen.findByLabelText('Distance 328 ft')).toBeOnTheScreen();

@@ -5,7 +5,10 @@ import { useServices } from '../../runtime/useRuntime';
 import { useSettingValue } from '../../runtime/useSetting';
 import { useAlertZones } from '../alerts/useAlertZones';
 import { MapNotice } from '../map/notices/MapNotice';
+import { useMapState } from '../map/useMap';
 import { sharedIncidentIdsSetting } from '../sharing/sharingSettings';
+import { SharingSheet } from '../sharing/SharingSheet';
+import { TrackSheet } from '../tracks/TrackSheet';
 import {
   BACKGROUND_SETUP_ACTION,
   FOREGROUND_ONLY_MESSAGES,
@@ -46,5 +49,8 @@ function useActiveProblem(): LocationProblem | null {
 /** Warns on the map when something that the user relies on is on but cannot work. */
 export function LocationProblemBanner(): ReactNode {
   const problem = useActiveProblem();
-  return problem && <MapNotice icon={LocateOff} {...problem} />;
+  const isShownInPanel = useMapState(
+    ({ panel }) => panel?.element.type === SharingSheet || panel?.element.type === TrackSheet,
+  );
+  return problem && !isShownInPanel && <MapNotice icon={LocateOff} {...problem} />;
 }

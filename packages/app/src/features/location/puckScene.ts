@@ -44,6 +44,14 @@ const PUCK_LAYERS: SceneLayer[] = [
       'icon-ignore-placement': true,
     },
   },
+  // In night red, a plain dot would look like a helispot.
+  {
+    id: 'puck-night-ring',
+    type: 'circle',
+    source: SOURCE_ID,
+    filter: ['get', 'isNightRed'],
+    paint: { 'circle-color': '#FFFFFF', 'circle-radius': 14 },
+  },
   {
     id: 'puck-dot',
     type: 'circle',
@@ -51,7 +59,7 @@ const PUCK_LAYERS: SceneLayer[] = [
     paint: {
       'circle-color': ['get', 'color'],
       'circle-radius': 8,
-      'circle-stroke-color': '#FFFFFF',
+      'circle-stroke-color': ['case', ['get', 'isNightRed'], '#000000', '#FFFFFF'],
       'circle-stroke-width': 3,
     },
   },
@@ -75,6 +83,7 @@ export function buildPuckScene({
 }: Puck): MapScene {
   const properties = {
     color,
+    isNightRed,
     radiusAtZoom0: accuracyM / getMetersPerPoint({ center: position, zoom: 0, bearingDeg: 0 }),
     headingImage: isNightRed ? 'heading-night' : 'heading-day',
     ...(headingDeg !== undefined && { headingDeg }),
