@@ -16,10 +16,15 @@ export async function dragMouse(page: Page, from: PagePoint, to: PagePoint) {
   await page.mouse.up();
 }
 
-/** Selects a feature on the map, through the feature list. */
-export async function openFeature(page: Page, name: string) {
+export async function openFeatureList(page: Page) {
   await pressControl(page, 'More');
   await pressControl(page, 'Features');
+  await page.getByRole('heading', { name: 'Features' }).waitFor();
+}
+
+/** Selects a feature on the map, through the feature list. */
+export async function openFeature(page: Page, name: string) {
+  await openFeatureList(page);
   await fillField(page, 'Search names and notes', name);
   await page.getByRole('button', { name }).first().click();
 }
@@ -33,7 +38,7 @@ async function getMapPoint(page: Page, xFraction: number, yFraction: number): Pr
 
 /** Drags the map by `x` and `y` points, from a spot that no sheet covers. */
 export async function panMap(page: Page, x: number, y: number) {
-  const from = await getMapPoint(page, 0.7, 0.2);
+  const from = await getMapPoint(page, 0.7, 0.25);
   await dragMouse(page, from, [from[0] + x, from[1] + y]);
 }
 
@@ -43,5 +48,5 @@ export async function tapFramedPoint(page: Page) {
 }
 
 export async function longPressMap(page: Page) {
-  await page.mouse.click(...(await getMapPoint(page, 0.55, 0.3)), { button: 'right' });
+  await page.mouse.click(...(await getMapPoint(page, 0.55, 0.47)), { button: 'right' });
 }

@@ -1,6 +1,6 @@
 import { DEMO_FEATURES } from '../../dev/server/seed/demoFeatures';
 import { captureScreen, fillField, pressControl, waitForMaps } from '../browser/actions';
-import { openFeature, panMap, tapFramedPoint } from '../browser/editorActions';
+import { openFeature, openFeatureList, panMap, tapFramedPoint } from '../browser/editorActions';
 import { test } from '../browser/fixtures';
 import { DEMO_DEVICE } from './demoDevice';
 
@@ -79,6 +79,9 @@ test('feature sheets and the editor', async ({ openDevice }) => {
   await pressControl(page, 'Close');
   await openFeature(page, 'Burning snag');
   await captureScreen(page, 'editor-sheet-point');
+  await pressControl(page, /^Alert within/);
+  await captureScreen(page, 'editor-alert');
+  await page.keyboard.press('Escape');
   await pressControl(page, 'Edit');
   await captureScreen(page, 'editor-form');
   await pressControl(page, /^Hazard Tree/);
@@ -125,8 +128,7 @@ test('overlapping features, as a viewer', async ({ server, openDevice }) => {
 
 test('feature list', async ({ openDevice }) => {
   const page = await openDevice(DEMO_DEVICE);
-  await pressControl(page, 'More');
-  await pressControl(page, 'Features');
+  await openFeatureList(page);
   await captureScreen(page, 'editor-list');
   await pressControl(page, 'Categories');
   await pressControl(page, 'Hide Completed Dozer Line');

@@ -2,6 +2,7 @@ import { buildPoint } from '@wildland/core/testing/factories';
 import { DEMO_USERS } from '../../dev/demoIncident';
 import { RED_FLAG_POSITION } from '../../dev/server/fakeLiveFire';
 import { captureScreen, pressControl, waitForMaps } from '../browser/actions';
+import { openFeatureList } from '../browser/editorActions';
 import { test } from '../browser/fixtures';
 import { DEMO_DEVICE } from './demoDevice';
 
@@ -32,13 +33,14 @@ test('map with an alert and several notices', async ({ server, openDevice }) => 
     position: RED_FLAG_POSITION,
   });
   await page.getByText(/^Red Flag Warning/).waitFor();
-  for (const name of ['More', 'Features', 'Categories', 'Hide Drop Point', 'Close', 'Back']) {
+  await openFeatureList(page);
+  for (const name of ['Categories', 'Hide Drop Point', 'Close', 'Back']) {
     await pressControl(page, name);
   }
   await waitForMaps(page);
   await page.context().setOffline(true);
   await captureScreen(page, 'map-notices');
-  await pressControl(page, /^Offline/);
+  await pressControl(page, /Offline —/);
   await captureScreen(page, 'map-notice-list');
   await pressControl(page, 'Close');
   const dismissButton = page.getByRole('button', { name: 'Dismiss' });

@@ -42,6 +42,11 @@ input:autofill {
   outline-offset: -2px;
 }
 
+/* A dialog focuses its backdrop when it opens. */
+[tabindex='-1']:focus-visible {
+  outline: none;
+}
+
 [role][tabindex='0']:focus-visible {
   box-shadow: inset 0 0 0 4px var(--surface);
 }

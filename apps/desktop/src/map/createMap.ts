@@ -33,7 +33,9 @@ export function createMap(container: HTMLElement, getProps: GetProps): MapLibreM
   });
   // Failed tiles are expected, and `useFailingTileSets` reports them to the user.
   map.on('error', (event) => {
-    if (!('tile' in event)) console.error(event.error);
+    // Without another frame, the map never becomes idle after its last tile fails.
+    if ('tile' in event) map.triggerRepaint();
+    else console.error(event.error);
   });
   for (const type of ['dataloading', 'movestart', 'idle'] as const) {
     map.on(type, () =>

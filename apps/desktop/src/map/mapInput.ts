@@ -59,6 +59,8 @@ export function listenForMouse(map: MapLibreMap, getProps: GetProps): void {
     getProps().mouse?.onMove(pointerType === 'mouse' ? offset : null);
   });
   canvas.addEventListener('pointerleave', () => getProps().mouse?.onMove(null));
+  // Otherwise the first shortcut after a click would draw a focus ring around the whole map.
+  canvas.addEventListener('pointerup', () => canvas.blur());
 
   map.on('dblclick', (event) => {
     const { mouse } = getProps();

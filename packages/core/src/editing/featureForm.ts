@@ -25,11 +25,16 @@ export interface FeatureFormValues extends DescriptiveFields {
 
 export type FeatureFormOutput = DescriptiveFields & Pick<FeatureFields, 'alertRadiusM'>;
 
+/** Converts feet or meters to the whole meters that are stored. */
+export function convertToAlertRadiusM(radius: number, unitSystem: UnitSystem): number {
+  return Math.round(radius * METERS_PER_UNIT[unitSystem]);
+}
+
 /** A radius is stored in whole meters. This is the roundest value that gives them: 100 ft, not 98. */
 export function convertAlertRadius(radiusM: number, unitSystem: UnitSystem): number {
   const metersPerUnit = METERS_PER_UNIT[unitSystem];
   const roundRadius = Math.round(radiusM / metersPerUnit / 5) * 5;
-  return Math.round(roundRadius * metersPerUnit) === radiusM
+  return convertToAlertRadiusM(roundRadius, unitSystem) === radiusM
     ? roundRadius
     : Math.round(radiusM / metersPerUnit);
 }
@@ -50,7 +55,7 @@ function buildAlertRadiusSchema(
   const message = RADIUS_MESSAGES[unitSystem];
   const radiusSchema = v.pipe(
     buildDecimalSchema(message),
-    v.transform((radius) => Math.round(radius * METERS_PER_UNIT[unitSystem])),
+    v.transform((radius) => convertToAlertRadiusM(radius, unitSystem)),
     v.check((radiusM) => v.is(featureFieldsSchema.entries.alertRadiusM, radiusM), message),
     v.check((radiusM) => radiusM > 0 || getFeatureKind(feature) === 'polygon', message),
   );

@@ -181,6 +181,15 @@ test('saving the first alert explains background location, and then returns to t
   expect(await screen.findByText(/^Alert within/)).toBeOnTheScreen();
 });
 
+test('sets an alert from the sheet', async () => {
+  const app = await selectFeature([waypoint]);
+  await pressControl('No alert');
+
+  await pressControl('300 ft', 'radio');
+
+  await expectFeatures(app, [{ alertRadiusM: 91 }]);
+});
+
 test('rejects an alert radius beyond the limit', async () => {
   await openEditor();
   await fillField('Alert radius', '20000');

@@ -17,7 +17,7 @@ import { FeatureConflictNotice } from '../sync/FeatureConflictNotice';
 import { FeatureSyncBadge } from '../sync/FeatureSyncBadge';
 import { ReadOnlyNotice } from '../sync/ReadOnlyNotice';
 import { buildHighlightScene } from './scene/highlightScene';
-import { AlertBadge } from './sheet/AlertBadge';
+import { AlertChip } from './sheet/AlertChip';
 import { FeatureActions } from './sheet/FeatureActions';
 import { FeatureStats } from './sheet/FeatureStats';
 import { SymbolShortcuts } from './sheet/SymbolShortcuts';
@@ -75,7 +75,7 @@ function FeatureSummary({ feature, isFramed }: { feature: Feature; isFramed: boo
       {feature.notes !== '' && <Text numberOfLines={MAX_NOTES_LINE_COUNT}>{feature.notes}</Text>}
       <Row gap="sm" wrap>
         <FeatureSyncBadge feature={feature} />
-        <AlertBadge feature={feature} />
+        <AlertChip feature={feature} />
         <PhotosChip featureId={feature.id} />
       </Row>
       {readOnlyReason && <ReadOnlyNotice reason={readOnlyReason} />}

@@ -1,5 +1,6 @@
 import { toast } from 'burnt';
 import { impactAsync } from 'expo-haptics';
+import { useSegments } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
@@ -15,8 +16,8 @@ import { FeedbackContext, type Feedback } from './useFeedback';
 const SNACKBAR_DURATION_MS = 7000;
 const TOAST_DURATION_S = 3;
 const MAX_TOAST_LENGTH = 28;
-// These clear a screen's footer and, in portrait, the tab bar below it.
-const SNACKBAR_BOTTOM_OFFSETS = { portrait: 152, wide: 88 };
+// These clear a screen's footer, and any tab bar below it.
+const SNACKBAR_BOTTOM_OFFSETS = { withTabBar: 152, withoutTabBar: 88 };
 const SAVE_ERROR_MESSAGE = 'Couldn’t save. Check that this device has free space, then try again.';
 
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactNode {
@@ -24,8 +25,11 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
   const [snackbar, setSnackbar] = useState<BannerProps | null>(null);
   const [dialog, setDialog] = useState<ConfirmDialogProps | null>(null);
   const [hasOutlet, setHasOutlet] = useState(false);
+  const isWide = useIsWideLayout();
+  const hasTabBar = useSegments()[0] === '(tabs)' && !isWide;
   const bottom =
-    useSafeAreaInsets().bottom + SNACKBAR_BOTTOM_OFFSETS[useIsWideLayout() ? 'wide' : 'portrait'];
+    useSafeAreaInsets().bottom +
+    SNACKBAR_BOTTOM_OFFSETS[hasTabBar ? 'withTabBar' : 'withoutTabBar'];
 
   useEffect(() => {
     if (!snackbar) return;

@@ -20,7 +20,7 @@ const HINTS = {
     translate: 'The shape follows this point',
   },
   mouse: {
-    add: 'Click each point, double-click the last',
+    add: 'Click points, double-click to end',
     rejoin: 'Draw the new edge, then press J where it meets the old one',
     select: 'Drag a point or an edge',
     moveVertex: 'Click where the point goes',

@@ -3,7 +3,7 @@ import {
   type FeatureFormOutput,
   type FeatureFormValues,
 } from '@wildland/core/editing/featureForm';
-import { formatNumber, type UnitSystem } from '@wildland/core/units/quantities';
+import type { UnitSystem } from '@wildland/core/units/quantities';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { Chip } from '../../../ui/Chip';
@@ -11,8 +11,7 @@ import { FormTextField } from '../../../ui/FormTextField';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
-
-const PRESET_RADII: Record<UnitSystem, number[]> = { us: [100, 300, 1000], metric: [30, 100, 300] };
+import { listAlertPresets } from '../alertPresets';
 
 interface AlertRadiusFieldProps {
   control: Control<FeatureFormValues, unknown, FeatureFormOutput>;
@@ -29,14 +28,10 @@ export function AlertRadiusField({
 }: AlertRadiusFieldProps): ReactNode {
   const { field } = useController({ control, name: 'alertRadius' });
   const unit = ALERT_RADIUS_UNITS[unitSystem];
-  const presets = [
-    { label: 'Off', text: '' },
-    ...(isPolygon ? [{ label: 'On entry', text: '0' }] : []),
-    ...PRESET_RADII[unitSystem].map((radius) => ({
-      label: `${formatNumber(radius)} ${unit}`,
-      text: String(radius),
-    })),
-  ];
+  const presets = listAlertPresets(unitSystem, isPolygon).map(({ label, radius }) => ({
+    label,
+    text: String(radius ?? ''),
+  }));
   return (
     <Column gap="sm">
       <FormTextField

@@ -26,7 +26,7 @@ export function SymbolField({ feature, disabled, onChange }: SymbolFieldProps): 
     <LabeledControl label="Symbol">
       <ListGroup>
         <ListRow
-          title={symbol?.name ?? 'No symbol'}
+          title={symbol?.shortName ?? 'No symbol'}
           subtitle={symbol ? 'Drawn in its standard color' : 'Drawn in the color below'}
           leading={<FeatureIcon feature={feature} />}
           onPress={disabled ? undefined : () => setIsPickerOpen(true)}

@@ -1,6 +1,6 @@
 import PanelLeftClose from 'lucide-react-native/icons/panel-left-close';
 import PanelLeftOpen from 'lucide-react-native/icons/panel-left-open';
-import { useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSetting } from '../../../runtime/useSetting';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -12,6 +12,7 @@ import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
 import { createStyles } from '../../../ui/useTheme';
 import { useDistanceOriginNear } from '../../coordinates/useDistanceOrigin';
+import { getMapCenter } from '../../map/mapCenter';
 import { useFeatures } from '../../map/useFeatures';
 import { useIdleMapState } from '../../map/useIdleMapState';
 import { useMapState } from '../../map/useMap';
@@ -25,7 +26,8 @@ export function FeatureSidebar(): ReactNode {
   const paddingTop = useSafeAreaInsets().top + SPACING.xl;
   // The map draws an edit or an import first, and the list and its totals follow.
   const features = useDeferredValue(useFeatures(useMapContent().incidentId));
-  const origin = useDistanceOriginNear(useIdleMapState().camera.center);
+  const mapState = useIdleMapState();
+  const origin = useDistanceOriginNear(useMemo(() => getMapCenter(mapState), [mapState]));
   return (
     <Column grow gap="md" style={[styles.sidebar, { paddingTop }]}>
       <FontScaleLimit>
