@@ -61,10 +61,10 @@ try {
     const southeast: Point = [northwest[0] + SHEET_SIZE_DEG, northwest[1] - SHEET_SIZE_DEG];
     const corners = [northwest, southeast].flatMap((corner) => projectWithGdal(crs, corner));
     for (const encoding of ENCODINGS) {
-      execFileSync('gdal_translate', [
-        ...['-a_srs', crs, '-a_ullr', ...corners],
-        ...['-co', `GEO_ENCODING=${encoding}`, '-co', 'MARGIN=20', BLANK_RASTER, path],
-      ]);
+      const args = ['-a_srs', crs, '-a_ullr', ...corners, '-co', `GEO_ENCODING=${encoding}`];
+      execFileSync('gdal_translate', [...args, '-co', 'MARGIN=20', BLANK_RASTER, path], {
+        stdio: 'pipe',
+      });
       failuresByCheck.set(
         `${name} in ${encoding}`,
         await compareCorners(path, northwest, southeast),

@@ -10,12 +10,11 @@ import { Button } from '../../ui/Button';
 import { useFeedback } from '../../ui/feedback/useFeedback';
 import { navigateToMap } from '../../ui/navigation';
 import { Notice } from '../../ui/Notice';
-import { Screen } from '../../ui/Screen';
 import type { LoadedFile } from '../import/ImportController';
 import { describePdf } from './describePdf';
 import { OutdatedNotice } from './OutdatedNotice';
 import { usePdfLibrary, usePdfMaps, useZoomToPdf } from './usePdfMaps';
-import { PdfViewer } from './viewer/PdfViewer';
+import { PdfViewerScreen } from './viewer/PdfViewerScreen';
 
 /** The import flow's preview of a georeferenced PDF. */
 export function PdfImportStep({
@@ -35,8 +34,6 @@ export function PdfImportStep({
 
   const addition = useMutation({
     mutationFn: () => library.addPdf({ fileName, bytes }, pdfMap),
-    // The mutation cache would otherwise hold `bytes` for minutes.
-    gcTime: 0,
     onError: showSaveError,
     onSuccess(result) {
       if (!result.ok) {
@@ -54,31 +51,38 @@ export function PdfImportStep({
   });
 
   return (
-    <Screen
+    <PdfViewerScreen
       title={getDefaultPdfName(fileName)}
       subtitle={describePdf({ fileName, pageLayouts, sizeBytes: bytes.length })}
-      isScrollable={false}
-      footer={
+      source={bytes}
+      pageLayouts={pageLayouts}
+      initialPageIndex={pages[0]?.pageIndex}
+      notices={
+        <>
+          {!canImportPdf && (
+            <Notice icon={Lock} message="A subscription puts PDF maps on your map." />
+          )}
+          <OutdatedNotice fileName={fileName} />
+          {isDuplicate && addition.isIdle && <Notice message="You already have this map." />}
+          {unplacedCount > 0 && (
+            <Notice
+              message={`${formatCount(unplacedCount, 'page')} with no georeference won’t be on the map.`}
+            />
+          )}
+        </>
+      }
+      buttons={
         canImportPdf ? (
           <Button
             label="Add PDF map"
+            grow
             isLoading={addition.isPending || addition.isSuccess}
             onPress={() => addition.mutate()}
           />
         ) : (
-          <Button label="See plans" icon={Lock} onPress={() => router.push('/subscription')} />
+          <Button label="See plans" icon={Lock} grow onPress={() => router.push('/subscription')} />
         )
       }
-    >
-      <PdfViewer source={bytes} pageLayouts={pageLayouts} />
-      <OutdatedNotice fileName={fileName} />
-      {unplacedCount > 0 && (
-        <Notice
-          message={`${formatCount(unplacedCount, 'page')} with no georeference can be read, but won’t be on the map.`}
-        />
-      )}
-      {isDuplicate && addition.isIdle && <Notice message="You already have this map." />}
-      {!canImportPdf && <Notice icon={Lock} message="A subscription puts PDF maps on your map." />}
-    </Screen>
+    />
   );
 }

@@ -1,11 +1,14 @@
+import type { ImportedPdf } from '@wildland/core/pdf/importedPdf';
+import MapIcon from 'lucide-react-native/icons/map';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../../runtime/useRuntime';
 import { useFeedback } from '../../ui/feedback/useFeedback';
 import { useThemeName } from '../../ui/useTheme';
+import { MapNotice } from '../map/notices/MapNotice';
 import { useMapScene } from '../map/useMap';
 import { buildPdfScene } from './pdfScene';
-import { usePdfLibrary, usePdfMaps } from './usePdfMaps';
+import { useHasRasterFailed, usePdfLibrary, usePdfMaps } from './usePdfMaps';
 
 function useRasterQueue(): void {
   const { queue } = usePdfLibrary();
@@ -30,6 +33,15 @@ function useRasterQueue(): void {
   );
 }
 
+/** Until its first overview is stored, a PDF map shows nothing. */
+function DrawingNotice({ pdf: { id, name, isVisible, pages } }: { pdf: ImportedPdf }): ReactNode {
+  const hasFailed = useHasRasterFailed(id);
+  const isBlank = pages.every(({ completedStepCount }) => completedStepCount === 0);
+  return (
+    isVisible && isBlank && !hasFailed && <MapNotice icon={MapIcon} message={`Drawing ${name}…`} />
+  );
+}
+
 /** Rasterizes PDF maps and draws them on the main map, whichever screen is open. */
 export function PdfMapsHost(): ReactNode {
   const { fileStore, pdfRasterizer } = useServices();
@@ -41,5 +53,12 @@ export function PdfMapsHost(): ReactNode {
   );
   useMapScene('pdf', scene);
   useRasterQueue();
-  return pdfRasterizer.Host && <pdfRasterizer.Host />;
+  return (
+    <>
+      {pdfs?.map((pdf) => (
+        <DrawingNotice key={pdf.id} pdf={pdf} />
+      ))}
+      {pdfRasterizer.Host && <pdfRasterizer.Host />}
+    </>
+  );
 }

@@ -2,12 +2,11 @@ import { getPdfSourcePath } from '@wildland/core/pdf/importedPdf';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { LoadingState } from '../../ui/LoadingState';
-import { Screen } from '../../ui/Screen';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
 import { describePdf } from './describePdf';
 import { OutdatedNotice } from './OutdatedNotice';
 import { usePdfMaps } from './usePdfMaps';
-import { PdfViewer } from './viewer/PdfViewer';
+import { PdfViewerScreen } from './viewer/PdfViewerScreen';
 
 export function PdfPageScreen(): ReactNode {
   const { pdfId } = useLocalSearchParams<{ pdfId: string }>();
@@ -16,13 +15,13 @@ export function PdfPageScreen(): ReactNode {
   if (!pdf) return pdfs ? <NotFoundScreen /> : <LoadingState />;
 
   return (
-    <Screen
+    <PdfViewerScreen
       title={pdf.name}
       subtitle={describePdf(pdf)}
-      isScrollable={false}
-      footer={<OutdatedNotice fileName={pdf.fileName} />}
-    >
-      <PdfViewer source={getPdfSourcePath(pdf.id)} pageLayouts={pdf.pageLayouts} />
-    </Screen>
+      source={getPdfSourcePath(pdf.id)}
+      pageLayouts={pdf.pageLayouts}
+      initialPageIndex={pdf.pages[0]?.pageIndex}
+      notices={<OutdatedNotice fileName={pdf.fileName} />}
+    />
   );
 }

@@ -40,6 +40,18 @@ test('an imported PDF is drawn and framed on the map', async () => {
   await waitFor(() => expect(app.map.camera.center[0]).toBeCloseTo(-119.53));
 });
 
+test('the map names a PDF until its overview is drawn', async () => {
+  const { runtime, services } = await renderApp();
+  services.pdfRasterizer.openPdf = () => ({
+    renderImages: () => new Promise(() => {}),
+    closePdf() {},
+  });
+
+  await getPdfLibrary(runtime).addPdf({ fileName: SAMPLE_PDF_NAME, bytes: await buildSamplePdf() });
+
+  expect(await screen.findByText('Drawing Bear Creek Operations…')).toBeOnTheScreen();
+});
+
 test('a PDF with no georeference is refused with that reason', async () => {
   await choosePdf(await renderApp({ url: '/import' }), { isGeoreferenced: false });
 

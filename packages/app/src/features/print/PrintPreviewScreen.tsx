@@ -14,15 +14,14 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useFeedback } from '../../ui/feedback/useFeedback';
 import { joinDetails } from '../../ui/joinDetails';
-import { Row } from '../../ui/layout';
 import { navigateBack } from '../../ui/navigation';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { TaskProgress } from '../import/TaskProgress';
-import { PdfViewer } from '../pdfMaps/viewer/PdfViewer';
+import { PdfViewerScreen } from '../pdfMaps/viewer/PdfViewerScreen';
 import { getPreviewStore, type PreviewRequest } from './useOpenPreview';
 
-function PrintActions({ job, bytes }: { job: PrintJob; bytes: Uint8Array }): ReactNode {
+function PrintButtons({ job, bytes }: { job: PrintJob; bytes: Uint8Array }): ReactNode {
   const { printer, shareSheet } = useServices();
   const { showError } = useFeedback();
   const file = { name: getPrintFileName(job), mimeType: 'application/pdf', bytes };
@@ -35,7 +34,7 @@ function PrintActions({ job, bytes }: { job: PrintJob; bytes: Uint8Array }): Rea
     onError: () => showError('Couldn’t print. Try again, or share the PDF.'),
   });
   return (
-    <Row gap="sm">
+    <>
       <Button
         label="Share PDF"
         icon={Share}
@@ -51,7 +50,7 @@ function PrintActions({ job, bytes }: { job: PrintJob; bytes: Uint8Array }): Rea
         isLoading={printing.isPending}
         onPress={() => printing.mutate()}
       />
-    </Row>
+    </>
   );
 }
 
@@ -64,7 +63,6 @@ function PrintPreview({ job, baseMapNotice }: PreviewRequest): ReactNode {
     refetch,
   } = useQuery({
     queryKey: ['print', job.timeMs],
-    gcTime: 0,
     staleTime: Infinity,
     async queryFn({ signal }) {
       const { composeMap } = await import('@wildland/core/print/composeMap');
@@ -108,17 +106,13 @@ function PrintPreview({ job, baseMapNotice }: PreviewRequest): ReactNode {
   const box: PageBox = [0, 0, page.width, page.height];
   const warning = [baseMapNotice, ...composedMap.warnings].filter(Boolean).join(' ');
   return (
-    <Screen
+    <PdfViewerScreen
       {...header}
-      isScrollable={false}
-      footer={<PrintActions job={job} bytes={composedMap.bytes} />}
-    >
-      <PdfViewer
-        source={composedMap.bytes}
-        pageLayouts={[{ pageIndex: 0, mediaBox: box, cropBox: box, rotationDeg: 0 }]}
-      />
-      {warning !== '' && <Notice tone="warning" message={warning} />}
-    </Screen>
+      source={composedMap.bytes}
+      pageLayouts={[{ pageIndex: 0, mediaBox: box, cropBox: box, rotationDeg: 0 }]}
+      notices={warning !== '' && <Notice tone="warning" message={warning} />}
+      buttons={<PrintButtons job={job} bytes={composedMap.bytes} />}
+    />
   );
 }
 

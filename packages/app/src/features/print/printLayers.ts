@@ -1,5 +1,6 @@
 import type { FileStore } from '@wildland/core/files/FileStore';
-import { PRIVATE_LAND_CLASS, PUBLIC_LAND_CLASSES } from '@wildland/core/overlays/landOwnership';
+import type { Position } from '@wildland/core/model/geometry';
+import { getPublicLandClasses, PRIVATE_LAND_CLASS } from '@wildland/core/overlays/landOwnership';
 import { getTilePathTemplate, type ImportedPdf } from '@wildland/core/pdf/importedPdf';
 import { getCompletedZoom, PDF_TILE_SIZE_PT } from '@wildland/core/pdf/rasterPage';
 import type { PrintLayer } from '@wildland/core/print/printJob';
@@ -9,28 +10,32 @@ import { TILE_LAYERS, type TileLayerId } from '@wildland/core/tiles/tileLayers';
 import type { Runtime } from '../../runtime/runtime';
 import { getTileRepository, loadTile } from '../offline/offlineRuntime';
 
-const LEGENDS: Partial<Record<TileLayerId, PrintLayer['legend']>> = {
-  slope: SLOPE_CLASSES.map(({ label, color }) => ({ label: `Slope: ${label}`, color })),
-  'public-land': PUBLIC_LAND_CLASSES,
-  'private-land': [PRIVATE_LAND_CLASS],
-};
+function getLegend(layerId: TileLayerId, center: Position): PrintLayer['legend'] {
+  const legends: Partial<Record<TileLayerId, PrintLayer['legend']>> = {
+    slope: SLOPE_CLASSES.map(({ label, color }) => ({ label: `Slope: ${label}`, color })),
+    'public-land': getPublicLandClasses(center),
+    'private-land': [PRIVATE_LAND_CLASS],
+  };
+  return legends[layerId];
+}
 
 interface TileLayerOptions {
   layerId: TileLayerId;
   name: string;
   opacity: number;
+  center: Position;
   isOffline: boolean;
 }
 
 export function buildTileLayer(
   runtime: Runtime,
-  { layerId, name, opacity, isOffline }: TileLayerOptions,
+  { layerId, name, opacity, center, isOffline }: TileLayerOptions,
 ): PrintLayer {
   return {
     name,
     opacity,
     tileSet: TILE_LAYERS[layerId],
-    legend: LEGENDS[layerId],
+    legend: getLegend(layerId, center),
     readStoredTile: (tile) => getTileRepository(runtime).readTile(layerId, tile),
     fetchTile: isOffline ? undefined : (tile) => loadTile(runtime, layerId, tile),
   };

@@ -76,6 +76,7 @@ export function useOpenPreview(): (choices: PageChoices) => void {
           layerId: baseMapId,
           name: BASE_MAP_NAMES[baseMapId].name,
           opacity: 1,
+          center,
           isOffline,
         }),
         ...pdfs
@@ -83,7 +84,13 @@ export function useOpenPreview(): (choices: PageChoices) => void {
           .flatMap((pdf) => buildPdfLayers(runtime.services.fileStore, pdf)),
         ...overlays.flatMap(({ id, layerId, opacity }) =>
           layerId
-            ? buildTileLayer(runtime, { layerId, name: OVERLAYS[id].name, opacity, isOffline })
+            ? buildTileLayer(runtime, {
+                layerId,
+                name: OVERLAYS[id].name,
+                opacity,
+                center,
+                isOffline,
+              })
             : [],
         ),
       ],

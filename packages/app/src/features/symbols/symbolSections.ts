@@ -21,7 +21,12 @@ const COMMON_CODES = [
   'escape-route',
 ];
 
-export interface SymbolSection {
+export interface SymbolFilter {
+  query?: string;
+  group?: string;
+}
+
+interface SymbolSection {
   title: string;
   symbols: IncidentSymbol[];
 }
@@ -47,12 +52,8 @@ export function buildGroupSections(kind: SymbolKind | undefined): SymbolSection[
   );
 }
 
-export function buildSearchSections(query: string, kind: SymbolKind | undefined): SymbolSection[] {
-  return buildSections('Results', searchSymbols(query), kind);
-}
-
 /** The recently used symbols or, before any has been used, the common ones. */
-export function buildShortcutSections(
+function buildShortcutSections(
   recentCodes: string[],
   kind: SymbolKind | undefined,
 ): SymbolSection[] {
@@ -62,4 +63,15 @@ export function buildShortcutSections(
   return recentSections.length > 0
     ? recentSections
     : buildSections('Common', findSymbols(COMMON_CODES), kind, RECENT_COUNT);
+}
+
+export function buildVisibleSections(
+  { query, group }: SymbolFilter,
+  recentCodes: string[],
+  kind: SymbolKind | undefined,
+): SymbolSection[] {
+  if (query?.trim()) return buildSections('Results', searchSymbols(query), kind);
+  const groupSections = buildGroupSections(kind);
+  if (group) return groupSections.filter(({ title }) => title === group);
+  return [...buildShortcutSections(recentCodes, kind), ...groupSections];
 }

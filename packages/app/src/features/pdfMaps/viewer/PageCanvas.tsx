@@ -6,14 +6,14 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Scan from 'lucide-react-native/icons/scan';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useServices } from '../../../runtime/useRuntime';
 import type { MapHandle } from '../../../services/MapRenderer';
 import { EmptyState } from '../../../ui/EmptyState';
 import { IconButton } from '../../../ui/IconButton';
-import { Row } from '../../../ui/layout';
-import { LoadingState } from '../../../ui/LoadingState';
+import { Column, Row } from '../../../ui/layout';
 import { NightFilter } from '../../../ui/NightFilter';
+import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
 import { useAnimationDurationMs } from '../../../ui/useAnimationDurationMs';
 import { useColors } from '../../../ui/useTheme';
@@ -46,7 +46,7 @@ function buildBackdropScene(color: string): MapScene {
 /** Shows one page on a map of its own, which gives it the gestures of the main map. */
 export function PageCanvas({ renderer, initialLayout, size }: PageCanvasProps): ReactNode {
   const { MapRenderer } = useServices();
-  const { surfaceMuted } = useColors();
+  const { surfaceMuted, primary } = useColors();
   const durationMs = useAnimationDurationMs(250);
   const handleRef = useRef<MapHandle>(null);
   // A stored map's record, and so its layout object, changes with each rasterizing step.
@@ -77,7 +77,16 @@ export function PageCanvas({ renderer, initialLayout, size }: PageCanvasProps): 
       />
     );
   }
-  if (!pageScene) return <LoadingState />;
+  if (!pageScene) {
+    return (
+      <Column gap="md">
+        <ActivityIndicator aria-label="Loading" size="large" color={primary} />
+        <Text color="textMuted" align="center">
+          Drawing the page…
+        </Text>
+      </Column>
+    );
+  }
 
   const pageCamera = fitCameraToBounds(
     getPageViewBounds(layout),

@@ -12,17 +12,21 @@ import { createStyles } from '../../../ui/useTheme';
 import { PageCanvas } from './PageCanvas';
 import { PageRenderer, type PdfSource } from './PageRenderer';
 
+interface PdfViewerProps {
+  source: PdfSource;
+  pageLayouts: PageLayout[];
+  initialPageIndex?: number;
+}
+
 /** Shows whole pages of a PDF, one at a time, in the space that its parent has left. */
 export function PdfViewer({
   source,
   pageLayouts,
-}: {
-  source: PdfSource;
-  pageLayouts: PageLayout[];
-}): ReactNode {
+  initialPageIndex = 0,
+}: PdfViewerProps): ReactNode {
   const styles = useStyles();
   const runtime = useRuntime();
-  const [pageIndex, setPageIndex] = useState(0);
+  const [pageIndex, setPageIndex] = useState(initialPageIndex);
   const [size, setSize] = useState<LayoutRectangle | null>(null);
   const renderer = useMemo(() => new PageRenderer(runtime, source), [runtime, source]);
   useEffect(() => () => void renderer.closePdf(), [renderer]);

@@ -18,7 +18,7 @@ const PLAIN_FILL_OPACITY = 0.2;
 const STYLES = Object.entries(POLYGON_STYLES).map(([code, style]) => ({ code, ...style }));
 
 export function buildPolygonLayers(source: string, palette: SymbolPalette): SceneLayer[] {
-  const { convertColor, featureColor, imageSuffix } = palette;
+  const { convertColor, featureColor, fillOpacityFactor, imageSuffix } = palette;
   return [
     {
       id: `${source}-fills`,
@@ -34,8 +34,8 @@ export function buildPolygonLayers(source: string, palette: SymbolPalette): Scen
           featureColor,
         ),
         'fill-opacity': selectBySymbol(
-          STYLES.map(({ code, fill }) => [code, fill?.opacity ?? 0]),
-          PLAIN_FILL_OPACITY,
+          STYLES.map(({ code, fill }) => [code, (fill?.opacity ?? 0) * fillOpacityFactor]),
+          PLAIN_FILL_OPACITY * fillOpacityFactor,
         ),
       },
     },

@@ -12,6 +12,8 @@ export interface SymbolPalette {
   convertColor: (color: string) => string;
   /** The color of a feature that has no symbol. */
   featureColor: ExpressionSpecification | string;
+  /** Multiplies a polygon's fill opacity. At night a full fill would hide the contours. */
+  fillOpacityFactor: number;
   /** Written by scripts/symbols/buildSymbolImages.ts. */
   images: Record<string, SceneImage>;
   imageSuffix: string;
@@ -20,6 +22,7 @@ export interface SymbolPalette {
 const DAY_PALETTE: SymbolPalette = {
   convertColor: (color) => color,
   featureColor: ['get', 'color'],
+  fillOpacityFactor: 1,
   images: dayImages,
   imageSuffix: '',
 };
@@ -27,6 +30,7 @@ const DAY_PALETTE: SymbolPalette = {
 const NIGHT_PALETTE: SymbolPalette = {
   convertColor: convertToNightColor,
   featureColor: convertToNightColor(BLACK),
+  fillOpacityFactor: 0.5,
   images: nightImages,
   imageSuffix: NIGHT_IMAGE_SUFFIX,
 };
