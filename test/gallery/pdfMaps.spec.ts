@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
-import { captureScreen, pressControl } from '../browser/actions';
+import { captureScreen, fillField, pressControl } from '../browser/actions';
 import { chooseFile, openMoreAction } from '../browser/fileActions';
 import { test } from '../browser/fixtures';
 import { buildSamplePdf, SAMPLE_PDF_NAME } from '../support/pdfSamples';
@@ -19,6 +19,10 @@ test('a printed map, imported as a PDF map', async ({ openDevice }) => {
   await pressControl(page, 'Scale: fit');
   await captureScreen(page, 'print-scale');
   await pressControl(page, /^1:24,000/, 'radio');
+  await pressControl(page, 'Edit title');
+  await fillField(page, 'Title', 'Division A');
+  await captureScreen(page, 'print-title');
+  await pressControl(page, 'Save');
   await pressControl(page, 'Preview');
   await captureViewer(page, 'print-preview');
   const download = page.waitForEvent('download');
@@ -32,6 +36,9 @@ test('a printed map, imported as a PDF map', async ({ openDevice }) => {
   await chooseFile(page, SAMPLE_PDF_NAME, await readFile(pdfPath));
   await captureViewer(page, 'pdf-import');
   await pressControl(page, 'Add PDF map');
+  await page.getByRole('button', { name: 'Layers' }).waitFor();
+  await expect(page.getByText(/^Drawing Bear Creek/)).toBeHidden({ timeout: 60_000 });
+  await captureScreen(page, 'pdf-on-map');
   await pressControl(page, 'Layers');
   await page.getByText('Add a PDF map').scrollIntoViewIfNeeded();
   await captureScreen(page, 'pdf-layers');
