@@ -14,6 +14,8 @@ export const PDF_TILE_SIZE_PT = PDF_TILE_SIZE_PX / 2;
 
 const BLOCK_SIZE_TILES = MAX_CANVAS_SIZE_PX / PDF_TILE_SIZE_PX;
 const TARGET_PIXELS_PER_POINT = 300 / 72;
+/** The map has no mipmaps for an overview, so tiles take its place down to a frame of this size. */
+const MIN_TILED_SIZE_PX = 256;
 const MAX_TILE_ZOOM = 20;
 const MAX_TILES_PER_ZOOM = 2500;
 /** The map holds all the overviews of a file in memory, so a map book gets smaller ones. */
@@ -28,6 +30,8 @@ export interface RasterPage extends PdfMapPage {
     heightPx: number;
     /** Clockwise from the image's top left corner. */
     corners: [LonLat, LonLat, LonLat, LonLat];
+    /** The lowest zoom whose tiles are as sharp as the image. It defaults to `minZoom`. */
+    zoom?: number;
   };
   minZoom: number;
   maxZoom: number;
@@ -62,7 +66,10 @@ export function planRasterPage(
     MAX_CANVAS_SIZE_PX,
     Math.sqrt(MAX_OVERVIEW_PIXELS_PER_FILE / pageCount),
   );
-  const overviewScale = overviewSizePx / Math.max(right - left, top - bottom);
+  const sizePt = Math.max(right - left, top - bottom);
+  const overviewScale = overviewSizePx / sizePt;
+  const getZoomForSize = (sizePx: number): number =>
+    Math.min(maxZoom, Math.ceil(getZoom(sizePx / sizePt)));
   return {
     ...page,
     outline,
@@ -75,8 +82,9 @@ export function planRasterPage(
         getCorner(right, bottom),
         getCorner(left, bottom),
       ],
+      zoom: getZoomForSize(overviewSizePx),
     },
-    minZoom: Math.min(maxZoom, Math.ceil(getZoom(overviewScale))),
+    minZoom: getZoomForSize(Math.min(overviewSizePx, MIN_TILED_SIZE_PX)),
     maxZoom,
     completedStepCount: 0,
   };
@@ -102,9 +110,9 @@ export function countRasterSteps(page: RasterPage): number {
   return 1 + listTileBlocks(page).length;
 }
 
-/** The highest zoom of which every tile is stored; null when there is none. */
+/** The highest zoom of which every tile is stored; null until that is as sharp as the overview. */
 export function getCompletedZoom(page: RasterPage): number | null {
   const nextBlock = listTileBlocks(page)[Math.max(0, page.completedStepCount - 1)];
   if (!nextBlock) return page.maxZoom;
-  return nextBlock.z > page.minZoom ? nextBlock.z - 1 : null;
+  return nextBlock.z > (page.overview.zoom ?? page.minZoom) ? nextBlock.z - 1 : null;
 }

@@ -80,6 +80,19 @@ describe('a rotated E-size sheet', () => {
     expect(errorPx).toBeLessThan(1);
   });
 
+  test('has tiles for three zoom levels below its overview', () => {
+    expect(page.overview.zoom - page.minZoom).toBe(3);
+  });
+
+  test('keeps its overview while only coarser tiles are stored', () => {
+    expect(getCompletedZoom({ ...page, completedStepCount: 3 })).toBeNull();
+  });
+
+  test('shows its first level when the record has no overview zoom', () => {
+    const overview = { ...page.overview, zoom: undefined };
+    expect(getCompletedZoom({ ...page, overview, completedStepCount: 2 })).toBe(page.minZoom);
+  });
+
   test('shows a zoom level only once all its tiles are stored', () => {
     const zooms = [0, 1, requests.length - 1, requests.length].map((completedStepCount) =>
       getCompletedZoom({ ...page, completedStepCount }),

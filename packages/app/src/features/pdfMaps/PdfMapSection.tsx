@@ -18,6 +18,7 @@ import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { SPACING } from '../../ui/tokens';
+import { useIsNarrowLayout } from '../../ui/useWindowClass';
 import { useMap } from '../map/useMap';
 import { PdfMapSheet } from './PdfMapSheet';
 import { useHasRasterFailed, useOutdatedAge, usePdfLibrary, usePdfMaps } from './usePdfMaps';
@@ -27,6 +28,7 @@ function PdfMapRow({ pdf }: { pdf: ImportedPdf }): ReactNode {
   const map = useMap();
   const library = usePdfLibrary();
   const { runSave } = useFeedback();
+  const isNarrow = useIsNarrowLayout();
   const outdatedAge = useOutdatedAge(fileName);
   const hasFailed = useHasRasterFailed(id);
   const progress = getRasterProgress(pdf);
@@ -37,6 +39,11 @@ function PdfMapRow({ pdf }: { pdf: ImportedPdf }): ReactNode {
     outdatedAge,
     hasFailed ? 'Couldn’t be drawn' : progressText,
   );
+  const icon = hasWarning ? (
+    <IconTile icon={TriangleAlert} tone="warning" />
+  ) : (
+    <IconTile icon={MapIcon} />
+  );
 
   return (
     <Row style={{ paddingRight: SPACING.sm }}>
@@ -45,13 +52,7 @@ function PdfMapRow({ pdf }: { pdf: ImportedPdf }): ReactNode {
           title={name}
           subtitle={subtitle || undefined}
           subtitleColor={hasWarning ? 'warning' : 'textMuted'}
-          leading={
-            hasWarning ? (
-              <IconTile icon={TriangleAlert} tone="warning" />
-            ) : (
-              <IconTile icon={MapIcon} />
-            )
-          }
+          leading={isNarrow ? undefined : icon}
           trailing={null}
           onPress={() => map.openPanel(<PdfMapSheet pdfId={id} />)}
         />

@@ -103,7 +103,7 @@ function PdfActions({ pdf }: { pdf: ImportedPdf }): ReactNode {
 
   return (
     <Row gap="sm">
-      <Button label="Zoom to map" icon={Scan} grow onPress={showPdf} />
+      <Button label="Zoom to" icon={Scan} grow onPress={showPdf} />
       <IconButton
         label="Rename map"
         icon={Pencil}

@@ -4,8 +4,8 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import Scan from 'lucide-react-native/icons/scan';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { defineSetting } from '../../data/SettingsStore';
 import { useSetting } from '../../runtime/useSetting';
 import { Button } from '../../ui/Button';
@@ -15,7 +15,7 @@ import { joinDetails } from '../../ui/joinDetails';
 import { Column, Row } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
-import { useIsWideLayout } from '../../ui/useIsWideLayout';
+import { useIsNarrowLayout } from '../../ui/useWindowClass';
 import { getMapName } from '../incidents/incidentText';
 import { useMap } from '../map/useMap';
 import { useMapContent } from '../map/useMapContent';
@@ -49,68 +49,75 @@ export function PrintSheet(): ReactNode {
   const [openSheet, setOpenSheet] = useState<'title' | 'scale' | null>(null);
   const { center, scale, bounds, fixedScale, setFixedScale, frameFeatures } = usePrintFrame(setup);
   const openPreview = useOpenPreview();
-  const isSidePanel = useIsWideLayout();
+  const isNarrow = useIsNarrowLayout();
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
     <>
       <AreaFrame bounds={bounds} />
-      <View style={[styles.area, !isSidePanel && styles.belowFrame]}>
-        <Sheet
-          title={`Print ${title}`}
-          subtitle={joinDetails(formatScale(scale), 'Move the map to frame it')}
-          onClose={map.closePanel}
-          footer={
-            <Row gap="sm">
-              <IconButton
-                label="Edit title"
-                icon={Pencil}
-                variant="square"
-                onPress={() => setOpenSheet('title')}
-              />
-              {frameFeatures && (
-                <Button label="Fit features" variant="secondary" grow onPress={frameFeatures} />
-              )}
-              <Button
-                label="Preview"
-                grow
-                onPress={() => openPreview({ ...setup, title, center, scale })}
-              />
-            </Row>
-          }
-        >
-          <Column gap="sm">
-            <SegmentedControl
-              label="Paper"
-              options={PAPER_OPTIONS}
-              value={setup.paperId}
-              onChange={(paperId) => setSetup({ ...setup, paperId })}
+      <Sheet
+        title={isNarrow ? 'Print' : `Print ${title}`}
+        subtitle={joinDetails(formatScale(scale), isNarrow ? null : 'Move the map to frame it')}
+        maxHeightFraction={0.58}
+        onClose={map.closePanel}
+        footer={
+          <Row gap="sm">
+            <IconButton
+              label="Edit title"
+              icon={Pencil}
+              variant="square"
+              onPress={() => setOpenSheet('title')}
             />
-            <SegmentedControl
-              label="Orientation"
-              options={ORIENTATION_OPTIONS}
-              value={setup.orientation}
-              onChange={(orientation) => setSetup({ ...setup, orientation })}
-            />
-            <Row gap="sm" wrap>
-              <Chip
-                label={fixedScale ? formatScale(fixedScale) : 'Scale: fit'}
-                icon={ChevronDown}
-                onPress={() => setOpenSheet('scale')}
-              />
-              {TOGGLES.map(({ key, label }) => (
-                <Chip
-                  key={key}
-                  label={label}
-                  icon={setup[key] ? Check : Plus}
-                  isSelected={setup[key]}
-                  onPress={() => setSetup({ ...setup, [key]: !setup[key] })}
+            {frameFeatures &&
+              (isNarrow ? (
+                <IconButton
+                  label="Fit features"
+                  icon={Scan}
+                  variant="square"
+                  onPress={frameFeatures}
                 />
+              ) : (
+                <Button label="Fit features" variant="secondary" grow onPress={frameFeatures} />
               ))}
-            </Row>
-          </Column>
-        </Sheet>
-      </View>
+            <Button
+              label="Preview"
+              grow
+              onPress={() => openPreview({ ...setup, title, center, scale })}
+            />
+          </Row>
+        }
+      >
+        <Column gap="sm">
+          <SegmentedControl
+            label="Paper"
+            options={PAPER_OPTIONS}
+            value={setup.paperId}
+            onChange={(paperId) => setSetup({ ...setup, paperId })}
+          />
+          <SegmentedControl
+            label="Orientation"
+            options={ORIENTATION_OPTIONS}
+            value={setup.orientation}
+            onChange={(orientation) => setSetup({ ...setup, orientation })}
+          />
+          <Row gap="sm" wrap>
+            <Chip
+              label={fixedScale ? formatScale(fixedScale) : 'Scale: fit'}
+              icon={ChevronDown}
+              onPress={() => setOpenSheet('scale')}
+            />
+            {TOGGLES.map(({ key, label }) => (
+              <Chip
+                key={key}
+                label={label}
+                icon={setup[key] ? Check : Plus}
+                isSelected={setup[key]}
+                onPress={() => setSetup({ ...setup, [key]: !setup[key] })}
+              />
+            ))}
+          </Row>
+        </Column>
+      </Sheet>
       {openSheet === 'scale' && (
         <ScaleSheet fixedScale={fixedScale} onChange={setFixedScale} onClose={closeSheet} />
       )}
@@ -126,9 +133,3 @@ export function PrintSheet(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  area: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
-  // On a small phone the options scroll, so that the frame keeps a usable size.
-  belowFrame: { top: '42%' },
-});

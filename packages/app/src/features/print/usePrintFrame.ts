@@ -1,11 +1,12 @@
-import { getBoundsCenter, getCombinedBounds } from '@wildland/core/geo/bounds';
+import { getCombinedBounds } from '@wildland/core/geo/bounds';
 import {
   getMetersPerPoint,
   getPositionAtOffset,
   getUncoveredCenter,
 } from '@wildland/core/geo/camera';
-import { getBoundsSizeM } from '@wildland/core/geo/rectangles';
+import { getViewportBounds } from '@wildland/core/geo/mapView';
 import type { Bounds, Position } from '@wildland/core/model/geometry';
+import { fitPageToFeatures, fitPageToView } from '@wildland/core/print/fitPage';
 import { getPrintLayout, type PageSetup } from '@wildland/core/print/pageSetup';
 import { getNearestScale, getPrintArea } from '@wildland/core/print/printArea';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
@@ -14,9 +15,7 @@ import { MAX_MAP_ZOOM } from '../map/scene/mapScene';
 import { getUncoveredViewport } from '../map/useCameraRequests';
 import { useMap, useMapState } from '../map/useMap';
 
-/** Leaves room for the symbols and names of the outermost features. */
-const FEATURE_MARGIN_FACTOR = 1.2;
-const MIN_FEATURE_SCALE = 6000;
+const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
 interface PrintFrame {
   center: Position;
@@ -52,7 +51,10 @@ export function usePrintFrame(setup: PageSetup): PrintFrame {
   const { bounds } = getPrintArea(frame, center, scale);
 
   // The sheet covers part of the map once it is laid out, and the page keeps what was in view.
-  const [initialBounds] = useState(bounds);
+  const [initialBounds] = useState(() => {
+    const viewBounds = getViewportBounds(camera, { ...viewport, padding: NO_PADDING });
+    return fitPageToView(frame, bounds, viewBounds, features);
+  });
   const isSheetLaidOut = sheetInsets.bottom > 0 || sheetInsets.left > 0;
   useEffect(() => {
     if (isSheetLaidOut) map.showBounds(initialBounds, MAX_MAP_ZOOM);
@@ -64,16 +66,8 @@ export function usePrintFrame(setup: PageSetup): PrintFrame {
   }, [fixedScale, frame.width, frame.height]);
 
   function frameBounds(target: Bounds): void {
-    const { widthM, heightM } = getBoundsSizeM(target);
-    const fittingScale = getNearestScale(
-      FEATURE_MARGIN_FACTOR * Math.max(widthM / frame.width, heightM / frame.height),
-    );
     setFixedScale(null);
-    map.showBounds(
-      getPrintArea(frame, getBoundsCenter(target), Math.max(MIN_FEATURE_SCALE, fittingScale))
-        .bounds,
-      MAX_MAP_ZOOM,
-    );
+    map.showBounds(fitPageToFeatures(frame, target), MAX_MAP_ZOOM);
   }
 
   return {
