@@ -16,15 +16,11 @@ import { NightFilter } from '../../../ui/NightFilter';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
 import { useAnimationDurationMs } from '../../../ui/useAnimationDurationMs';
-import { useColors } from '../../../ui/useTheme';
-import {
-  buildAnchorScene,
-  MAX_MAP_ZOOM,
-  mergeScenes,
-  type MapScene,
-} from '../../map/scene/mapScene';
+import { useColors, useThemeName } from '../../../ui/useTheme';
+import { MAX_MAP_ZOOM } from '../../map/scene/mapScene';
 import type { PageRenderer } from './PageRenderer';
 import { usePageScenes } from './usePageScenes';
+import { buildViewerScene } from './viewerScene';
 
 const PAGE_PADDING = { top: SPACING.md, right: SPACING.md, bottom: SPACING.md, left: SPACING.md };
 /** The sharp image reaches past the view, to cover a short pan. */
@@ -36,17 +32,11 @@ interface PageCanvasProps {
   size: { width: number; height: number };
 }
 
-function buildBackdropScene(color: string): MapScene {
-  return {
-    sources: {},
-    layers: [{ id: 'backdrop', type: 'background', paint: { 'background-color': color } }],
-  };
-}
-
 /** Shows one page on a map of its own, which gives it the gestures of the main map. */
 export function PageCanvas({ renderer, initialLayout, size }: PageCanvasProps): ReactNode {
   const { MapRenderer } = useServices();
   const { surfaceMuted, primary } = useColors();
+  const themeName = useThemeName();
   const durationMs = useAnimationDurationMs(250);
   const handleRef = useRef<MapHandle>(null);
   // A stored map's record, and so its layout object, changes with each rasterizing step.
@@ -58,13 +48,8 @@ export function PageCanvas({ renderer, initialLayout, size }: PageCanvasProps): 
   );
   const { pageScene, detailScene, hasFailed } = usePageScenes(renderer, layout, visibleBounds);
   const scene = useMemo(
-    () =>
-      mergeScenes(
-        [buildBackdropScene(surfaceMuted), pageScene, detailScene, buildAnchorScene('page')].filter(
-          (part) => part !== null,
-        ),
-      ),
-    [surfaceMuted, pageScene, detailScene],
+    () => buildViewerScene([pageScene, detailScene], surfaceMuted, themeName),
+    [pageScene, detailScene, surfaceMuted, themeName],
   );
 
   if (hasFailed) {
