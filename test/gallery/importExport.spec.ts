@@ -66,6 +66,10 @@ test('import of a table', async ({ openDevice }) => {
   await pressControl(page, 'Preview');
   await expect(page.getByRole('button', { name: 'Add 2 features' })).toBeEnabled();
   await captureScreen(page, 'import-table-preview');
+  await pressControl(page, /^Choose a symbol/);
+  await page.getByLabel('Search symbols').fill('helispot');
+  await pressControl(page, 'Helispot');
+  await captureScreen(page, 'import-symbol-chosen');
 });
 
 test('import from a link', async ({ server, openDevice }) => {

@@ -222,6 +222,20 @@ describe('preview', () => {
     expect(await readFeatures(app)).toHaveLength(1);
   });
 
+  test('gives the chosen symbol only to features without one', async () => {
+    const app = await renderImport(
+      buildGeoJson([buildPoint(), {}], [buildPoint(), { FeatureCategory: 'Drop Point' }]),
+    );
+
+    await pressControl(/^Choose a symbol/);
+    await fillField('Search symbols', 'helispot');
+    await pressControl('Helispot');
+    await confirmImport('Add 2 features');
+
+    const symbolCodes = (await readFeatures(app)).map(({ symbolCode }) => symbolCode);
+    expect(symbolCodes.sort()).toEqual(['drop-point', 'helispot']);
+  });
+
   test('asks which columns hold the coordinates', async () => {
     const app = await renderImport('Site,A,B\nH-1,-119.5,37.7');
 

@@ -18,9 +18,11 @@ import { FeatureSummaryCard } from './FeatureSummaryCard';
 import type { LoadedFile } from './ImportController';
 import { MapChoiceRow } from './MapChoiceRow';
 import { SKIP_DETAILS } from './skipReasons';
+import { SymbolGroupRow } from './SymbolGroupRow';
 import { TaskProgress } from './TaskProgress';
 import { useCancelableTask } from './useCancelableTask';
 import { useImportSelection } from './useImportSelection';
+import { useImportSymbols } from './useImportSymbols';
 import { useSaveImport } from './useSaveImport';
 
 export function PreviewStep({
@@ -37,11 +39,12 @@ export function PreviewStep({
   const incidentId = incident?.id ?? null;
   const { isReady, features, selectedFeatures, skipGroups, skipReasons, setSelected } =
     useImportSelection(imported.candidates, incidentId);
+  const { styledFeatures, symbolGroups, setSymbolCode } = useImportSymbols(selectedFeatures);
   const { progress, startTask, cancelTask } = useCancelableTask();
   const saveImport = useSaveImport();
   const { showSaveError } = useFeedback();
 
-  const request = { fileName: file.fileName, incidentId, features: selectedFeatures };
+  const request = { fileName: file.fileName, incidentId, features: styledFeatures };
   const footer =
     progress === null ? (
       <Button
@@ -61,7 +64,7 @@ export function PreviewStep({
   return (
     <Screen title="Import" subtitle={file.fileName} footer={footer}>
       <FeatureSummaryCard
-        features={selectedFeatures.length > 0 ? selectedFeatures : features}
+        features={styledFeatures.length > 0 ? styledFeatures : features}
         incidentId={incidentId}
       />
       {imported.warnings.length > 0 && (
@@ -102,6 +105,17 @@ export function PreviewStep({
           />
         ))}
       </ListGroup>
+      {symbolGroups.length > 0 && (
+        <ListGroup>
+          {symbolGroups.map((group) => (
+            <SymbolGroupRow
+              key={group.kind}
+              {...group}
+              onChange={(symbolCode) => setSymbolCode(group.kind, symbolCode)}
+            />
+          ))}
+        </ListGroup>
+      )}
       {imported.csvLayout && <CsvOptions file={file} layout={imported.csvLayout} />}
     </Screen>
   );

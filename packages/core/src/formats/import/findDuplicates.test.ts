@@ -6,7 +6,11 @@ import { runTask } from '../../time/task';
 import { findDuplicates } from './findDuplicates';
 
 const RING = buildSquareRing([-119, 37], 1);
-const EXISTING_FEATURE = buildFeature({ name: 'Spot 1', geometry: buildPolygon(RING) });
+const EXISTING_FEATURE = buildFeature({
+  name: 'Spot 1',
+  symbolCode: 'ir-heat-perimeter',
+  geometry: buildPolygon(RING),
+});
 
 async function isDuplicate(overrides: Partial<FeatureFields>) {
   const task = findDuplicates([{ ...EXISTING_FEATURE, ...overrides }], [EXISTING_FEATURE]);
@@ -15,6 +19,7 @@ async function isDuplicate(overrides: Partial<FeatureFields>) {
 
 test.each([
   ['an identical feature', {}],
+  ['the same feature without its symbol', { symbolCode: null }],
   ['a reversed ring', { geometry: buildPolygon([...RING].reverse()) }],
 ])('treats %s as a duplicate', async (_description, overrides) => {
   expect(await isDuplicate(overrides)).toBe(true);
@@ -22,6 +27,7 @@ test.each([
 
 test.each([
   ['another name', { name: 'Spot 2' }],
+  ['another symbol', { symbolCode: 'ir-intense-heat' }],
   ['other notes', { notes: 'Lined' }],
   [
     'a shape that grew around the same center',
