@@ -156,7 +156,7 @@ describe('import', () => {
 
     await renderImport(buildTransferBytes(buildTransfer({ items })));
 
-    expect(await screen.findByText('Copied to My map · 1')).toBeOnTheScreen();
+    expect(await screen.findByText('Copies for My map · 1')).toBeOnTheScreen();
   });
 
   test('downloads a typed link', async () => {
