@@ -56,6 +56,11 @@ test('layers without a subscription', async ({ openDevice }) => {
   await captureScreen(page, 'offline-maps-empty');
   await pressControl(page, 'Download an area');
   await captureScreen(page, 'offline-too-large');
+  await pressControl(page, 'Close');
+  await page.context().setOffline(true);
+  await page.getByTestId('map-canvas').click({ button: 'right' });
+  await page.getByText(/^No elevation data/).waitFor();
+  await captureScreen(page, 'offline-no-elevation');
 });
 
 test('offline maps', async ({ server, openDevice }) => {
@@ -75,4 +80,6 @@ test('offline maps', async ({ server, openDevice }) => {
   await pressControl(page, 'Layers');
   await pressControl(page, /^Offline maps/);
   await captureScreen(page, 'offline-maps');
+  await pressControl(page, /^Rename Area 2/);
+  await captureScreen(page, 'offline-rename');
 });

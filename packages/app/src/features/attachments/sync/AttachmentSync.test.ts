@@ -5,6 +5,7 @@ import { MemoryFileStore } from '@wildland/core/testing/MemoryFileStore';
 import { expect, test } from 'vitest';
 import { setUpTestServer } from '../../../../../../apps/server/src/testing/TestServer';
 import { attachmentCollection } from '../../../data/attachmentCollection';
+import { featureCollection } from '../../../data/collections';
 import { openSharedIncident, type TestDevice } from '../../../data/testing/testDevice';
 import { getAttachmentRepository } from '../storage/AttachmentRepository';
 import { copyFeatures } from '../storage/copyFeatures';
@@ -139,14 +140,34 @@ test('a removed member loses the photos that were shared', async () => {
   expect(editor.fileStore.files.size).toBe(0);
 });
 
-test('a removed member keeps an unsent photo', async () => {
+test.each([0, 2])(
+  'a removed member’s photo with %i chunks sent syncs with the copy on their personal map',
+  async (sentChunkCount) => {
+    const { editor, incident, editorKey } = await addUnsentPhoto();
+    editor.link.chunkLimit = sentChunkCount;
+    await editor.syncAll();
+    await server.postRequest(incident.owner, removeMemberEndpoint, editorKey);
+
+    editor.link.chunkLimit = Infinity;
+    await editor.syncAll();
+
+    const [copy] = await editor.runtime.documents.readDocuments(featureCollection);
+    expect(await editor.readAttachments()).toMatchObject([
+      { incidentId: null, featureId: copy.id },
+    ]);
+    expect(await editor.readPhotoStatuses()).toEqual(['synced']);
+  },
+);
+
+test('a late refusal does not mark a photo that has moved to the personal map', async () => {
   const { editor, incident, editorKey } = await addUnsentPhoto();
+  const [photo] = await editor.readAttachments();
   await server.postRequest(incident.owner, removeMemberEndpoint, editorKey);
+  await editor.runtime.sync.requestSync();
 
-  await editor.syncAll();
-  await removeOrphans(editor.runtime);
+  await editor.repository.setStatus(photo, 'rejected', 'forbidden');
 
-  expect(await editor.readPhotoStatuses()).toHaveLength(1);
+  expect(await editor.readPhotoStatuses()).toEqual(['uploading']);
 });
 
 test('a photo that a restored server lacks is uploaded again', async () => {
