@@ -151,6 +151,15 @@ describe('NWS', () => {
     expect(await fetchAlerts(WARNING)).toMatchObject([{ endsAt: Date.UTC(2026, 7, 17, 3) }]);
   });
 
+  test('wrapped lines are joined', async () => {
+    const [alert] = await fetchAlerts({
+      ...WARNING,
+      description: '* WIND...West\n  20 mph.\n\nDry.',
+    });
+
+    expect(alert?.description).toBe('* WIND...West 20 mph.\n\nDry.');
+  });
+
   test.each([{ status: 'Test' }, { messageType: 'Cancel' }, { event: 'Gale Warning' }])(
     'an alert with %j is left out',
     async (fields) => {

@@ -8,10 +8,10 @@ import { fetchText } from './fetchText';
 
 const timeSchema = v.pipe(v.string(), v.transform(Date.parse), timestampSchema);
 
-// NWS wraps its text at a fixed width. Blank lines separate paragraphs.
+// NWS wraps and indents its text at a fixed width. Blank lines separate paragraphs.
 const proseSchema = v.pipe(
   v.nullish(v.string(), ''),
-  v.transform((text) => text.replace(/(?<!\n)\n(?![\n*])/g, ' ')),
+  v.transform((text) => text.replace(/(?<!\n)\n(?![\n*]) */g, ' ')),
 );
 
 const responseSchema = v.object({ features: v.array(v.object({ properties: v.unknown() })) });

@@ -18,12 +18,14 @@ import { RADIUS } from '../../ui/tokens';
 import { PhotoImage } from './photos/PhotoImage';
 import { useAttachmentActions } from './useAttachmentActions';
 import { useAttachmentRepository, useAttachments, useTransferText } from './useAttachments';
+import { useAttachmentTitle } from './useAttachmentTitle';
 
 function UnsentFileCard({ attachment }: { attachment: LocalAttachment }): ReactNode {
   const repository = useAttachmentRepository();
   const { runSave } = useFeedback();
   const { shareCopy, confirmDeletion } = useAttachmentActions(attachment);
   const transferText = useTransferText(attachment);
+  const title = useAttachmentTitle(attachment);
   const isRejected = attachment.status === 'rejected';
   return (
     <Card>
@@ -32,7 +34,7 @@ function UnsentFileCard({ attachment }: { attachment: LocalAttachment }): ReactN
           {isPhoto(attachment) && <PhotoImage photo={attachment} style={styles.thumbnail} />}
           <Column grow>
             <Text variant="rowTitle" numberOfLines={2}>
-              {attachment.fileName}
+              {title}
             </Text>
             <Text variant="secondary" color={isRejected ? 'danger' : 'textMuted'}>
               {transferText}
@@ -65,7 +67,7 @@ function UnsentFileCard({ attachment }: { attachment: LocalAttachment }): ReactN
 export function UnsentFilesScreen(): ReactNode {
   const attachments = useAttachments()?.filter(isUnsent);
   return (
-    <Screen title="Unsent files" subtitle="Photos and PDF maps that only this device has">
+    <Screen title="Unsent files" subtitle="Only on this device">
       {attachments?.length === 0 && (
         <EmptyState icon={CloudCheck} title="No file is waiting to be sent" />
       )}

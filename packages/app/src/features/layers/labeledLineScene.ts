@@ -16,6 +16,7 @@ interface LabeledLine {
 interface LineStyle {
   colors: Colors;
   opacity: number;
+  labelSpacingPt?: number;
 }
 
 type SymbolLayer = Extract<SceneLayer, { type: 'symbol' }>;
@@ -51,7 +52,7 @@ export function buildLabeledLineScene(
   lines: LabeledLine[],
   style: LineStyle,
 ): MapScene {
-  const { colors, opacity } = style;
+  const { colors, opacity, labelSpacingPt = 200 } = style;
   const data = buildGeoJsonSource(
     lines.map(({ path, label, widthPt }) => ({
       geometry: { type: 'LineString', coordinates: path },
@@ -81,7 +82,10 @@ export function buildLabeledLineScene(
           'line-width': ['get', 'widthPt'],
         },
       },
-      buildLabelLayer(source, style, { 'symbol-placement': 'line', 'symbol-spacing': 200 }),
+      buildLabelLayer(source, style, {
+        'symbol-placement': 'line',
+        'symbol-spacing': labelSpacingPt,
+      }),
     ],
   };
 }

@@ -1,3 +1,4 @@
+import { listAlertParagraphs } from '@wildland/core/liveFire/alertParagraphs';
 import type { WeatherAlert } from '@wildland/core/liveFire/liveFireItems';
 import { format } from 'date-fns/format';
 import Flag from 'lucide-react-native/icons/flag';
@@ -30,7 +31,16 @@ function AlertDetails({ alert }: { alert: WeatherAlert }): ReactNode {
       <StatRow
         stats={[buildTimeStat('From', alert.startsAt), buildTimeStat('Until', alert.endsAt)]}
       />
-      <Text selectable>{`${alert.description}\n\n${alert.instruction}`.trim()}</Text>
+      {listAlertParagraphs(alert).map(({ topic, text }, index) => (
+        <Column key={index}>
+          {topic !== null && (
+            <Text variant="sectionLabel" color="textMuted">
+              {topic}
+            </Text>
+          )}
+          <Text selectable>{text}</Text>
+        </Column>
+      ))}
     </Column>
   );
 }

@@ -17,18 +17,18 @@ import { SPACING } from '../../../ui/tokens';
 import { useIncident } from '../../incidents/useIncidents';
 import { useAttachmentActions } from '../useAttachmentActions';
 import { useAttachments, useTransferText } from '../useAttachments';
+import { useAttachmentTitle } from '../useAttachmentTitle';
 import { PhotoImage } from './PhotoImage';
 import { usePhotoCaption } from './usePhotoCaption';
-
-const TITLE = 'Photo';
 
 function PhotoViewer({ photo }: { photo: LocalAttachment }): ReactNode {
   const incident = useIncident(photo.incidentId);
   const { shareCopy, confirmDeletion } = useAttachmentActions(photo);
+  const title = useAttachmentTitle(photo);
   const subtitle = joinDetails(usePhotoCaption(photo), useTransferText(photo));
   return (
     <Screen
-      title={TITLE}
+      title={title}
       subtitle={subtitle}
       isScrollable={false}
       footer={
@@ -72,7 +72,7 @@ export function PhotoScreen({ photoId }: { photoId: string }): ReactNode {
   const photo = attachments?.find(({ id }) => id === photoId);
   if (photo) return <PhotoViewer photo={photo} />;
   return (
-    <Screen title={TITLE}>
+    <Screen title="Photo">
       {attachments && <EmptyState icon={ImageOff} title="This photo was deleted" />}
     </Screen>
   );

@@ -9,6 +9,7 @@ import { Text } from '../../../ui/Text';
 import { RADIUS, SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { createStyles, useThemeName } from '../../../ui/useTheme';
+import { useIsNarrowLayout } from '../../../ui/useWindowClass';
 import { BASE_MAP_THUMBNAILS } from './baseMapThumbnails';
 
 interface BaseMapChoiceProps {
@@ -29,6 +30,7 @@ export function BaseMapChoice({
 }: BaseMapChoiceProps): ReactNode {
   const styles = useStyles();
   const isNightRed = useThemeName() === 'nightRed';
+  const isNarrow = useIsNarrowLayout();
   const { name, publisher } = BASE_MAP_NAMES[baseMapId];
   return (
     <Touchable
@@ -36,7 +38,7 @@ export function BaseMapChoice({
       aria-label={`${name}, ${publisher}${isLocked ? ', locked' : ''}`}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={styles.choice}
+      style={{ width: isNarrow ? '50%' : '33.33%' }}
     >
       <View style={[styles.frame, isSelected && styles.selectedFrame]}>
         <NightFilter style={styles.thumbnail}>
@@ -70,7 +72,6 @@ export function BaseMapChoice({
 }
 
 const useStyles = createStyles((colors) => ({
-  choice: { width: '33.33%' },
   frame: { padding: 2, borderWidth: 3, borderColor: 'transparent', borderRadius: RADIUS.tile + 5 },
   selectedFrame: { borderColor: colors.primary },
   thumbnail: { borderRadius: RADIUS.tile, overflow: 'hidden', backgroundColor: colors.background },

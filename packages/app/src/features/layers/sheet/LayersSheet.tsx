@@ -11,7 +11,6 @@ import { Section } from '../../../ui/Section';
 import { Sheet } from '../../../ui/Sheet';
 import { useIsWideLayout } from '../../../ui/useIsWideLayout';
 import { SharedMapsLink } from '../../attachments/sharedMaps/SharedMapsLink';
-import { LiveFireSection } from '../../liveFire/LiveFireSection';
 import { useMap } from '../../map/useMap';
 import { useMapContent } from '../../map/useMapContent';
 import { DownloadSheet } from '../../offline/DownloadSheet';
@@ -43,9 +42,13 @@ export function LayersSheet(): ReactNode {
           />
         }
       >
+        {readiness.status !== 'no_features' && (
+          <ListGroup>
+            <ReadinessRow incident={incident} readiness={readiness} />
+          </ListGroup>
+        )}
         <BaseMapSection />
         <OverlaySection />
-        <LiveFireSection />
         {!canUseOverlays && (
           <Notice
             icon={Lock}
@@ -57,9 +60,6 @@ export function LayersSheet(): ReactNode {
         <SharedMapsLink />
         <Section title="Without signal">
           <ListGroup>
-            {readiness.status !== 'no_features' && (
-              <ReadinessRow incident={incident} readiness={readiness} />
-            )}
             <OfflineMapsRow />
           </ListGroup>
         </Section>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Fence from 'lucide-react-native/icons/fence';
 import Grid from 'lucide-react-native/icons/grid-3x3';
 import Mountain from 'lucide-react-native/icons/mountain';
@@ -8,13 +7,15 @@ import TriangleRight from 'lucide-react-native/icons/triangle-right';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useCapabilities } from '../../../runtime/useSession';
 import type { IconComponent } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/layout';
 import { Section } from '../../../ui/Section';
 import { Slider } from '../../../ui/Slider';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
+import { useIsNarrowLayout } from '../../../ui/useWindowClass';
+import { LiveFireStatus } from '../../liveFire/LiveFireStatus';
+import { LiveFireToggles } from '../../liveFire/LiveFireToggles';
 import { useMapContent } from '../../map/useMapContent';
 import { OVERLAYS, type OverlayId } from '../overlays';
 import { useLayers, type ActiveOverlay } from '../useLayers';
@@ -34,11 +35,12 @@ const TOGGLES: { id: OverlayId; icon: IconComponent }[] = [
 function OverlayControls({ id, opacity }: ActiveOverlay): ReactNode {
   const { settings, updateSettings } = useLayers(useMapContent().incidentId);
   const { name } = OVERLAYS[id];
+  const isNarrow = useIsNarrowLayout();
   const percent = Math.round(opacity * 100);
   return (
     <Column>
-      <Row gap="sm">
-        <Text variant="label" style={styles.name}>
+      <Row gap="sm" wrap={isNarrow}>
+        <Text variant="label" style={isNarrow ? styles.stackedName : styles.name}>
           {name}
         </Text>
         <Slider
@@ -60,10 +62,8 @@ function OverlayControls({ id, opacity }: ActiveOverlay): ReactNode {
   );
 }
 
-/** `children` are further `OverlayToggle`s. */
-export function OverlaySection({ children }: { children?: ReactNode }): ReactNode {
+export function OverlaySection(): ReactNode {
   const { overlays, settings, updateSettings } = useLayers(useMapContent().incidentId);
-  const isLocked = !useCapabilities().canUseOverlays;
   // The overlay that was turned on last comes first, directly under the toggles.
   const orderedOverlays = settings.overlayIds.flatMap(
     (id) => overlays.find((overlay) => overlay.id === id) ?? [],
@@ -83,15 +83,15 @@ export function OverlaySection({ children }: { children?: ReactNode }): ReactNod
             label={OVERLAYS[id].name}
             icon={icon}
             isOn={overlays.some((overlay) => overlay.id === id)}
-            isLocked={isLocked}
-            onPress={() => (isLocked ? router.push('/subscription') : toggleOverlay(id))}
+            onToggle={() => toggleOverlay(id)}
           />
         ))}
-        {children}
+        <LiveFireToggles />
       </Row>
       {orderedOverlays.map((overlay) => (
         <OverlayControls key={overlay.id} {...overlay} />
       ))}
+      <LiveFireStatus />
     </Section>
   );
 }
@@ -99,5 +99,6 @@ export function OverlaySection({ children }: { children?: ReactNode }): ReactNod
 const styles = StyleSheet.create({
   toggles: { margin: -SPACING.xs },
   name: { minWidth: 76 },
+  stackedName: { width: '100%' },
   percent: { minWidth: 44 },
 });

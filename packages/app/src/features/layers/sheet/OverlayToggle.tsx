@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useCapabilities } from '../../../runtime/useSession';
 import { Icon, type IconComponent } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { RADIUS, SPACING } from '../../../ui/tokens';
@@ -8,26 +10,20 @@ import { Touchable } from '../../../ui/Touchable';
 import { useFontScale } from '../../../ui/useFontScale';
 import { createStyles } from '../../../ui/useTheme';
 
-/** A narrow screen or a large system font gives three or two cells to a row instead of four. */
-const MIN_CELL_WIDTH = 82;
+/** Large text gives two cells to a row instead of three. */
+const MIN_CELL_WIDTH = 72;
 
 interface OverlayToggleProps {
   label: string;
   icon: IconComponent;
   isOn: boolean;
-  isLocked?: boolean;
-  onPress: () => void;
+  onToggle: () => void;
 }
 
 /** One cell of the Layers sheet's grid of overlays. */
-export function OverlayToggle({
-  label,
-  icon,
-  isOn,
-  isLocked,
-  onPress,
-}: OverlayToggleProps): ReactNode {
+export function OverlayToggle({ label, icon, isOn, onToggle }: OverlayToggleProps): ReactNode {
   const styles = useStyles();
+  const isLocked = !useCapabilities().canUseOverlays;
   const minWidth = MIN_CELL_WIDTH * useFontScale();
   const color = isOn ? 'onPrimary' : 'text';
   return (
@@ -36,7 +32,7 @@ export function OverlayToggle({
         role="switch"
         aria-label={isLocked ? `${label}, locked` : label}
         aria-checked={isOn}
-        onPress={() => onPress()}
+        onPress={() => (isLocked ? router.push('/subscription') : onToggle())}
         style={[styles.toggle, isOn && styles.toggleOn]}
       >
         <Icon icon={icon} color={color} />
@@ -54,10 +50,10 @@ export function OverlayToggle({
 }
 
 const useStyles = createStyles((colors) => ({
-  cell: { flexBasis: '25%', flexGrow: 1, padding: SPACING.xs },
+  cell: { flexBasis: '33%', flexGrow: 1, padding: SPACING.xs },
   toggle: {
     flexGrow: 1,
-    minHeight: 68,
+    minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: SPACING.xs,
