@@ -7,6 +7,7 @@ import type { Services } from '@wildland/app/src/services/Services';
 import { passwordSignInEndpoint } from '@wildland/core/api/authEndpoints';
 import * as v from 'valibot';
 import { DEMO_INCIDENT_ID, type DemoUser } from './demoIncident';
+import { seedDemoWeather } from './seedDemoWeather';
 
 const hasSignedInSetting = defineSetting('dev.hasSignedIn', v.boolean(), false);
 
@@ -29,5 +30,6 @@ export async function signInDemoUser(
   await settings.setValue(isOnboardedSetting, true);
   // Otherwise the demo's proximity alert opens the map with a request for background location.
   await settings.setValue(backgroundChoiceSetting, 'declined');
+  await seedDemoWeather(services);
   await settings.setValue(hasSignedInSetting, true);
 }

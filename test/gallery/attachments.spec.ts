@@ -5,9 +5,12 @@ import { addPhotos, importBriefingMap } from '../browser/attachmentActions';
 import { openFeature } from '../browser/editorActions';
 import { test } from '../browser/fixtures';
 
+// A proximity alert would put a request for GPS in front of the notices that these tests use.
+const FEATURES = DEMO_FEATURES.filter(({ alertRadiusM }) => !alertRadiusM);
+
 test('photos', async ({ server, openDevice }) => {
   const incident = await server.createIncident();
-  await server.addFeatures(incident, DEMO_FEATURES);
+  await server.addFeatures(incident, FEATURES);
   const page = await openDevice({ user: incident.owner, incidentName: incident.name });
   await openFeature(page, 'Spot 2');
   await pressControl(page, 'Add photo');
@@ -34,7 +37,7 @@ test('photos', async ({ server, openDevice }) => {
 
 test('shared PDF maps', async ({ server, openDevice }) => {
   const incident = await server.createIncident();
-  await server.addFeatures(incident, DEMO_FEATURES);
+  await server.addFeatures(incident, FEATURES);
   const incidentName = incident.name;
   const ownerPage = await openDevice({ user: incident.owner, incidentName });
   await importBriefingMap(ownerPage, incident.id);

@@ -12,8 +12,8 @@ import { buildSurface, computeIllumination, IMAGE_SIZE_PX, type Surface } from '
 import type { TerrainStyle } from './terrainStyle';
 
 const MIN_CONTOUR_ZOOM = 11;
-const CONTOUR = { widthPx: 1, opacity: 0.42 };
-const INDEX_CONTOUR = { widthPx: 1.6, opacity: 0.7 };
+const CONTOUR = { widthPx: 1.25, opacity: 0.55 };
+const INDEX_CONTOUR = { widthPx: 2.1, opacity: 0.85 };
 // Closer contours fade out, because on a cliff they would merge into a solid band.
 const MIN_CONTOUR_SPACING_PX = 6;
 const HIGHLIGHT_COLOR: Rgb = [255, 254, 244];

@@ -24,6 +24,6 @@ export const TERRAIN_STYLE: TerrainStyle = {
   shadowColor: [66, 72, 76],
   shadowOpacity: 0.5,
   highlightOpacity: 0.9,
-  contourColor: [150, 116, 76],
+  contourColor: [140, 106, 66],
   streamColor: [98, 164, 214],
 };

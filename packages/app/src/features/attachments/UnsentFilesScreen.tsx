@@ -15,6 +15,7 @@ import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { RADIUS } from '../../ui/tokens';
+import { useIsNarrowLayout } from '../../ui/useWindowClass';
 import { PhotoImage } from './photos/PhotoImage';
 import { useAttachmentActions } from './useAttachmentActions';
 import { useAttachmentRepository, useAttachments, useTransferText } from './useAttachments';
@@ -26,12 +27,15 @@ function UnsentFileCard({ attachment }: { attachment: LocalAttachment }): ReactN
   const { shareCopy, confirmDeletion } = useAttachmentActions(attachment);
   const transferText = useTransferText(attachment);
   const title = useAttachmentTitle(attachment);
+  const isNarrow = useIsNarrowLayout();
   const isRejected = attachment.status === 'rejected';
   return (
     <Card>
       <Column gap="md">
         <Row gap="md">
-          {isPhoto(attachment) && <PhotoImage photo={attachment} style={styles.thumbnail} />}
+          {isPhoto(attachment) && !isNarrow && (
+            <PhotoImage photo={attachment} style={styles.thumbnail} />
+          )}
           <Column grow>
             <Text variant="rowTitle" numberOfLines={2}>
               {title}

@@ -6,6 +6,7 @@ import { useRuntime } from '../../runtime/useRuntime';
 import { MapNotice } from '../map/notices/MapNotice';
 import { useMapContent } from '../map/useMapContent';
 import { useRegions } from '../offline/useRegions';
+import { useIsOffline } from '../sync/useIsOffline';
 import { useFailingTileSets } from './useFailingTileSets';
 import { useLayers } from './useLayers';
 import { useMapView } from './useMapView';
@@ -15,9 +16,15 @@ const DISPLAY_DURATION_MS = 8 * SECOND_MS;
 /** Leaves after a while, because a crew can be out of coverage for days. */
 function TimedBanner(): ReactNode {
   const { clock } = useRuntime();
+  // The offline notice gives the cause, so it comes first.
+  const isOffline = useIsOffline();
   const [isVisible, setIsVisible] = useState(true);
   useEffect(() => clock.setTimer(() => setIsVisible(false), DISPLAY_DURATION_MS), [clock]);
-  return isVisible && <MapNotice icon={ImageOff} message="Map tiles unavailable" />;
+  return (
+    isVisible && (
+      <MapNotice icon={ImageOff} message="Map tiles unavailable" isLowPriority={isOffline} />
+    )
+  );
 }
 
 /** Appears when a layer fails and no downloaded region makes up for it. */

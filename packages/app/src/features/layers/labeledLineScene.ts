@@ -13,7 +13,7 @@ interface LabeledLine {
   widthPt: number;
 }
 
-interface LineStyle {
+export interface LineStyle {
   colors: Colors;
   opacity: number;
   labelSpacingPt?: number;

@@ -51,7 +51,7 @@ export function WeatherAlertSheet({ onClose }: { onClose: () => void }): ReactNo
   return (
     <ModalSheet
       title="Fire weather"
-      subtitle={joinDetails('National Weather Service', ageText)}
+      subtitle={joinDetails('NWS', ageText)}
       leading={<IconTile icon={Flag} tone="danger" />}
       onClose={onClose}
     >

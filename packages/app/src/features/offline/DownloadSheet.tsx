@@ -15,6 +15,8 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
 import { StatRow } from '../../ui/StatRow';
 import { Text } from '../../ui/Text';
+import { MaxFontScaleContext } from '../../ui/useFontScale';
+import { useIsNarrowLayout } from '../../ui/useWindowClass';
 import { useLayers } from '../layers/useLayers';
 import { useMap } from '../map/useMap';
 import { useMapContent } from '../map/useMapContent';
@@ -31,6 +33,8 @@ import { useFramedBounds } from './useFramedBounds';
 import { useFreeBytes } from './useFreeBytes';
 import { useRegionPlanner } from './useRegionPlanner';
 
+/** Larger text would make the sheet cover the area that is being framed. */
+const MAX_FONT_SCALE = 1.15;
 const DETAIL_OPTIONS = REGION_MAX_ZOOMS.map((value) => ({ value, label: DETAIL_NAMES[value] }));
 
 export function DownloadSheet(): ReactNode {
@@ -43,6 +47,7 @@ export function DownloadSheet(): ReactNode {
   const unitSystem = useSettingValue(unitSystemSetting);
   const [chosenMaxZoom, setChosenMaxZoom] = useState<RegionContent['maxZoom']>();
   const freeBytes = useFreeBytes();
+  const isNarrow = useIsNarrowLayout();
   const isOffline = useIsOffline();
 
   const proposal = planRegion(bounds);
@@ -57,11 +62,11 @@ export function DownloadSheet(): ReactNode {
   }
 
   return (
-    <>
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
       <AreaFrame bounds={bounds} />
       <Sheet
         title="Download this area"
-        subtitle="Move the map to change the area"
+        subtitle="Move the map to change it"
         onClose={map.closePanel}
         footer={
           <Row gap="sm">
@@ -82,7 +87,7 @@ export function DownloadSheet(): ReactNode {
           stats={[
             { label: 'Est. size', ...getFileSizeQuantity(estimateRegionBytes(content)) },
             { label: 'Area', ...getExtentQuantity(bounds, unitSystem) },
-            ...(freeBytes === undefined
+            ...(freeBytes === undefined || isNarrow
               ? []
               : [{ label: 'Free', ...getFileSizeQuantity(freeBytes) }]),
           ]}
@@ -95,9 +100,11 @@ export function DownloadSheet(): ReactNode {
             value={content.maxZoom}
             onChange={setChosenMaxZoom}
           />
-          <Text variant="secondary" color="textMuted">
-            {formatRegionLayers(content)}
-          </Text>
+          {!isNarrow && (
+            <Text variant="secondary" color="textMuted">
+              {formatRegionLayers(content)}
+            </Text>
+          )}
         </Section>
         {content.baseMapId !== baseMapId && (
           <Notice
@@ -105,6 +112,6 @@ export function DownloadSheet(): ReactNode {
           />
         )}
       </Sheet>
-    </>
+    </MaxFontScaleContext>
   );
 }

@@ -11,11 +11,13 @@ import { useSettingValue } from '../../../runtime/useSetting';
 import { Chip } from '../../../ui/Chip';
 import { FormTextField } from '../../../ui/FormTextField';
 import { IconButton } from '../../../ui/IconButton';
-import { Row } from '../../../ui/layout';
+import { Column, Row } from '../../../ui/layout';
+import { useIsNarrowLayout } from '../../../ui/useWindowClass';
 import { unitSystemSetting } from '../../settings/displaySettings';
 
 export function RadiusForm({ onAdd }: { onAdd: (radius: RingRadius) => void }): ReactNode {
   const unitSystem = useSettingValue(unitSystemSetting);
+  const isNarrow = useIsNarrowLayout();
   const units = RADIUS_UNITS[unitSystem];
   const { control, handleSubmit, resetField } = useForm({
     resolver: valibotResolver(radiusFormSchema),
@@ -30,34 +32,38 @@ export function RadiusForm({ onAdd }: { onAdd: (radius: RingRadius) => void }): 
     })();
   }
 
-  return (
-    <FormTextField
-      control={control}
-      name="amount"
-      label="New ring"
-      placeholder="0"
-      inputMode="decimal"
-      enterKeyHint="done"
-      onSubmitEditing={submitForm}
-      trailing={
-        <Row gap="xs">
-          {units.map((unit) => (
-            <Chip
-              key={unit}
-              label={unit}
-              isSelected={unit === unitField.value}
-              onPress={() => unitField.onChange(unit)}
-            />
-          ))}
-          <IconButton
-            label="Add ring"
-            icon={Plus}
-            variant="plain"
-            color="primary"
-            onPress={submitForm}
-          />
-        </Row>
-      }
+  const unitChips = units.map((unit) => (
+    <Chip
+      key={unit}
+      label={unit}
+      isSelected={unit === unitField.value}
+      onPress={() => unitField.onChange(unit)}
     />
+  ));
+  return (
+    <Column gap="sm">
+      <FormTextField
+        control={control}
+        name="amount"
+        label="New ring"
+        placeholder="0"
+        inputMode="decimal"
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+        trailing={
+          <Row gap="xs">
+            {!isNarrow && unitChips}
+            <IconButton
+              label="Add ring"
+              icon={Plus}
+              variant="plain"
+              color="primary"
+              onPress={submitForm}
+            />
+          </Row>
+        }
+      />
+      {isNarrow && <Row gap="sm">{unitChips}</Row>}
+    </Column>
   );
 }

@@ -17,6 +17,14 @@ test('lists the newest notice first', () => {
   expect(createStoreWithTwoNotices().getShownIds()).toEqual(['download', 'maps']);
 });
 
+test('lists a low-priority notice last', () => {
+  const { store, getShownIds } = createStoreWithTwoNotices();
+
+  store.setNotice('readiness', { icon, message: 'Not ready offline', isLowPriority: true });
+
+  expect(getShownIds()).toEqual(['download', 'maps', 'readiness']);
+});
+
 test('a notice stays dismissed when only its detail changes', () => {
   const { store, getShownIds } = createStoreWithTwoNotices();
   store.dismissNotice('download');

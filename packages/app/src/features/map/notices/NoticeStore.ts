@@ -4,6 +4,8 @@ import type { IconComponent } from '../../../ui/Icon';
 
 export interface NoticeContent extends BannerProps {
   icon: IconComponent;
+  /** Lists the notice last instead of first. */
+  isLowPriority?: boolean;
 }
 
 export interface NoticeEntry {
@@ -24,7 +26,10 @@ export class NoticeStore {
       return;
     }
     const otherNotices = notices.filter((notice) => notice.id !== id);
-    this.state.setState({ notices: [{ id, content, isDismissed: false }, ...otherNotices] });
+    const entry = { id, content, isDismissed: false };
+    this.state.setState({
+      notices: content.isLowPriority ? [...otherNotices, entry] : [entry, ...otherNotices],
+    });
   }
 
   dismissNotice(id: string): void {
