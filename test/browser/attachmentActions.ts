@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { drawDemoPdfMap } from '../../dev/server/seed/demoPdfMap';
+import { buildSamplePdf } from '../support/pdfSamples';
 import { pressControl } from './actions';
 
 export async function addPhotos(page: Page, ...photos: Buffer[]) {
@@ -15,7 +15,7 @@ export async function importBriefingMap(page: Page, incidentId: string) {
   await page.goto('/import');
   const fileChooser = page.waitForEvent('filechooser');
   await pressControl(page, 'Choose a file');
-  const buffer = Buffer.from(await drawDemoPdfMap());
+  const buffer = Buffer.from(await buildSamplePdf());
   await (
     await fileChooser
   ).setFiles({ name: 'Briefing map.pdf', mimeType: 'application/pdf', buffer });

@@ -5,8 +5,8 @@ import { systemClock } from '@wildland/core/time/clock';
 import { DEMO_INCIDENT } from '../../demoIncident';
 import { DEMO_FEATURES } from './demoFeatures';
 
-/** Prints the demo features over `layers`, as a georeferenced Letter page. */
-export async function drawDemoPdfMap(layers: PrintLayer[] = []): Promise<Uint8Array> {
+/** Prints the demo features over `baseMap`, as a georeferenced Letter page. */
+export async function drawDemoPdfMap(baseMap: PrintLayer): Promise<Uint8Array> {
   const timeMs = systemClock.getTimeMs();
   const job: PrintJob = {
     paperId: 'letter',
@@ -21,7 +21,7 @@ export async function drawDemoPdfMap(layers: PrintLayer[] = []): Promise<Uint8Ar
     timeMs,
     unitSystem: 'us',
     coordinateFormat: 'ddm',
-    layers,
+    layers: [baseMap],
     rings: [],
     features: DEMO_FEATURES.map((feature) => buildFeatureFields(feature, timeMs)),
   };

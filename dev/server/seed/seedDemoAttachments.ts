@@ -57,6 +57,6 @@ export async function seedDemoAttachments(context: ServerContext): Promise<void>
     const fields = { featureId: spotFire.featureId, fileName: `Photo ${seed}.jpg` };
     await uploadAsOwner(context, fields, await drawDemoPhoto(seed));
   }
-  const pdf = await drawDemoPdfMap([buildBaseMapLayer(context)]);
+  const pdf = await drawDemoPdfMap(buildBaseMapLayer(context));
   await uploadAsOwner(context, { featureId: null, fileName: 'Briefing map.pdf' }, pdf);
 }

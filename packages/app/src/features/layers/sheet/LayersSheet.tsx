@@ -2,14 +2,12 @@ import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useCapabilities } from '../../../runtime/useSession';
 import { Button } from '../../../ui/Button';
 import { ListGroup } from '../../../ui/ListGroup';
 import { Notice } from '../../../ui/Notice';
 import { Section } from '../../../ui/Section';
 import { Sheet } from '../../../ui/Sheet';
-import { useIsWideLayout } from '../../../ui/useIsWideLayout';
 import { SharedMapsLink } from '../../attachments/sharedMaps/SharedMapsLink';
 import { useMap } from '../../map/useMap';
 import { useMapContent } from '../../map/useMapContent';
@@ -26,50 +24,42 @@ export function LayersSheet(): ReactNode {
   const { incident, incidentId } = useMapContent();
   const { canUseOverlays } = useCapabilities();
   const readiness = useOfflineReadiness(incidentId);
-  const isSidePanel = useIsWideLayout();
 
   return (
-    <View style={[styles.area, !isSidePanel && styles.belowMap]}>
-      <Sheet
-        title="Layers"
-        onClose={map.closePanel}
-        footer={
-          <Button
-            label="Download this area"
-            icon={Download}
-            variant="secondary"
-            onPress={() => map.openPanel(<DownloadSheet />)}
-          />
-        }
-      >
-        {readiness.status !== 'no_features' && (
-          <ListGroup>
-            <ReadinessRow incident={incident} readiness={readiness} />
-          </ListGroup>
-        )}
-        <BaseMapSection />
-        <OverlaySection />
-        {!canUseOverlays && (
-          <Notice
-            icon={Lock}
-            message="A subscription unlocks overlays and more base maps."
-            action={{ label: 'See plans', onPress: () => router.push('/subscription') }}
-          />
-        )}
-        <PdfMapSection />
-        <SharedMapsLink />
-        <Section title="Without signal">
-          <ListGroup>
-            <OfflineMapsRow />
-          </ListGroup>
-        </Section>
-      </Sheet>
-    </View>
+    <Sheet
+      title="Layers"
+      maxHeightFraction={0.85}
+      onClose={map.closePanel}
+      footer={
+        <Button
+          label="Download this area"
+          icon={Download}
+          variant="secondary"
+          onPress={() => map.openPanel(<DownloadSheet />)}
+        />
+      }
+    >
+      {readiness.status !== 'no_features' && (
+        <ListGroup>
+          <ReadinessRow incident={incident} readiness={readiness} />
+        </ListGroup>
+      )}
+      <BaseMapSection />
+      <OverlaySection />
+      {!canUseOverlays && (
+        <Notice
+          icon={Lock}
+          message="A subscription unlocks overlays and more base maps."
+          action={{ label: 'See plans', onPress: () => router.push('/subscription') }}
+        />
+      )}
+      <PdfMapSection />
+      <SharedMapsLink />
+      <Section title="Without signal">
+        <ListGroup>
+          <OfflineMapsRow />
+        </ListGroup>
+      </Section>
+    </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  area: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
-  // Part of the map stays visible, to show the effect of each choice.
-  belowMap: { top: '15%' },
-});
