@@ -40,7 +40,8 @@ export class FakePaymentGateway implements PaymentGateway {
   }
 
   deleteCustomer(customerId: string): Promise<void> {
-    return this.cancelSubscriptions(customerId);
+    this.subscriptionsByCustomerId.delete(customerId);
+    return Promise.resolve();
   }
 
   createCheckoutUrl({ customerId }: PaymentPageRequest, productId?: ProductId): Promise<string> {
@@ -57,7 +58,7 @@ export class FakePaymentGateway implements PaymentGateway {
     return Promise.resolve(this.subscriptionsByCustomerId.get(customerId) ?? null);
   }
 
-  cancelSubscriptions(customerId: string): Promise<void> {
+  cancelRefundedSubscriptions(customerId: string): Promise<void> {
     this.subscriptionsByCustomerId.delete(customerId);
     return Promise.resolve();
   }

@@ -17,8 +17,8 @@ export interface PaymentGateway {
   createCheckoutUrl: (request: PaymentPageRequest, productId: ProductId) => Promise<string>;
   createPortalUrl: (request: PaymentPageRequest) => Promise<string>;
   fetchSubscription: (customerId: string) => Promise<Subscription | null>;
-  /** Stops all further billing immediately. */
-  cancelSubscriptions: (customerId: string) => Promise<void>;
+  /** Immediately cancels each subscription whose latest payment was refunded. */
+  cancelRefundedSubscriptions: (customerId: string) => Promise<void>;
   /** Verifies a webhook, and returns the customer that its event concerns, if any. */
   verifyWebhook: (
     body: Buffer,

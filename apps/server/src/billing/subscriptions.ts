@@ -67,6 +67,6 @@ export async function reconcileSubscription(
   });
 
   // A refund alone leaves the subscription billing again at the end of its period.
-  if (subscription.state === 'refunded') await gateway.cancelSubscriptions(customerId);
+  if (subscription.state === 'refunded') await gateway.cancelRefundedSubscriptions(customerId);
   return subscription;
 }

@@ -165,6 +165,18 @@ test('a refund ends the entitlement and the billing', async () => {
   expect(subscription.status).toBe('canceled');
 });
 
+test('a slow read of a refunded plan does not cancel the plan that was bought after it', async () => {
+  const { user, subscription } = await createSubscriber();
+  stripe.refundInvoice(subscription.latest_invoice);
+  const refundedSubscription = await gateway.fetchSubscription(subscription.customer);
+  const newSubscription = stripe.completeCheckout((await postCheckout(user)).body.url);
+  vi.spyOn(gateway, 'fetchSubscription').mockResolvedValueOnce(refundedSubscription);
+
+  await postWebhook(subscription);
+
+  expect(newSubscription.status).toBe('active');
+});
+
 test('a refund of an earlier period leaves the current one active', async () => {
   const { user, subscription } = await createSubscriber();
   stripe.refundInvoice(subscription.latest_invoice);

@@ -6,7 +6,7 @@ import Stripe from 'stripe';
 import * as v from 'valibot';
 import type { PaymentGateway } from '../paymentGateway';
 import type { StripeConfig } from './stripeConfig';
-import { fetchStripeSubscription } from './stripeSubscriptions';
+import { cancelRefundedSubscriptions, fetchStripeSubscription } from './stripeSubscriptions';
 
 const REQUEST_TIMEOUT_MS = 8 * SECOND_MS;
 const PRICE_CACHE_TTL_MS = 10 * MINUTE_MS;
@@ -80,10 +80,7 @@ export function createStripeGateway(
 
     fetchSubscription: (customerId) => fetchStripeSubscription(stripe, customerId),
 
-    async cancelSubscriptions(customerId) {
-      const { data } = await stripe.subscriptions.list({ customer: customerId, status: 'active' });
-      for (const { id } of data) await stripe.subscriptions.cancel(id);
-    },
+    cancelRefundedSubscriptions: (customerId) => cancelRefundedSubscriptions(stripe, customerId),
 
     verifyWebhook(body, signature) {
       try {

@@ -64,3 +64,12 @@ export async function fetchStripeSubscription(
   const isRefunded = await isLatestInvoiceRefunded(stripe, selected);
   return isRefunded ? { ...subscription, state: 'refunded' } : subscription;
 }
+
+export async function cancelRefundedSubscriptions(stripe: Stripe, customerId: string): Promise<void> {
+  const { data } = await stripe.subscriptions.list({ customer: customerId, status: 'active' });
+  for (const subscription of data) {
+    if (await isLatestInvoiceRefunded(stripe, subscription)) {
+      await stripe.subscriptions.cancel(subscription.id);
+    }
+  }
+}
