@@ -50,7 +50,7 @@ async function endMembership(
 }
 
 /** Returns false, having changed nothing, when an incident lacks a new owner. */
-async function deleteUser(
+async function endMemberships(
   transaction: Database,
   sender: Sender,
   choices: MemberKey[],
@@ -76,6 +76,13 @@ async function deleteUser(
   for (const { incidentId } of await listMemberships(transaction, userId)) {
     await endMembership(transaction, sender, incidentId);
   }
+  return true;
+}
+
+async function deleteUser(transaction: Database, sender: Sender): Promise<boolean> {
+  const { userId } = sender;
+  // Another device may have created or joined an incident since the memberships were ended.
+  if (!(await endMemberships(transaction, sender, []))) return false;
   await transaction.deleteFrom('scopes').where('scopeId', '=', userId).execute();
   await transaction.deleteFrom('users').where('userId', '=', userId).execute();
   await publishEvent(transaction, { type: 'access-changed', userId });
@@ -95,8 +102,10 @@ export async function deleteAccount(
   if (!(await deleteCustomer(context, sender.userId))) {
     return createFailure('payment_provider_failed');
   }
-  const isDeleted = await db
-    .transaction()
-    .execute((transaction) => deleteUser(transaction, sender, choices));
+  // Two transactions, because deleting a user scans all features for their authorship, and the
+  // user's incidents must not stay locked meanwhile.
+  const isDeleted =
+    (await db.transaction().execute((transaction) => endMemberships(transaction, sender, choices))) &&
+    (await db.transaction().execute((transaction) => deleteUser(transaction, sender)));
   return isDeleted ? createSuccess({}) : createFailure('new_owner_required');
 }
