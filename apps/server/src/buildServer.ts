@@ -7,6 +7,7 @@ import { createDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { createHttpServer } from './http/createHttpServer';
 import { registerDesktopAppRoutes } from './http/desktopAppRoutes';
+import { registerPhoneLinkRoutes } from './http/phoneLinkRoutes';
 import { registerIncidentRoutes } from './incidents/incidentRoutes';
 import { registerLiveFireRoutes } from './liveFire/liveFireRoutes';
 import { registerHealthRoutes } from './operations/healthRoutes';
@@ -38,6 +39,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
   registerLiveFireRoutes(context);
   await registerRealtimeRoutes(context);
   await registerTileRoutes(context);
+  registerPhoneLinkRoutes(context);
   await registerDesktopAppRoutes(context);
   return context;
 }

@@ -1,4 +1,4 @@
-import { APP_NAME, buildPhoneLink } from '@wildland/core/api/appLinks';
+import { APP_NAME, buildPhoneLinkPageUrl } from '@wildland/core/api/appLinks';
 import { MAGIC_LINK_LIFETIME_MS } from '@wildland/core/model/credentials';
 import { MINUTE_MS } from '@wildland/core/time/durations';
 import { renderCodeMail } from '../mail/codeMailLayout';
@@ -11,9 +11,10 @@ const FOOTER =
 
 export function buildSignInMail(link: MagicLink, desktopAppUrl: string): Mail {
   const { email, code, linkToken } = link;
+  const { origin } = new URL(desktopAppUrl);
   // Browsers do not send a fragment, so the token reaches no access log.
-  const desktopUrl = new URL(`/sign-in/link#${linkToken}`, desktopAppUrl).href;
-  const phoneUrl = buildPhoneLink(`/sign-in/link?token=${linkToken}`);
+  const desktopUrl = `${origin}/sign-in/link#${linkToken}`;
+  const phoneUrl = buildPhoneLinkPageUrl(`/sign-in/link?token=${linkToken}`, origin);
 
   return {
     to: email,

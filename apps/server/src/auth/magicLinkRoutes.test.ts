@@ -49,7 +49,7 @@ test('a link signs in to the existing account', async () => {
 test.each(['text', 'html'] as const)('the %s part links to both apps', async (part) => {
   const mail = await requestMail(server, generateEmail());
 
-  expect(mail[part]).toContain(`wildlandfire://sign-in/link?token=${mail.linkToken}`);
+  expect(mail[part]).toContain(`http://localhost:8081/open#/sign-in/link?token=${mail.linkToken}`);
   expect(mail[part]).toContain(`http://localhost:8081/sign-in/link#${mail.linkToken}`);
 });
 

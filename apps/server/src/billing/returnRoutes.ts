@@ -1,18 +1,13 @@
 import { APP_NAME } from '@wildland/core/api/appLinks';
 import { PAYMENT_RETURN_LINK, type ReturnApp } from '@wildland/core/api/billingEndpoints';
 import type { ServerContext } from '../context';
+import { renderMessagePage } from '../http/messagePage';
 
 // The desktop app runs in one tab only, so the payment window cannot load it a second time.
-const CLOSE_WINDOW_PAGE = `<!doctype html>
-<html lang="en">
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${APP_NAME}</title>
-<body style="display:grid;place-content:center;height:100vh;margin:0;background:#1F4D3A;color:#FFFFFF;font:18px system-ui;text-align:center">
-<h1>Close this window</h1>
-<p>${APP_NAME} then shows your subscription.</p>
-</body>
-</html>`;
+const CLOSE_WINDOW_PAGE = renderMessagePage(`
+  <h1>Close this window</h1>
+  <p>${APP_NAME} then shows your subscription.</p>
+`);
 
 export function getReturnPath(returnApp: ReturnApp): string {
   return `/billing/return/${returnApp}`;

@@ -6,3 +6,13 @@ const APP_URL_SCHEME = 'wildlandfire';
 export function buildPhoneLink(path: string): string {
   return `${APP_URL_SCHEME}:/${path}`;
 }
+
+export const PHONE_LINK_PAGE_PATH = '/open';
+
+/**
+ * A web page that leads to `buildPhoneLink(path)`, for mail and messaging apps, which drop links
+ * with a custom scheme. Browsers do not send a fragment, so `path` reaches no access log.
+ */
+export function buildPhoneLinkPageUrl(path: string, serverOrigin: string): string {
+  return `${serverOrigin}${PHONE_LINK_PAGE_PATH}#${path}`;
+}

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { buildPhoneLink } from '../api/appLinks';
+import { buildPhoneLink, buildPhoneLinkPageUrl } from '../api/appLinks';
 
 /** Digits and uppercase letters without the look-alikes 0, O, 1, I and L. */
 export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -23,16 +23,18 @@ export function formatInviteCode(inviteCode: string): string {
 
 export function buildInviteLinks(
   inviteCode: string,
-  desktopAppUrl: string,
-): { phoneUrl: string; desktopUrl: string } {
+  serverOrigin: string,
+): Record<'phoneUrl' | 'phonePageUrl' | 'desktopUrl', string> {
+  const phonePath = `/join?code=${inviteCode}`;
   return {
-    phoneUrl: buildPhoneLink(`/join?code=${inviteCode}`),
+    phoneUrl: buildPhoneLink(phonePath),
+    phonePageUrl: buildPhoneLinkPageUrl(phonePath, serverOrigin),
     // Browsers do not send a fragment, so the code reaches no access log.
-    desktopUrl: `${desktopAppUrl}/join#${inviteCode}`,
+    desktopUrl: `${serverOrigin}/join#${inviteCode}`,
   };
 }
 
-/** The code in either link of `buildInviteLinks`; null for any other text. */
+/** The code in any link of `buildInviteLinks`; null for any other text. */
 export function parseInviteLink(text: string): string | null {
   const result = v.safeParse(inviteCodeSchema, /\/join(?:\?code=|#)(\w+)$/.exec(text)?.[1]);
   return result.success ? result.output : null;
