@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
-import { useIsWideLayout } from '../../ui/useIsWideLayout';
+import { useFontScale } from '../../ui/useFontScale';
 
 // Scenes are laid out at this size and then scaled, so that their parts keep their proportions.
 const SCENE_SIZE = 340;
@@ -19,11 +19,12 @@ export interface OnboardingContent {
 
 export function OnboardingPage({ scene, title, message }: OnboardingContent): ReactNode {
   const { width, height } = useWindowDimensions();
-  const isWide = useIsWideLayout();
-  const freeHeight = height - CONTROLS_HEIGHT - (isWide ? 0 : TEXT_HEIGHT);
+  const fontScale = useFontScale();
+  const isLandscape = width > height;
+  const freeHeight = height - CONTROLS_HEIGHT - (isLandscape ? 0 : TEXT_HEIGHT * fontScale);
   const size = Math.max(MIN_SCENE_SIZE, Math.min(SCENE_SIZE, width - 2 * SPACING.xl, freeHeight));
   return (
-    <ScrollView contentContainerStyle={[styles.page, isWide && styles.widePage]}>
+    <ScrollView contentContainerStyle={[styles.page, isLandscape && styles.landscapePage]}>
       <Column align="center" justify="center" style={{ width: size, height: size }}>
         <View style={[styles.scene, { transform: [{ scale: size / SCENE_SIZE }] }]}>{scene}</View>
       </Column>
@@ -47,7 +48,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xl,
     paddingHorizontal: SPACING.xl,
   },
-  widePage: { flexDirection: 'row' },
+  landscapePage: { flexDirection: 'row' },
   scene: { width: SCENE_SIZE, height: SCENE_SIZE },
-  text: { maxWidth: SCENE_SIZE },
+  text: { flexShrink: 1, maxWidth: SCENE_SIZE },
 });

@@ -1,6 +1,6 @@
 import { APP_NAME } from '@wildland/core/api/appLinks';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRuntime } from '../../runtime/useRuntime';
 import { Button } from '../../ui/Button';
@@ -56,6 +56,15 @@ export function OnboardingScreen({ onFinish }: { onFinish: () => void }): ReactN
     pagerRef.current?.scrollTo({ x: pageIndex * width, animated: isAnimated });
   }, [pageIndex, width, isAnimated]);
 
+  useEffect(() => {
+    if (Platform.OS !== 'android' || pageIndex === 0) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setPageIndex(pageIndex - 1);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [pageIndex]);
+
   function handleScroll(offset: number): void {
     const nearestIndex = Math.round(offset / width);
     if (Math.abs(offset - nearestIndex * width) < 0.5) setPageIndex(nearestIndex);
@@ -68,7 +77,7 @@ export function OnboardingScreen({ onFinish }: { onFinish: () => void }): ReactN
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <Row justify="space-between" style={styles.bar}>
-        <Text variant="sheetTitle" color="primary">
+        <Text variant="sheetTitle" color="primary" allowFontScaling={false}>
           {APP_NAME}
         </Text>
         <Button label="Skip" variant="link" onPress={onFinish} />
