@@ -58,6 +58,7 @@ export function GroupedList({ groups, header, footer }: GroupedListProps): React
       data={groups.flatMap((group) => group.rows.map((row): ListItem => ({ group, row })))}
       renderItem={({ item }) => <GroupedListItem {...item} />}
       keyExtractor={({ row }) => row.key}
+      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.spaced}

@@ -5,7 +5,7 @@ import { buildInviteLinks, formatInviteCode } from '@wildland/core/model/inviteC
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useRuntime } from '../../runtime/useRuntime';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -17,6 +17,7 @@ import { ModalSheet } from '../../ui/ModalSheet';
 import { QrCode } from '../../ui/QrCode';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { useIsNarrowLayout } from '../../ui/useWindowClass';
 import { MEMBER_ERROR_MESSAGES, regenerateInviteCode } from './memberRequests';
 
 const THUMBNAIL_SIZE = 88;
@@ -29,6 +30,8 @@ interface InviteCardProps {
 export function InviteCard({ incident, inviteCode }: InviteCardProps): ReactNode {
   const runtime = useRuntime();
   const { confirmAction, showError, showToast } = useFeedback();
+  const windowHeight = useWindowDimensions().height;
+  const isNarrow = useIsNarrowLayout();
   const [isQrEnlarged, setIsQrEnlarged] = useState(false);
   const regeneration = useRequest(
     () => regenerateInviteCode(runtime, incident.id),
@@ -36,13 +39,16 @@ export function InviteCard({ incident, inviteCode }: InviteCardProps): ReactNode
   );
   const formattedCode = formatInviteCode(inviteCode);
   // The backend also serves the desktop app.
-  const { phoneUrl, desktopUrl } = buildInviteLinks(inviteCode, runtime.services.apiUrl);
+  const { phoneUrl, phonePageUrl, desktopUrl } = buildInviteLinks(
+    inviteCode,
+    runtime.services.apiUrl,
+  );
 
   async function shareInvite(): Promise<void> {
     const invitation = `Join ${incident.name} in ${APP_NAME} with code ${formattedCode}.`;
     try {
       const outcome = await runtime.services.shareSheet.shareText(
-        `${invitation}\nPhone: ${phoneUrl}\nDesktop: ${desktopUrl}`,
+        `${invitation}\nPhone: ${phonePageUrl}\nDesktop: ${desktopUrl}`,
       );
       if (outcome === 'copied') showToast('Invite copied');
     } catch {
@@ -73,17 +79,22 @@ export function InviteCard({ incident, inviteCode }: InviteCardProps): ReactNode
             Joins {incident.name} as an editor
           </Text>
         </Column>
-        <Touchable
-          aria-label="Enlarge QR code"
-          onPress={() => setIsQrEnlarged(true)}
-          style={styles.thumbnail}
-        >
-          <QrCode text={phoneUrl} label="Invite QR code" />
-        </Touchable>
+        {!isNarrow && (
+          <Touchable
+            aria-label="Enlarge QR code"
+            onPress={() => setIsQrEnlarged(true)}
+            style={styles.thumbnail}
+          >
+            <QrCode text={phoneUrl} label="Invite QR code" />
+          </Touchable>
+        )}
       </Row>
       <ErrorNotice message={regeneration.errorMessage} />
       <Row gap="sm" wrap>
         <Button label="Share" icon={Share} grow onPress={() => void shareInvite()} />
+        {isNarrow && (
+          <Button label="QR code" variant="secondary" grow onPress={() => setIsQrEnlarged(true)} />
+        )}
         {canManageIncident(incident.role) && (
           <Button
             label="New code"
@@ -101,7 +112,7 @@ export function InviteCard({ incident, inviteCode }: InviteCardProps): ReactNode
           subtitle={incident.name}
           onClose={() => setIsQrEnlarged(false)}
         >
-          <QrCode text={phoneUrl} label="Invite QR code" />
+          <QrCode text={phoneUrl} label="Invite QR code" maxSize={windowHeight / 2} />
           <Text variant="screenTitle" align="center" style={styles.code}>
             {formattedCode}
           </Text>

@@ -21,7 +21,9 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
+import { useIsNarrowLayout } from '../../ui/useWindowClass';
 import { useGuideMe } from '../guideMe/useGuideMe';
+import { ROLE_LABELS } from '../incidents/incidentText';
 import { useMembers, useOpenMap } from '../incidents/useIncidents';
 import { useGpsWhileFocused } from '../location/useGpsWhileFocused';
 import { useMap } from '../map/useMap';
@@ -89,6 +91,7 @@ interface MemberScreenProps {
 
 export function MemberScreen({ incident, userId }: MemberScreenProps): ReactNode {
   const isSelf = useSession().account?.userId === userId;
+  const isNarrow = useIsNarrowLayout();
   const member = useMembers(incident.id).find((candidate) => candidate.userId === userId);
 
   if (!member) {
@@ -102,16 +105,20 @@ export function MemberScreen({ incident, userId }: MemberScreenProps): ReactNode
   return (
     <Screen title="Member">
       <Row gap="lg">
-        <Avatar name={name} isLarge />
+        {!isNarrow && <Avatar name={name} isLarge />}
         <Column grow>
           <Text role="heading" variant="sheetTitle">
             {name}
           </Text>
           <Text variant="secondary" color="textMuted">
-            {joinDetails(getSecondaryName(member), `Joined ${format(member.joinedAt, 'MMM d')}`)}
+            {joinDetails(
+              getSecondaryName(member),
+              isNarrow && ROLE_LABELS[member.role],
+              `Joined ${format(member.joinedAt, 'MMM d')}`,
+            )}
           </Text>
         </Column>
-        <RoleBadge member={member} />
+        {!isNarrow && <RoleBadge member={member} />}
       </Row>
       {isSelf ? (
         <Button

@@ -6,20 +6,26 @@ import {
   type Member,
 } from '@wildland/core/model/member';
 import { router } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useSession } from '../../runtime/useSession';
 import { EmptyState } from '../../ui/EmptyState';
 import { GroupedList } from '../../ui/GroupedList';
 import { joinDetails } from '../../ui/joinDetails';
+import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
+import { SearchField } from '../../ui/SearchField';
 import { useMembers } from '../incidents/useIncidents';
 import { useGpsWhileFocused } from '../location/useGpsWhileFocused';
 import { useMemberLocations, type MemberLocation } from '../sharing/useMemberLocations';
 import { Avatar } from './Avatar';
+import { filterMembers } from './filterMembers';
 import { InviteSection } from './InviteSection';
 import { RoleBadge } from './RoleBadge';
+
+const MIN_SEARCHABLE_MEMBER_COUNT = 15;
 
 // Those who stopped reporting come first, because they may need to be found.
 const GROUPS = [
@@ -51,12 +57,13 @@ function MemberRow({ member, location }: MemberRowProps): ReactNode {
 
 export function MembersScreen({ incident }: { incident: Incident }): ReactNode {
   const members = useMembers(incident.id);
-  const sortedMembers = useMemo(() => sortMembers(members), [members]);
+  const [query, setQuery] = useState('');
+  const listedMembers = useMemo(() => sortMembers(filterMembers(members, query)), [members, query]);
   const locations = useMemberLocations(incident.id);
   useGpsWhileFocused();
 
   const groups = GROUPS.map(({ title, isReporting, color }) => {
-    const rows = sortedMembers
+    const rows = listedMembers
       .filter(({ userId }) => locations.get(userId)?.isReporting === isReporting)
       .map((member) => ({
         key: member.userId,
@@ -80,9 +87,21 @@ export function MembersScreen({ incident }: { incident: Incident }): ReactNode {
       </Screen>
     );
   }
+  const isSearching = query !== '';
+  const header = (
+    <Column gap="lg">
+      {(isSearching || members.length >= MIN_SEARCHABLE_MEMBER_COUNT) && (
+        <SearchField placeholder="Name or callsign" value={query} onChangeText={setQuery} />
+      )}
+      {!isSearching && <InviteSection incident={incident} />}
+      {listedMembers.length === 0 && (
+        <EmptyState isCompact icon={SearchX} title="Nobody here has that name or callsign" />
+      )}
+    </Column>
+  );
   return (
     <Screen title="Members" isScrollable={false}>
-      <GroupedList groups={groups} header={<InviteSection incident={incident} />} />
+      <GroupedList groups={groups} header={header} />
     </Screen>
   );
 }

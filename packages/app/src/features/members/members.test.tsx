@@ -24,7 +24,7 @@ test('shares an invite with the code and a link', async () => {
   await pressControl('Share');
 
   expect(shareText).toHaveBeenCalledWith(
-    expect.stringContaining(`wildlandfire://join?code=${incident.inviteCode}`),
+    expect.stringContaining(`/open#/join?code=${incident.inviteCode}`),
   );
 });
 
