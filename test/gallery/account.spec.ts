@@ -3,7 +3,7 @@ import { test } from '../browser/fixtures';
 import { readLatestMail } from '../support/readLatestMail';
 
 test('sign-up', async ({ openDevice, server }) => {
-  const email = `engine-${test.info().project.name}@example.com`;
+  const email = `engine.${test.info().project.name}@example.com`;
   const page = await openDevice();
   await pressControl(page, 'Sign in');
   await captureScreen(page, 'sign-in');
@@ -30,6 +30,9 @@ test('sign-up', async ({ openDevice, server }) => {
   const mailPage = await page.context().newPage();
   await mailPage.setContent(html);
   await captureScreen(mailPage, 'sign-in-mail');
+  await mailPage.goto(`/open#/sign-in/link?token=${linkToken}`);
+  await mailPage.getByRole('link', { name: 'Open the app' }).waitFor();
+  await captureScreen(mailPage, 'sign-in-phone-link');
 });
 
 test('settings', async ({ openDevice, server }) => {
@@ -41,7 +44,14 @@ test('settings', async ({ openDevice, server }) => {
   await pressControl(page, 'Settings', 'tab');
   await captureScreen(page, 'settings');
 
-  for (const title of ['Password', 'Devices', 'Sign out', 'Delete account', 'About']) {
+  for (const title of [
+    'Coordinates',
+    'Password',
+    'Devices',
+    'Sign out',
+    'Delete account',
+    'About',
+  ]) {
     await pressControl(page, new RegExp(`^${title}`));
     await captureScreen(page, `settings-${title.toLowerCase().replace(' ', '-')}`);
     await pressControl(page, 'Back');

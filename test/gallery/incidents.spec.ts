@@ -20,10 +20,21 @@ test('incidents when signed out', async ({ openDevice }) => {
   await captureScreen(page, 'join');
   await pressControl(page, 'Scan');
   await captureScreen(page, 'join-camera-denied');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'New incident');
+  await fillField(page, 'Name', 'Ridge 4');
+  await pressControl(page, 'Save');
+  await pressControl(page, 'Invite members');
+  await captureScreen(page, 'members-signed-out');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Incidents', 'tab');
+  await pressControl(page, 'New incident');
+  await captureScreen(page, 'incident-new-locked');
 });
 
 test('incidents of an owner', async ({ openDevice }) => {
   const page = await openDevice({ user: DEMO_DEVICE.user });
+  await page.locator('.maplibregl-map:visible').waitFor();
   await captureScreen(page, 'incidents');
   await pressControl(page, 'New incident');
   await captureScreen(page, 'incident-new');
@@ -65,9 +76,17 @@ test('members', async ({ openDevice, server }) => {
   const page = await openDevice({ ...DEMO_DEVICE, user: owner, incidentName: incident.name });
   await pressControl(page, '6 members');
   await captureScreen(page, 'members');
-  await pressControl(page, 'Enlarge QR code');
+  await pressControl(page, /QR code$/);
   await captureScreen(page, 'members-qr');
   await pressControl(page, 'Close');
   await pressControl(page, /DOZER 2/);
   await captureScreen(page, 'member');
+  await pressControl(page, 'Back');
+  for (let number = 11; number <= 19; number++) {
+    await server.addMember(incident, 'editor', {
+      callsign: `${number % 3 ? 'CREW' : 'DOZER'} ${number}`,
+    });
+  }
+  await fillField(page, 'Name or callsign', 'dozer');
+  await captureScreen(page, 'members-search');
 });

@@ -1,1 +1,8 @@
-export { SubscriptionScreen as default } from '../src/features/subscription/SubscriptionScreen';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { SubscriptionScreen } from '../src/features/subscription/SubscriptionScreen';
+
+export default function SubscriptionRoute(): ReactNode {
+  const { reason } = useLocalSearchParams<{ reason?: string }>();
+  return <SubscriptionScreen isJoining={reason === 'join'} />;
+}

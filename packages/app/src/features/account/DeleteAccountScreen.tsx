@@ -1,9 +1,8 @@
 import {
   deleteAccountEndpoint,
   listSharedIncidentsEndpoint,
-  type SharedIncident,
 } from '@wildland/core/api/accountEndpoints';
-import { getMemberName, sortMembers } from '@wildland/core/model/member';
+import { getMemberName, sortMembers, type Member } from '@wildland/core/model/member';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Trash from 'lucide-react-native/icons/trash';
@@ -15,13 +14,12 @@ import { ChoiceRow } from '../../ui/ChoiceRow';
 import { ErrorNotice } from '../../ui/ErrorNotice';
 import { useFeedback } from '../../ui/feedback/useFeedback';
 import { useRequest } from '../../ui/feedback/useRequest';
+import { GroupedList } from '../../ui/GroupedList';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { LoadingState } from '../../ui/LoadingState';
-import { Notice } from '../../ui/Notice';
 import { RequestFailure } from '../../ui/RequestFailure';
 import { Screen } from '../../ui/Screen';
-import { Section } from '../../ui/Section';
 import { useCloseScreen } from '../../ui/useCloseScreen';
 import { ROLE_LABELS } from '../incidents/incidentText';
 import { Avatar } from '../members/Avatar';
@@ -50,29 +48,13 @@ const CONSEQUENCES = [
   },
 ];
 
-interface NewOwnerPickerProps {
-  incident: SharedIncident;
-  selectedUserId: string | undefined;
-  onSelect: (userId: string) => void;
-}
-
-function NewOwnerPicker({ incident, selectedUserId, onSelect }: NewOwnerPickerProps): ReactNode {
+function ConsequenceList(): ReactNode {
   return (
-    <Section title={`New owner of ${incident.name}`}>
-      <ListGroup>
-        {sortMembers(incident.otherMembers).map((member) => (
-          <ChoiceRow
-            key={member.userId}
-            role="radio"
-            leading={<Avatar name={getMemberName(member)} />}
-            title={getMemberName(member)}
-            subtitle={ROLE_LABELS[member.role]}
-            isChecked={member.userId === selectedUserId}
-            onPress={() => onSelect(member.userId)}
-          />
-        ))}
-      </ListGroup>
-    </Section>
+    <ListGroup>
+      {CONSEQUENCES.map((consequence) => (
+        <ListRow key={consequence.title} {...consequence} />
+      ))}
+    </ListGroup>
   );
 }
 
@@ -109,6 +91,20 @@ function DeletionForm(): ReactNode {
     if (isConfirmed) deletion.sendRequest();
   }
 
+  function renderCandidate(member: Member): ReactNode {
+    const { incidentId, userId } = member;
+    return (
+      <ChoiceRow
+        role="radio"
+        leading={<Avatar name={getMemberName(member)} />}
+        title={getMemberName(member)}
+        subtitle={ROLE_LABELS[member.role]}
+        isChecked={userId === ownerIdsByIncidentId[incidentId]}
+        onPress={() => setOwnerIdsByIncidentId({ ...ownerIdsByIncidentId, [incidentId]: userId })}
+      />
+    );
+  }
+
   if (!result?.ok) {
     return (
       <Screen title={TITLE}>
@@ -117,19 +113,23 @@ function DeletionForm(): ReactNode {
     );
   }
   const needsOwner = result.value.some(({ incidentId }) => !(incidentId in ownerIdsByIncidentId));
+  const groups = result.value.map(({ name, otherMembers }) => ({
+    title: `New owner of ${name}`,
+    rows: sortMembers(otherMembers).map((member) => ({
+      key: `${member.incidentId}/${member.userId}`,
+      renderRow: () => renderCandidate(member),
+    })),
+  }));
   return (
     <Screen
       title={TITLE}
+      isScrollable={false}
       footer={
         <>
-          {needsOwner ? (
-            <Notice message={ERROR_MESSAGES.new_owner_required} />
-          ) : (
-            <ErrorNotice message={deletion.errorMessage} />
-          )}
+          <ErrorNotice message={deletion.errorMessage} />
           <Button
-            label="Delete my account"
-            variant="danger"
+            label={needsOwner ? 'Choose new owners first' : 'Delete my account'}
+            variant={needsOwner ? 'secondary' : 'danger'}
             disabled={needsOwner}
             isLoading={deletion.isPending}
             onPress={() => void confirmDeletion()}
@@ -137,21 +137,7 @@ function DeletionForm(): ReactNode {
         </>
       }
     >
-      <ListGroup>
-        {CONSEQUENCES.map((consequence) => (
-          <ListRow key={consequence.title} {...consequence} />
-        ))}
-      </ListGroup>
-      {result.value.map((incident) => (
-        <NewOwnerPicker
-          key={incident.incidentId}
-          incident={incident}
-          selectedUserId={ownerIdsByIncidentId[incident.incidentId]}
-          onSelect={(userId) =>
-            setOwnerIdsByIncidentId({ ...ownerIdsByIncidentId, [incident.incidentId]: userId })
-          }
-        />
-      ))}
+      <GroupedList groups={groups} header={<ConsequenceList />} />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import {
   type Account,
   type Profile,
 } from '@wildland/core/model/account';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useRuntime } from '../../runtime/useRuntime';
 import { Button } from '../../ui/Button';
@@ -26,10 +26,12 @@ const TITLE = 'Profile';
 
 function ProfileForm({ account }: { account: Account }): ReactNode {
   const { api, session } = useRuntime();
+  // Saving changes the account, which must not relabel the form while it closes.
+  const [isNewUser] = useState(hasDefaultProfile(account));
   const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: valibotResolver(profileSchema),
     defaultValues: {
-      displayName: hasDefaultProfile(account) ? '' : account.displayName,
+      displayName: isNewUser ? '' : account.displayName,
       callsign: account.callsign ?? '',
     },
   });
@@ -53,7 +55,13 @@ function ProfileForm({ account }: { account: Account }): ReactNode {
     <Screen
       title={TITLE}
       subtitle={account.email}
-      footer={<Button label="Save" isLoading={request.isPending} onPress={submitForm} />}
+      footer={
+        <Button
+          label={isNewUser ? 'Continue' : 'Save'}
+          isLoading={request.isPending}
+          onPress={submitForm}
+        />
+      }
     >
       <ListGroup>
         <ListRow
@@ -66,6 +74,7 @@ function ProfileForm({ account }: { account: Account }): ReactNode {
         control={control}
         name="displayName"
         label="Name"
+        autoFocus={isNewUser}
         autoComplete="name"
         autoCapitalize="words"
         enterKeyHint="next"

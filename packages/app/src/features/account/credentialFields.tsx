@@ -49,6 +49,7 @@ export function MailedCodeField<Values extends FieldValues>(
       {...props}
       label="Code"
       variant="screenTitle"
+      maxFontSizeMultiplier={1.3}
       style={styles.code}
       inputMode="numeric"
       autoComplete="one-time-code"

@@ -6,6 +6,7 @@ import { MINUTE_MS } from '@wildland/core/time/durations';
 import { formatQuantity, getAreaQuantity } from '@wildland/core/units/quantities';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
+import { useIsFocused } from 'expo-router';
 import Flame from 'lucide-react-native/icons/flame';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useMemo, type ReactNode } from 'react';
@@ -19,6 +20,7 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useIsNarrowLayout, useIsShortLayout } from '../../ui/useWindowClass';
 import { MapPreview } from '../map/MapPreview';
 import { useFeatures } from '../map/useFeatures';
 import { NotReadyOfflineRow, ReadyOfflineBadge } from '../offline/IncidentReadiness';
@@ -43,14 +45,22 @@ export function IncidentCard({ incident }: { incident: Incident }): ReactNode {
   const dayNumber = differenceInCalendarDays(useNowMs(MINUTE_MS), parseISO(incident.startDate)) + 1;
   const areaM2 = useMemo(() => getFireAreaM2(features ?? []), [features]);
   const previewFeatures = useMemo(() => features && selectPreviewFeatures(features), [features]);
+  // The tab stays mounted, and its preview would be a second map view in memory all shift.
+  const isFocused = useIsFocused();
+  const isNarrow = useIsNarrowLayout();
+  const previewHeight = useIsShortLayout() ? 128 : 168;
   const isActive = incident.status === 'active';
 
   return (
     <Card variant="flush">
       <Touchable onPress={() => openMap(incident.id)}>
-        <MapPreview incidentId={incident.id} features={previewFeatures} height={168} />
+        <MapPreview
+          incidentId={incident.id}
+          features={isFocused ? previewFeatures : undefined}
+          height={previewHeight}
+        />
         <Column gap="xs" style={styles.details}>
-          <Row gap="sm" justify="space-between">
+          <Row gap="sm" justify="space-between" wrap={isNarrow}>
             <Text variant="sheetTitle" numberOfLines={2}>
               {incident.name}
             </Text>

@@ -78,6 +78,7 @@ export function JoinScreen({ linkedCode }: { linkedCode: string }): ReactNode {
         name="inviteCode"
         label="Invite code"
         variant="screenTitle"
+        maxFontSizeMultiplier={1.3}
         style={{ minHeight: 68, textAlign: 'center', letterSpacing: 4 }}
         autoCapitalize="characters"
         autoComplete="off"

@@ -11,13 +11,13 @@ const ERROR_MESSAGES = {
   subscription_required: 'Joining an incident needs a subscription.',
 };
 
-type PrerequisitePath = '/sign-in' | '/subscription';
+type PrerequisitePath = '/sign-in' | '/subscription?reason=join';
 
 function usePrerequisitePath(): PrerequisitePath | null {
   const { token } = useSession();
   const { canShare } = useCapabilities();
   if (token === null) return '/sign-in';
-  return canShare ? null : '/subscription';
+  return canShare ? null : '/subscription?reason=join';
 }
 
 /** Joins by invite code, first leading through sign-in and the subscription where they are needed. */

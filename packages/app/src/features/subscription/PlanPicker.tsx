@@ -9,6 +9,7 @@ import { Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { createStyles } from '../../ui/useTheme';
+import { useIsNarrowLayout } from '../../ui/useWindowClass';
 import { formatPrice, PLAN_TEXTS } from './subscriptionText';
 
 const MONTHS_PER_YEAR = 12;
@@ -28,10 +29,11 @@ function getYearlySavingPercent(products: Product[]): number {
 
 export function PlanPicker({ products, selectedId, onSelect }: PlanPickerProps): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const savingPercent = getYearlySavingPercent(products);
   return (
     <Column gap="sm">
-      <Row role="radiogroup" aria-label="Plan" gap="sm" align="stretch">
+      <Row role="radiogroup" aria-label="Plan" gap="sm" align="stretch" wrap>
         {products.map((product) => {
           const { productId } = product;
           const isSelected = productId === selectedId;
@@ -42,7 +44,11 @@ export function PlanPicker({ products, selectedId, onSelect }: PlanPickerProps):
               role="radio"
               aria-checked={isSelected}
               onPress={() => onSelect(productId)}
-              style={[styles.plan, isSelected && styles.selected]}
+              style={[
+                styles.plan,
+                { flexBasis: isNarrow ? '100%' : 0 },
+                isSelected && styles.selected,
+              ]}
             >
               <Row justify="space-between">
                 <Text variant="rowTitle">{PLAN_TEXTS[productId].name}</Text>
@@ -71,7 +77,7 @@ export function PlanPicker({ products, selectedId, onSelect }: PlanPickerProps):
 
 const useStyles = createStyles((colors) => ({
   plan: {
-    flex: 1,
+    flexGrow: 1,
     padding: SPACING.md,
     borderWidth: 2,
     borderColor: colors.border,

@@ -12,19 +12,29 @@ import { Text } from '../../ui/Text';
 import { TONES } from '../../ui/themes';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { useColors } from '../../ui/useTheme';
-import { describeSubscription } from './subscriptionText';
+import { useIsNarrowLayout } from '../../ui/useWindowClass';
+import { describeJoinRequirement, describeSubscription } from './subscriptionText';
 
-export function StatusCard({ status }: { status: BillingStatus }): ReactNode {
+interface StatusCardProps {
+  status: BillingStatus;
+  isJoining: boolean;
+}
+
+export function StatusCard({ status, isJoining }: StatusCardProps): ReactNode {
   const colors = useColors();
-  const { title, message, isProblem } = describeSubscription(status, useNowMs(MINUTE_MS));
+  const isNarrow = useIsNarrowLayout();
+  const describeStatus = isJoining ? describeJoinRequirement : describeSubscription;
+  const { title, message, isProblem } = describeStatus(status, useNowMs(MINUTE_MS));
   const { background, foreground } = TONES[isProblem ? 'warning' : 'primary'];
   return (
     <Column gap="sm" style={[styles.card, { backgroundColor: colors[background] }]}>
       <ContourBackdrop color={foreground} />
       <Row gap="md">
-        <View style={[styles.emblem, { backgroundColor: colors.accent }]}>
-          <Icon icon={isProblem ? TriangleAlert : Flame} color="onAccent" />
-        </View>
+        {!isNarrow && (
+          <View style={[styles.emblem, { backgroundColor: colors.accent }]}>
+            <Icon icon={isProblem ? TriangleAlert : Flame} color="onAccent" />
+          </View>
+        )}
         <Text role="heading" variant="sheetTitle">
           {title}
         </Text>

@@ -45,6 +45,14 @@ export function SubscriptionButtons({ state, productId }: SubscriptionButtonsPro
     const label = subscription?.state === 'payment_failed' ? 'Update card' : 'Manage subscription';
     return <Button label={label} {...getButtonProps('manage')} />;
   }
+  if (subscription?.state === 'pending') {
+    return (
+      <Row gap="sm" wrap>
+        <Button label="Pay another way" variant="secondary" grow {...getButtonProps(productId)} />
+        <Button label="Check again" grow {...getButtonProps('restore')} />
+      </Row>
+    );
+  }
   return (
     <>
       {trialTerms}

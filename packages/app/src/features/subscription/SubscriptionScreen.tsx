@@ -32,7 +32,8 @@ function useReturnOnUnlock(isBusy: boolean): void {
   }, [shouldReturn]);
 }
 
-export function SubscriptionScreen(): ReactNode {
+/** `isJoining` says that the user was led here on their way to join an incident. */
+export function SubscriptionScreen({ isJoining }: { isJoining: boolean }): ReactNode {
   const isSignedIn = useSession().token !== null;
   const [productId, setProductId] = useState<ProductId>('yearly');
   const state = useSubscription();
@@ -66,7 +67,7 @@ export function SubscriptionScreen(): ReactNode {
         )
       }
     >
-      <StatusCard status={state} />
+      <StatusCard status={state} isJoining={isJoining} />
       {loadError && (
         <Notice
           tone="warning"

@@ -1,7 +1,12 @@
 import type { EntitlementStatus } from '@wildland/core/model/entitlement';
 import { DAY_MS } from '@wildland/core/time/durations';
 import { expect, test } from 'vitest';
-import { describeSubscription, formatPrice, getExpiryWarning } from './subscriptionText';
+import {
+  describeJoinRequirement,
+  describeSubscription,
+  formatPrice,
+  getExpiryWarning,
+} from './subscriptionText';
 
 const NOW_MS = new Date(2026, 7, 15, 12).getTime();
 
@@ -36,6 +41,15 @@ test.each([
     expect(describeSubscription({ entitlement, subscription }, NOW_MS).title).toBe(expectedTitle);
   },
 );
+
+test('does not offer the trial to a joining user whose trial has ended', () => {
+  const status = { entitlement: buildEntitlement('trial', -1), subscription: null };
+
+  expect(describeJoinRequirement(status, NOW_MS)).toMatchObject({
+    title: 'Trial ended',
+    message: 'Joining a crew’s map needs a subscription.',
+  });
+});
 
 test('warns a week before an entitlement expires', () => {
   expect(getExpiryWarning(buildEntitlement('trial', 7), NOW_MS)).toMatch(

@@ -89,6 +89,23 @@ export function describeSubscription(status: BillingStatus, nowMs: number): Subs
   }
 }
 
+/** Like `describeSubscription`, but says why a user who is joining an incident needs one. */
+export function describeJoinRequirement(status: BillingStatus, nowMs: number): SubscriptionSummary {
+  const summary = describeSubscription(status, nowMs);
+  if (status.subscription?.state === 'pending') return summary;
+
+  switch (getEntitlementStatus(status.entitlement, nowMs)) {
+    case 'none': {
+      const message = 'Joining a crew’s map needs a subscription or the free trial.';
+      return { ...summary, title: 'One step left to join', message };
+    }
+    case 'expired':
+      return { ...summary, message: 'Joining a crew’s map needs a subscription.' };
+    default:
+      return summary;
+  }
+}
+
 /**
  * A warning for the last week of an entitlement; otherwise null. A plan that renews reaches that
  * week only when a payment has failed or the device has had no signal for two weeks past its renewal.

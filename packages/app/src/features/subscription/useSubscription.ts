@@ -78,9 +78,10 @@ export function useSubscription(): SubscriptionState {
     await statusQuery.refetch();
 
     const { subscription } = result.value;
-    const hasPlan = isSubscriptionOpen(subscription) || subscription?.state === 'pending';
-    if (action === 'trial' || action === 'manage') return result;
-    if (!hasPlan) return createFailure(action === 'restore' ? 'not_found' : 'not_paid');
+    if (action === 'trial' || action === 'manage' || subscription?.state === 'pending')
+      return result;
+    if (!isSubscriptionOpen(subscription))
+      return createFailure(action === 'restore' ? 'not_found' : 'not_paid');
     if (action === 'restore') showToast('Purchase restored');
     return result;
   }, ACTION_ERROR_MESSAGES);
