@@ -4,6 +4,7 @@ import { RecordingPdfRasterizer } from '../../../../../test/RecordingPdfRasteriz
 import { buildSamplePdf, SAMPLE_PDF_NAME } from '../../../../../test/support/pdfSamples';
 import { fillField, pressControl, renderApp, renderIncidentApp } from '../../testing/renderApp';
 import type { App } from '../import/testing/importActions';
+import { themeSetting } from '../settings/displaySettings';
 import { getPdfLibrary } from './PdfLibrary';
 
 async function choosePdf({ services }: App, options?: Parameters<typeof buildSamplePdf>[0]) {
@@ -22,6 +23,15 @@ async function renderLayersWithPdf(pdfRasterizer = new RecordingPdfRasterizer())
   });
   await pressControl('Layers');
   return app;
+}
+
+async function openViewer() {
+  await pressControl(/^Bear Creek Operations/);
+  await pressControl('Whole page and legend');
+  fireEvent(await screen.findByTestId('pdf-viewer'), 'layout', {
+    nativeEvent: { layout: { width: 358, height: 600 } },
+  });
+  await screen.findByRole('button', { name: 'Fit page' });
 }
 
 function getPdfLayers({ map }: App) {
@@ -117,15 +127,20 @@ test('a deleted PDF leaves the map', async () => {
 
 test('the viewer draws the whole page', async () => {
   const { services } = await renderLayersWithPdf();
-  await pressControl(/^Bear Creek Operations/);
-  await pressControl('Whole page and legend');
 
-  fireEvent(await screen.findByTestId('pdf-viewer'), 'layout', {
-    nativeEvent: { layout: { width: 358, height: 600 } },
-  });
+  await openViewer();
 
-  await screen.findByRole('button', { name: 'Fit page' });
   expect(services.pdfRasterizer.requests.at(-1).outline).toContainEqual([612, 792]);
+});
+
+test('the viewer shows a negative in night red', async () => {
+  const { runtime } = await renderLayersWithPdf();
+  await runtime.settings.setValue(themeSetting, 'nightRed');
+
+  await openViewer();
+
+  const { scene } = screen.getByTestId('pdf-viewer').findAll(({ props }) => props.scene)[0].props;
+  expect(scene.layers[1].paint['raster-brightness-min']).toBe(1);
 });
 
 test('a map that failed to draw can be tried again', async () => {

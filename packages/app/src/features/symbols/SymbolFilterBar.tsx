@@ -57,7 +57,7 @@ export function SymbolFilterBar({ kind, filter, onChange }: SymbolFilterBarProps
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginRight: -SPACING.lg },
   half: { flex: 1 },
   column: { gap: SPACING.md },
   chipBar: { flexGrow: 0, marginHorizontal: -SPACING.lg },
