@@ -44,6 +44,8 @@ test('guide sections', async ({ openDevice }) => {
   await captureSection(page, '10 Standard', 'guide-orders');
   await captureSection(page, 'Medical Incident Report', 'guide-medical');
   await captureSection(page, 'Structure Hazard Marking', 'guide-symbols');
+  await captureSection(page, 'Hand Signals', 'guide-hand-signals');
+  await captureSection(page, 'Smoke Column', 'guide-smoke-column');
   await openFirstResult(page, 'briefing checklist', 'Briefing Checklist');
   await page.getByRole('checkbox').first().click();
   await captureScreen(page, 'guide-checklist');

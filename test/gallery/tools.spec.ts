@@ -14,6 +14,10 @@ async function captureFromText(page: Page, text: string, name: string) {
   await captureScreen(page, name);
 }
 
+async function setLocalTime(page: Page, time: string) {
+  await page.clock.setFixedTime(`2026-08-15T${time}-07:00`);
+}
+
 test('reports', async ({ toolsPage: page }) => {
   await captureScreen(page, 'tools');
   await pressControl(page, /^Medical Incident Report/);
@@ -31,7 +35,9 @@ test('reports', async ({ toolsPage: page }) => {
     await pressControl(page, name);
   }
   await captureScreen(page, 'tools-finished-reports');
-  for (const name of ['Back', /^Size-up report/]) await pressControl(page, name);
+  await pressControl(page, /^Medical Incident Report/);
+  await captureScreen(page, 'tools-finished-report');
+  for (const name of ['Back', 'Back', /^Size-up report/]) await pressControl(page, name);
   await moveDevice(page, ORIGIN);
   await captureFromText(page, 'Location', 'tools-size-up');
 });
@@ -39,16 +45,30 @@ test('reports', async ({ toolsPage: page }) => {
 test('weather', async ({ toolsPage: page }) => {
   await pressControl(page, /^Weather/);
   await captureScreen(page, 'tools-weather-empty');
-  for (const dryBulbF of [72, 78, 82]) {
+  await pressControl(page, 'Weather log');
+  await captureScreen(page, 'tools-weather-log-empty');
+  await pressControl(page, 'Back');
+  for (const [time, dryBulbF] of [
+    ['11:30', 72],
+    ['12:30', 78],
+    ['13:30', 82],
+  ] as const) {
+    await setLocalTime(page, time);
     await enterReadings(page, dryBulbF, 56);
     await pressControl(page, 'Save observation');
     await expect(page.getByRole('heading', { name: 'Weather log' })).toBeVisible();
     await pressControl(page, 'Back');
   }
+  await setLocalTime(page, '14:30');
+  await enterReadings(page, 56, 85);
+  await captureScreen(page, 'tools-weather-error');
   await enterReadings(page, 85, 56);
+  await pressControl(page, /^Wind from/);
+  await captureScreen(page, 'tools-weather-wind');
+  await pressControl(page, 'Southwest', 'radio');
   await captureScreen(page, 'tools-weather');
   await pressControl(page, /^Month and time/);
-  for (const name of ['Aug', '1400–1559']) await pressControl(page, name, 'radio');
+  for (const name of ['Sep', '1600–1759']) await pressControl(page, name, 'radio');
   await captureScreen(page, 'tools-weather-time');
   await pressControl(page, 'Done');
   await captureFromText(page, 'From your position', 'tools-weather-site');
@@ -56,6 +76,30 @@ test('weather', async ({ toolsPage: page }) => {
   await captureScreen(page, 'tools-weather-log');
   await pressControl(page, 'Radio script');
   await captureScreen(page, 'tools-weather-script');
+  for (const name of ['Close', 'Back', 'Back']) await pressControl(page, name);
+  await captureFromText(page, 'Weather log', 'tools-with-log');
+});
+
+test('tools without a fix or a map', async ({ openDevice }) => {
+  const page = await openDevice();
+  await pressControl(page, 'Tools', 'tab');
+  for (const [control, name] of [
+    [/^Escape routes/, 'tools-escape-routes-empty'],
+    [/^Safety zone/, 'tools-safety-zone-empty'],
+  ] as const) {
+    await pressControl(page, control);
+    await captureScreen(page, name);
+    await pressControl(page, 'Back');
+  }
+  await setLocalTime(page, '07:10');
+  await pressControl(page, /^Medical Incident Report/);
+  await pressControl(page, 'Absent', 'radio');
+  await captureFromText(page, 'Pulse', 'tools-medical-no-pulse');
+  await captureFromText(page, 'Patient position', 'tools-medical-no-fix');
+  await pressControl(page, 'Back');
+  await setLocalTime(page, '14:30');
+  await pressControl(page, /^Medical Incident Report/);
+  await captureScreen(page, 'tools-medical-resumed');
 });
 
 test('escape routes and safety zone', async ({ toolsPage: page }) => {

@@ -4,12 +4,15 @@ import { Text } from './Text';
 import { RADIUS, SPACING, TARGET_SIZE } from './tokens';
 import { Touchable } from './Touchable';
 import { createStyles } from './useTheme';
+import { useIsNarrowLayout } from './useWindowClass';
 
 interface SegmentedControlProps<Value> {
   /** The accessible name of the group. */
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value | null;
+  /** Sets the options in a grid of equal columns, unless the text is too large for one. */
+  columnCount?: number;
   onChange: (value: Value) => void;
 }
 
@@ -17,9 +20,13 @@ export function SegmentedControl<Value>({
   label,
   options,
   value,
+  columnCount,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const isGrid = !useIsNarrowLayout() && columnCount !== undefined;
+  // With the gaps, one more option of this width does not fit in the row.
+  const gridStyle = isGrid && ({ width: `${100 / (columnCount + 1)}%` } as const);
   return (
     <Row role="radiogroup" aria-label={label} gap="sm" align="stretch" wrap>
       {options.map((option) => {
@@ -30,7 +37,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, gridStyle, isSelected && styles.selected]}
           >
             <Text variant="rowTitle" color={isSelected ? 'onPrimary' : 'text'} align="center">
               {option.label}

@@ -5,14 +5,22 @@ import type { FieldDefinition, SectionDefinition } from './reportForm';
 
 const MAX_ASSESSMENT_COUNT = 10;
 
-const PRIORITY_DESCRIPTIONS = {
-  'Red, priority 1':
-    'Life or limb at risk: evacuate immediately. Such as unconscious, disoriented, trouble breathing, severe bleeding, heat stroke, 2° or 3° burns over 4 palms.',
-  'Yellow, priority 2':
-    'Serious: evacuation may be delayed if necessary. Such as significant trauma, can’t walk, 2° or 3° burns of up to 3 palms.',
-  'Green, priority 3':
-    'Minor: non-emergency transport. Such as sprains, strains, minor heat illness.',
-};
+const PRIORITIES = {
+  'Red, priority 1': {
+    color: 'red',
+    description:
+      'Life or limb at risk: evacuate immediately. Such as unconscious, disoriented, trouble breathing, severe bleeding, heat stroke, 2° or 3° burns over 4 palms.',
+  },
+  'Yellow, priority 2': {
+    color: 'yellow',
+    description:
+      'Serious: evacuation may be delayed if necessary. Such as significant trauma, can’t walk, 2° or 3° burns of up to 3 palms.',
+  },
+  'Green, priority 3': {
+    color: 'green',
+    description: 'Minor: non-emergency transport. Such as sprains, strains, minor heat illness.',
+  },
+} as const;
 
 const CONTACT_SECTION: SectionDefinition = {
   title: '1. Contact dispatch',
@@ -25,10 +33,10 @@ const CONTACT_SECTION: SectionDefinition = {
 const STATUS_SECTION: SectionDefinition = {
   title: '2. Incident status',
   fields: [
-    { type: 'choice', key: 'priority', label: 'Severity', options: Object.keys(PRIORITY_DESCRIPTIONS), descriptionsByOption: PRIORITY_DESCRIPTIONS },
+    { type: 'choice', key: 'priority', label: 'Severity', options: Object.keys(PRIORITIES), detailsByOption: PRIORITIES },
     { type: 'number', key: 'patientCount', label: 'Number of patients', hint: `Line 3 repeats for each, up to ${MAX_ASSESSMENT_COUNT}. Start with the most severe.` },
     { type: 'paragraph', key: 'injury', label: 'Injury or illness, and mechanism', hint: 'Don’t use the patient’s name.' },
-    { type: 'choice', key: 'evacuationRequest', label: 'Evacuation request', options: ['Air ambulance', 'Short-haul or hoist', 'Ground ambulance', 'Other'] },
+    { type: 'choice', key: 'evacuationRequest', label: 'Evacuation request', options: ['Air ambulance', 'Short-haul or hoist', 'Ground ambulance', 'Other'], columnCount: 2 },
     { type: 'location', key: 'location', label: 'Patient position' },
     { type: 'text', key: 'locationDescription', label: 'Descriptive location' },
     { type: 'text', key: 'incidentName', label: 'Incident name', hint: 'A geographic name plus “Medical”.' },
@@ -42,11 +50,11 @@ const ASSESSMENT_FIELDS: FieldDefinition[] = [
   { type: 'paragraph', key: 'complaint', label: 'Chief complaint', hint: 'With your general impression, major bleeding and airway.' },
   { type: 'number', key: 'age', label: 'Age', isHalfWidth: true },
   { type: 'number', key: 'weight', label: 'Weight, lb', isHalfWidth: true },
-  { type: 'choice', key: 'consciousness', label: 'Level of consciousness', options: ['Alert and oriented', 'Responds to voice', 'Responds to pain', 'Unresponsive'] },
+  { type: 'choice', key: 'consciousness', label: 'Level of consciousness', options: ['Alert and oriented', 'Responds to voice', 'Responds to pain', 'Unresponsive'], columnCount: 2 },
   { type: 'choice', key: 'breathing', label: 'Breathing', options: ['Normal', 'Labored', 'Not breathing'], resuscitationPromptsByOption: { 'Not breathing': 'Start rescue breathing.' } },
   { type: 'choice', key: 'pulse', label: 'Pulse', options: ['Present', 'Absent'], resuscitationPromptsByOption: { Absent: 'Start CPR.' } },
   { type: 'choice', key: 'skinColor', label: 'Skin color', options: ['Normal', 'Pale', 'Bluish', 'Flushed'] },
-  { type: 'choice', key: 'skinMoisture', label: 'Skin moisture', options: ['Normal', 'Dry', 'Clammy', 'Profuse sweating'] },
+  { type: 'choice', key: 'skinMoisture', label: 'Skin moisture', options: ['Normal', 'Dry', 'Clammy', 'Profuse sweating'], columnCount: 2 },
   { type: 'choice', key: 'skinTemperature', label: 'Skin temperature', options: ['Normal', 'Hot', 'Cool', 'Cold'] },
   { type: 'text', key: 'pupils', label: 'Pupils', hint: 'Equal or unequal, reactive or fixed, dilated or constricted.' },
   { type: 'paragraph', key: 'treatment', label: 'Treatment' },

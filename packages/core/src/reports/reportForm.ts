@@ -1,3 +1,5 @@
+import type { TabColor } from '../guide/model';
+
 interface BaseField {
   key: string;
   label: string;
@@ -14,7 +16,9 @@ export interface TextFieldDefinition extends BaseField {
 export interface ChoiceFieldDefinition extends BaseField {
   type: 'choice';
   options: string[];
-  descriptionsByOption?: Record<string, string>;
+  columnCount?: number;
+  /** With these, the options are shown as a list. */
+  detailsByOption?: Record<string, { color: TabColor; description: string }>;
   /** What IRPG p. 108 says to do at once when the option is chosen. */
   resuscitationPromptsByOption?: Record<string, string>;
 }

@@ -13,6 +13,10 @@ export interface Observation extends ObservationMetadata, WeatherInput, WeatherO
   humidityPercent: number;
 }
 
+export function formatReadings({ dryBulbF, humidityPercent }: Observation): string {
+  return `${dryBulbF} °F · RH ${humidityPercent}%`;
+}
+
 /** Null if `input` does not give a humidity. */
 export function createObservation(
   input: WeatherInput,

@@ -9,13 +9,18 @@ import { Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useColors, useThemeName } from '../../ui/useTheme';
+import { useIsNarrowLayout } from '../../ui/useWindowClass';
 import { TOOLS, type Tool } from './tools';
 
-const MIN_TILE_HEIGHT = 176;
+const MIN_TILE_HEIGHT = 156;
 
 export function ToolTile({ tool, description }: { tool: Tool; description: string }): ReactNode {
+  const isNarrow = useIsNarrowLayout();
   return (
-    <Touchable onPress={() => router.push(tool.path)} style={styles.tile}>
+    <Touchable
+      onPress={() => router.push(tool.path)}
+      style={isNarrow ? styles.fullWidth : styles.halfWidth}
+    >
       <Card style={styles.card}>
         <IconTile icon={tool.icon} />
         <Column gap="xs">
@@ -57,7 +62,8 @@ export function MedicalTile({ description }: { description: string }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1 },
+  fullWidth: { width: '100%' },
+  halfWidth: { width: '40%', flexGrow: 1 },
   card: { flexGrow: 1, minHeight: MIN_TILE_HEIGHT, justifyContent: 'space-between' },
   medical: {
     minHeight: MIN_TILE_HEIGHT,

@@ -54,6 +54,10 @@ export const TOOLS = {
   },
 } satisfies Record<string, Tool>;
 
+export function openWeatherLog(): void {
+  router.push('/tools/weather-log');
+}
+
 export const MEDICAL_ACTION: MapAction = {
   label: 'Medical',
   icon: TOOLS.medical.icon,

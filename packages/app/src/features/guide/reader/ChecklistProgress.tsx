@@ -10,6 +10,7 @@ import { Column, Row } from '../../../ui/layout';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
+import { MaxFontScaleContext } from '../../../ui/useFontScale';
 import { useChecklist } from './useChecklist';
 
 /** Shows the age of the last check, so that yesterday's checks are not taken for today's. */
@@ -22,17 +23,19 @@ export function ChecklistProgress({ section }: { section: GuideSection }): React
     (block) => block.type === 'listItem' && block.isCheckable,
   ).length;
   return (
-    <Row gap="lg" style={{ paddingBottom: SPACING.md }}>
-      <Column grow gap="sm">
-        <Text variant="label">
-          {joinDetails(
-            `${checkedIndexes.length} of ${itemCount} checked`,
-            formatAge(nowMs - updatedAtMs),
-          )}
-        </Text>
-        <ProgressBar label="Checklist" fraction={checkedIndexes.length / itemCount} />
-      </Column>
-      <Button label="Reset" icon={RotateCcw} variant="secondary" onPress={resetItems} />
-    </Row>
+    <MaxFontScaleContext value={1.3}>
+      <Row gap="lg" style={{ paddingBottom: SPACING.md }}>
+        <Column grow gap="sm">
+          <Text variant="label">
+            {joinDetails(
+              `${checkedIndexes.length} of ${itemCount} checked`,
+              formatAge(nowMs - updatedAtMs),
+            )}
+          </Text>
+          <ProgressBar label="Checklist" fraction={checkedIndexes.length / itemCount} />
+        </Column>
+        <Button label="Reset" icon={RotateCcw} variant="secondary" onPress={resetItems} />
+      </Row>
+    </MaxFontScaleContext>
   );
 }

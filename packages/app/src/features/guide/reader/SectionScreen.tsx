@@ -65,9 +65,9 @@ function SectionReader({
             {section.title}
           </ReaderText>
         </Column>
+        <ToolButton sectionId={section.id} />
         <SectionBlocks section={section} onBlockLayout={handleBlockLayout} />
         <Column gap="lg" style={styles.footer}>
-          <ToolButton sectionId={section.id} />
           <AdjacentSections section={section} />
           <Text variant="secondary" color="textMuted" align="center">
             {GUIDE_SOURCE_LABEL}

@@ -7,6 +7,7 @@ import { ListGroup } from '../../../ui/ListGroup';
 import { Notice } from '../../../ui/Notice';
 import { TextField } from '../../../ui/TextField';
 import { LabeledControl } from '../../editor/LabeledControl';
+import { ColorTab } from '../../guide/ColorTab';
 import { openGuideSection } from '../../guide/guideNavigation';
 import { LabeledChoice } from '../LabeledChoice';
 
@@ -23,14 +24,20 @@ interface FieldProps<Definition> {
 
 /** Pressing the selected option clears it, so that a mistaken finding is not read out. */
 function ChoiceField({ field, value, onChange }: FieldProps<ChoiceFieldDefinition>): ReactNode {
-  const { key, label, options, descriptionsByOption } = field;
+  const { key, label, options, columnCount, detailsByOption } = field;
   const toggleOption = (option: string): void => onChange(key, option === value ? '' : option);
-  if (!descriptionsByOption) {
+  if (!detailsByOption) {
     const segments = options.map((option) => ({ value: option, label: option }));
     const prompt = field.resuscitationPromptsByOption?.[value];
     return (
       <>
-        <LabeledChoice label={label} options={segments} value={value} onChange={toggleOption} />
+        <LabeledChoice
+          label={label}
+          options={segments}
+          columnCount={columnCount}
+          value={value}
+          onChange={toggleOption}
+        />
         {prompt !== undefined && <Notice tone="danger" message={prompt} action={CPR_ACTION} />}
       </>
     );
@@ -38,12 +45,13 @@ function ChoiceField({ field, value, onChange }: FieldProps<ChoiceFieldDefinitio
   return (
     <LabeledControl label={label}>
       <ListGroup>
-        {options.map((option) => (
+        {Object.entries(detailsByOption).map(([option, { color, description }]) => (
           <ChoiceRow
             key={option}
             role="radio"
+            leading={<ColorTab color={color} />}
             title={option}
-            subtitle={descriptionsByOption[option]}
+            subtitle={description}
             isChecked={option === value}
             onPress={() => toggleOption(option)}
           />

@@ -1,21 +1,19 @@
-import {
-  getCompassPointName,
-  NAMED_COMPASS_POINTS,
-} from '@wildland/core/location/compassPointNames';
+import { getCompassPointName } from '@wildland/core/location/compassPointNames';
 import type { WeatherInput } from '@wildland/core/weather/weatherInput';
 import type { ReactNode } from 'react';
 import { ListGroup } from '../../../ui/ListGroup';
 import { Notice } from '../../../ui/Notice';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { StepperRow } from '../../../ui/StepperRow';
-import { SheetRow } from './SheetRow';
+import { ChoiceSheetRow } from './SheetRow';
 
 const FREEZING_POINT_F = 32;
 const TEMPERATURE_RANGE = { unit: '°F', min: 0, max: 130 };
-const WIND_DIRECTION_OPTIONS = [
-  ...NAMED_COMPASS_POINTS.map((value) => ({ value, label: getCompassPointName(value) })),
-  { value: null, label: 'Not set' },
-];
+/** In three columns, these form a compass rose. */
+const WIND_DIRECTION_OPTIONS = ['NW', 'N', 'NE', 'W', null, 'E', 'SW', 'S', 'SE'].map((value) => ({
+  value,
+  label: value === null ? 'Not set' : getCompassPointName(value),
+}));
 
 export interface WeatherInputProps {
   input: WeatherInput;
@@ -51,18 +49,14 @@ export function ReadingRows({ input, latest, onChange }: WeatherInputProps): Rea
           initialValue={latest?.windMph ?? 5}
           onChange={(windMph) => onChange({ windMph })}
         />
-        <SheetRow
-          title="Wind from"
-          value={input.windDirection && getCompassPointName(input.windDirection)}
+        <ChoiceSheetRow
+          label="Wind from"
           hint="The direction you face with the wind in your face."
-        >
-          <SegmentedControl
-            label="Wind from"
-            options={WIND_DIRECTION_OPTIONS}
-            value={input.windDirection}
-            onChange={(windDirection) => onChange({ windDirection })}
-          />
-        </SheetRow>
+          options={WIND_DIRECTION_OPTIONS}
+          columnCount={3}
+          value={input.windDirection}
+          onChange={(windDirection) => onChange({ windDirection })}
+        />
       </ListGroup>
       {input.wetBulbF !== null && input.wetBulbF < FREEZING_POINT_F && (
         <Notice tone="warning" message="These figures hold only if the wick isn’t frozen." />

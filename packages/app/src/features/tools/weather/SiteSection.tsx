@@ -11,7 +11,7 @@ import { StepperRow } from '../../../ui/StepperRow';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { LabeledChoice } from '../LabeledChoice';
 import type { WeatherInputProps } from './ReadingRows';
-import { SheetRow } from './SheetRow';
+import { ChoiceSheetRow, SheetRow } from './SheetRow';
 import {
   ASPECT_OPTIONS,
   getOptionLabel,
@@ -96,30 +96,20 @@ export function SiteSection({
             />
           </ListGroup>
         </SheetRow>
-        <SheetRow
-          title="Shading"
-          value={getOptionLabel(SHADING_OPTIONS, input.shading)}
+        <ChoiceSheetRow
+          label="Shading"
           hint="Fuel is shaded when canopy or cloud covers half of it or more."
-        >
-          <SegmentedControl
-            label="Shading"
-            options={SHADING_OPTIONS}
-            value={input.shading}
-            onChange={(shading) => onChange({ shading })}
-          />
-        </SheetRow>
-        <SheetRow
-          title="The fire is"
-          value={getOptionLabel(RELATIVE_ELEVATION_OPTIONS, input.relativeElevation)}
+          options={SHADING_OPTIONS}
+          value={input.shading}
+          onChange={(shading) => onChange({ shading })}
+        />
+        <ChoiceSheetRow
+          label="The fire is"
           hint="Level is within 1,000 ft of your elevation. Below and above are 1,000 to 2,000 ft. The tables go no further, so take new readings nearer the fire."
-        >
-          <SegmentedControl
-            label="The fire is"
-            options={RELATIVE_ELEVATION_OPTIONS}
-            value={input.relativeElevation}
-            onChange={(relativeElevation) => onChange({ relativeElevation })}
-          />
-        </SheetRow>
+          options={RELATIVE_ELEVATION_OPTIONS}
+          value={input.relativeElevation}
+          onChange={(relativeElevation) => onChange({ relativeElevation })}
+        />
         <SheetRow
           title="Month and time"
           value={`${getOptionLabel(MONTH_OPTIONS, input.month)}, ${getOptionLabel(PERIOD_OPTIONS, periodStartHour)}`}
@@ -129,12 +119,14 @@ export function SiteSection({
           <LabeledChoice
             label="Month"
             options={MONTH_OPTIONS}
+            columnCount={4}
             value={input.month}
             onChange={(month) => onChange({ month })}
           />
           <LabeledChoice
             label="Time"
             options={PERIOD_OPTIONS}
+            columnCount={3}
             value={periodStartHour}
             onChange={(hour) => onChange({ hour })}
           />

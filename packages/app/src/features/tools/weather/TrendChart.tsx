@@ -1,14 +1,14 @@
 import type { Observation } from '@wildland/core/weather/observation';
 import { format } from 'date-fns/format';
 import { useState, type ReactNode } from 'react';
-import Svg, { Circle, Polyline } from 'react-native-svg';
+import Svg, { Circle, Polygon, Polyline } from 'react-native-svg';
 import { Card } from '../../../ui/Card';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import type { ColorName } from '../../../ui/themes';
 import { useColors } from '../../../ui/useTheme';
 
-const PLOT_HEIGHT = 56;
+const PLOT_HEIGHT = 72;
 const PLOT_MARGIN = 6;
 /** The plot's width on a typical phone, used until it has been measured. */
 const INITIAL_WIDTH = 324;
@@ -19,7 +19,7 @@ interface SeriesProps {
   label: string;
   unit: string;
   color: ColorName;
-  /** Newest first. `timeFraction` runs from 0 at the oldest to 1 at the newest. */
+  /** Oldest first. `timeFraction` runs from 0 at the oldest to 1 at the newest. */
   samples: { timeFraction: number; value: number }[];
 }
 
@@ -33,27 +33,25 @@ function Series({ label, unit, color, samples }: SeriesProps): ReactNode {
     x: PLOT_MARGIN + timeFraction * (width - 2 * PLOT_MARGIN),
     y: PLOT_HEIGHT / 2 - (value - (min + max) / 2) * scale,
   }));
+  const line = points.map(({ x, y }) => `${x},${y}`).join(' ');
+  const baseline = `${width - PLOT_MARGIN},${PLOT_HEIGHT} ${PLOT_MARGIN},${PLOT_HEIGHT}`;
   return (
     <Column
       accessible
       role="img"
-      aria-label={`${label} trend: ${[...values].reverse().join(', ')} ${unit}`}
-      gap="xs"
+      aria-label={`${label} trend: ${values.join(', ')} ${unit}`}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || INITIAL_WIDTH)}
     >
-      <Row justify="space-between">
-        <Text variant="sectionLabel" color={color}>
-          {label}
-        </Text>
-        <Text variant="label">{`Low ${min} · High ${max} ${unit}`}</Text>
+      <Text variant="sectionLabel" color={color}>
+        {label}
+      </Text>
+      <Row wrap justify="space-between" align="baseline" gap="xs">
+        <Text variant="statValue">{`${String(values.at(-1))} ${unit}`}</Text>
+        <Text variant="secondary" color="textMuted">{`Low ${min} · High ${max}`}</Text>
       </Row>
       <Svg width="100%" height={PLOT_HEIGHT}>
-        <Polyline
-          points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
-          fill="none"
-          stroke={stroke}
-          strokeWidth={2.5}
-        />
+        <Polygon points={`${line} ${baseline}`} fill={stroke} fillOpacity={0.12} />
+        <Polyline points={line} fill="none" stroke={stroke} strokeWidth={2.5} />
         {points.map(({ x, y }, index) => (
           <Circle key={index} cx={x} cy={y} r={4} fill={stroke} />
         ))}
@@ -69,7 +67,7 @@ export function TrendChart({ observations }: { observations: Observation[] }): R
   if (startMs === endMs) return null;
 
   function listSamples(key: 'dryBulbF' | 'humidityPercent'): SeriesProps['samples'] {
-    return observations.map((observation) => ({
+    return [...observations].reverse().map((observation) => ({
       timeFraction: (observation.timeMs - startMs) / (endMs - startMs),
       value: observation[key],
     }));
@@ -81,7 +79,7 @@ export function TrendChart({ observations }: { observations: Observation[] }): R
       <Series label="Humidity" unit="%" color="primary" samples={listSamples('humidityPercent')} />
       <Row justify="space-between">
         {[startMs, endMs].map((timeMs) => (
-          <Text key={timeMs} variant="secondary" color="textMuted">
+          <Text key={timeMs} variant="secondary" color="textMuted" maxFontSizeMultiplier={1.3}>
             {format(timeMs, 'MMM d, HH:mm')}
           </Text>
         ))}

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@wildland/core/time/durations';
-import type { Observation } from '@wildland/core/weather/observation';
+import { formatReadings, type Observation } from '@wildland/core/weather/observation';
 import { findPreviousObservation } from '@wildland/core/weather/trend';
 import { writeObservationCsv } from '@wildland/core/weather/writeObservationCsv';
 import { format } from 'date-fns/format';
@@ -31,16 +31,19 @@ function ObservationRow({
   observation: Observation;
   onPress: () => void;
 }): ReactNode {
-  const { timeMs, dryBulbF, humidityPercent, windMph, windDirection, ignitionPercent } =
-    observation;
+  const { timeMs, windMph, windDirection, ignitionPercent } = observation;
   const subtitle = joinDetails(
     windMph !== null && `${windDirection ?? 'Wind'} ${windMph} mph`,
     ignitionPercent !== undefined && `Ignition ${ignitionPercent}%`,
   );
   return (
     <ListRow
-      leading={<Text variant="statValue">{format(timeMs, 'HH:mm')}</Text>}
-      title={joinDetails(`${dryBulbF} °F`, `RH ${humidityPercent}%`)}
+      leading={
+        <Text variant="statValue" maxFontSizeMultiplier={1}>
+          {format(timeMs, 'HH:mm')}
+        </Text>
+      }
+      title={formatReadings(observation)}
       subtitle={subtitle || undefined}
       onPress={onPress}
     />

@@ -41,23 +41,27 @@ interface WeatherResultsProps {
   nowMs: number;
 }
 
-export function WeatherResults({ output, previous, nowMs }: WeatherResultsProps): ReactNode {
-  const { humidityPercent, dewPointF, fuelMoisturePercent, ignitionPercent } = output;
+function buildTrendStat({ output, previous, nowMs }: WeatherResultsProps): Stat {
+  if (!previous || output.humidityPercent === undefined)
+    return buildStat('RH trend', undefined, '%');
+  const changePercent = output.humidityPercent - previous.humidityPercent;
+  return {
+    label: `RH, ${formatDuration(Math.max(MINUTE_MS, nowMs - previous.timeMs))}`,
+    value: `${changePercent > 0 ? '+' : ''}${changePercent}`,
+    unit: '%',
+  };
+}
+
+export function WeatherResults(props: WeatherResultsProps): ReactNode {
+  const { humidityPercent, dewPointF, fuelMoisturePercent, ignitionPercent } = props.output;
   const stats = [
     buildStat('Dew point', dewPointF, '°F'),
     buildStat('Fine fuel', fuelMoisturePercent, '%'),
+    buildTrendStat(props),
   ];
-  if (previous && humidityPercent !== undefined) {
-    const changePercent = humidityPercent - previous.humidityPercent;
-    stats.push({
-      label: `RH, ${formatDuration(Math.max(MINUTE_MS, nowMs - previous.timeMs))}`,
-      value: `${changePercent > 0 ? '+' : ''}${changePercent}`,
-      unit: '%',
-    });
-  }
   return (
     <Card>
-      <Row align="flex-end">
+      <Row wrap gap="sm" align="flex-end">
         <LargeStat label="Humidity" value={humidityPercent?.toString()} unit="%" />
         <LargeStat
           isHighlighted

@@ -7,7 +7,6 @@ import {
   weatherInputSchema,
   type WeatherInput,
 } from '@wildland/core/weather/weatherInput';
-import { router } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
@@ -23,7 +22,7 @@ import { useOwnFix } from '../../location/useOwnFix';
 import { NoElevationNotice } from '../../terrain/NoElevationNotice';
 import { usePointTerrain } from '../../terrain/useTerrain';
 import { GuideButton } from '../GuideButton';
-import { TOOLS } from '../tools';
+import { openWeatherLog, TOOLS } from '../tools';
 import { defineDraftSetting, useToolDraft } from '../useToolDraft';
 import { ReadingRows } from './ReadingRows';
 import { SiteSection } from './SiteSection';
@@ -38,10 +37,6 @@ const weatherDraftSetting = defineDraftSetting<WeatherInput>(
   'weatherDraft',
   v.partial(weatherInputSchema),
 );
-
-function openLog(): void {
-  router.push('/tools/weather-log');
-}
 
 export function WeatherScreen(): ReactNode {
   const { clock, documents, generateId } = useRuntime();
@@ -64,7 +59,7 @@ export function WeatherScreen(): ReactNode {
     if (!observation) return;
     await documents.writeBatch((batch) => batch.putDocument(observationCollection, observation));
     replaceValues({});
-    openLog();
+    openWeatherLog();
   }
 
   return (
@@ -73,7 +68,12 @@ export function WeatherScreen(): ReactNode {
       headerActions={
         <>
           <GuideButton tool={TOOLS.weather} />
-          <IconButton label="Weather log" icon={ChartLine} variant="plain" onPress={openLog} />
+          <IconButton
+            label="Weather log"
+            icon={ChartLine}
+            variant="plain"
+            onPress={openWeatherLog}
+          />
         </>
       }
       footer={
