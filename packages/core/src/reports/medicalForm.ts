@@ -9,16 +9,16 @@ const PRIORITIES = {
   'Red, priority 1': {
     color: 'red',
     description:
-      'Life or limb at risk: evacuate immediately. Such as unconscious, disoriented, trouble breathing, severe bleeding, heat stroke, 2° or 3° burns over 4 palms.',
+      'Life or limb. Evacuate immediately.\nEx: unconscious, disoriented, trouble breathing, severe bleeding, heat stroke, 2°–3° burns over 4 palms.',
   },
   'Yellow, priority 2': {
     color: 'yellow',
     description:
-      'Serious: evacuation may be delayed if necessary. Such as significant trauma, can’t walk, 2° or 3° burns of up to 3 palms.',
+      'Serious. Can wait if necessary.\nEx: significant trauma, can’t walk, 2°–3° burns up to 3 palms.',
   },
   'Green, priority 3': {
     color: 'green',
-    description: 'Minor: non-emergency transport. Such as sprains, strains, minor heat illness.',
+    description: 'Minor. Non-emergency transport.\nEx: sprains, strains, minor heat illness.',
   },
 } as const;
 

@@ -6,16 +6,18 @@ import { IconTile } from '../../ui/IconTile';
 import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { useIsNarrowLayout } from '../../ui/useWindowClass';
 import { guide, GUIDE_SOURCE_LABEL } from './bundledGuide';
 import { Block } from './reader/Block';
 import { ReaderProvider } from './reader/ReaderContext';
 
 export function AboutGuideScreen(): ReactNode {
+  const isNarrow = useIsNarrowLayout();
   return (
     <Screen title="About this guide">
       <Card>
         <Row gap="md">
-          <IconTile icon={BookOpen} />
+          {!isNarrow && <IconTile icon={BookOpen} />}
           <Column grow>
             <Text variant="rowTitle">{GUIDE_SOURCE_LABEL}</Text>
             <Text variant="secondary" color="textMuted">

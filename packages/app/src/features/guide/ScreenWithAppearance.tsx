@@ -7,6 +7,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
+import { MaxFontScaleContext } from '../../ui/useFontScale';
 import { useAppThemeName } from '../settings/displaySettings';
 import { FontStepControl } from './FontStepControl';
 import { schemeSetting } from './guideSettings';
@@ -53,8 +54,10 @@ export function ScreenWithAppearance({
       />
       {isOpen && (
         <Sheet title="Text size and colors" onClose={() => setIsOpen(false)}>
-          <FontStepControl />
-          <SchemeControl />
+          <MaxFontScaleContext value={1.2}>
+            <FontStepControl />
+            <SchemeControl />
+          </MaxFontScaleContext>
         </Sheet>
       )}
     </>

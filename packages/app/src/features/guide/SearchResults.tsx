@@ -33,7 +33,7 @@ function SearchResultCard({ result }: { result: GuideSearchResult }): ReactNode 
           <ChapterTab chapterId={section.chapterId} />
           <Column grow>
             <Text variant="rowTitle">{section.title}</Text>
-            <Text variant="secondary" color="textMuted">
+            <Text variant="secondary" color="textMuted" numberOfLines={1}>
               {joinDetails(formatPage(page), findChapter(section.chapterId)?.title)}
             </Text>
           </Column>

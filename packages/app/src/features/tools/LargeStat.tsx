@@ -42,4 +42,4 @@ export function LargeStat({
   );
 }
 
-const styles = StyleSheet.create({ stat: { minWidth: '47%' } });
+const styles = StyleSheet.create({ stat: { minWidth: '47%', flexShrink: 1 } });

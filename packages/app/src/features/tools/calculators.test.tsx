@@ -3,7 +3,10 @@ import { buildPolygon } from '@wildland/core/testing/factories';
 import { getOffsetPosition } from '@wildland/core/testing/locationFactories';
 import { buildRectangleRing } from '@wildland/core/testing/rectangleRing';
 import { buildObservation } from '@wildland/core/testing/weatherFactories';
+import { systemClock } from '@wildland/core/time/clock';
+import { HOUR_MS } from '@wildland/core/time/durations';
 import { fillField, pressControl, renderApp, renderIncidentApp } from '../../testing/renderApp';
+import { createTestServices } from '../../testing/testServices';
 import { observationCollection } from './weather/useObservations';
 
 function renderWeatherLog() {
@@ -35,6 +38,17 @@ test('without a position, humidity waits for a typed elevation', async () => {
   await pressControl('Done');
 
   expect(await screen.findByLabelText('Humidity 17 %')).toBeOnTheScreen();
+});
+
+test('a reading is accepted after the device clock is set back', async () => {
+  let offsetMs = 0;
+  const clock = { ...systemClock, getTimeMs: () => Date.now() + offsetMs };
+  await renderApp({ url: '/tools/safety-zone', services: { ...createTestServices(), clock } });
+  offsetMs = -HOUR_MS;
+
+  await fillField('Flame height, ft', '20');
+
+  expect(await screen.findByLabelText(/^Pocket guide 80 ft/)).toBeOnTheScreen();
 });
 
 test('a reading that is not a whole number gets an error', async () => {

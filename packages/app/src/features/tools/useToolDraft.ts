@@ -27,9 +27,11 @@ interface ToolDraft<Values> {
 /** A calculator's input, which survives leaving its screen. It never expires while on screen. */
 export function useToolDraft<Values>(setting: DraftSetting<Values>): ToolDraft<Values> {
   const { clock } = useRuntime();
-  const [mountedAt] = useState(() => clock.getTimeMs());
   const [draft, setDraft] = useSetting(setting);
-  const { values } = mountedAt - draft.updatedAt < DRAFT_LIFETIME_MS ? draft : setting.defaultValue;
+  const [expiredDraft] = useState(() =>
+    clock.getTimeMs() - draft.updatedAt >= DRAFT_LIFETIME_MS ? draft : null,
+  );
+  const { values } = draft === expiredDraft ? setting.defaultValue : draft;
 
   function replaceValues(newValues: Partial<Values>): void {
     setDraft({ values: newValues, updatedAt: clock.getTimeMs() });

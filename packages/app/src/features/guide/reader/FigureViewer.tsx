@@ -69,7 +69,7 @@ export function FigureViewer({ figure, onClose }: FigureViewerProps): ReactNode 
         <Row gap="sm" style={{ paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md }}>
           <IconButton label="Close" icon={X} variant="square" onPress={onClose} />
           <Column grow align="center">
-            <Text variant="sectionLabel" color="textMuted">
+            <Text variant="sectionLabel" color="textMuted" maxFontSizeMultiplier={1.3}>
               {formatPage(figure.page)}
             </Text>
             <Text variant="statValue">{Math.round(zoom * 100)}%</Text>

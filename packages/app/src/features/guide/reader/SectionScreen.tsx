@@ -55,7 +55,7 @@ function SectionReader({
         contentContainerStyle={styles.content}
       >
         <Column gap="xs" style={styles.titleBlock}>
-          <Text variant="sectionLabel" color="textMuted">
+          <Text variant="sectionLabel" color="textMuted" maxFontSizeMultiplier={1.2}>
             {joinDetails(
               formatPageRange(section),
               guide.source !== 'official' && 'Not the official text',

@@ -25,7 +25,7 @@ function ScrollingGrid(props: TableGridProps): ReactNode {
     <>
       <Row gap="xs" justify="flex-end">
         <Icon icon={MoveHorizontal} color="textMuted" size={16} />
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
           Swipe for more columns
         </Text>
       </Row>

@@ -7,6 +7,7 @@ import { useFeedback } from '../../../ui/feedback/useFeedback';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
+import { useIsNarrowLayout } from '../../../ui/useWindowClass';
 import { FieldSuggestions } from './FieldSuggestions';
 import { LocationField } from './LocationField';
 import { useReportPrefill } from './useReportPrefill';
@@ -16,6 +17,7 @@ import { ValueField } from './ValueField';
 export function ReportForm({ report }: { report: Report }): ReactNode {
   useReportPrefill(report);
   const store = useReportStore(report.kind);
+  const isNarrow = useIsNarrowLayout();
   const { showSaveError, showSnackbar } = useFeedback();
   const setValue = useCallback(
     (key: string, value: string) => void store.setFieldValue(key, value).catch(showSaveError),
@@ -61,7 +63,7 @@ export function ReportForm({ report }: { report: Report }): ReactNode {
           <Column
             key={field.key}
             gap="sm"
-            style={'isHalfWidth' in field ? styles.halfWidth : styles.fullWidth}
+            style={'isHalfWidth' in field && !isNarrow ? styles.halfWidth : styles.fullWidth}
           >
             {renderField(field)}
           </Column>

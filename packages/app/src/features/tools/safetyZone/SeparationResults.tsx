@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Card } from '../../../ui/Card';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
+import { MaxFontScaleContext } from '../../../ui/useFontScale';
 import { LargeStat, UNKNOWN_VALUE } from '../LargeStat';
 
 interface DistanceStatProps {
@@ -20,15 +21,17 @@ function DistanceStat({ radiusFt, ...props }: DistanceStatProps): ReactNode {
 
 export function SeparationResults({ separation }: { separation: Separation | null }): ReactNode {
   return (
-    <Card>
-      <Row wrap gap="sm" align="flex-start">
-        <DistanceStat label="Pocket guide" radiusFt={separation?.guideFt} />
-        <DistanceStat isHighlighted label="Research" radiusFt={separation?.researchFt} />
-      </Row>
-      <Text variant="secondary" color="textMuted">
-        The least distance from the flames on all sides. The guide’s assumes flat ground, no wind
-        and a crew of three.
-      </Text>
-    </Card>
+    <MaxFontScaleContext value={1.3}>
+      <Card>
+        <Row wrap gap="sm" align="flex-start">
+          <DistanceStat label="Pocket guide" radiusFt={separation?.guideFt} />
+          <DistanceStat isHighlighted label="Research" radiusFt={separation?.researchFt} />
+        </Row>
+        <Text variant="secondary" color="textMuted">
+          The least distance from the flames on all sides. The guide’s assumes flat ground, no wind
+          and a crew of three.
+        </Text>
+      </Card>
+    </MaxFontScaleContext>
   );
 }

@@ -7,6 +7,7 @@ import { Card } from '../../../ui/Card';
 import { Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
 import { StatRow, type Stat } from '../../../ui/StatRow';
+import { MaxFontScaleContext } from '../../../ui/useFontScale';
 import { LargeStat, UNKNOWN_VALUE } from '../LargeStat';
 
 const PROBLEM_MESSAGES: Record<WeatherProblem, string> = {
@@ -60,17 +61,19 @@ export function WeatherResults(props: WeatherResultsProps): ReactNode {
     buildTrendStat(props),
   ];
   return (
-    <Card>
-      <Row wrap gap="sm" align="flex-end">
-        <LargeStat label="Humidity" value={humidityPercent?.toString()} unit="%" />
-        <LargeStat
-          isHighlighted
-          label="Prob. of ignition"
-          value={ignitionPercent?.toString()}
-          unit="%"
-        />
-      </Row>
-      <StatRow stats={stats} />
-    </Card>
+    <MaxFontScaleContext value={1.3}>
+      <Card>
+        <Row align="flex-end">
+          <LargeStat label="Humidity" value={humidityPercent?.toString()} unit="%" />
+          <LargeStat
+            isHighlighted
+            label="Prob. of ignition"
+            value={ignitionPercent?.toString()}
+            unit="%"
+          />
+        </Row>
+        <StatRow stats={stats} />
+      </Card>
+    </MaxFontScaleContext>
   );
 }
