@@ -65,7 +65,7 @@ test('weather', async ({ toolsPage: page }) => {
   await enterReadings(page, 85, 56);
   await pressControl(page, /^Wind from/);
   await captureScreen(page, 'tools-weather-wind');
-  await pressControl(page, 'Southwest', 'radio');
+  await pressControl(page, 'SW', 'radio');
   await captureScreen(page, 'tools-weather');
   await pressControl(page, /^Month and time/);
   for (const name of ['Sep', '1600–1759']) await pressControl(page, name, 'radio');

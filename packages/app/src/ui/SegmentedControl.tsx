@@ -53,6 +53,7 @@ const useStyles = createStyles((colors) => ({
   segment: {
     flexGrow: 1,
     minWidth: TARGET_SIZE.minimum,
+    maxWidth: '100%',
     minHeight: TARGET_SIZE.primary,
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,

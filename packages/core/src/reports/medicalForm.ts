@@ -26,7 +26,7 @@ const CONTACT_SECTION: SectionDefinition = {
   title: '1. Contact dispatch',
   instruction:
     'Verify your frequency. In an emergency, announce “Medical emergency. Stand by for emergency traffic.”',
-  fields: [{ type: 'text', key: 'callSign', label: 'Your call sign' }],
+  fields: [{ type: 'text', key: 'callSign', label: 'Your callsign' }],
 };
 
 // prettier-ignore

@@ -10,6 +10,7 @@ export const SIZE_UP_SECTIONS: SectionDefinition[] = [
   {
     title: 'Incident',
     fields: [
+      { type: 'text', key: 'callSign', label: 'Your callsign' },
       { type: 'choice', key: 'incidentType', label: 'Incident type', options: ['Wildland fire', 'Vehicle accident', 'Hazmat spill', 'Search and rescue', 'Other'] },
       { type: 'text', key: 'incidentName', label: 'Incident name' },
       { type: 'text', key: 'commander', label: 'Incident commander' },

@@ -26,7 +26,10 @@ export const finishedReportCollection: Collection<Report> = {
 /** Changes the one open report of a kind. Reports are never synced. */
 export class ReportStore {
   constructor(
-    private readonly runtime: Pick<Runtime, 'clock' | 'documents' | 'generateId' | 'settings'>,
+    private readonly runtime: Pick<
+      Runtime,
+      'clock' | 'documents' | 'generateId' | 'session' | 'settings'
+    >,
     private readonly kind: ReportKind,
   ) {}
 
@@ -39,9 +42,12 @@ export class ReportStore {
 
   /** Finishes the open report, if there is one, and opens a new one. */
   async startReport(): Promise<void> {
-    const { clock, generateId } = this.runtime;
+    const { clock, generateId, session } = this.runtime;
     await this.archiveReport();
-    await this.setReport(buildReport(generateId(), this.kind, clock.getTimeMs()));
+    await this.setReport({
+      ...buildReport(generateId(), this.kind, clock.getTimeMs()),
+      values: { callSign: session.state.getState().account?.callsign ?? '' },
+    });
   }
 
   async finishReport(): Promise<void> {

@@ -78,7 +78,7 @@ export const ValueField = memo(function ValueField({
       multiline={field.type === 'paragraph'}
       keyboardType={field.type === 'number' ? 'decimal-pad' : 'default'}
       autoComplete="off"
-      // Autocorrect rewrites call signs and medical abbreviations.
+      // Autocorrect rewrites callsigns and medical abbreviations.
       autoCorrect={false}
       onChangeText={(text) => onChange(field.key, text)}
     />

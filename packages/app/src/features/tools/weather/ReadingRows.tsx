@@ -1,4 +1,3 @@
-import { getCompassPointName } from '@wildland/core/location/compassPointNames';
 import type { WeatherInput } from '@wildland/core/weather/weatherInput';
 import type { ReactNode } from 'react';
 import { ListGroup } from '../../../ui/ListGroup';
@@ -12,7 +11,7 @@ const TEMPERATURE_RANGE = { unit: '°F', min: 0, max: 130 };
 /** In three columns, these form a compass rose. */
 const WIND_DIRECTION_OPTIONS = ['NW', 'N', 'NE', 'W', null, 'E', 'SW', 'S', 'SE'].map((value) => ({
   value,
-  label: value === null ? 'Not set' : getCompassPointName(value),
+  label: value ?? 'Not set',
 }));
 
 export interface WeatherInputProps {

@@ -126,7 +126,6 @@ export function SiteSection({
           <LabeledChoice
             label="Time"
             options={PERIOD_OPTIONS}
-            columnCount={3}
             value={periodStartHour}
             onChange={(hour) => onChange({ hour })}
           />

@@ -39,15 +39,18 @@ function Series({ label, unit, color, samples }: SeriesProps): ReactNode {
     <Column
       accessible
       role="img"
+      gap="xs"
       aria-label={`${label} trend: ${values.join(', ')} ${unit}`}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || INITIAL_WIDTH)}
     >
-      <Text variant="sectionLabel" color={color}>
-        {label}
-      </Text>
-      <Row wrap justify="space-between" align="baseline" gap="xs">
+      <Row gap="sm">
+        <Column grow>
+          <Text variant="sectionLabel" color={color}>
+            {label}
+          </Text>
+          <Text variant="secondary" color="textMuted">{`Low ${min} · High ${max}`}</Text>
+        </Column>
         <Text variant="statValue">{`${String(values.at(-1))} ${unit}`}</Text>
-        <Text variant="secondary" color="textMuted">{`Low ${min} · High ${max}`}</Text>
       </Row>
       <Svg width="100%" height={PLOT_HEIGHT}>
         <Polygon points={`${line} ${baseline}`} fill={stroke} fillOpacity={0.12} />
