@@ -2,7 +2,6 @@ import type { WeatherInput } from '@wildland/core/weather/weatherInput';
 import type { ReactNode } from 'react';
 import { ListGroup } from '../../../ui/ListGroup';
 import { Notice } from '../../../ui/Notice';
-import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { StepperRow } from '../../../ui/StepperRow';
 import { ChoiceSheetRow } from './SheetRow';
 
