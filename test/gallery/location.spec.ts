@@ -104,7 +104,7 @@ test('track recording', async ({ openDevice }) => {
   await captureScreen(page, 'track-banner');
   await pressControl(page, /^Recording/);
   await pressControl(page, 'Finish');
-  await captureScreen(page, 'track-save-line');
-  await pressControl(page, 'Close into polygon', 'radio');
   await captureScreen(page, 'track-save-polygon');
+  await pressControl(page, 'Line', 'radio');
+  await captureScreen(page, 'track-save-line');
 });

@@ -229,8 +229,8 @@ test('turns off Mapbox telemetry', () => {
   expect(NativeModules.RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
 });
 
-test('adds the status bar to the position of the logo only on Android', () => {
-  renderMap([]);
+test('positions the logo relative to the safe area on iOS', () => {
+  renderMap([], { logoPosition: { top: 126, left: 12 } });
 
   const expectedTop = Platform.OS === 'android' ? 126 : 76;
   expect(listNativeViews(/MapView$/)[0].props.logoPosition.top).toBe(expectedTop);

@@ -11,8 +11,7 @@ import { installGlyphs } from './glyphs';
 import { MapboxCamera, type CameraMovement } from './MapboxCamera';
 import { MapboxScene } from './MapboxScene';
 
-// Mapbox's terms require its logo and attribution to be visible, so they sit below the map's header.
-const HEADER_CLEARANCE = 76;
+const DEFAULT_LOGO_POSITION = { top: SPACING.sm, left: SPACING.md };
 const LOGO_WIDTH = 92;
 
 function parsePosition([lon = 0, lat = 0]: number[]): Position {
@@ -29,11 +28,14 @@ function applyAuthorization(authorization: TileAuthorization | null): void {
   addCustomHeader('Authorization', `Bearer ${authorization.token}`, { urlRegexp });
 }
 
-function useLogoPosition(isInteractive: boolean): { top: number; left: number } {
+/** iOS measures the logo's position from the safe area, and Android from the edge of the map. */
+function useNativeLogoPosition(position: MapRendererProps['logoPosition']): {
+  top: number;
+  left: number;
+} {
   const insets = useSafeAreaInsets();
-  if (!isInteractive) return { top: SPACING.sm, left: SPACING.md };
-  // iOS measures the position from the safe area, and Android from the edge of the map.
-  return { top: HEADER_CLEARANCE + (Platform.OS === 'ios' ? 0 : insets.top), left: SPACING.md };
+  if (!position) return DEFAULT_LOGO_POSITION;
+  return Platform.OS === 'ios' ? { ...position, top: position.top - insets.top } : position;
 }
 
 export function MapboxRenderer({
@@ -42,12 +44,13 @@ export function MapboxRenderer({
   initialCamera,
   isInteractive,
   authorization,
+  logoPosition,
   onCameraChange,
   onPress,
   onLongPress,
 }: MapRendererProps): ReactNode {
   const [latestMovement, setLatestMovement] = useState<CameraMovement | null>(null);
-  const logoPosition = useLogoPosition(isInteractive);
+  const { top, left } = useNativeLogoPosition(logoPosition);
   const [styleJson] = useState(() =>
     JSON.stringify({
       version: 8,
@@ -81,8 +84,8 @@ export function MapboxRenderer({
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={isInteractive}
-      logoPosition={logoPosition}
-      attributionPosition={{ ...logoPosition, left: logoPosition.left + LOGO_WIDTH }}
+      logoPosition={{ top, left }}
+      attributionPosition={{ top, left: left + LOGO_WIDTH }}
       onCameraChanged={({ properties: { center, zoom, heading }, gestures }) =>
         onCameraChange?.(
           { center: parsePosition(center), zoom, bearingDeg: normalizeBearingDeg(heading) },

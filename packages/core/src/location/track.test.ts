@@ -5,6 +5,7 @@ import {
   buildTrackLine,
   buildTrackPaths,
   buildTrackPolygon,
+  isTrackLoop,
   shouldStorePoint,
   type TrackPoint,
 } from './track';
@@ -76,4 +77,19 @@ test('closes three sides of a hectare into a polygon of that area', () => {
 
 test('builds no polygon from two vertices', () => {
   expect(buildTrackPolygon([buildPath(0, 100)])).toBeNull();
+});
+
+const THREE_SIDES = [
+  getOffsetPosition(0),
+  getOffsetPosition(100),
+  getOffsetPosition(100, 100),
+  getOffsetPosition(0, 100),
+];
+
+test.each([
+  ['ends near its start', [...THREE_SIDES, getOffsetPosition(0, 20)], true],
+  ['ends far from its start', THREE_SIDES, false],
+  ['retraces itself', [0, 250, 500, 5].map((eastM) => getOffsetPosition(eastM)), false],
+])('tells whether a track that %s is a loop', (_description, path, expected) => {
+  expect(isTrackLoop([path])).toBe(expected);
 });

@@ -1,4 +1,5 @@
 import { buildLineGeometry, convertToGeometry } from '../editing/shape';
+import { getAreaM2, getLengthM } from '../geo/measurements';
 import { getDistanceM } from '../geo/sphere';
 import type { Geometry, Position } from '../model/geometry';
 import { SECOND_MS } from '../time/durations';
@@ -10,6 +11,10 @@ const MAX_SPEED_MPS = 100;
 const MIN_VERTEX_SPACING_M = 5;
 /** Points stored while stationary distinguish standing still from a gap in fixes. */
 const STATIONARY_INTERVAL_MS = 20 * SECOND_MS;
+/** The part of a loop's perimeter that must have been walked. */
+const MIN_WALKED_FRACTION = 0.85;
+/** Area over perimeter squared, as for a rectangle about 20 times as long as it is wide. */
+const MIN_LOOP_COMPACTNESS = 0.01;
 
 export interface TrackPoint extends Omit<LocationFix, 'courseDeg'> {
   /** How many times the recording had been paused before this point. */
@@ -56,4 +61,15 @@ export function buildTrackLine(paths: Position[][]): Geometry | null {
 /** Joins the paths in the order walked, and the end to the start. Null below 3 vertices. */
 export function buildTrackPolygon(paths: Position[][]): Geometry | null {
   return convertToGeometry({ kind: 'polygon', paths: [{ vertices: paths.flat(), isHole: false }] });
+}
+
+/** Whether the track goes around an area, unlike one that ends elsewhere or retraces itself. */
+export function isTrackLoop(paths: Position[][]): boolean {
+  const polygon = buildTrackPolygon(paths);
+  if (!polygon) return false;
+  const perimeterM = getLengthM(polygon);
+  return (
+    getLengthM(buildLineGeometry(paths)) >= MIN_WALKED_FRACTION * perimeterM &&
+    getAreaM2(polygon) >= MIN_LOOP_COMPACTNESS * perimeterM ** 2
+  );
 }

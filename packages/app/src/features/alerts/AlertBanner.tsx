@@ -1,3 +1,4 @@
+import { getFeatureCategory } from '@wildland/core/model/featureCategory';
 import { getFeatureTitle } from '@wildland/core/model/featureNames';
 import { format } from 'date-fns/format';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -35,21 +36,24 @@ export function AlertBanner(): ReactNode {
   if (!alert) return null;
 
   const { zone, timeMs } = alert;
+  const title = getFeatureTitle(zone);
+  const typeName = getFeatureCategory(zone).shortName;
   return (
     <View style={[styles.container, { top }]}>
       <Row role="alert" align="stretch" style={styles.banner}>
         <Touchable
-          aria-label={`Proximity alert: ${getFeatureTitle(zone)}`}
+          aria-label={`Proximity alert: ${title}`}
           onPress={() => openZone(zone)}
           style={styles.content}
         >
           <Icon icon={TriangleAlert} color="onDanger" size={32} />
           <Column grow>
             <Text variant="sheetTitle" color="onDanger" numberOfLines={2}>
-              {getFeatureTitle(zone)}
+              {title}
             </Text>
             <Text variant="label" color="onDanger">
               {joinDetails(
+                zone.symbolCode !== null && !title.includes(typeName) && typeName,
                 position && formatHazardLocation(zone.geometry, position, unitSystem),
                 format(timeMs, 'HH:mm'),
                 olderAlerts.length > 0 && `${olderAlerts.length} more`,

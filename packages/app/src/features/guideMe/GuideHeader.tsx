@@ -10,6 +10,8 @@ import { IconButton } from '../../ui/IconButton';
 import { IconTile } from '../../ui/IconTile';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useIsWideLayout } from '../../ui/useIsWideLayout';
+import { GpsBadge } from '../location/GpsBadge';
 import { FeatureIcon } from '../symbols/FeatureIcon';
 import type { GuidanceView } from './useGuidance';
 
@@ -31,6 +33,7 @@ export function GuideHeader({
   onClose: () => void;
 }): ReactNode {
   const nowMs = useNowMs(5 * SECOND_MS);
+  const isWide = useIsWideLayout();
   const { feature, memberPosition } = view.resolvedTarget ?? {};
   const isStale =
     memberPosition && getPositionFreshness(memberPosition.timestamp, nowMs) !== 'live';
@@ -49,6 +52,7 @@ export function GuideHeader({
           {formatSubtitle(view, nowMs)}
         </Text>
       </Column>
+      {isWide && view.guidance && <GpsBadge />}
       <IconButton label="Close" icon={X} onPress={onClose} />
     </Row>
   );

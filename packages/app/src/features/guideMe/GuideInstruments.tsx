@@ -97,7 +97,7 @@ export function GuideInstruments({ guidance }: { guidance: Guidance | null }): R
           />
         )}
         {fix && guidance && <GuideStats origin={fix.position} guidance={guidance} />}
-        {fix && (
+        {fix && !isWide && (
           <Column align="center">
             <GpsBadge />
           </Column>

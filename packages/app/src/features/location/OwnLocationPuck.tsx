@@ -7,16 +7,20 @@ import { useMapColors } from '../map/MapCaption';
 import { useMapScene } from '../map/useMap';
 import { STALE_MARKER_COLOR } from '../sharing/memberScene';
 import { buildPuckScene } from './puckScene';
+import { useFollowMode } from './useFollowMode';
 import { useGpsWhileFocused } from './useGpsWhileFocused';
 import { useHeading } from './useHeading';
+import { useIsOverPointFeature } from './useIsOverPointFeature';
 import { useOwnFix } from './useOwnFix';
 
 const HEADING_STEP_DEG = 5;
 
-/** Runs the GPS while the map is on screen, and draws the user's position. */
+/** Runs the GPS while the map is on screen, and draws and follows the user's position. */
 export function OwnLocationPuck(): ReactNode {
   useGpsWhileFocused();
+  useFollowMode();
   const fix = useOwnFix();
+  const isHollow = useIsOverPointFeature(fix?.position);
   const heading = useHeading(HEADING_STEP_DEG);
   const nowMs = useNowMs(5 * SECOND_MS);
   const { ownLocation } = useMapColors();
@@ -30,8 +34,15 @@ export function OwnLocationPuck(): ReactNode {
   const accuracyM = fix?.accuracyM ?? 0;
   const scene = useMemo(() => {
     if (lon === undefined || lat === undefined) return null;
-    return buildPuckScene({ position: [lon, lat], accuracyM, color, headingDeg, isNightRed });
-  }, [lon, lat, accuracyM, color, headingDeg, isNightRed]);
+    return buildPuckScene({
+      position: [lon, lat],
+      accuracyM,
+      color,
+      headingDeg,
+      isNightRed,
+      isHollow,
+    });
+  }, [lon, lat, accuracyM, color, headingDeg, isNightRed, isHollow]);
   useMapScene('puck', scene);
   return null;
 }

@@ -8,6 +8,8 @@ export interface Permissions extends LocationAccess {
   notifications: PermissionState;
 }
 
+export type FollowMode = 'off' | 'northUp' | 'headingUp';
+
 export interface LocationState {
   /** Null until first read. */
   permissions: Permissions | null;
@@ -20,6 +22,7 @@ export interface LocationState {
   /** At the position of `fix`. */
   declinationDeg: number;
   compass: CompassReading | null;
+  followMode: FollowMode;
   hasGpsFailed: boolean;
   hasSaveFailed: boolean;
 }
@@ -33,6 +36,7 @@ export const getLocationStore = memoizePerRuntime(() =>
     fix: null,
     declinationDeg: 0,
     compass: null,
+    followMode: 'off',
     hasGpsFailed: false,
     hasSaveFailed: false,
   })),

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { buildPoint } from '@wildland/core/testing/factories';
 import { getOffsetPosition, ORIGIN } from '@wildland/core/testing/locationFactories';
 import { MINUTE_MS } from '@wildland/core/time/durations';
 import { pressControl, renderApp } from '../../testing/renderApp';
@@ -52,6 +53,24 @@ test('follow mode keeps the map on the user', async () => {
   await moveDevice(app, { eastM: 200 });
 
   await waitFor(() => expect(app.map.camera.center).toEqual(getOffsetPosition(200)));
+});
+
+test('follow mode resumes when a panel closes', async () => {
+  await startFollowing();
+
+  for (const name of ['More', 'Record track']) await pressControl(name);
+  await screen.findByRole('heading', { name: 'Recording track' });
+  await pressControl('Close');
+
+  expect(await screen.findByRole('button', { name: 'Turn the map with me' })).toBeOnTheScreen();
+});
+
+test('the puck opens into a ring over a waypoint', async () => {
+  const app = await startFollowing();
+
+  await app.runtime.features.createFeature(null, { geometry: buildPoint(ORIGIN) });
+
+  await waitFor(() => expect(app.map.getFeatures('puck')[0].properties.isHollow).toBe(true));
 });
 
 test('a gesture ends follow mode', async () => {

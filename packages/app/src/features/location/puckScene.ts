@@ -9,6 +9,22 @@ import {
 } from '../map/scene/mapScene';
 
 const SOURCE_ID = 'puck';
+const RING_RADIUS = 20;
+
+function buildRingLayer(id: string, colorProperty: string, width: number): SceneLayer {
+  return {
+    id,
+    type: 'circle',
+    source: SOURCE_ID,
+    filter: ['get', 'isHollow'],
+    paint: {
+      'circle-opacity': 0,
+      'circle-radius': RING_RADIUS - width / 2,
+      'circle-stroke-color': ['get', colorProperty],
+      'circle-stroke-width': width,
+    },
+  };
+}
 
 // Everything that varies is a feature property, so a fix updates one source and no layer.
 const PUCK_LAYERS: SceneLayer[] = [
@@ -49,20 +65,23 @@ const PUCK_LAYERS: SceneLayer[] = [
     id: 'puck-night-ring',
     type: 'circle',
     source: SOURCE_ID,
-    filter: ['get', 'isNightRed'],
+    filter: ['all', ['get', 'isNightRed'], ['!', ['get', 'isHollow']]],
     paint: { 'circle-color': '#FFFFFF', 'circle-radius': 14 },
   },
   {
     id: 'puck-dot',
     type: 'circle',
     source: SOURCE_ID,
+    filter: ['!', ['get', 'isHollow']],
     paint: {
       'circle-color': ['get', 'color'],
       'circle-radius': 8,
-      'circle-stroke-color': ['case', ['get', 'isNightRed'], '#000000', '#FFFFFF'],
+      'circle-stroke-color': ['get', 'casingColor'],
       'circle-stroke-width': 3,
     },
   },
+  buildRingLayer('puck-ring-casing', 'casingColor', 8),
+  buildRingLayer('puck-ring', 'color', 4),
 ];
 
 interface Puck {
@@ -72,6 +91,8 @@ interface Puck {
   /** Undefined hides the heading cone. */
   headingDeg: number | undefined;
   isNightRed: boolean;
+  /** Draws a ring in place of the dot, so that a symbol beneath it shows. */
+  isHollow: boolean;
 }
 
 export function buildPuckScene({
@@ -80,10 +101,13 @@ export function buildPuckScene({
   color,
   headingDeg,
   isNightRed,
+  isHollow,
 }: Puck): MapScene {
   const properties = {
     color,
+    casingColor: isNightRed ? '#000000' : '#FFFFFF',
     isNightRed,
+    isHollow,
     radiusAtZoom0: accuracyM / getMetersPerPoint({ center: position, zoom: 0, bearingDeg: 0 }),
     headingImage: isNightRed ? 'heading-night' : 'heading-day',
     ...(headingDeg !== undefined && { headingDeg }),

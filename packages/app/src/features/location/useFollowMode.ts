@@ -1,28 +1,53 @@
-import type { Camera } from '@wildland/core/geo/camera';
+import { getScreenOffset, type Camera } from '@wildland/core/geo/camera';
 import { selectHeading } from '@wildland/core/location/heading';
+import type { Position } from '@wildland/core/model/geometry';
 import { dequal as isEqual } from 'dequal/lite';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useRuntime } from '../../runtime/useRuntime';
-import { useMap, useMapEvent } from '../map/useMap';
+import type { MapState } from '../map/MapController';
+import { useMap, useMapEvent, useMapState } from '../map/useMap';
 import { getLocationStore } from './locationStore';
-
-export type FollowMode = 'off' | 'northUp' | 'headingUp';
+import { useLocationState } from './useOwnFix';
 
 const MIN_FOLLOW_ZOOM = 14;
 /** As long as a camera animation, so that each movement finishes before the next starts. */
 const UPDATE_INTERVAL_MS = 400;
 
-/** Keeps the map centered on the user until a gesture or another feature moves it. */
-export function useFollowMode(): [FollowMode, (mode: FollowMode) => void] {
+function isOnScreen({ camera, size }: MapState, position: Position): boolean {
+  const { x, y } = getScreenOffset(camera, position);
+  return size !== null && Math.abs(x) < size.width / 2 && Math.abs(y) < size.height / 2;
+}
+
+/**
+ * Keeps the map centered on the user until a gesture or another feature moves it. A panel only
+ * suspends following, unless it leaves the user off the screen.
+ */
+export function useFollowMode(): void {
   const store = getLocationStore(useRuntime());
   const map = useMap();
-  const [mode, setMode] = useState<FollowMode>('off');
-  useMapEvent('gesture', () => setMode('off'));
+  const mode = useLocationState((state) => state.followMode);
+  const hasPanel = useMapState(({ panel }) => panel !== null);
+  const requestedCameraRef = useRef<Partial<Camera>>(null);
+  useMapEvent('gesture', () => store.setState({ followMode: 'off' }));
+
+  useEffect(
+    () =>
+      map.state.subscribe((state, previous) => {
+        const { fix, followMode } = store.getState();
+        if (followMode === 'off' || state.panel) return;
+        const request = state.cameraRequest;
+        const isOtherRequest =
+          request && !('camera' in request && request.camera === requestedCameraRef.current);
+        const isLeftOffScreen = previous.panel && fix && !isOnScreen(state, fix.position);
+        if (isOtherRequest || isLeftOffScreen) store.setState({ followMode: 'off' });
+      }),
+    [map, store],
+  );
 
   useEffect(() => {
-    if (mode === 'off') return;
+    if (mode === 'off' || hasPanel) return;
     const zoom = Math.max(MIN_FOLLOW_ZOOM, map.state.getState().camera.zoom);
-    let requestedCamera: Partial<Camera> | undefined;
+    requestedCameraRef.current = null;
 
     function centerCamera(): void {
       const { fix, compass, declinationDeg } = store.getState();
@@ -30,21 +55,13 @@ export function useFollowMode(): [FollowMode, (mode: FollowMode) => void] {
       const heading = selectHeading(compass, fix.courseDeg, declinationDeg);
       const bearingDeg = mode === 'headingUp' ? heading?.trueHeadingDeg : 0;
       const camera = { center: fix.position, zoom, bearingDeg };
-      if (isEqual(camera, requestedCamera)) return;
-      requestedCamera = camera;
+      if (isEqual(camera, requestedCameraRef.current)) return;
+      requestedCameraRef.current = camera;
       map.moveCamera(camera);
     }
 
-    const unsubscribe = map.state.subscribe(({ cameraRequest: request }) => {
-      if (request && !('camera' in request && request.camera === requestedCamera)) setMode('off');
-    });
     const timer = setInterval(centerCamera, UPDATE_INTERVAL_MS);
     centerCamera();
-    return () => {
-      clearInterval(timer);
-      unsubscribe();
-    };
-  }, [map, store, mode]);
-
-  return [mode, setMode];
+    return () => clearInterval(timer);
+  }, [map, store, mode, hasPanel]);
 }

@@ -1,11 +1,14 @@
 import { canEditFeature } from '@wildland/core/access/roles';
-import { buildTrackLine, buildTrackPolygon } from '@wildland/core/location/track';
+import { buildTrackLine, buildTrackPolygon, isTrackLoop } from '@wildland/core/location/track';
 import { buildFeatureFields } from '@wildland/core/model/feature';
 import { getFeatureCategory } from '@wildland/core/model/featureCategory';
 import { generateFeatureName } from '@wildland/core/model/featureNames';
 import Check from 'lucide-react-native/icons/check';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useMemo, useState, type ReactNode } from 'react';
+import * as v from 'valibot';
+import { defineSetting } from '../../data/SettingsStore';
+import { useSetting } from '../../runtime/useSetting';
 import { Button } from '../../ui/Button';
 import { useFeedback } from '../../ui/feedback/useFeedback';
 import { IconButton } from '../../ui/IconButton';
@@ -31,12 +34,19 @@ const KIND_OPTIONS = [
   { value: 'polygon', label: 'Close into polygon' },
 ] as const;
 
+/** The type last chosen for each shape, because a crew records the same type all shift. */
+const trackSymbolCodesSetting = defineSetting(
+  'trackSymbolCodes',
+  v.object({ line: v.nullable(v.string()), polygon: v.nullable(v.string()) }),
+  { line: null, polygon: null },
+);
+
 export function SaveTrackSheet({ incidentId }: { incidentId: string | null }): ReactNode {
   const map = useMap();
   const { recorder } = useLocationController();
   const { runSave, confirmAction, showSnackbar } = useFeedback();
-  const [kind, setKind] = useState<'line' | 'polygon'>('line');
-  const [symbolCode, setSymbolCode] = useState<string | null>(null);
+  const [selectedKind, setSelectedKind] = useState<'line' | 'polygon'>();
+  const [symbolCodes, setSymbolCodes] = useSetting(trackSymbolCodesSetting);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   // A track from a map that the user cannot edit, or no longer has, goes to the personal map.
@@ -50,11 +60,14 @@ export function SaveTrackSheet({ incidentId }: { incidentId: string | null }): R
   const paths = useTrackPaths();
   const line = useMemo(() => buildTrackLine(paths), [paths]);
   const polygon = useMemo(() => buildTrackPolygon(paths), [paths]);
+  const isLoop = useMemo(() => isTrackLoop(paths), [paths]);
+  const kind = selectedKind ?? (isLoop ? 'polygon' : 'line');
+  const symbolCode = symbolCodes[kind];
   const geometry = kind === 'line' ? line : polygon;
   const feature = geometry && { geometry, symbolCode };
 
   function selectSymbol(code: string | null): void {
-    setSymbolCode(code);
+    setSymbolCodes({ ...symbolCodes, [kind]: code });
     setIsPickerOpen(false);
   }
 
@@ -109,10 +122,7 @@ export function SaveTrackSheet({ incidentId }: { incidentId: string | null }): R
           label="Shape"
           options={KIND_OPTIONS}
           value={kind}
-          onChange={(newKind) => {
-            setKind(newKind);
-            setSymbolCode(null);
-          }}
+          onChange={setSelectedKind}
         />
       )}
       {line ? (

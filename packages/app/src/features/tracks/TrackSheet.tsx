@@ -4,9 +4,9 @@ import { formatDuration } from '@wildland/core/time/formatDuration';
 import BatteryWarning from 'lucide-react-native/icons/battery-warning';
 import Flag from 'lucide-react-native/icons/flag';
 import Footprints from 'lucide-react-native/icons/footprints';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useNowMs } from '../../runtime/useNowMs';
-import { useServices } from '../../runtime/useRuntime';
+import { useRuntime, useServices } from '../../runtime/useRuntime';
 import { useSettingValue } from '../../runtime/useSetting';
 import { Button } from '../../ui/Button';
 import { useFeedback } from '../../ui/feedback/useFeedback';
@@ -17,13 +17,27 @@ import { Sheet } from '../../ui/Sheet';
 import { StatRow } from '../../ui/StatRow';
 import { GpsBadge } from '../location/GpsBadge';
 import { LocationNotice } from '../location/LocationNotice';
+import { getLocationStore } from '../location/locationStore';
 import { useLocationController } from '../location/useLocationController';
-import { useMap } from '../map/useMap';
+import { useMap, useMapState } from '../map/useMap';
 import { unitSystemSetting } from '../settings/displaySettings';
 import { SaveTrackSheet } from './SaveTrackSheet';
 import { getRecordedDurationMs, type Recording } from './trackCollections';
 import { buildTrackStats } from './trackStats';
 import { usePauseAction, useRecording, useTrackPaths } from './useTrack';
+
+/** Brings the user into view, once the map knows how much of it the sheet covers. */
+function useShowOwnPosition(): void {
+  const map = useMap();
+  const store = getLocationStore(useRuntime());
+  const isSheetMeasured = useMapState(
+    ({ sheetInsets }) => sheetInsets.left + sheetInsets.bottom > 0,
+  );
+  useEffect(() => {
+    const { fix } = store.getState();
+    if (isSheetMeasured && fix) map.showPosition(fix.position);
+  }, [map, store, isSheetMeasured]);
+}
 
 function ActiveTrackSheet({ recording }: { recording: Recording }): ReactNode {
   const map = useMap();
@@ -76,5 +90,6 @@ function ActiveTrackSheet({ recording }: { recording: Recording }): ReactNode {
 
 export function TrackSheet(): ReactNode {
   const recording = useRecording();
+  useShowOwnPosition();
   return recording && <ActiveTrackSheet recording={recording} />;
 }

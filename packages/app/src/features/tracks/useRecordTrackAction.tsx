@@ -1,8 +1,6 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import { Platform } from 'react-native';
-import { useRuntime } from '../../runtime/useRuntime';
 import { useFeedback } from '../../ui/feedback/useFeedback';
-import { getLocationStore } from '../location/locationStore';
 import { useEnsureLocation } from '../location/useEnsureLocation';
 import { useLocationController } from '../location/useLocationController';
 import type { MapAction } from '../map/moreActions';
@@ -13,7 +11,6 @@ import { TrackSheet } from './TrackSheet';
 export function useRecordTrackAction(): MapAction {
   const map = useMap();
   const controller = useLocationController();
-  const locationStore = getLocationStore(useRuntime());
   const ensureLocation = useEnsureLocation();
   const { incidentId } = useMapContent();
   const { runSave } = useFeedback();
@@ -24,8 +21,6 @@ export function useRecordTrackAction(): MapAction {
     if (Platform.OS === 'android') await controller.requestPermission('notifications');
     await controller.recorder.startRecording(incidentId);
     map.openPanel(<TrackSheet />);
-    const { fix } = locationStore.getState();
-    if (fix) map.showPosition(fix.position);
   }
 
   return { label: 'Record track', icon: Footprints, onPress: () => runSave(startRecording) };
