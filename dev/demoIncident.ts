@@ -36,6 +36,6 @@ export const DEMO_USERS = {
   crew: defineDemoUser('Crew 7', 'CREW 7', 'editor', [-119.5046, 37.7452]),
   lookout: defineDemoUser('Lookout 1', 'LOOKOUT 1', 'editor', [-119.5105, 37.7556]),
   observer: defineDemoUser('Field Observer 1', 'FOBS 1', 'editor', [-119.4975, 37.7262]),
-  medic: defineDemoUser('Medic 4', 'MEDIC 4', 'viewer', [-119.5136, 37.7292]),
+  medic: defineDemoUser('Medic 4', 'MEDIC 4', 'viewer', [-119.5132, 37.7286]),
   engine: defineDemoUser('Engine 341', 'E-341', null, [-119.5186, 37.7322]),
 };

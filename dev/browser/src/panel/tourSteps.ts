@@ -65,7 +65,7 @@ function toggleNightRed({ settings }: Runtime): Promise<void> {
 export const TOUR_STEPS: TourStep[] = [
   {
     title: 'One map for the crew',
-    hint: 'Opens a second phone. Tap Mark on either.',
+    hint: 'Adds a phone. Tap Mark on either.',
     icon: Users,
     runStep: () => openSecondPhone('crew'),
   },
@@ -89,7 +89,7 @@ export const TOUR_STEPS: TourStep[] = [
   },
   {
     title: 'Briefing map',
-    hint: 'A georeferenced PDF, shared with the crew.',
+    hint: 'A PDF map shared with the crew.',
     icon: MapIcon,
     runStep: () => router.push(`/incident/${DEMO_INCIDENT_ID}/pdf-maps`),
   },
@@ -124,7 +124,7 @@ export const TOUR_STEPS: TourStep[] = [
   },
   {
     title: 'Safety zone',
-    hint: 'Compare 60 ft flames with Grass clearing.',
+    hint: 'Try 60 ft flames on Grass clearing.',
     icon: TOOLS.safetyZone.icon,
     runStep: () => router.push('/tools/safety-zone'),
   },

@@ -9,11 +9,11 @@ import { Text } from '../../../ui/Text';
 import { RADIUS, SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { createStyles, useThemeName } from '../../../ui/useTheme';
-import { useIsNarrowLayout } from '../../../ui/useWindowClass';
 import { BASE_MAP_THUMBNAILS } from './baseMapThumbnails';
 
 interface BaseMapChoiceProps {
   baseMapId: BaseMapId;
+  columnCount: 2 | 3;
   isSelected: boolean;
   isLocked: boolean;
   /** A second line under the name. */
@@ -23,6 +23,7 @@ interface BaseMapChoiceProps {
 
 export function BaseMapChoice({
   baseMapId,
+  columnCount,
   isSelected,
   isLocked,
   detail,
@@ -30,7 +31,6 @@ export function BaseMapChoice({
 }: BaseMapChoiceProps): ReactNode {
   const styles = useStyles();
   const isNightRed = useThemeName() === 'nightRed';
-  const isNarrow = useIsNarrowLayout();
   const { name, publisher } = BASE_MAP_NAMES[baseMapId];
   return (
     <Touchable
@@ -38,7 +38,7 @@ export function BaseMapChoice({
       aria-label={`${name}, ${publisher}${isLocked ? ', locked' : ''}`}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={{ width: isNarrow ? '50%' : '33.33%' }}
+      style={{ width: columnCount === 2 ? '50%' : '33.33%' }}
     >
       <View style={[styles.frame, isSelected && styles.selectedFrame]}>
         <NightFilter style={styles.thumbnail}>

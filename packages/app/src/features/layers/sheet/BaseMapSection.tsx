@@ -10,6 +10,7 @@ import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { SPACING, TARGET_SIZE } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
+import { useIsNarrowLayout } from '../../../ui/useWindowClass';
 import { useMapContent } from '../../map/useMapContent';
 import { canDownloadBaseMap } from '../../offline/styleStore';
 import { useOfferedBaseMapIds } from '../useBaseMapCatalog';
@@ -18,11 +19,13 @@ import { useMapView } from '../useMapView';
 import { useTilePlan } from '../useTilePlan';
 import { BaseMapChoice } from './BaseMapChoice';
 
-const COLLAPSED_COUNT = 3;
-
-/** The first few, with the chosen one in place of the last if it is not among them. */
-function listCollapsedIds(offeredIds: BaseMapId[], chosenId: BaseMapId): BaseMapId[] {
-  const firstIds = offeredIds.slice(0, COLLAPSED_COUNT);
+/** The first `count`, with the chosen one in place of the last if it is not among them. */
+function listCollapsedIds(
+  offeredIds: BaseMapId[],
+  chosenId: BaseMapId,
+  count: number,
+): BaseMapId[] {
+  const firstIds = offeredIds.slice(0, count);
   return firstIds.includes(chosenId) ? firstIds : [...firstIds.slice(0, -1), chosenId];
 }
 
@@ -33,6 +36,7 @@ export function BaseMapSection(): ReactNode {
   const shownId = useTilePlan(incidentId, useMapView()).baseMapId;
   const capabilities = useCapabilities();
   const offeredIds = useOfferedBaseMapIds();
+  const columnCount = useIsNarrowLayout() ? 2 : 3;
   const [isExpanded, setIsExpanded] = useState(false);
 
   function renderChoice(id: BaseMapId): ReactNode {
@@ -43,6 +47,7 @@ export function BaseMapSection(): ReactNode {
       <BaseMapChoice
         key={id}
         baseMapId={id}
+        columnCount={columnCount}
         isSelected={id === baseMapId}
         isLocked={isLocked}
         detail={isExpanded ? detail : undefined}
@@ -69,7 +74,9 @@ export function BaseMapSection(): ReactNode {
       }
     >
       <Row role="radiogroup" aria-label="Base map" wrap align="flex-start" style={styles.choices}>
-        {(isExpanded ? offeredIds : listCollapsedIds(offeredIds, baseMapId)).map(renderChoice)}
+        {(isExpanded ? offeredIds : listCollapsedIds(offeredIds, baseMapId, columnCount)).map(
+          renderChoice,
+        )}
       </Row>
       {shownId !== baseMapId && (
         <Notice
