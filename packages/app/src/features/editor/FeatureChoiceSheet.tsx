@@ -1,4 +1,5 @@
 import type { Feature } from '@wildland/core/model/feature';
+import type { Position } from '@wildland/core/model/geometry';
 import { formatCount } from '@wildland/core/units/quantities';
 import type { ReactNode } from 'react';
 import { ListGroup } from '../../ui/ListGroup';
@@ -6,12 +7,19 @@ import { Sheet } from '../../ui/Sheet';
 import { useMap } from '../map/useMap';
 import { FeatureRow } from './FeatureRow';
 import { FeatureSheet } from './FeatureSheet';
+import { useKeepInView } from './sheet/useKeepInView';
 
 const MAX_CHOICE_COUNT = 20;
 
-/** `features` are those under one press, best match first. */
-export function FeatureChoiceSheet({ features }: { features: Feature[] }): ReactNode {
+interface FeatureChoiceSheetProps {
+  position: Position;
+  /** The features at `position`, best match first. */
+  features: Feature[];
+}
+
+export function FeatureChoiceSheet({ position, features }: FeatureChoiceSheetProps): ReactNode {
   const map = useMap();
+  useKeepInView({ type: 'Point', coordinates: position }, false);
   return (
     <Sheet
       title={`${formatCount(features.length, 'feature')} here`}
@@ -20,6 +28,7 @@ export function FeatureChoiceSheet({ features }: { features: Feature[] }): React
           ? `The nearest ${MAX_CHOICE_COUNT}. Zoom in for the rest.`
           : 'Choose one'
       }
+      maxHeightFraction={0.5}
       onClose={map.closePanel}
     >
       <ListGroup>

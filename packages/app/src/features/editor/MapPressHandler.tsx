@@ -18,7 +18,7 @@ export function MapPressHandler({ features }: { features: Feature[] }): ReactNod
     const [bestHit] = hits;
     if (!bestHit) map.closePanel();
     else if (hits.length === 1) map.openPanel(<FeatureSheet featureId={bestHit.id} />);
-    else map.openPanel(<FeatureChoiceSheet features={hits} />);
+    else map.openPanel(<FeatureChoiceSheet position={position} features={hits} />);
   });
   return null;
 }

@@ -40,11 +40,7 @@ export function AlertSheet({ feature, onClose }: AlertSheetProps): ReactNode {
 
   const presets = listAlertPresets(unitSystem, getFeatureKind(feature) === 'polygon');
   return (
-    <ModalSheet
-      title="Alert radius"
-      subtitle="Alerts anyone on this map who comes this close."
-      onClose={onClose}
-    >
+    <ModalSheet title="Alert radius" subtitle="Applies to everyone on this map" onClose={onClose}>
       <ListGroup>
         {presets.map(({ label, radius }) => {
           const radiusM = radius === null ? null : convertToAlertRadiusM(radius, unitSystem);
