@@ -28,10 +28,11 @@ test('sharing and heading-up mode', async ({ openDevice }) => {
 
 test('an expired subscription and an empty map', async ({ server, openDevice }) => {
   const incident = await server.createIncident({ name: 'North Fork Feather River Canyon Complex' });
-  const user = await server.addMember(incident, 'editor');
-  await server.postRequest(user, setEntitlementEndpoint, { status: 'expired' });
+  const user = incident.owner;
   const page = await openDevice({ ...DEMO_DEVICE, user, incidentName: incident.name });
   await pressControl(page, 'Share location');
+  await server.postRequest(user, setEntitlementEndpoint, { status: 'expired' });
+  await expect(page.getByText('Sharing needs a subscription')).toBeVisible();
   await captureScreen(page, 'location-sharing-locked');
   for (const name of ['Close', 'More', 'Guide me']) await pressControl(page, name);
   await captureScreen(page, 'guide-me-destinations-empty');

@@ -1,14 +1,12 @@
-import { formatCoordinates } from '@wildland/core/coordinates/formatCoordinates';
 import { getDistanceM } from '@wildland/core/geo/sphere';
 import { getMemberName } from '@wildland/core/model/member';
 import { formatAge } from '@wildland/core/time/formatDuration';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
-import { useSettingValue } from '../../runtime/useSetting';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { StatRow, type Stat } from '../../ui/StatRow';
-import { Text } from '../../ui/Text';
+import { PositionText } from '../coordinates/PositionText';
 import { useKeepInView } from '../editor/sheet/useKeepInView';
 import { useMeasurementFormat } from '../editor/useMeasurementFormat';
 import { useClosePanelWhen } from '../editor/usePanelGuards';
@@ -16,7 +14,6 @@ import { useGuideMe } from '../guideMe/useGuideMe';
 import { useOwnFix } from '../location/useOwnFix';
 import { useMap } from '../map/useMap';
 import { Avatar } from '../members/Avatar';
-import { coordinateFormatSetting } from '../settings/displaySettings';
 import { useReportedMembers, type ReportedMember } from './useReportedMembers';
 
 function ReportSheet({ report }: { report: ReportedMember }): ReactNode {
@@ -24,7 +21,6 @@ function ReportSheet({ report }: { report: ReportedMember }): ReactNode {
   const fix = useOwnFix();
   const guideTo = useGuideMe();
   const { getBearing, getLength } = useMeasurementFormat();
-  const coordinateFormat = useSettingValue(coordinateFormatSetting);
   useKeepInView({ type: 'Point', coordinates: report.position }, false);
 
   const { member, position, accuracyM, ageMs, freshness } = report;
@@ -53,9 +49,7 @@ function ReportSheet({ report }: { report: ReportedMember }): ReactNode {
         />
       }
     >
-      <Text variant="readout" selectable>
-        {formatCoordinates(position, coordinateFormat)}
-      </Text>
+      <PositionText position={position} variant="readout" />
       <StatRow
         stats={[...relativeStats, { label: 'Accuracy', ...accuracy, value: `±${accuracy.value}` }]}
       />
