@@ -63,6 +63,18 @@ test('features of a deleted account stay on the shared map without an author', a
   expect(getFeatures(response)).toMatchObject([{ name: 'Waypoint 1', authorId: null }]);
 });
 
+test('a relayed change whose author has deleted their account is credited to its sender', async () => {
+  const incident = await server.createIncident();
+  const member = await server.addMember(incident, 'editor');
+  const change = buildFeatureChange({ incidentId: incident.id, authorId: member.userId });
+  await postDeletion(member);
+
+  await server.postSync(incident.owner, { changes: [change] });
+
+  const response = await server.postSync(incident.owner);
+  expect(getFeatures(response)).toMatchObject([{ authorId: incident.owner.userId }]);
+});
+
 test('only owned incidents with other members need a new owner', async () => {
   const incident = await server.createIncident({ name: 'Tenaya' });
   const { userId } = await server.addMember(incident, 'viewer');

@@ -8,11 +8,17 @@ export interface Sender {
 }
 
 async function listPastAndPresentMemberIds(db: Database, incidentId: string): Promise<string[]> {
+  // The join leaves out deleted accounts, whose removals remain.
+  const formerMembers = db
+    .selectFrom('removals')
+    .innerJoin('users', 'users.userId', 'removals.userId')
+    .select('users.userId')
+    .where('incidentId', '=', incidentId);
   const rows = await db
     .selectFrom('memberships')
     .select('userId')
     .where('incidentId', '=', incidentId)
-    .unionAll(db.selectFrom('removals').select('userId').where('incidentId', '=', incidentId))
+    .unionAll(formerMembers)
     .execute();
   return rows.map((row) => row.userId);
 }
