@@ -6,9 +6,13 @@ function buildProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/packages/app', '<rootDir>/apps/mobile'],
+    roots: ['<rootDir>/packages/app', '<rootDir>/apps/mobile', '<rootDir>/test/screens'],
     testMatch: ['**/*.test.tsx', '<rootDir>/apps/mobile/**/*.test.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/screens/setUpJest.ts'],
+    clearMocks: true,
+    moduleNameMapper: { '^lucide-react-native/icons/': '<rootDir>/test/screens/iconStub.cjs' },
+    // Each read of a global crosses Jest's sandbox, which is slow in React and in numeric loops.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Number', 'Object', 'String'],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(.pnpm|', `(.pnpm|${ES_MODULE_PACKAGES.join('|')}|`),

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './test/browser/findChromium';
 
@@ -15,7 +16,7 @@ const SCREENSHOT_VARIANTS = {
 export default defineConfig({
   globalSetup: './test/browser/startServer.ts',
   reporter: 'list',
-  workers: '50%',
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   // The report lists a test that passes only on a retry as flaky.
   retries: process.env.CI ? 2 : 0,
   timeout: 180_000,

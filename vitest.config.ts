@@ -7,6 +7,7 @@ export default defineConfig({
     exclude: ['**/node_modules/**', 'apps/mobile/**'],
     // No test mocks a module, so files can share a process and its loaded modules.
     isolate: false,
+    maxWorkers: '100%',
     retry: process.env.CI ? 2 : 0,
     testTimeout: 30_000,
     hookTimeout: 60_000,

@@ -1,6 +1,6 @@
 import { ReadableStream } from 'node:stream/web';
 import { configure } from '@testing-library/react-native';
-import './mockNativeModules';
+import '@wildland/app/src/testing/mockNativeModules';
 
 // @exodus/bytes selects its decoders on load by whether `Buffer` exists. A phone has none.
 const nodeBuffer = globalThis.Buffer;

@@ -1,11 +1,9 @@
 // These packages call native code that the jest-expo presets do not mock.
 
 jest.mock('burnt', () => ({ toast: jest.fn() }));
-jest.mock('expo-camera', () => jest.requireActual('@wildland/app/src/testing/fakeCamera'));
+jest.mock('expo-camera', () => jest.requireActual('./fakeCamera'));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-jest.mock('expo-image-manipulator', () =>
-  jest.requireActual('@wildland/app/src/testing/fakeImageManipulator'),
-);
+jest.mock('expo-image-manipulator', () => jest.requireActual('./fakeImageManipulator'));
 jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
