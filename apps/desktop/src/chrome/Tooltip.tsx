@@ -1,6 +1,6 @@
 import { Row } from '@wildland/app/src/ui/layout';
 import { Text } from '@wildland/app/src/ui/Text';
-import { FLOATING_SHADOW, SPACING } from '@wildland/app/src/ui/tokens';
+import { getFloatingShadow, SPACING } from '@wildland/app/src/ui/tokens';
 import { createStyles } from '@wildland/app/src/ui/useTheme';
 import { useEffect, useState, type CSSProperties, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
@@ -88,6 +88,6 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: 6,
     borderRadius: SPACING.sm,
     backgroundColor: colors.banner,
-    boxShadow: FLOATING_SHADOW,
+    boxShadow: getFloatingShadow(colors),
   },
 }));

@@ -7,7 +7,7 @@ import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { Text } from './Text';
-import { FLOATING_SHADOW, RADIUS, SPACING, TARGET_SIZE } from './tokens';
+import { getFloatingShadow, RADIUS, SPACING, TARGET_SIZE } from './tokens';
 import { Touchable } from './Touchable';
 import { createStyles } from './useTheme';
 
@@ -83,7 +83,11 @@ export function Banner({
 }
 
 const useStyles = createStyles((colors) => ({
-  banner: { borderRadius: RADIUS.card, backgroundColor: colors.banner, boxShadow: FLOATING_SHADOW },
+  banner: {
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.banner,
+    boxShadow: getFloatingShadow(colors),
+  },
   endPadding: { paddingRight: SPACING.sm },
   content: {
     flex: 1,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { FLOATING_SHADOW, RADIUS, SPACING } from './tokens';
+import { getFloatingShadow, RADIUS, SPACING } from './tokens';
 import { createStyles } from './useTheme';
 
 interface CardProps extends ViewProps {
@@ -17,5 +17,5 @@ const useStyles = createStyles((colors) => ({
   card: { backgroundColor: colors.surface, borderColor: colors.border, borderRadius: RADIUS.card },
   padded: { borderWidth: 1, padding: SPACING.lg, gap: SPACING.md },
   flush: { borderWidth: 1, overflow: 'hidden' },
-  floating: { boxShadow: FLOATING_SHADOW },
+  floating: { boxShadow: getFloatingShadow(colors) },
 }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Icon, type IconComponent } from './Icon';
 import type { ColorName } from './themes';
-import { FLOATING_SHADOW, RADIUS, TARGET_SIZE } from './tokens';
+import { getFloatingShadow, RADIUS, TARGET_SIZE } from './tokens';
 import { Touchable } from './Touchable';
 import { createStyles } from './useTheme';
 
@@ -60,6 +60,6 @@ const useStyles = createStyles((colors) => ({
   plain: SMALL,
   round: { ...SMALL, backgroundColor: colors.surfaceMuted },
   square: { ...LARGE, backgroundColor: colors.surfaceMuted },
-  floating: { ...LARGE, backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
+  floating: { ...LARGE, backgroundColor: colors.surface, boxShadow: getFloatingShadow(colors) },
   selected: { backgroundColor: colors.primary },
 }));

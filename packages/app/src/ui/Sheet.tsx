@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FontScaleLimit } from './FontScaleLimit';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { SheetScrollView } from './SheetScrollView';
-import { FLOATING_SHADOW, RADIUS, SPACING } from './tokens';
+import { getFloatingShadow, RADIUS, SPACING } from './tokens';
 import { useIsWideLayout } from './useIsWideLayout';
 import { useSheetMotion } from './useSheetMotion';
 import { useSheetWidth } from './useSheetWidth';
@@ -140,7 +140,7 @@ const useStyles = createStyles((colors) => ({
   bottomSheet: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
-    boxShadow: FLOATING_SHADOW,
+    boxShadow: getFloatingShadow(colors),
   },
   sidePanel: { flexGrow: 1, borderRightWidth: 1 },
   dialog: {

@@ -23,6 +23,8 @@ const LIGHT_COLORS = {
   /** Snackbars and banners, which must stand out from both the map and a surface. */
   banner: '#171A17',
   onBanner: '#FFFFFF',
+  /** The edge of a control on the map, whose shadow does not show on a dark ground. */
+  floatingOutline: '#171A170F',
   scrim: '#171A1773',
 };
 
@@ -49,6 +51,7 @@ const DARK_COLORS: Colors = {
   ownLocation: '#53B1FD',
   banner: '#303934',
   onBanner: '#F1F3EE',
+  floatingOutline: '#303934',
   scrim: '#000000A6',
 };
 
@@ -72,6 +75,7 @@ const NIGHT_RED_COLORS: Colors = {
   ownLocation: '#FF2A1A',
   banner: '#260000',
   onBanner: '#FF2A1A',
+  floatingOutline: '#700000',
   scrim: '#000000BF',
 };
 

@@ -1,4 +1,5 @@
 import type { TextStyle } from 'react-native';
+import type { Colors } from './themes';
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
@@ -9,7 +10,9 @@ export const TARGET_SIZE = { primary: 56, minimum: 44 } as const;
 /** The widest that a column of forms or lists grows on a tablet or desktop. */
 export const MAX_CONTENT_WIDTH = 680;
 
-export const FLOATING_SHADOW = '0 2px 10px rgba(0, 0, 0, 0.18)';
+export function getFloatingShadow(colors: Colors): string {
+  return `0 0 0 1px ${colors.floatingOutline}, 0 2px 10px rgba(0, 0, 0, 0.18)`;
+}
 
 export const FONT_FAMILIES = {
   regular: 'Barlow_400Regular',

@@ -12,7 +12,7 @@ import { Icon } from '../../ui/Icon';
 import { joinDetails } from '../../ui/joinDetails';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { FLOATING_SHADOW, RADIUS, SPACING, TARGET_SIZE } from '../../ui/tokens';
+import { getFloatingShadow, RADIUS, SPACING, TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { createStyles } from '../../ui/useTheme';
 import { useLocationController } from '../location/useLocationController';
@@ -82,7 +82,11 @@ const useStyles = createStyles((colors) => ({
     padding: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  banner: { borderRadius: RADIUS.card, backgroundColor: colors.danger, boxShadow: FLOATING_SHADOW },
+  banner: {
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.danger,
+    boxShadow: getFloatingShadow(colors),
+  },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -21,7 +21,8 @@ const DAY_PAINT: RasterPaint = {
 /** A minimum brightness above the maximum inverts a raster. */
 const NIGHT_PAINTS: Record<RasterKind, RasterPaint> = {
   map: {
-    'raster-saturation': -0.6,
+    // With any saturation left, a red fire edge would invert to black.
+    'raster-saturation': -1,
     'raster-contrast': 0.15,
     'raster-brightness-min': 1,
     'raster-brightness-max': 0.08,

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Icon } from '../../ui/Icon';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { FLOATING_SHADOW, RADIUS, SPACING, TARGET_SIZE } from '../../ui/tokens';
+import { getFloatingShadow, RADIUS, SPACING, TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { createStyles } from '../../ui/useTheme';
 import { describeAlert } from './liveFireText';
@@ -45,6 +45,6 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.card,
     backgroundColor: colors.danger,
-    boxShadow: FLOATING_SHADOW,
+    boxShadow: getFloatingShadow(colors),
   },
 }));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '../../ui/Text';
-import { FLOATING_SHADOW, RADIUS, TARGET_SIZE } from '../../ui/tokens';
+import { getFloatingShadow, RADIUS, TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { createStyles, useColors } from '../../ui/useTheme';
 import { useMap, useMapState } from '../map/useMap';
@@ -41,7 +41,7 @@ const useStyles = createStyles((colors) => ({
     height: TARGET_SIZE.primary,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surface,
-    boxShadow: FLOATING_SHADOW,
+    boxShadow: getFloatingShadow(colors),
   },
   needle: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -2,7 +2,7 @@ import { formatCount } from '@wildland/core/units/quantities';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Icon } from '../../../ui/Icon';
-import { FLOATING_SHADOW, RADIUS, SPACING, TARGET_SIZE } from '../../../ui/tokens';
+import { getFloatingShadow, RADIUS, SPACING, TARGET_SIZE } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { createStyles } from '../../../ui/useTheme';
 import { useMap } from '../useMap';
@@ -41,6 +41,6 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.banner,
-    boxShadow: FLOATING_SHADOW,
+    boxShadow: getFloatingShadow(colors),
   },
 }));
