@@ -8,6 +8,7 @@ import {
   getAreaQuantity,
   type UnitSystem,
 } from '@wildland/core/units/quantities';
+import { dequal as isEqual } from 'dequal/lite';
 import Flame from 'lucide-react-native/icons/flame';
 import { memo, type ReactNode } from 'react';
 import { useSettingValue } from '../../runtime/useSetting';
@@ -19,6 +20,7 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 import { useIsShortLayout } from '../../ui/useWindowClass';
 import { MapPreview } from '../map/MapPreview';
+import { buildSceneFeature } from '../map/scene/featureScene';
 import { unitSystemSetting } from '../settings/displaySettings';
 
 const MAP_HEIGHT = 220;
@@ -36,6 +38,15 @@ interface FeatureSummaryCardProps {
   features: FeatureFields[];
   /** The incident whose base map to show, which is the one most likely to be downloaded. */
   incidentId: string | null;
+}
+
+/** Each page of a sync replaces features with copies, for which the map must not load again. */
+function arePropsEqual(previous: FeatureSummaryCardProps, next: FeatureSummaryCardProps): boolean {
+  if (previous.incidentId !== next.incidentId) return false;
+  return (
+    previous.features === next.features ||
+    isEqual(previous.features.map(buildSceneFeature), next.features.map(buildSceneFeature))
+  );
 }
 
 /** A map of `features` with their counts by kind. Memoized, since progress renders its parent. */
@@ -63,4 +74,4 @@ export const FeatureSummaryCard = memo(function FeatureSummaryCard({
       </Column>
     </Card>
   );
-});
+}, arePropsEqual);
