@@ -9,7 +9,7 @@ import { Text } from '../../ui/Text';
 // Longer than the 300 ms between two scans in a browser, so that no frame is always missed.
 const FRAME_DURATION_MS = 400;
 const MAX_CODE_SIZE = 480;
-const MAX_WINDOW_HEIGHT_FRACTION = 0.55;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.72;
 
 /** Shows `frames` in a loop, and keeps the screen on. */
 export function AnimatedQrCode({ frames }: { frames: string[] }): ReactNode {

@@ -80,8 +80,9 @@ test('conflict review shows both values, and Keep both leaves two features', asy
   await pressControl(/DOZER 2/);
   await screen.findByLabelText('You: DP-2');
   await screen.findByLabelText('DOZER 2: DP-3');
+  await screen.findByRole('button', { name: 'Keep DOZER 2’s' });
 
-  await pressControl('Keep both');
+  await pressControl(/^Keep both/);
 
   await expectMapNames(['DP-2', 'DP-3']);
 });
@@ -94,7 +95,7 @@ test('a viewer sees a conflict but cannot resolve it', async () => {
   await pressControl(/DOZER 2/);
 
   await screen.findByLabelText('DOZER 2: DP-3');
-  expect(screen.queryByRole('button', { name: 'Keep A' })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Keep/ })).toBeNull();
 });
 
 test('the author of a replaced value is told at once, and can put it back', async () => {

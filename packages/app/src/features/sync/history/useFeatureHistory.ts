@@ -4,7 +4,7 @@ import { featureHistoryEndpoint, type HistoryItem } from '@wildland/core/sync/hi
 import type { FeatureChange } from '@wildland/core/sync/protocol';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { COMMON_ERROR_MESSAGES } from '../../../ui/feedback/errorMessages';
-import { useGetAuthorName } from '../useGetAuthorName';
+import { OWN_AUTHOR_NAME, useGetAuthorName } from '../useGetAuthorName';
 import { useUnsentChanges } from '../useUnsentChanges';
 
 export const HISTORY_ERROR_MESSAGES = {
@@ -55,7 +55,7 @@ export function useFeatureHistory(feature: Feature): FeatureHistory {
       changeId,
       updatedAt,
       version: 0,
-      authorName: authorId === undefined ? 'You' : getAuthorName(authorId),
+      authorName: authorId === undefined ? OWN_AUTHOR_NAME : getAuthorName(authorId),
       relayName: null,
       fieldNames: Object.keys(fields),
       lostFieldNames: [],

@@ -12,8 +12,18 @@ import { useFormatTime } from '../../editor/useFeature';
 import { useMapContent } from '../../map/useMapContent';
 import { VersionComparison, type Version } from '../comparison/VersionComparison';
 import { ReadOnlyNotice } from '../ReadOnlyNotice';
-import { useGetAuthorName } from '../useGetAuthorName';
+import { OWN_AUTHOR_NAME, useGetAuthorName } from '../useGetAuthorName';
 import { useSaveAndClose } from './useSaveAndClose';
+
+const MAX_LABEL_NAME_LENGTH = 10;
+
+/** Names a version by its author, or by `letter` when the name is ambiguous or too long for a button. */
+function getKeepLabel(letter: string, authorName: string, otherAuthorName: string): string {
+  if (authorName === otherAuthorName || authorName.length > MAX_LABEL_NAME_LENGTH) {
+    return `Keep ${letter}`;
+  }
+  return authorName === OWN_AUTHOR_NAME ? 'Keep mine' : `Keep ${authorName}’s`;
+}
 
 interface ConflictReviewProps {
   feature: Feature;
@@ -46,11 +56,23 @@ export function ConflictReview({ feature, conflict }: ConflictReviewProps): Reac
   const buttons = (
     <>
       <Row gap="sm">
-        <Button label="Keep A" grow onPress={() => keepVersion('winner')} />
-        <Button label="Keep B" grow onPress={() => keepVersion('loser')} />
+        <Button
+          label={getKeepLabel('A', winner.title, loser.title)}
+          grow
+          onPress={() => keepVersion('winner')}
+        />
+        <Button
+          label={getKeepLabel('B', loser.title, winner.title)}
+          grow
+          onPress={() => keepVersion('loser')}
+        />
       </Row>
       {!winner.fields.deleted && !loser.fields.deleted && (
-        <Button label="Keep both" variant="secondary" onPress={() => keepVersion('both')} />
+        <Button
+          label="Keep both as two features"
+          variant="secondary"
+          onPress={() => keepVersion('both')}
+        />
       )}
     </>
   );

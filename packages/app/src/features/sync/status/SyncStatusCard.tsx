@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@wildland/core/time/durations';
 import { formatDuration } from '@wildland/core/time/formatDuration';
-import { formatNumber } from '@wildland/core/units/quantities';
+import { formatCount, formatNumber } from '@wildland/core/units/quantities';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
@@ -76,6 +76,16 @@ const STATUSES: Record<SyncCondition, Status> = {
   },
 };
 
+function getStatus(condition: SyncCondition, reviewCount: number): Status {
+  if (condition !== 'idle' || reviewCount === 0) return STATUSES[condition];
+  return {
+    icon: CircleAlert,
+    tone: 'warning',
+    title: formatCount(reviewCount, 'change needs review', 'changes need review'),
+    message: 'Everything else is up to date.',
+  };
+}
+
 function getLastSyncStat(ageMs: number | null): Stat {
   const label = 'Last sync';
   if (ageMs === null) return { label, value: 'Never', unit: '' };
@@ -91,7 +101,7 @@ interface SyncStatusCardProps {
 export function SyncStatusCard({ pendingCount, reviewCount }: SyncStatusCardProps): ReactNode {
   const condition = useSyncCondition();
   const isNarrow = useIsNarrowLayout();
-  const { icon, tone, title, message } = STATUSES[condition];
+  const { icon, tone, title, message } = getStatus(condition, reviewCount);
   const lastSyncStat = getLastSyncStat(useSyncAgeMs());
   const countStats = [
     { label: 'To send', value: formatNumber(pendingCount), unit: '' },
