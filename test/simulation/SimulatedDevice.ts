@@ -1,5 +1,9 @@
 import type { Feature } from '@wildland/core/model/feature';
-import { featureCollection } from '../../packages/app/src/data/collections';
+import {
+  featureCollection,
+  getMapPartition,
+  incidentCollection,
+} from '../../packages/app/src/data/collections';
 import { openDataLayer, type DataLayer } from '../../packages/app/src/data/dataLayer';
 import { createDataServices } from '../../packages/app/src/data/testing/dataServices';
 import type { SimulatedServer } from './SimulatedServer';
@@ -40,6 +44,13 @@ export class SimulatedDevice {
   async restartApp(): Promise<void> {
     this.openForm = null;
     this.data = await openDataLayer(this.services);
+  }
+
+  /** Opens the live queries that the app's screens hold. A restart discards them. */
+  async openLiveQueries(incidentId: string): Promise<void> {
+    const { documents } = this.data;
+    await documents.openLiveQuery(incidentCollection);
+    await documents.openLiveQuery(featureCollection, getMapPartition(incidentId));
   }
 
   /** Runs `runOperation` with storage that fails every write after the first `writeCount`. */

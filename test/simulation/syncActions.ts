@@ -32,6 +32,7 @@ export async function syncDevice(
   };
   scenario.recordEvent('syncs', device.name);
   await device.data.sync.requestSync();
+  await device.openLiveQueries(scenario.incidentId);
 
   for (const notice of await device.data.documents.readDocuments(overwriteNoticeCollection)) {
     for (const id of notice.changeIds) scenario.deliveredNoticeKeys.add(`${device.userId}/${id}`);

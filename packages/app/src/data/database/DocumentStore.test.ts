@@ -182,3 +182,29 @@ test('reads by id from an open live query and from storage in one call', async (
   expect(notesById.get('first')).toBe(query.getDocument('first'));
   expect(notesById.get('second')).toEqual(buildNote({ id: 'second', group: 'b' }));
 });
+
+test('a read by id agrees with storage after a write whose flush fails', async () => {
+  const flushWrites = vi
+    .fn()
+    .mockResolvedValueOnce(undefined)
+    .mockRejectedValue(new Error('Quota'));
+  const store = new DocumentStore({ ...createMemoryDriver(), flushWrites });
+  await putNotes(store, buildNote());
+  await store.openLiveQuery(notes, 'a');
+
+  await expect(putNotes(store, buildNote({ text: 'Edited' }))).rejects.toThrow('Quota');
+
+  expect([await store.readDocument(notes, 'first')]).toEqual(await store.readDocuments(notes));
+});
+
+test('a live query includes a write that began while it was loading', async () => {
+  const store = new DocumentStore(createMemoryDriver());
+  await putNotes(store, buildNote());
+
+  const [query] = await Promise.all([
+    store.openLiveQuery(notes, 'a'),
+    putNotes(store, buildNote({ text: 'Edited' })),
+  ]);
+
+  expect(query.getDocument('first').text).toBe('Edited');
+});
