@@ -43,8 +43,10 @@ async function markOffline() {
 
 test('the header opens the list of unsent changes', async () => {
   await markOffline();
+  const header = await screen.findByRole('button', { name: /Ridge 4/ });
+  await waitFor(() => expect(header).toHaveTextContent(/1 to send/));
 
-  await pressControl(/1 to send/);
+  await pressControl(/Ridge 4/);
 
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: /Spot 1/ })).toHaveTextContent(/Added/);
