@@ -4,11 +4,9 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import { Fragment, type ReactNode } from 'react';
 import { Button } from '../../../ui/Button';
 import { useFeedback } from '../../../ui/feedback/useFeedback';
-import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/layout';
 import { LoadingState } from '../../../ui/LoadingState';
 import { Screen } from '../../../ui/Screen';
-import { useIsShortLayout } from '../../../ui/useWindowClass';
 import { GuideButton } from '../GuideButton';
 import { TOOLS } from '../tools';
 import { NotSentNotice } from './NotSentNotice';
@@ -22,13 +20,6 @@ function ReportScreen({ kind }: { kind: ReportKind }): ReactNode {
   const report = useOpenReport(kind);
   const store = useReportStore(kind);
   const { confirmAction, runSave } = useFeedback();
-  // In a short window, the footer is at the end of the form instead of fixed.
-  const isShort = useIsShortLayout();
-  const readAloudAction = {
-    label: 'Read aloud',
-    icon: Megaphone,
-    onPress: () => report && router.push(`/tools/reports/${report.id}`),
-  };
 
   async function confirmFinish(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -47,17 +38,18 @@ function ReportScreen({ kind }: { kind: ReportKind }): ReactNode {
     <Screen
       title={TOOLS[kind].title}
       subtitle="Saved on this device only"
-      headerActions={
-        <>
-          <GuideButton tool={TOOLS[kind]} />
-          {isShort && <IconButton {...readAloudAction} />}
-        </>
-      }
+      headerActions={<GuideButton tool={TOOLS[kind]} />}
       footer={
         report && (
           <Row gap="lg">
             <ReportTimer startedAt={report.startedAt} />
-            {!isShort && <Button grow variant="accent" {...readAloudAction} />}
+            <Button
+              grow
+              variant="accent"
+              icon={Megaphone}
+              label="Read aloud"
+              onPress={() => router.push(`/tools/reports/${report.id}`)}
+            />
           </Row>
         )
       }

@@ -30,9 +30,7 @@ import { ClearanceNotice } from './ClearanceNotice';
 import { SeparationFields } from './SeparationFields';
 import { SeparationPanel } from './SeparationPanel';
 import { SeparationResults } from './SeparationResults';
-import { getSeparationBounds } from './separationScene';
-
-const MAX_CIRCLE_ZOOM = 17;
+import { buildLargestDisk } from './separationScene';
 
 const safetyZoneDraftSetting = defineDraftSetting<SeparationInput & { polygonId: string | null }>(
   'safetyZoneDraft',
@@ -62,7 +60,7 @@ export function SafetyZoneScreen(): ReactNode {
         polygonId={polygon?.id}
       />,
     );
-    map.showBounds(getSeparationBounds(center, shownSeparation), MAX_CIRCLE_ZOOM);
+    map.showGeometry(buildLargestDisk(center, shownSeparation));
     navigateToMap();
   }
 

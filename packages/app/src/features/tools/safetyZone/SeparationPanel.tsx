@@ -5,12 +5,14 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { Notice } from '../../../ui/Notice';
 import { Sheet } from '../../../ui/Sheet';
 import { StatRow } from '../../../ui/StatRow';
+import { MaxFontScaleContext } from '../../../ui/useFontScale';
+import { useKeepInView } from '../../editor/sheet/useKeepInView';
 import { useFeatures } from '../../map/useFeatures';
 import { useMap, useMapEvent, useMapScene } from '../../map/useMap';
 import { useMapColors } from '../../map/MapCaption';
 import { useMapContent } from '../../map/useMapContent';
 import { ClearanceNotice } from './ClearanceNotice';
-import { buildSeparationScene } from './separationScene';
+import { buildLargestDisk, buildSeparationScene } from './separationScene';
 
 interface SeparationPanelProps {
   separation: Separation;
@@ -34,6 +36,7 @@ export function SeparationPanel({
   );
   useMapScene('draft', scene);
   useMapEvent('press', setCenter);
+  useKeepInView(buildLargestDisk(center, separation), center === initialCenter);
 
   const stats = [{ label: 'Pocket guide', value: formatNumber(separation.guideFt), unit: 'ft' }];
   if (separation.researchFt !== null) {
@@ -45,12 +48,14 @@ export function SeparationPanel({
       subtitle="Tap the map to move the circle"
       onClose={map.closePanel}
     >
-      <StatRow stats={stats} />
-      {polygon ? (
-        <ClearanceNotice separation={separation} polygon={polygon} center={center} />
-      ) : (
-        <Notice message="The whole circle must be clear of fuel. The map can’t tell you that, so scout it." />
-      )}
+      <MaxFontScaleContext value={1.3}>
+        <StatRow stats={stats} />
+        {polygon ? (
+          <ClearanceNotice separation={separation} polygon={polygon} center={center} />
+        ) : (
+          <Notice message="The whole circle must be clear of fuel. The map can’t tell you that, so scout it." />
+        )}
+      </MaxFontScaleContext>
     </Sheet>
   );
 }

@@ -1,5 +1,4 @@
-import { getBounds } from '@wildland/core/geo/bounds';
-import type { Bounds, Geometry, Position } from '@wildland/core/model/geometry';
+import type { Geometry, Position } from '@wildland/core/model/geometry';
 import { buildDistanceRing } from '@wildland/core/overlays/distanceRings';
 import { getLargestSeparationFt, type Separation } from '@wildland/core/safety/separation';
 import { formatNumber, METERS_PER_FOOT } from '@wildland/core/units/quantities';
@@ -17,8 +16,8 @@ function buildDisk(center: Position, radiusFt: number): Geometry {
   return { type: 'Polygon', coordinates: [buildRing(center, radiusFt)] };
 }
 
-export function getSeparationBounds(center: Position, separation: Separation): Bounds {
-  return getBounds(buildDisk(center, getLargestSeparationFt(separation)));
+export function buildLargestDisk(center: Position, separation: Separation): Geometry {
+  return buildDisk(center, getLargestSeparationFt(separation));
 }
 
 export function buildSeparationScene(
