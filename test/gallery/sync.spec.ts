@@ -110,8 +110,7 @@ test('sync offline, rejected and removed', async ({ server, openDevice }) => {
 test('sync paused, and nothing to restore or hand off', async ({ server, openDevice }) => {
   const user = await server.createUser({ entitlementStatus: 'expired' });
   const page = await openDevice({ user });
-  await pressControl(page, 'Map', 'tab');
-  await pressControl(page, /Sync paused/);
+  await page.goto('/sync');
   await captureScreen(page, 'sync-paused');
   await pressControl(page, /Recently deleted/);
   await captureScreen(page, 'recently-deleted-empty');

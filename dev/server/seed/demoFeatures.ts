@@ -75,7 +75,7 @@ export const DEMO_FEATURES: NewFeature[] = [
   buildPoint('dip-site', 'River dip', [-119.5087, 37.7268]),
   {
     ...buildPoint('hazard-tree', 'Burning snag', [-119.5082, 37.7432], 'Leaning toward the line.'),
-    alertRadiusM: 60,
+    alertRadiusM: 91,
   },
   {
     name: 'Grass clearing',

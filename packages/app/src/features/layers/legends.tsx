@@ -15,7 +15,7 @@ interface LegendProps {
 }
 
 export function Legend({ entries, isVertical }: LegendProps): ReactNode {
-  const borderColor = useColors().border;
+  const borderColor = useColors().textMuted;
   return (
     <View style={[styles.legend, !isVertical && styles.wrapped]}>
       {entries.map(({ label, color }) => (
