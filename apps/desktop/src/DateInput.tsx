@@ -1,10 +1,12 @@
 import type { DateInputProps } from '@wildland/app/src/services/DateInput';
 import { NightFilter } from '@wildland/app/src/ui/NightFilter';
 import { SPACING, TARGET_SIZE, TEXT_STYLES } from '@wildland/app/src/ui/tokens';
+import { useFontScale } from '@wildland/app/src/ui/useFontScale';
 import { useColors, useThemeName } from '@wildland/app/src/ui/useTheme';
 import type { ReactNode } from 'react';
 
 export function DateInput({ label, value, onChange }: DateInputProps): ReactNode {
+  const fontScale = useFontScale();
   const { fontFamily, fontSize } = TEXT_STYLES.body;
   const color = useColors().text;
   const colorScheme = useThemeName() === 'light' ? 'light' : 'dark';
@@ -23,7 +25,7 @@ export function DateInput({ label, value, onChange }: DateInputProps): ReactNode
           padding: 0,
           background: 'none',
           fontFamily,
-          fontSize,
+          fontSize: fontSize * fontScale,
           color,
           colorScheme,
         }}

@@ -43,16 +43,14 @@ export function MapLibreRenderer(props: MapRendererProps): ReactNode {
   useEffect(() => {
     const map = mapRef.current;
     if (!map || !isStyleLoaded) return;
-    let isCurrent = true;
-    void loadSceneImages(map, scene).then(() => {
-      if (!isCurrent) return;
+    const controller = new AbortController();
+    void loadSceneImages(map, scene, controller.signal).then(() => {
+      if (controller.signal.aborted) return;
       const fullScene = mergeScenes([BACKGROUND_SCENE, scene]);
       applyScene(map, appliedSceneRef.current, fullScene);
       appliedSceneRef.current = fullScene;
     });
-    return () => {
-      isCurrent = false;
-    };
+    return () => controller.abort();
   }, [scene, isStyleLoaded]);
 
   const cursor = props.mouse?.cursor ?? 'grab';

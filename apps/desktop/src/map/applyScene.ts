@@ -11,17 +11,22 @@ async function addImage(
   map: MapLibreMap,
   id: string,
   { uri, ...options }: SceneImage,
+  signal: AbortSignal,
 ): Promise<void> {
   const image = new Image();
   image.src = uri;
   await image.decode();
-  if (!map.hasImage(id)) map.addImage(id, image, options);
+  if (!signal.aborted && !map.hasImage(id)) map.addImage(id, image, options);
 }
 
 /** Loads the images of `scene` that `map` lacks. An image never changes once it has an id. */
-export async function loadSceneImages(map: MapLibreMap, scene: MapScene): Promise<void> {
+export async function loadSceneImages(
+  map: MapLibreMap,
+  scene: MapScene,
+  signal: AbortSignal,
+): Promise<void> {
   const missingImages = Object.entries(scene.images ?? {}).filter(([id]) => !map.hasImage(id));
-  await Promise.all(missingImages.map(([id, image]) => addImage(map, id, image)));
+  await Promise.all(missingImages.map(([id, image]) => addImage(map, id, image, signal)));
 }
 
 /** A GeoJSON source takes new data in place. Any other change means replacing the source. */

@@ -65,7 +65,7 @@ export function ListRow({
   return (
     <Touchable onPress={() => onPress()} disabled={disabled} style={rowStyle}>
       {content}
-      {trailing === undefined && !isNarrow && (
+      {trailing === undefined && !(isNarrow && leading) && (
         <Icon icon={ChevronRight} color="textMuted" size={20} />
       )}
     </Touchable>

@@ -8,6 +8,9 @@ import { TextInput, type TextInputProps } from './TextInput';
 import { RADIUS, SPACING } from './tokens';
 import { createStyles } from './useTheme';
 
+// A placeholder cannot wrap.
+const MAX_SEARCH_FONT_SCALE = 1.25;
+
 interface SearchFieldProps extends TextInputProps {
   /** Also the accessible name. */
   placeholder: string;
@@ -25,6 +28,7 @@ export function SearchField(props: SearchFieldProps): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_SEARCH_FONT_SCALE}
         style={styles.input}
         {...props}
       />

@@ -3,6 +3,7 @@ import { getInitials, getMemberName, sortMembers } from './member';
 
 test.each([
   ['DIV A', 'DA'],
+  ['DOZER 12', 'D12'],
   ['E-341', 'E3'],
   ['Field Observer 1', 'F1'],
   ['dispatch', 'DI'],

@@ -45,7 +45,10 @@ export function getSecondaryName({ displayName, callsign }: Member): string | un
 export function getInitials(name: string): string {
   const [firstWord = [], ...otherWords] =
     name.match(/[^\s._-]+/g)?.map((word) => Array.from(word)) ?? [];
-  return [firstWord[0], otherWords.at(-1)?.[0] ?? firstWord[1]].join('').toUpperCase();
+  const unitNumber = /\s(\d\d)$/.exec(name)?.[1];
+  return [firstWord[0], unitNumber ?? otherWords.at(-1)?.[0] ?? firstWord[1]]
+    .join('')
+    .toUpperCase();
 }
 
 /** The owner first, then by name. */

@@ -1,5 +1,6 @@
 import { getCombinedBounds } from '@wildland/core/geo/bounds';
 import {
+  fitCameraToBounds,
   getMetersPerPoint,
   getPositionAtOffset,
   getUncoveredCenter,
@@ -50,24 +51,30 @@ export function usePrintFrame(setup: PageSetup): PrintFrame {
     fixedScale ?? getNearestScale(getMetersPerPoint(camera) * screenPointsPerPaperPoint);
   const { bounds } = getPrintArea(frame, center, scale);
 
+  // Not `map.showBounds`, which would move the page off its frame to clear the banners.
+  function showPage(pageBounds: Bounds): void {
+    map.moveCamera(fitCameraToBounds(pageBounds, viewport, MAX_MAP_ZOOM));
+  }
+
   // The sheet covers part of the map once it is laid out, and the page keeps what was in view.
   const [initialBounds] = useState(() => {
     const viewBounds = getViewportBounds(camera, { ...viewport, padding: NO_PADDING });
     return fitPageToView(frame, bounds, viewBounds, features);
   });
   const isSheetLaidOut = sheetInsets.bottom > 0 || sheetInsets.left > 0;
+  const showInitialPage = useEffectEvent(() => showPage(initialBounds));
   useEffect(() => {
-    if (isSheetLaidOut) map.showBounds(initialBounds, MAX_MAP_ZOOM);
-  }, [map, initialBounds, isSheetLaidOut]);
+    if (isSheetLaidOut) showInitialPage();
+  }, [isSheetLaidOut]);
 
-  const showPage = useEffectEvent(() => map.showBounds(bounds, MAX_MAP_ZOOM));
+  const showCurrentPage = useEffectEvent(() => showPage(bounds));
   useEffect(() => {
-    if (fixedScale !== null) showPage();
+    if (fixedScale !== null) showCurrentPage();
   }, [fixedScale, frame.width, frame.height]);
 
   function frameBounds(target: Bounds): void {
     setFixedScale(null);
-    map.showBounds(fitPageToFeatures(frame, target), MAX_MAP_ZOOM);
+    showPage(fitPageToFeatures(frame, target));
   }
 
   return {
