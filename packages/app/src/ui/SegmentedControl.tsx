@@ -3,8 +3,11 @@ import { Row } from './layout';
 import { Text } from './Text';
 import { RADIUS, SPACING, TARGET_SIZE } from './tokens';
 import { Touchable } from './Touchable';
+import { MAX_LABEL_FONT_SCALE } from './useFontScale';
 import { createStyles } from './useTheme';
 import { useIsNarrowLayout } from './useWindowClass';
+
+const LONG_WORD_PATTERN = /\S{4}/;
 
 interface SegmentedControlProps<Value> {
   /** The accessible name of the group. */
@@ -24,7 +27,9 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
-  const isGrid = !useIsNarrowLayout() && columnCount !== undefined;
+  const isTextTooWide =
+    useIsNarrowLayout() && options.some((option) => LONG_WORD_PATTERN.test(option.label));
+  const isGrid = columnCount !== undefined && !isTextTooWide;
   // With the gaps, one more option of this width does not fit in the row.
   const gridStyle = isGrid && ({ width: `${100 / (columnCount + 1)}%` } as const);
   return (
@@ -39,7 +44,12 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, gridStyle, isSelected && styles.selected]}
           >
-            <Text variant="rowTitle" color={isSelected ? 'onPrimary' : 'text'} align="center">
+            <Text
+              variant="rowTitle"
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              color={isSelected ? 'onPrimary' : 'text'}
+              align="center"
+            >
               {option.label}
             </Text>
           </Touchable>
