@@ -3,6 +3,7 @@ import { MAX_REGION_BYTES } from '@wildland/core/offline/offlineRegion';
 import { estimateRegionBytes } from '@wildland/core/offline/regionTiles';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactNode } from 'react';
+import { useWeatherAlerts } from '../liveFire/useWeatherAlerts';
 import { MapNotice } from '../map/notices/MapNotice';
 import { formatFileSize } from './regionText';
 import { useOfflineReadiness } from './useOfflineReadiness';
@@ -12,6 +13,7 @@ import { useRegionPlanner } from './useRegionPlanner';
 export function NotReadyBanner({ incident }: { incident: Incident }): ReactNode {
   const readiness = useOfflineReadiness(incident.id);
   const { planRegion, startDownload } = useRegionPlanner(incident);
+  const hasWeatherAlert = useWeatherAlerts().alerts.length > 0;
   if (readiness.status !== 'missing') return null;
 
   const content = planRegion(readiness.bounds);
@@ -20,6 +22,7 @@ export function NotReadyBanner({ incident }: { incident: Incident }): ReactNode 
   return (
     <MapNotice
       isLowPriority
+      isCollapsed={hasWeatherAlert}
       icon={CloudDownload}
       message="Not ready offline"
       action={{ label: `Get ${formatFileSize(sizeBytes)}`, onPress: () => startDownload(content) }}

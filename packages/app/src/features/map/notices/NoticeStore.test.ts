@@ -17,6 +17,15 @@ test('lists the newest notice first', () => {
   expect(createStoreWithTwoNotices().getShownIds()).toEqual(['download', 'maps']);
 });
 
+test('dismisses a notice that becomes collapsed', () => {
+  const { store, getShownIds } = createStoreWithTwoNotices();
+  store.setNotice('readiness', { icon, message: 'Not ready offline' });
+
+  store.setNotice('readiness', { icon, message: 'Not ready offline', isCollapsed: true });
+
+  expect(getShownIds()).toEqual(['download', 'maps']);
+});
+
 test('lists a low-priority notice last', () => {
   const { store, getShownIds } = createStoreWithTwoNotices();
 

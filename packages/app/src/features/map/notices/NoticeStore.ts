@@ -6,6 +6,8 @@ export interface NoticeContent extends BannerProps {
   icon: IconComponent;
   /** Lists the notice last instead of first. */
   isLowPriority?: boolean;
+  /** Dismisses the notice, which leaves only its icon. */
+  isCollapsed?: boolean;
 }
 
 export interface NoticeEntry {
@@ -22,11 +24,11 @@ export class NoticeStore {
   setNotice(id: string, content: NoticeContent): void {
     const { notices } = this.state.getState();
     if (notices.some((notice) => notice.id === id && notice.content.message === content.message)) {
-      this.updateNotice(id, { content });
+      this.updateNotice(id, { content, ...(content.isCollapsed && { isDismissed: true }) });
       return;
     }
     const otherNotices = notices.filter((notice) => notice.id !== id);
-    const entry = { id, content, isDismissed: false };
+    const entry = { id, content, isDismissed: content.isCollapsed ?? false };
     this.state.setState({
       notices: content.isLowPriority ? [...otherNotices, entry] : [entry, ...otherNotices],
     });
