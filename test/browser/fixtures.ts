@@ -49,6 +49,10 @@ export const test = baseTest.extend<Fixtures>({
       await suspendMapDrawing(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error));
+      // React only logs an error that a boundary catches.
+      page.on('console', (message) => {
+        if (message.type() === 'error' && /^\w*Error: /.test(message.text())) pageErrors.push(new Error(message.text()));
+      });
 
       await page.goto('/incidents');
       if (user) await signIn(page, user);

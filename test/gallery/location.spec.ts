@@ -63,7 +63,7 @@ test('guide me', async ({ openDevice }) => {
   await captureScreen(page, 'guide-me');
   await pressControl(page, 'Show map');
   await captureScreen(page, 'guide-me-map');
-  await pressControl(page, /^Meadow/);
+  await pressControl(page, /^Meadow.*° T/);
   await moveDevice(page, getDestination(findDemoRoute('Meadow')[0], 150, 6), 330);
   await captureScreen(page, 'guide-me-arrived');
 });

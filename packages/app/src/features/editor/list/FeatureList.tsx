@@ -10,7 +10,7 @@ import { getFeatureCategory } from '@wildland/core/model/featureCategory';
 import { formatCount } from '@wildland/core/units/quantities';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSettingValue } from '../../../runtime/useSetting';
 import { Chip } from '../../../ui/Chip';
@@ -30,6 +30,7 @@ import { useShowFeature } from '../useShowFeature';
 import { FeatureTotals } from './FeatureTotals';
 import { FilterBar } from './FilterBar';
 import { OrderChip } from './OrderChip';
+import { useDelayedValue } from './useDelayedValue';
 
 export const EMPTY_MAP_STATE = {
   icon: MapPinned,
@@ -60,7 +61,7 @@ export function FeatureList({
   const [initialOrigin] = useState(useDistanceOrigin());
   const origin = props.origin ?? initialOrigin;
 
-  const deferredFilter = useDeferredValue(filter);
+  const deferredFilter = useDelayedValue(filter);
   const sortedFeatures = useMemo(
     () => sortFeatures(features, order, origin.position),
     [features, order, origin.position],

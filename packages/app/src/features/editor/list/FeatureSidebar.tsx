@@ -1,6 +1,6 @@
 import PanelLeftClose from 'lucide-react-native/icons/panel-left-close';
 import PanelLeftOpen from 'lucide-react-native/icons/panel-left-open';
-import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSetting } from '../../../runtime/useSetting';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -19,13 +19,14 @@ import { useMapState } from '../../map/useMap';
 import { useMapContent } from '../../map/useMapContent';
 import { isSidebarOpenSetting } from '../editorSettings';
 import { EMPTY_MAP_STATE, FeatureList } from './FeatureList';
+import { useDelayedValue } from './useDelayedValue';
 
 /** The open map's features, beside the map in a desktop layout. */
 export function FeatureSidebar(): ReactNode {
   const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top + SPACING.xl;
   // The map draws an edit or an import first, and the list and its totals follow.
-  const features = useDeferredValue(useFeatures(useMapContent().incidentId));
+  const features = useDelayedValue(useFeatures(useMapContent().incidentId));
   const mapState = useIdleMapState();
   const origin = useDistanceOriginNear(useMemo(() => getMapCenter(mapState), [mapState]));
   return (
