@@ -1,5 +1,6 @@
 import { ReadableStream } from 'node:stream/web';
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import '@wildland/app/src/testing/mockNativeModules';
 
 // @exodus/bytes selects its decoders on load by whether `Buffer` exists. A phone has none.
@@ -11,6 +12,9 @@ globalThis.Buffer = nodeBuffer;
 // The presets replace two globals that undici needs to read a binary response.
 globalThis.ReadableStream = ReadableStream;
 performance.markResourceTiming = () => {};
+
+const initialWindow = Dimensions.get('window');
+beforeEach(() => Dimensions.set({ window: initialWindow }));
 
 // On a first run, a screen that loads a module on demand waits for Babel to compile it.
 configure({ asyncUtilTimeout: 45_000 });

@@ -23,6 +23,7 @@ jest.mock('expo-audio', () => ({
 }));
 
 const notifications = jest.mocked(Notifications);
+const handler = notifications.setNotificationHandler.mock.lastCall?.[0];
 const ALERT = {
   kind: 'proximity',
   title: 'Snag',
@@ -67,7 +68,6 @@ test.each([
   ['background', 'proximity', true],
 ] as const)('while %s, a %s notification sounds: %s', async (appState, kind, expected) => {
   AppState.currentState = appState;
-  const handler = notifications.setNotificationHandler.mock.lastCall?.[0];
 
   const behavior = await handler?.handleNotification(buildNotification({ kind }));
 

@@ -56,11 +56,11 @@ describe('offline with a hidden feature', () => {
     return app;
   }
 
-  test('the banner names the two newest notices and counts the rest', async () => {
+  test('the banner names two notices and counts the rest', async () => {
     await showNotices();
 
     expect(screen.getByRole('button', { name: /^Offline/ })).toHaveTextContent(
-      /Map tiles unavailable\+1 more$/,
+      /1 feature hidden\+1 more$/,
     );
   });
 

@@ -68,8 +68,8 @@ test('Largest doubles the size of body text and leaves the system no further sca
   await pressControl('Largest', 'radio');
   await screen.findByRole('radio', { name: 'Largest', checked: true });
 
-  expect(screen.getByText('Dark')).toHaveStyle({ fontSize: 34, lineHeight: 44 });
-  expect(screen.getByText('Dark')).toHaveProp('maxFontSizeMultiplier', 1);
+  expect(screen.getByText('Offline maps')).toHaveStyle({ fontSize: 34, lineHeight: 44 });
+  expect(screen.getByText('Offline maps')).toHaveProp('maxFontSizeMultiplier', 1);
 });
 
 test('the choice of coordinates, units and north survives a restart', async () => {

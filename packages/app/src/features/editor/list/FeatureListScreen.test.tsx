@@ -138,9 +138,7 @@ test('a viewer copies a feature and leaves the original', async () => {
 });
 
 test('on a large tablet, a feature opens from the list beside the map', async () => {
-  jest
-    .spyOn(Dimensions, 'get')
-    .mockReturnValue({ width: 1180, height: 820, scale: 2, fontScale: 1 });
+  Dimensions.set({ window: { width: 1180, height: 820, scale: 2, fontScale: 1 } });
   await openList({ url: '/' });
 
   await pressControl('Perimeter 1');
