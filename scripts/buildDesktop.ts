@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join, relative, resolve } from 'node:path';
 import { build } from 'esbuild';
 import { runExpo } from './runExpo';
@@ -17,7 +18,9 @@ function listPrecacheEntries(): { url: string; revision: string }[] {
     }));
 }
 
-await runExpo(PROJECT_DIRECTORY, ['export', '--platform', 'web']);
+// By default, Metro compiles on only one of two cores.
+const workerCount = String(availableParallelism());
+await runExpo(PROJECT_DIRECTORY, ['export', '--platform', 'web', '--max-workers', workerCount]);
 await build({
   entryPoints: [join(PROJECT_DIRECTORY, 'src/serviceWorker.ts')],
   outfile: join(OUTPUT_DIRECTORY, 'service-worker.js'),
