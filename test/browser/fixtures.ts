@@ -51,7 +51,8 @@ export const test = baseTest.extend<Fixtures>({
       page.on('pageerror', (error) => pageErrors.push(error));
       // React only logs an error that a boundary catches.
       page.on('console', (message) => {
-        if (message.type() === 'error' && /^\w*Error: /.test(message.text())) pageErrors.push(new Error(message.text()));
+        if (message.type() === 'error' && /^\w*Error: /.test(message.text()))
+          pageErrors.push(new Error(message.text()));
       });
 
       await page.goto('/incidents');

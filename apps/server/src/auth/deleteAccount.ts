@@ -105,7 +105,9 @@ export async function deleteAccount(
   // Two transactions, because deleting a user scans all features for their authorship, and the
   // user's incidents must not stay locked meanwhile.
   const isDeleted =
-    (await db.transaction().execute((transaction) => endMemberships(transaction, sender, choices))) &&
+    (await db
+      .transaction()
+      .execute((transaction) => endMemberships(transaction, sender, choices))) &&
     (await db.transaction().execute((transaction) => deleteUser(transaction, sender)));
   return isDeleted ? createSuccess({}) : createFailure('new_owner_required');
 }

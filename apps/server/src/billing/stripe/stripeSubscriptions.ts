@@ -65,7 +65,10 @@ export async function fetchStripeSubscription(
   return isRefunded ? { ...subscription, state: 'refunded' } : subscription;
 }
 
-export async function cancelRefundedSubscriptions(stripe: Stripe, customerId: string): Promise<void> {
+export async function cancelRefundedSubscriptions(
+  stripe: Stripe,
+  customerId: string,
+): Promise<void> {
   const { data } = await stripe.subscriptions.list({ customer: customerId, status: 'active' });
   for (const subscription of data) {
     if (await isLatestInvoiceRefunded(stripe, subscription)) {
