@@ -8,11 +8,14 @@ import Svg, { Path } from 'react-native-svg';
 import { EmptyState } from './EmptyState';
 import { NightFilter } from './NightFilter';
 import { RADIUS } from './tokens';
+import { useMaxSquareSize } from './useMaxSquareSize';
 import { createStyles, useColors } from './useTheme';
 
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr'] };
 const CORNER_MARKS_PATH =
   'M14 30V20a6 6 0 0 1 6-6h10M70 14h10a6 6 0 0 1 6 6v10M86 70v10a6 6 0 0 1-6 6H70M30 86H20a6 6 0 0 1-6-6V70';
+
+const MAX_VIEWFINDER_SIZE = 420;
 
 interface QrScannerProps {
   /** Called whenever the code in view differs from the previous one. */
@@ -22,6 +25,7 @@ interface QrScannerProps {
 function Viewfinder({ onScan }: QrScannerProps): ReactNode {
   const styles = useStyles();
   const { accent } = useColors();
+  const maxWidth = useMaxSquareSize(MAX_VIEWFINDER_SIZE);
   // Only one camera preview can run, and a covered screen stays mounted.
   const isFocused = useIsFocused();
   const [scannedText, setScannedText] = useState<string | null>(null);
@@ -45,7 +49,11 @@ function Viewfinder({ onScan }: QrScannerProps): ReactNode {
     );
   }
   return (
-    <NightFilter accessible aria-label="Camera. Point it at a QR code." style={styles.viewfinder}>
+    <NightFilter
+      accessible
+      aria-label="Camera. Point it at a QR code."
+      style={[styles.viewfinder, { maxWidth }]}
+    >
       {isFocused && (
         <CameraView
           facing="back"
@@ -98,7 +106,6 @@ export function QrScanner({ onScan }: QrScannerProps): ReactNode {
 const useStyles = createStyles((colors) => ({
   viewfinder: {
     width: '100%',
-    maxWidth: 420,
     aspectRatio: 1,
     alignSelf: 'center',
     borderRadius: RADIUS.sheet,

@@ -1,24 +1,23 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../runtime/useRuntime';
 import { Column } from '../../ui/layout';
 import { QrCode } from '../../ui/QrCode';
 import { Text } from '../../ui/Text';
+import { useMaxSquareSize } from '../../ui/useMaxSquareSize';
 
 // Longer than the 300 ms between two scans in a browser, so that no frame is always missed.
 const FRAME_DURATION_MS = 400;
 const MAX_CODE_SIZE = 480;
-const MAX_WINDOW_HEIGHT_FRACTION = 0.72;
 
 /** Shows `frames` in a loop, and keeps the screen on. */
 export function AnimatedQrCode({ frames }: { frames: string[] }): ReactNode {
   const { clock } = useRuntime();
-  const { height } = useWindowDimensions();
   const [tickCount, setTickCount] = useState(0);
   const isAnimated = frames.length > 1;
   const frameIndex = tickCount % frames.length;
-  const maxSize = Math.min(MAX_CODE_SIZE, height * MAX_WINDOW_HEIGHT_FRACTION);
+  const maxSize = useMaxSquareSize(MAX_CODE_SIZE);
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useEffect(
