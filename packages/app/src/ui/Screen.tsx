@@ -9,7 +9,7 @@ import { Column, Row } from './layout';
 import { navigateBack } from './navigation';
 import { Text } from './Text';
 import { MAX_CONTENT_WIDTH, SPACING, type TextVariant } from './tokens';
-import { MaxFontScaleContext } from './useFontScale';
+import { FontScaleLimit } from './FontScaleLimit';
 import { createStyles, useThemeName } from './useTheme';
 import { useIsShortLayout } from './useWindowClass';
 
@@ -78,7 +78,7 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <ThemedStatusBar />
       <Column grow style={safeArea}>
-        <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+        <FontScaleLimit maxScale={MAX_HEADER_FONT_SCALE}>
           <Row
             gap={isTab ? 'sm' : 'xs'}
             style={[
@@ -103,7 +103,7 @@ export function Screen({
             </Column>
             {headerActions}
           </Row>
-        </MaxFontScaleContext>
+        </FontScaleLimit>
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"

@@ -7,7 +7,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
-import { MaxFontScaleContext } from '../../ui/useFontScale';
+import { FontScaleLimit } from '../../ui/FontScaleLimit';
 import { useAppThemeName } from '../settings/displaySettings';
 import { FontStepControl } from './FontStepControl';
 import { schemeSetting } from './guideSettings';
@@ -54,10 +54,10 @@ export function ScreenWithAppearance({
       />
       {isOpen && (
         <Sheet title="Text size and colors" onClose={() => setIsOpen(false)}>
-          <MaxFontScaleContext value={1.2}>
+          <FontScaleLimit maxScale={1.2}>
             <FontStepControl />
             <SchemeControl />
-          </MaxFontScaleContext>
+          </FontScaleLimit>
         </Sheet>
       )}
     </>

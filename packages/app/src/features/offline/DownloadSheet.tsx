@@ -15,7 +15,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
 import { StatRow } from '../../ui/StatRow';
 import { Text } from '../../ui/Text';
-import { MaxFontScaleContext } from '../../ui/useFontScale';
+import { FontScaleLimit } from '../../ui/FontScaleLimit';
 import { useIsNarrowLayout } from '../../ui/useWindowClass';
 import { useLayers } from '../layers/useLayers';
 import { useMap } from '../map/useMap';
@@ -62,7 +62,7 @@ export function DownloadSheet(): ReactNode {
   }
 
   return (
-    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+    <FontScaleLimit maxScale={MAX_FONT_SCALE}>
       <AreaFrame bounds={bounds} />
       <Sheet
         title="Download this area"
@@ -112,6 +112,6 @@ export function DownloadSheet(): ReactNode {
           />
         )}
       </Sheet>
-    </MaxFontScaleContext>
+    </FontScaleLimit>
   );
 }

@@ -10,7 +10,7 @@ import { Column, Row } from '../../../ui/layout';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
-import { MaxFontScaleContext } from '../../../ui/useFontScale';
+import { FontScaleLimit } from '../../../ui/FontScaleLimit';
 import { useChecklist } from './useChecklist';
 
 /** Shows the age of the last check, so that yesterday's checks are not taken for today's. */
@@ -23,7 +23,7 @@ export function ChecklistProgress({ section }: { section: GuideSection }): React
     (block) => block.type === 'listItem' && block.isCheckable,
   ).length;
   return (
-    <MaxFontScaleContext value={1.3}>
+    <FontScaleLimit maxScale={1.3}>
       <Row gap="lg" style={{ paddingBottom: SPACING.md }}>
         <Column grow gap="sm">
           <Text variant="label">
@@ -36,6 +36,6 @@ export function ChecklistProgress({ section }: { section: GuideSection }): React
         </Column>
         <Button label="Reset" icon={RotateCcw} variant="secondary" onPress={resetItems} />
       </Row>
-    </MaxFontScaleContext>
+    </FontScaleLimit>
   );
 }

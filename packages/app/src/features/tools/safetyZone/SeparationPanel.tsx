@@ -5,7 +5,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { Notice } from '../../../ui/Notice';
 import { Sheet } from '../../../ui/Sheet';
 import { StatRow } from '../../../ui/StatRow';
-import { MaxFontScaleContext } from '../../../ui/useFontScale';
+import { FontScaleLimit } from '../../../ui/FontScaleLimit';
 import { useKeepInView } from '../../editor/sheet/useKeepInView';
 import { useFeatures } from '../../map/useFeatures';
 import { useMap, useMapEvent, useMapScene } from '../../map/useMap';
@@ -48,14 +48,14 @@ export function SeparationPanel({
       subtitle="Tap the map to move the circle"
       onClose={map.closePanel}
     >
-      <MaxFontScaleContext value={1.3}>
+      <FontScaleLimit maxScale={1.3}>
         <StatRow stats={stats} />
         {polygon ? (
           <ClearanceNotice separation={separation} polygon={polygon} center={center} />
         ) : (
           <Notice message="The whole circle must be clear of fuel. The map can’t tell you that, so scout it." />
         )}
-      </MaxFontScaleContext>
+      </FontScaleLimit>
     </Sheet>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Card } from '../../../ui/Card';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { MaxFontScaleContext } from '../../../ui/useFontScale';
+import { FontScaleLimit } from '../../../ui/FontScaleLimit';
 import { LargeStat, UNKNOWN_VALUE } from '../LargeStat';
 
 interface DistanceStatProps {
@@ -21,7 +21,7 @@ function DistanceStat({ radiusFt, ...props }: DistanceStatProps): ReactNode {
 
 export function SeparationResults({ separation }: { separation: Separation | null }): ReactNode {
   return (
-    <MaxFontScaleContext value={1.3}>
+    <FontScaleLimit maxScale={1.3}>
       <Card>
         <Row wrap gap="sm" align="flex-start">
           <DistanceStat label="Pocket guide" radiusFt={separation?.guideFt} />
@@ -32,6 +32,6 @@ export function SeparationResults({ separation }: { separation: Separation | nul
           and a crew of three.
         </Text>
       </Card>
-    </MaxFontScaleContext>
+    </FontScaleLimit>
   );
 }

@@ -7,7 +7,7 @@ import { Card } from '../../../ui/Card';
 import { Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
 import { StatRow, type Stat } from '../../../ui/StatRow';
-import { MaxFontScaleContext } from '../../../ui/useFontScale';
+import { FontScaleLimit } from '../../../ui/FontScaleLimit';
 import { LargeStat, UNKNOWN_VALUE } from '../LargeStat';
 
 const PROBLEM_MESSAGES: Record<WeatherProblem, string> = {
@@ -61,7 +61,7 @@ export function WeatherResults(props: WeatherResultsProps): ReactNode {
     buildTrendStat(props),
   ];
   return (
-    <MaxFontScaleContext value={1.3}>
+    <FontScaleLimit maxScale={1.3}>
       <Card>
         <Row align="flex-end">
           <LargeStat label="Humidity" value={humidityPercent?.toString()} unit="%" />
@@ -74,6 +74,6 @@ export function WeatherResults(props: WeatherResultsProps): ReactNode {
         </Row>
         <StatRow stats={stats} />
       </Card>
-    </MaxFontScaleContext>
+    </FontScaleLimit>
   );
 }
