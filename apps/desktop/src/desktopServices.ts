@@ -1,6 +1,7 @@
 import { createBackendPurchases } from '@wildland/app/src/features/subscription/backendPurchases';
 import { createPaymentBrowser } from '@wildland/app/src/features/subscription/paymentBrowser';
 import type { Services } from '@wildland/app/src/services/Services';
+import { createIdGenerator } from '@wildland/core/model/ids';
 import { systemClock } from '@wildland/core/time/clock';
 import { createBrowserStorage } from './browserStorage';
 import { DesktopChrome } from './chrome/DesktopChrome';
@@ -32,7 +33,7 @@ export function createDesktopServices({ apiUrl, storageName }: DesktopOptions): 
     DesktopChrome,
     filePicker,
     fileStore,
-    generateId: () => crypto.randomUUID(),
+    generateId: createIdGenerator((bytes) => crypto.getRandomValues(bytes)),
     locationSource,
     MapRenderer: MapLibreRenderer,
     nativeStyles: null,

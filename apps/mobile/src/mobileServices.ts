@@ -1,8 +1,9 @@
 import { createBackendPurchases } from '@wildland/app/src/features/subscription/backendPurchases';
 import { createPaymentBrowser } from '@wildland/app/src/features/subscription/paymentBrowser';
 import type { Services } from '@wildland/app/src/services/Services';
+import { createIdGenerator } from '@wildland/core/model/ids';
 import { systemClock } from '@wildland/core/time/clock';
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import { getApiUrl, getMapboxToken } from './buildSettings';
 import { DateInput } from './DateInput';
 import { createFilePicker } from './files/filePicker';
@@ -27,7 +28,7 @@ export function createMobileServices(): Services {
     DateInput,
     filePicker: createFilePicker(),
     fileStore,
-    generateId: randomUUID,
+    generateId: createIdGenerator(getRandomValues),
     locationSource,
     MapRenderer: createMapRenderer(getMapboxToken()),
     nativeStyles: mapboxStyles,

@@ -9,6 +9,7 @@ import type { MemberKey } from '@wildland/core/model/member';
 import { buildFeatureChange } from '@wildland/core/testing/syncFactories';
 import { expect, test } from 'vitest';
 import { setUpStripeServer } from '../billing/stripe/testing/setUpStripeServer';
+import { assignAuthors } from '../sync/sender';
 import { getRecords } from '../sync/testing/syncFixtures';
 import { getFeatures, getIncidents, type TestUser } from '../testing/TestServer';
 
@@ -20,6 +21,22 @@ function postDeletion(user: TestUser, newOwners: MemberKey[] = []) {
 
 async function hasAccount(user: TestUser) {
   return (await server.postRequest(user, refreshSessionEndpoint, {})).status === 200;
+}
+
+async function createRelayedChange() {
+  const incident = await server.createIncident();
+  const author = await server.addMember(incident, 'editor');
+  const relay = await server.addMember(incident, 'editor');
+  const change = buildFeatureChange({ incidentId: incident.id, authorId: author.userId });
+  return { incidentId: incident.id, author, relay, change };
+}
+
+function readAuthorship({ changeId }: { changeId: string }) {
+  return server.db
+    .selectFrom('history')
+    .select(['authorId', 'relayId'])
+    .where('changeId', '=', changeId)
+    .executeTakeFirst();
 }
 
 test('other members pull a changed profile', async () => {
@@ -61,6 +78,46 @@ test('features of a deleted account stay on the shared map without an author', a
 
   const response = await server.postSync(incident.owner);
   expect(getFeatures(response)).toMatchObject([{ name: 'Waypoint 1', authorId: null }]);
+});
+
+test('deletion erases the history of the personal map', async () => {
+  const user = await server.createUser();
+  const change = buildFeatureChange();
+  await server.postSync(user, { changes: [change] });
+
+  await postDeletion(user);
+
+  expect(await readAuthorship(change)).toBeUndefined();
+});
+
+test('deletion removes the author from shared history', async () => {
+  const { author, relay, change } = await createRelayedChange();
+  await server.postSync(relay, { changes: [change] });
+
+  await postDeletion(author);
+
+  expect(await readAuthorship(change)).toEqual({ authorId: null, relayId: relay.userId });
+});
+
+test('deletion removes the relaying member from shared history', async () => {
+  const { author, relay, change } = await createRelayedChange();
+  await server.postSync(relay, { changes: [change] });
+
+  await postDeletion(relay);
+
+  expect(await readAuthorship(change)).toEqual({ authorId: author.userId, relayId: null });
+});
+
+test('the author of a relayed change cannot be deleted while it is applied', async () => {
+  const { incidentId, author, relay, change } = await createRelayedChange();
+  const userRow = server.db.selectFrom('users').selectAll().where('userId', '=', author.userId);
+
+  const concurrentLock = server.db.transaction().execute(async (transaction) => {
+    await assignAuthors(transaction, { ...relay, receivedAtMs: 0 }, incidentId, [change]);
+    await userRow.forUpdate().noWait().execute();
+  });
+
+  await expect(concurrentLock).rejects.toThrow('could not obtain lock');
 });
 
 test('a relayed change whose author has deleted their account is credited to its sender', async () => {

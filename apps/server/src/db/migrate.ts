@@ -7,6 +7,7 @@ import { incidentsSql } from './migrations/0004-incidents';
 import { positionsSql } from './migrations/0005-positions';
 import { liveFireSql } from './migrations/0006-live-fire';
 import { attachmentsSql } from './migrations/0007-attachments';
+import { deleteTriggersSql } from './migrations/0008-delete-triggers';
 
 function defineMigration(statements: string): Migration {
   return {
@@ -25,6 +26,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0005-positions': defineMigration(positionsSql),
   '0006-live-fire': defineMigration(liveFireSql),
   '0007-attachments': defineMigration(attachmentsSql),
+  '0008-delete-triggers': defineMigration(deleteTriggersSql),
 };
 
 /** Applies pending migrations under a lock, so replicas can start at the same time. */

@@ -12,7 +12,7 @@ import { writeFeatureRows } from './featureRows';
 import { appendHistory, findAppliedChangeIds } from './history';
 import { mergeBatch, type MergedBatch } from './mergeBatch';
 import { appendNotices } from './notices';
-import { lockScope } from './scopes';
+import { lockScope, type SequenceRange } from './scopes';
 import type { Sender } from './sender';
 
 /** Consecutive changes to features of one scope. */
@@ -22,7 +22,10 @@ export interface FeatureBatch {
   changes: FeatureChange[];
 }
 
-export type PushResult = Pick<SyncResponse, 'created' | 'rejected'>;
+export interface PushResult extends Pick<SyncResponse, 'created' | 'rejected'> {
+  /** The sequence numbers of the feature rows that were written. */
+  writtenRanges: SequenceRange[];
+}
 
 async function findAccessError(
   db: Database,
@@ -57,14 +60,14 @@ export async function applyFeatureChanges(
   const accessError = await findAccessError(transaction, incidentId, userId);
   if (accessError) {
     const rejected = newChanges.map(({ changeId }) => ({ changeId, reason: accessError }));
-    return { created: [], rejected };
+    return { created: [], rejected, writtenRanges: [] };
   }
 
   const batch = await mergeBatch(transaction, sender, scopeId, newChanges);
   const lastChange = batch.accepted.at(-1);
-  if (!lastChange) return { created: [], rejected: batch.rejected };
+  if (!lastChange) return { created: [], rejected: batch.rejected, writtenRanges: [] };
 
-  await writeFeatureRows(transaction, scopeId, [...batch.rowsById.values()]);
+  const range = await writeFeatureRows(transaction, scopeId, [...batch.rowsById.values()]);
   await appendHistory(transaction, scopeId, userId, batch.accepted);
   await appendNotices(transaction, scopeId, batch.notices);
   // One event per batch is enough, because a device answers it by pulling everything new.
@@ -77,5 +80,5 @@ export async function applyFeatureChanges(
       version: lastChange.version,
     },
   });
-  return { created: listCreationReceipts(batch), rejected: batch.rejected };
+  return { created: listCreationReceipts(batch), rejected: batch.rejected, writtenRanges: [range] };
 }

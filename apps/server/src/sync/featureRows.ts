@@ -1,8 +1,8 @@
 import type { ServerChange } from '@wildland/core/sync/protocol';
 import { sql, type Selectable } from 'kysely';
-import { toJsonArray, toTimestampArray } from '../db/arrayParameters';
+import { matchAnyId, toInputTable } from '../db/arrayParameters';
 import type { Database } from '../db/database';
-import { reserveSequences } from './scopes';
+import { reserveSequences, type SequenceRange } from './scopes';
 import type { SyncTables } from './syncTables';
 
 export type FeatureRow = Omit<Selectable<SyncTables['features']>, 'byteCount' | 'sequence'>;
@@ -13,7 +13,7 @@ export async function readFeatureRows(db: Database, featureIds: string[]): Promi
     .selectFrom('features')
     .select(['featureId', 'scopeId', 'authorId', 'fields', 'conflicts'])
     .select(['version', 'updatedAt', 'deletedAt'])
-    .where('featureId', '=', sql<string>`any(${featureIds})`)
+    .where('featureId', '=', matchAnyId(featureIds))
     .execute();
 }
 
@@ -25,31 +25,33 @@ export async function readByteCounts(
   const rows = await db
     .selectFrom('features')
     .select(['featureId', 'byteCount'])
-    .where('featureId', '=', sql<string>`any(${featureIds})`)
+    .where('featureId', '=', matchAnyId(featureIds))
     .execute();
   return new Map(rows.map((row) => [row.featureId, row.byteCount]));
 }
 
-/** Inserts or updates `rows`, giving each the scope's next sequence number. */
+/** Inserts or updates `rows`, and returns the sequence numbers that it gave them. */
 export async function writeFeatureRows(
   transaction: Database,
   scopeId: string,
   rows: FeatureRow[],
-): Promise<void> {
-  const firstSequence = await reserveSequences(transaction, scopeId, rows.length, 'features');
+): Promise<SequenceRange> {
+  const afterSequence = (await reserveSequences(transaction, scopeId, rows.length, 'features')) - 1;
+  const input = toInputTable(rows, {
+    feature_id: ['uuid', (row) => row.featureId],
+    author_id: ['uuid', (row) => row.authorId],
+    fields: ['json', (row) => JSON.stringify(row.fields)],
+    conflicts: ['json', (row) => (row.conflicts?.length ? JSON.stringify(row.conflicts) : null)],
+    version: ['integer', (row) => row.version],
+    updated_ms: ['float8', (row) => row.updatedAt.getTime()],
+    deleted_ms: ['float8', (row) => row.deletedAt?.getTime()],
+  });
   const { numAffectedRows } = await sql`
     INSERT INTO features
       (scope_id, feature_id, author_id, fields, conflicts, version, sequence, updated_at, deleted_at)
-    SELECT ${scopeId}, * FROM unnest(
-      ${rows.map((row) => row.featureId)}::uuid[],
-      ${rows.map((row) => row.authorId)}::uuid[],
-      ${toJsonArray(rows.map((row) => row.fields))},
-      ${toJsonArray(rows.map((row) => (row.conflicts?.length ? row.conflicts : null)))},
-      ${rows.map((row) => row.version)}::integer[],
-      ${rows.map((_, index) => firstSequence + index)}::integer[],
-      ${toTimestampArray(rows.map((row) => row.updatedAt))},
-      ${toTimestampArray(rows.map((row) => row.deletedAt))}
-    )
+    SELECT ${scopeId}, feature_id, author_id, fields, conflicts, version, ${afterSequence} + ordinal,
+      to_timestamp(updated_ms / 1000), to_timestamp(deleted_ms / 1000)
+    FROM ${input}
     ON CONFLICT (feature_id) DO UPDATE SET
       fields = excluded.fields,
       conflicts = excluded.conflicts,
@@ -62,6 +64,7 @@ export async function writeFeatureRows(
   if (Number(numAffectedRows) !== rows.length) {
     throw new Error(`A feature id for scope ${scopeId} was concurrently created in another scope`);
   }
+  return { scopeId, afterSequence, lastSequence: afterSequence + rows.length };
 }
 
 /** Converts a row of a scope that `userId` can read. */

@@ -9,7 +9,7 @@ import { readByteCounts } from './featureRows';
 import { parseChanges } from './parseChanges';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
-import { getPushedIds, listIds } from './pushedIds';
+import { getPushedRecords, listIds } from './pushedRecords';
 import { listScopes, type Scope } from './scopes';
 import type { Sender } from './sender';
 
@@ -73,15 +73,15 @@ export async function handleSync(
 
   const inputs = await limitByRowSize(db, request.changes);
   const { changes, invalid } = parseChanges({ ...request, changes: inputs }, receivedAtMs);
-  const { created, rejected } = await pushChanges(db, sender, changes);
+  const push = await pushChanges(db, sender, changes);
   if (changes.length > 0) scopes = await listScopes(db, userId);
-  const page = await pullChanges(db, { userId, scopes }, since, getPushedIds(inputs, created));
+  const page = await pullChanges(db, { userId, scopes }, since, getPushedRecords(inputs, push));
   return {
     status: 'ok',
     account,
     processedCount: inputs.length,
-    created,
-    rejected: [...invalid, ...rejected],
+    created: push.created,
+    rejected: [...invalid, ...push.rejected],
     serverChanges: [...page.serverChanges, ...(await readOwnRemovals(db, userId, request, scopes))],
     incidentOverwrites: page.incidentOverwrites,
     cursor: { epoch, sequences: page.sequences },

@@ -3,7 +3,7 @@ import type { IncidentFields } from '@wildland/core/model/incident';
 import type { EditPair, HistoryEntry } from '@wildland/core/sync/merge';
 import { getRecordId, type Change } from '@wildland/core/sync/protocol';
 import { sql } from 'kysely';
-import { toJsonArray, toTimestampArray } from '../db/arrayParameters';
+import { matchAnyId, toInputTable } from '../db/arrayParameters';
 import type { Database } from '../db/database';
 
 export interface AcceptedChange extends HistoryEntry<FeatureFields & IncidentFields> {
@@ -29,7 +29,7 @@ export async function findAppliedChangeIds(db: Database, changes: Change[]): Pro
   const rows = await db
     .selectFrom('history')
     .select('changeId')
-    .where('changeId', '=', sql<string>`any(${changeIds})`)
+    .where('changeId', '=', matchAnyId(changeIds))
     .execute();
   return new Set(rows.map((row) => row.changeId));
 }
@@ -56,23 +56,24 @@ export async function appendHistory(
   senderId: string,
   changes: AcceptedChange[],
 ): Promise<void> {
-  // `unnest` would flatten an array of arrays, so each list of field names is sent as one string.
+  const input = toInputTable(changes, {
+    change_id: ['uuid', (change) => change.changeId],
+    record_id: ['uuid', (change) => change.recordId],
+    author_id: ['uuid', (change) => change.authorId],
+    fields: ['json', (change) => JSON.stringify(change.fields)],
+    // `unnest` would flatten an array of arrays, so each list of names is sent as an array literal.
+    names: ['text', (change) => `{${Object.keys(change.fields).join()}}`],
+    lost_names: ['text', (change) => `{${change.lostFieldNames.join()}}`],
+    version: ['integer', (change) => change.version],
+    updated_ms: ['float8', (change) => change.updatedAt],
+  });
   await sql`
     INSERT INTO history (
       scope_id, change_id, record_id, author_id, relay_id,
       fields, field_names, lost_field_names, version, updated_at
     )
     SELECT ${scopeId}, change_id, record_id, author_id, nullif(${senderId}::uuid, author_id),
-      fields, string_to_array(names, ','), string_to_array(lost_names, ','), version, updated_at
-    FROM unnest(
-      ${changes.map((change) => change.changeId)}::uuid[],
-      ${changes.map((change) => change.recordId)}::uuid[],
-      ${changes.map((change) => change.authorId)}::uuid[],
-      ${toJsonArray(changes.map((change) => change.fields))},
-      ${changes.map((change) => Object.keys(change.fields).join())}::text[],
-      ${changes.map((change) => change.lostFieldNames.join())}::text[],
-      ${changes.map((change) => change.version)}::integer[],
-      ${toTimestampArray(changes.map((change) => new Date(change.updatedAt)))}
-    ) AS input (change_id, record_id, author_id, fields, names, lost_names, version, updated_at)
+      fields, names::text[], lost_names::text[], version, to_timestamp(updated_ms / 1000)
+    FROM ${input}
   `.execute(db);
 }

@@ -17,6 +17,26 @@ test('returns only the features changed after the cursor', async () => {
   expect(getFeatures(response)).toMatchObject([{ id: laterChange.featureId }]);
 });
 
+test("returns another device's feature, but not the one that the request creates", async () => {
+  const user = await server.createUser();
+  const otherChange = buildFeatureChange();
+  await server.postSync(user, { changes: [otherChange] });
+
+  const response = await server.postSync(user, { changes: [buildFeatureChange()] });
+
+  expect(getFeatures(response)).toMatchObject([{ id: otherChange.featureId }]);
+});
+
+test('returns the edit time of a receipt to the millisecond', async () => {
+  const user = await server.createUser();
+  const change = buildFeatureChange({ updatedAt: server.clock.getTimeMs() - 1001 });
+  const { created } = await server.postSync(user, { changes: [change] });
+
+  const response = await server.postSync(user);
+
+  expect(getFeatures(response)).toMatchObject([{ updatedAt: created[0].updatedAt }]);
+});
+
 test("does not return another user's personal features or incidents", async () => {
   const { owner } = await server.createIncident();
   await server.postSync(owner, { changes: [buildFeatureChange()] });

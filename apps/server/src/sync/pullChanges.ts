@@ -8,7 +8,7 @@ import { listChangedRemovals } from '../incidents/removals';
 import { listChangedRows, type ChangedRow } from './changedRows';
 import { readFeatureRows, toServerChange } from './featureRows';
 import { readOverwrites } from './notices';
-import type { PushedIds } from './pushedIds';
+import type { PushedRecords } from './pushedRecords';
 import type { Scope, SequenceRange } from './scopes';
 
 interface PulledPage {
@@ -41,12 +41,12 @@ async function readIncidentChanges(
   ];
 }
 
-/** Reads one page of rows changed after `since`, and the current row for each of `pushedIds`. */
+/** Reads one page of rows changed after `since`, and the current row for each of `pushed`. */
 export async function pullChanges(
   db: Database,
   { userId, scopes }: { userId: string; scopes: Scope[] },
   since: SyncCursor,
-  pushedIds: PushedIds,
+  pushed: PushedRecords,
 ): Promise<PulledPage> {
   const sequences: SyncCursor['sequences'] = {};
   const serverChanges: ServerChange[] = [];
@@ -59,24 +59,23 @@ export async function pullChanges(
     const sinceSequence = since.sequences[scopeId] ?? 0;
     const afterSequence = sinceSequence > sequence ? 0 : sinceSequence;
     const range = { scopeId, afterSequence, lastSequence: sequence };
-    if (detailsSequence > afterSequence || pushedIds.incidentIds.includes(scopeId)) {
+    if (detailsSequence > afterSequence || pushed.incidentIds.includes(scopeId)) {
       serverChanges.push(...(await readIncidentChanges(db, userId, range)));
     }
     if (sequence === afterSequence) continue;
     changedRanges.push(range);
-    changedRows.push(...(await listChangedRows(db, { ...range, userId })));
+    const skippedRanges = pushed.writtenRanges.filter((written) => written.scopeId === scopeId);
+    changedRows.push(...(await listChangedRows(db, { ...range, userId, skippedRanges })));
   }
 
-  const hasReceipt = ({ featureId, version }: ChangedRow): boolean =>
-    featureId !== null && version === 1 && pushedIds.createdFeatureIds.has(featureId);
-  const page = takePage(changedRows, (row) => (hasReceipt(row) ? 0 : row.byteCount));
+  const page = takePage(changedRows, (row) => row.byteCount);
   const deferredRows = changedRows.slice(page.length);
   for (const { scopeId, sequence } of deferredRows) {
     sequences[scopeId] = Math.min(sequences[scopeId] ?? 0, sequence - 1);
   }
 
-  const pulledIds = page.filter((row) => !hasReceipt(row)).flatMap((row) => row.featureId ?? []);
-  for (const row of await readPulledRows(db, [...pulledIds, ...pushedIds.featureIds])) {
+  const pulledIds = page.flatMap((row) => row.featureId ?? []);
+  for (const row of await readPulledRows(db, [...pulledIds, ...pushed.featureIds])) {
     // A pushed id can name a feature in a scope that this user cannot read.
     if (row.scopeId in sequences) serverChanges.push(toServerChange(row, userId));
   }

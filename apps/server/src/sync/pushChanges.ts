@@ -32,12 +32,14 @@ export async function pushChanges(
   for (const group of groupConsecutiveChanges(changes)) {
     const result = await db.transaction().execute(async (transaction) => {
       if (group.type === 'feature-batch') return applyFeatureChanges(transaction, sender, group);
-      return { created: [], rejected: await applyIncidentChange(transaction, sender, group) };
+      const rejected = await applyIncidentChange(transaction, sender, group);
+      return { created: [], rejected, writtenRanges: [] };
     });
     results.push(result);
   }
   return {
     created: results.flatMap((result) => result.created),
     rejected: results.flatMap((result) => result.rejected),
+    writtenRanges: results.flatMap((result) => result.writtenRanges),
   };
 }

@@ -7,33 +7,39 @@ export interface Sender {
   receivedAtMs: number;
 }
 
-async function listPastAndPresentMemberIds(db: Database, incidentId: string): Promise<string[]> {
-  // The join leaves out deleted accounts, whose removals remain.
-  const formerMembers = db
-    .selectFrom('removals')
-    .innerJoin('users', 'users.userId', 'removals.userId')
-    .select('users.userId')
-    .where('incidentId', '=', incidentId);
-  const rows = await db
+/** The lock makes an account deletion wait, so that it also clears the authorship written now. */
+async function lockPastAndPresentMembers(
+  transaction: Database,
+  incidentId: string,
+): Promise<string[]> {
+  const memberIds = transaction
     .selectFrom('memberships')
     .select('userId')
     .where('incidentId', '=', incidentId)
-    .unionAll(formerMembers)
+    .unionAll(
+      transaction.selectFrom('removals').select('userId').where('incidentId', '=', incidentId),
+    );
+  // A deleted account has removals, but no row in this table.
+  const rows = await transaction
+    .selectFrom('users')
+    .select('userId')
+    .where('userId', 'in', memberIds)
+    .forKeyShare()
     .execute();
   return rows.map((row) => row.userId);
 }
 
 /** A relayed change keeps its `authorId` if that user was ever a member. Any other is the sender's. */
 export async function assignAuthors(
-  db: Database,
+  transaction: Database,
   sender: Sender,
   scopeId: string,
   changes: FeatureChange[],
 ): Promise<(FeatureChange & { authorId: string })[]> {
   const hasRelayedChange = changes.some((change) => change.authorId !== undefined);
-  const memberIds = hasRelayedChange ? await listPastAndPresentMemberIds(db, scopeId) : [];
-  return changes.map((change) => ({
-    ...change,
-    authorId: memberIds.find((memberId) => memberId === change.authorId) ?? sender.userId,
-  }));
+  const memberIds = hasRelayedChange ? await lockPastAndPresentMembers(transaction, scopeId) : [];
+  return changes.map((change) => {
+    const authorId = memberIds.find((memberId) => memberId === change.authorId) ?? sender.userId;
+    return Object.assign({}, change, { authorId });
+  });
 }

@@ -3,7 +3,7 @@ import type { Task } from '../time/task';
 // Deflate expands at most about 1,000 times, so one chunk cannot exhaust memory.
 const CHUNK_SIZE_BYTES = 16_384;
 
-/** Feeds `bytes` to one of fflate's compression or decompression streams, as a task. */
+/** Feeds `bytes` to a compression or decompression stream, as a task. */
 export function* pushChunks(
   stream: { push: (chunk: Uint8Array, isFinal: boolean) => void },
   bytes: Uint8Array,

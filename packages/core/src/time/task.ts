@@ -29,6 +29,13 @@ export async function runTask<Value>(
   throw new Error('The task was aborted through its signal.');
 }
 
+/** Runs `task` to its end without suspending it. */
+export function runTaskSync<Value>(task: Task<Value>): Value {
+  let step = task.next();
+  while (!step.done) step = task.next();
+  return step.value;
+}
+
 /** Runs `task` as the part of a larger task that spans the progress from `start` to `end`. */
 export function* runSubtask<Value>(task: Task<Value>, start: number, end: number): Task<Value> {
   let step = task.next();

@@ -20,8 +20,9 @@ function buildInsertStatement(rows: ChunkRow[]): SQLiteQuery {
   for (const { id, document_key, collection_name, partition_key, chunk_index, content } of rows) {
     parameters.push(id, document_key, collection_name, partition_key, chunk_index, content);
   }
+  // An error rolls back the transaction, so `OR FAIL` only spares each statement its own journal.
   return [
-    `INSERT INTO ${CHUNK_TABLE} (_status, _changed, ${COLUMNS}) VALUES ${placeholders}`,
+    `INSERT OR FAIL INTO ${CHUNK_TABLE} (_status, _changed, ${COLUMNS}) VALUES ${placeholders}`,
     parameters,
   ];
 }

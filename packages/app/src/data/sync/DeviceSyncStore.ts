@@ -1,5 +1,5 @@
 import { expandReceipts } from '@wildland/core/sync/creationReceipts';
-import { takePage } from '@wildland/core/sync/paging';
+import { estimateByteCount, takePage } from '@wildland/core/sync/paging';
 import {
   getRecordId,
   type Change,
@@ -40,7 +40,7 @@ export class DeviceSyncStore implements SyncStore {
   readOutboxPage(): Promise<Change[]> {
     const { outbox, session, clock } = this.context;
     const changes = session.getCapabilities(clock.getTimeMs()).canSync ? outbox.getChanges() : [];
-    return Promise.resolve(takePage(changes, (change) => JSON.stringify(change).length));
+    return Promise.resolve(takePage(changes, estimateByteCount));
   }
 
   async applyResponse(sentChanges: Change[], response: SyncResponse): Promise<void> {

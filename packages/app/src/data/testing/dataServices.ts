@@ -1,6 +1,7 @@
-import { randomUUID } from 'node:crypto';
+import { getRandomValues } from 'node:crypto';
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
 import logger from '@nozbe/watermelondb/utils/common/logger';
+import { createIdGenerator } from '@wildland/core/model/ids';
 import { systemClock } from '@wildland/core/time/clock';
 import { TestNetwork } from '../../../../../test/support/TestNetwork';
 import type { SecureStorage } from '../../services/SecureStorage';
@@ -34,7 +35,7 @@ export function createDataServices(apiUrl: string) {
   return {
     apiUrl,
     clock: systemClock,
-    generateId: () => randomUUID(),
+    generateId: createIdGenerator(getRandomValues),
     network: new TestNetwork(),
     openDatabaseDriver: async () => driver,
     secureStorage: createMemoryStorage(),

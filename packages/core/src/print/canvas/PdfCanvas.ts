@@ -1,12 +1,12 @@
 import { PDFName, type PDFDocument, type PDFPage, type PDFRef } from '@cantoo/pdf-lib';
 import { strToU8 } from 'fflate';
+import { compressBytes } from '../../files/compressBytes';
 import { RADIANS_PER_DEGREE } from '../../geo/sphere';
 import type { Point } from '../../pdf/affine';
 import type { Drawing, Shape } from '../../symbols/drawings/shapes';
 import { BLACK } from '../../symbols/drawings/symbolColors';
 import type { Task } from '../../time/task';
 import type { Rectangle } from '../pageSetup';
-import { compressBytes } from './compressBytes';
 import { convertPath, convertShape, formatColor, formatOperands } from './operators';
 import { PageResources } from './PageResources';
 import { measureWidthPt, Typeface, type FontStyle } from './Typeface';
@@ -101,7 +101,7 @@ export class PdfCanvas {
     const { context } = this.pdf;
     const page = this.pdf.addPage([width, height]);
     const content = `1 0 0 -1 0 ${height} cm\n${this.operators.join('\n')}`;
-    const stream = context.stream(yield* compressBytes(strToU8(content)), {
+    const stream = context.stream(yield* compressBytes(strToU8(content), 'zlib'), {
       Filter: 'FlateDecode',
     });
     const resources = this.resources.buildPageDictionary(this.typeface.embedFonts(context));

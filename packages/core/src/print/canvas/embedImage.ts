@@ -1,9 +1,9 @@
 import type { PDFDocument, PDFRef } from '@cantoo/pdf-lib';
 import { unzlibSync } from 'fflate';
+import { compressBytes } from '../../files/compressBytes';
 import { parsePng } from '../../terrain/png';
 import { detectTileContentType } from '../../tiles/tileFormat';
 import { runSubtask, runTask, type Task, type TaskOptions } from '../../time/task';
-import { compressBytes } from './compressBytes';
 
 const PNG_COLOR_TYPES: Partial<Record<number, { colorCount: number; hasAlpha: boolean }>> = {
   0: { colorCount: 1, hasAlpha: false },
@@ -69,8 +69,12 @@ function* embedPngRows({ context }: PDFDocument, bytes: Uint8Array): Task<PDFRef
     0,
     0.3,
   );
-  const mask = embedStream(yield* runSubtask(compressBytes(alpha), 0.3, 0.5), 1);
-  return embedStream(yield* runSubtask(compressBytes(color), 0.5, 1), format.colorCount, mask);
+  const mask = embedStream(yield* runSubtask(compressBytes(alpha, 'zlib'), 0.3, 0.5), 1);
+  return embedStream(
+    yield* runSubtask(compressBytes(color, 'zlib'), 0.5, 1),
+    format.colorCount,
+    mask,
+  );
 }
 
 /** Embeds a PNG or JPEG image. */
