@@ -20,7 +20,7 @@ export interface DataServices {
   /** The backend's address, without a trailing slash. */
   apiUrl: string;
   clock: Clock;
-  /** Returns a random lowercase UUID. */
+  /** Returns a new lowercase UUID. */
   generateId: () => string;
   network: Network;
   openDatabaseDriver: () => Promise<DatabaseDriver>;

@@ -11,6 +11,7 @@ import * as v from 'valibot';
 import { featureCollection } from './collections';
 import type { WriteBatch } from './database/WriteBatch';
 import { buildChangeHeader, type RepositoryContext } from './repositoryContext';
+import { getReplacedFields } from './sync/unsentHistory';
 
 const partialFieldsSchema = v.partial(featureFieldsSchema);
 
@@ -68,6 +69,6 @@ export function addUpdate(context: RepositoryContext, batch: WriteBatch, update:
     localChangeIds: [...current.localChangeIds, change.changeId],
   };
   batch.putDocument(featureCollection, feature);
-  context.outbox.appendChange(batch, change);
+  context.outbox.appendChange(batch, change, getReplacedFields(context.outbox, current, change));
   return feature;
 }

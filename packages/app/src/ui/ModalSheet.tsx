@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
+import { FontScaleProvider } from './FontScaleProvider';
 import { Overlay } from './Overlay';
 import { Sheet, SheetHostContext, type SheetProps } from './Sheet';
-import { MAX_FONT_SCALE, MaxFontScaleContext } from './useFontScale';
+import { AppFontScaleContext } from './useFontScale';
 
 /** A sheet above everything else, for a menu or a picker. It is open while it is rendered. */
 export function ModalSheet(props: SheetProps): ReactNode {
@@ -9,9 +10,9 @@ export function ModalSheet(props: SheetProps): ReactNode {
   return (
     <Overlay onClose={props.onClose}>
       <SheetHostContext value={null}>
-        <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        <FontScaleProvider appFontScale={use(AppFontScaleContext)}>
           <Sheet wideVariant="dialog" maxHeightFraction={1} {...props} />
-        </MaxFontScaleContext>
+        </FontScaleProvider>
       </SheetHostContext>
     </Overlay>
   );

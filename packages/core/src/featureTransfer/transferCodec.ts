@@ -2,6 +2,7 @@ import crc32 from 'crc-32';
 import { deflateSync, Inflate, strFromU8, strToU8 } from 'fflate';
 import * as v from 'valibot';
 import { concatenateBytes } from '../files/concatenateBytes';
+import { pushChunks } from '../files/pushChunks';
 import { createFailure, createSuccess, type Result } from '../result';
 import { transferSchema, type Transfer } from './transfer';
 
@@ -15,7 +16,6 @@ const BODY_OFFSET = 8;
 const COORDINATE_DECIMAL_COUNT = 7;
 /** The limit on a transfer's JSON, before compression. */
 export const MAX_TRANSFER_BYTES = 50 * 1024 * 1024;
-const INFLATE_CHUNK_BYTES = 16 * 1024;
 
 export const TRANSFER_FILE_EXTENSION = 'wildland';
 
@@ -54,9 +54,8 @@ function inflateJson(body: Uint8Array): string | null {
     chunks.push(chunk);
     byteCount += chunk.length;
   });
-  for (let offset = 0; offset < body.length; offset += INFLATE_CHUNK_BYTES) {
-    const endOffset = offset + INFLATE_CHUNK_BYTES;
-    inflater.push(body.subarray(offset, endOffset), endOffset >= body.length);
+  const task = pushChunks(inflater, body);
+  while (!task.next().done) {
     if (byteCount > MAX_TRANSFER_BYTES) return null;
   }
   return strFromU8(concatenateBytes(chunks));

@@ -67,7 +67,7 @@ test('keeps reading a response that makes progress every 9 s', async () => {
   expect(await device.callEndpoint()).toEqual(createSuccess([1, 2]));
 });
 
-test('gives up on a response after 10 s without progress', async () => {
+test('times out after 10 s without progress', async () => {
   const device = await openDevice((clock, signal) => buildSlowResponse(clock, signal, 11_000));
 
   expect(await device.callEndpoint()).toEqual(createFailure('unreachable'));

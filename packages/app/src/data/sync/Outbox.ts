@@ -1,3 +1,4 @@
+import type { FeatureFields } from '@wildland/core/model/feature';
 import type { Change } from '@wildland/core/sync/protocol';
 import type { Collection } from '../database/collection';
 import type { DocumentStore } from '../database/DocumentStore';
@@ -8,6 +9,8 @@ interface OutboxEntry {
   /** The order in which changes were saved, and must be sent. */
   sequence: number;
   change: Change;
+  /** The values that `change` replaced and no earlier entry holds, for the feature's history. */
+  replacedFields?: Partial<FeatureFields>;
 }
 
 const outboxCollection: Collection<OutboxEntry> = {
@@ -40,15 +43,18 @@ export class Outbox {
     return changes;
   }
 
-  appendChange(batch: WriteBatch, change: Change): void {
+  appendChange(batch: WriteBatch, change: Change, replacedFields?: Partial<FeatureFields>): void {
     this.lastSequence += 1;
-    batch.putDocument(outboxCollection, { sequence: this.lastSequence, change });
+    batch.putDocument(outboxCollection, { sequence: this.lastSequence, change, replacedFields });
   }
 
   /** Makes each entry concurrent with all of its record's history, apart from its `baseChangeIds`. */
   resetBaseVersions(batch: WriteBatch): void {
-    for (const { sequence, change } of this.entries.getDocuments()) {
-      batch.putDocument(outboxCollection, { sequence, change: { ...change, baseVersion: 0 } });
+    for (const entry of this.entries.getDocuments()) {
+      batch.putDocument(outboxCollection, {
+        ...entry,
+        change: { ...entry.change, baseVersion: 0 },
+      });
     }
   }
 

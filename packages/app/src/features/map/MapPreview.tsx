@@ -15,7 +15,7 @@ import { useTileAuthorization } from '../layers/useTileAuthorization';
 import { useTilePlan } from '../layers/useTilePlan';
 import { useTileScenes } from '../layers/useTileScenes';
 import { buildFeatureScene, type DrawableFeature } from './scene/featureScene';
-import { mergeScenes } from './scene/mapScene';
+import { mergeScenes, type MapScene } from './scene/mapScene';
 import { SHADE_SCENES } from './scene/shadeScene';
 import { useStagedScene } from './useStagedScene';
 
@@ -26,11 +26,12 @@ const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
 interface StaticMapProps {
   features: DrawableFeature[];
+  overlay: MapScene | undefined;
   view: MapView;
   incidentId: string | null;
 }
 
-function StaticMap({ features, view, incidentId }: StaticMapProps): ReactNode {
+function StaticMap({ features, overlay, view, incidentId }: StaticMapProps): ReactNode {
   const { MapRenderer } = useServices();
   const handleRef = useRef<MapHandle>(null);
   const themeName = useThemeName();
@@ -38,8 +39,14 @@ function StaticMap({ features, view, incidentId }: StaticMapProps): ReactNode {
   const { baseScene } = useTileScenes(useTilePlan(incidentId, view));
   const authorization = useTileAuthorization();
   const scene = useMemo(
-    () => mergeScenes([baseScene, SHADE_SCENES[themeName], buildFeatureScene(features, themeName)]),
-    [baseScene, features, themeName],
+    () =>
+      mergeScenes([
+        baseScene,
+        SHADE_SCENES[themeName],
+        buildFeatureScene(features, themeName),
+        ...(overlay ? [overlay] : []),
+      ]),
+    [baseScene, features, overlay, themeName],
   );
   const stagedScene = useStagedScene(scene);
   useEffect(() => handleRef.current?.moveCamera(camera, 0), [camera]);
@@ -59,6 +66,8 @@ function StaticMap({ features, view, incidentId }: StaticMapProps): ReactNode {
 interface MapPreviewProps {
   /** Must be memoized; undefined while loading. */
   features: DrawableFeature[] | undefined;
+  /** Drawn above `features`. Must be memoized. */
+  overlay?: MapScene;
   height: number;
   maxZoom?: number;
   /** The incident whose base map to use; by default, that of the personal map. */
@@ -68,6 +77,7 @@ interface MapPreviewProps {
 /** A picture of `features` on the base map. */
 export function MapPreview({
   features,
+  overlay,
   height,
   incidentId = null,
   maxZoom = MAX_ZOOM,
@@ -86,7 +96,9 @@ export function MapPreview({
       style={[styles.preview, { height }]}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
-      {features && view && <StaticMap features={features} view={view} incidentId={incidentId} />}
+      {features && view && (
+        <StaticMap features={features} overlay={overlay} view={view} incidentId={incidentId} />
+      )}
       {features?.length === 0 && (
         <>
           <Icon icon={MapIcon} color="primary" size={32} />

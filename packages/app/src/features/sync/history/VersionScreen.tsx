@@ -2,15 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import type { Feature, FeatureFields } from '@wildland/core/model/feature';
 import { getFeatureTitle } from '@wildland/core/model/featureNames';
 import { createSuccess } from '@wildland/core/result';
-import {
-  combineChanges,
-  getFeatureFields,
-  hasSameContent,
-} from '@wildland/core/sync/featureContent';
+import { hasSameContent } from '@wildland/core/sync/featureContent';
 import { featureVersionEndpoint } from '@wildland/core/sync/historyEndpoints';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
+import { getUnsentVersion } from '../../../data/sync/unsentHistory';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -24,7 +21,7 @@ import { VersionComparison } from '../comparison/VersionComparison';
 import { ReadOnlyNotice } from '../ReadOnlyNotice';
 import { useSaveAndClose } from '../review/useSaveAndClose';
 import { useStoredFeature } from '../useStoredFeatures';
-import { HISTORY_ERROR_MESSAGES, useUnsentFeatureChanges } from './useFeatureHistory';
+import { HISTORY_ERROR_MESSAGES } from './useFeatureHistory';
 
 interface VersionReference {
   changeId: string;
@@ -60,20 +57,14 @@ function RestoreButton({
 
 function FeatureVersion(props: VersionReference & { feature: Feature }): ReactNode {
   const { feature, changeId, version, detail } = props;
-  const { api } = useRuntime();
+  const { api, outbox } = useRuntime();
   const formatTime = useFormatTime();
-  const unsentChanges = useUnsentFeatureChanges(feature);
-
-  function getUnsentVersion(): FeatureFields {
-    const changeCount = unsentChanges.findIndex((change) => change.changeId === changeId) + 1;
-    return { ...getFeatureFields(feature), ...combineChanges(unsentChanges.slice(0, changeCount)) };
-  }
 
   const { data: result, refetch } = useQuery({
     queryKey: ['featureVersion', changeId],
     queryFn: async ({ signal }) =>
       version === 0
-        ? createSuccess(getUnsentVersion())
+        ? createSuccess(getUnsentVersion(outbox, feature, changeId))
         : api.callEndpoint(featureVersionEndpoint, { featureId: feature.id, version }, signal),
   });
 

@@ -24,7 +24,7 @@ interface FeatureHistory {
 }
 
 /** Oldest first. */
-export function useUnsentFeatureChanges({ id, incidentId }: Feature): FeatureChange[] {
+function useUnsentFeatureChanges({ id, incidentId }: Feature): FeatureChange[] {
   return useUnsentChanges(incidentId)
     .filter((change) => change.type === 'feature')
     .filter((change) => change.featureId === id);
