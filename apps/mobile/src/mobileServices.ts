@@ -10,7 +10,7 @@ import { createFilePicker } from './files/filePicker';
 import { shareSheet } from './files/shareSheet';
 import { locationSource } from './location/locationSource';
 import { createMapRenderer } from './map/createMapRenderer';
-import { network } from './network';
+import { network } from './network/network';
 import { notifier } from './notifications/notifier';
 import { fileStore } from './offline/fileStore';
 import { mapboxStyles } from './offline/mapboxStyles';

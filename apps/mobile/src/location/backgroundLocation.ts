@@ -8,10 +8,9 @@ const TASK_NAME = 'location-updates';
 
 export const backgroundLocation: BackgroundLocation = {
   defineTask(task) {
-    // iOS reports an error, such as a revoked permission, as an invocation with null data.
-    TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(
-      TASK_NAME,
-      ({ data }) => task((data?.locations ?? []).flatMap((item) => parseLocationFix(item) ?? [])),
+    // iOS reports an error, such as a revoked permission, as an invocation with no locations.
+    TaskManager.defineTask<{ locations?: Location.LocationObject[] }>(TASK_NAME, ({ data }) =>
+      task((data.locations ?? []).flatMap((item) => parseLocationFix(item) ?? [])),
     );
   },
 

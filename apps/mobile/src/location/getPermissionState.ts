@@ -1,7 +1,8 @@
 import type { PermissionState } from '@wildland/app/src/services/LocationSource';
-import type { PermissionResponse } from 'expo';
+import { PermissionStatus, type PermissionResponse } from 'expo';
 
-export function getPermissionState({ granted, canAskAgain }: PermissionResponse): PermissionState {
-  if (granted) return 'granted';
+export function getPermissionState({ status, canAskAgain }: PermissionResponse): PermissionState {
+  // From Android 13, expo-notifications sets `granted` even while notifications are disabled.
+  if (status === PermissionStatus.GRANTED) return 'granted';
   return canAskAgain ? 'prompt' : 'denied';
 }

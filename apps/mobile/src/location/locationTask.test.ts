@@ -69,7 +69,7 @@ async function createLockedPhone({ isSharing = false } = {}) {
       buildLocationObject(getOffsetPosition(eastM), START_MS + timeS * SECOND_MS),
     );
     await executeTask({
-      data: locations ? { locations } : null,
+      data: { locations },
       error: locations ? null : { code: 1, message: 'kCLErrorDenied' },
       executionInfo: { taskName, eventId: 'event' },
     });
@@ -99,6 +99,18 @@ test('sends nothing unless sharing is on', async () => {
   const phone = await createLockedPhone();
 
   await phone.runTask([[0, 900]]);
+
+  expect(await phone.readSharedTimesS()).toEqual([]);
+});
+
+test('drops a position that cannot be sent', async () => {
+  const phone = await createLockedPhone({ isSharing: true });
+  phone.services.network.setIsOnline(false);
+  await phone.runTask([[0, 900]]);
+
+  phone.services.network.setIsOnline(true);
+  await phone.runTask([]);
+  await phone.runtime.sync.requestSync();
 
   expect(await phone.readSharedTimesS()).toEqual([]);
 });

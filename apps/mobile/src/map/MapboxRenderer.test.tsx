@@ -222,8 +222,6 @@ test('applies a camera movement that precedes the first layout', () => {
 });
 
 test('turns off Mapbox telemetry', () => {
-  NativeModules.RNMBXModule.setTelemetryEnabled.mockClear();
-
   renderMap([]);
 
   expect(NativeModules.RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);

@@ -45,7 +45,10 @@ const MapboxImages = memo(function MapboxImages({
   return <Images images={Object.fromEntries(entries)} />;
 }, isEqual);
 
-/** Translates `scene` into components, each after those that it refers to. */
+/**
+ * Translates `scene` into components, each after those that it refers to. React Native removes
+ * siblings in reverse order, so a layer also leaves the map before its source.
+ */
 export const MapboxScene = memo(function MapboxScene({ scene }: { scene: MapScene }): ReactNode {
   const fontStack = scene.nativeStyleUrl ? MAPBOX_STYLE_FONT_STACK : MAP_FONT_STACK;
   return (

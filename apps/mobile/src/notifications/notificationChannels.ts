@@ -36,3 +36,10 @@ export async function createNotificationChannels(): Promise<void> {
     await Notifications.setNotificationChannelAsync(channelId, channel);
   }
 }
+
+/** An Android user can turn off one channel and leave the app's permission granted. */
+export async function isAlertChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync('proximity');
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}

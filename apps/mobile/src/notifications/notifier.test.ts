@@ -8,10 +8,12 @@ import { notifier } from './notifier';
 // The Android preset lacks this library's native modules, so it cannot be mocked automatically.
 jest.mock('expo-notifications', () => ({
   AndroidAudioUsage: { ALARM: 4 },
-  AndroidImportance: { HIGH: 6, MAX: 7 },
+  AndroidImportance: { NONE: 2, HIGH: 6, MAX: 7 },
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -45,12 +47,26 @@ test('posts an alert at once, with its sound, through Focus modes', async () => 
 });
 
 test('creates channels before asking for the permission, on Android only', async () => {
-  notifications.setNotificationChannelAsync.mockClear();
-
   await notifier.requestPermission();
 
   const channelIds = notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id);
   expect(channelIds).toEqual(Platform.OS === 'android' ? ['proximity', 'arrival', 'status'] : []);
+});
+
+test('reports disabled notifications although the runtime permission is granted', async () => {
+  const response = { status: 'denied', granted: true, canAskAgain: false };
+  notifications.getPermissionsAsync.mockResolvedValue(response);
+
+  expect(await notifier.getPermission()).toBe('denied');
+});
+
+test('reports a blocked alert channel as denied, on Android only', async () => {
+  notifications.getPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true });
+  notifications.getNotificationChannelAsync.mockResolvedValueOnce({
+    importance: Notifications.AndroidImportance.NONE,
+  });
+
+  expect(await notifier.getPermission()).toBe(Platform.OS === 'android' ? 'denied' : 'granted');
 });
 
 test.each(['proximity', 'arrival'] as const)('the app config bundles the %s sound', (kind) => {

@@ -4,7 +4,11 @@ import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-aud
 import * as Notifications from 'expo-notifications';
 import { AppState, Platform, Vibration } from 'react-native';
 import { getPermissionState } from '../location/getPermissionState';
-import { createNotificationChannels, NOTIFICATION_CHANNELS } from './notificationChannels';
+import {
+  createNotificationChannels,
+  isAlertChannelBlocked,
+  NOTIFICATION_CHANNELS,
+} from './notificationChannels';
 
 const players: Partial<Record<AlertSound, AudioPlayer>> = {};
 
@@ -25,6 +29,7 @@ Notifications.setNotificationHandler({
 
 export const notifier: Notifier = {
   async getPermission() {
+    if (await isAlertChannelBlocked()) return 'denied';
     return getPermissionState(await Notifications.getPermissionsAsync());
   },
 

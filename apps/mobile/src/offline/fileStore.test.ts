@@ -32,6 +32,14 @@ test('a failed write keeps the earlier content', async () => {
   expect(await fileStore.readFile('kept')).toEqual(Uint8Array.of(1, 2));
 });
 
+test('rejects a write that stops early without an error', async () => {
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(function (this: File, bytes) {
+    this.write(bytes.slice(0, 1));
+  });
+
+  await expect(fileStore.writeFile('short', Uint8Array.of(1, 2))).rejects.toThrow('1 of 2 bytes');
+});
+
 test('reads a missing file as null', async () => {
   expect(await fileStore.readFile('missing')).toBeNull();
 });

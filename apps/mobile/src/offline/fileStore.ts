@@ -2,6 +2,7 @@ import type { FileStore } from '@wildland/core/files/FileStore';
 import { File, Paths } from 'expo-file-system';
 // The legacy functions run off the JavaScript thread, which thousands of tiles would block.
 import { deleteAsync, getInfoAsync } from 'expo-file-system/legacy';
+import { writeAllBytes } from '../files/writeAllBytes';
 
 /** The system purges the cache directory when storage is low, but never the document directory. */
 function getUri(path: string): string {
@@ -24,7 +25,7 @@ export const fileStore: FileStore = {
     const file = new File(getUri(path));
     file.parentDirectory.create({ intermediates: true, idempotent: true });
     const temporaryFile = new File(Paths.cache, `partial-write-${writeCount++}`);
-    temporaryFile.write(bytes);
+    writeAllBytes(temporaryFile, bytes);
     await temporaryFile.move(file, { overwrite: true });
   },
 

@@ -7,7 +7,7 @@ import { getFeatureTitle } from '../model/featureNames';
 import { idSchema, timestampSchema } from '../model/primitives';
 import { MINUTE_MS } from '../time/durations';
 import type { AlertZone } from './alertZones';
-import { type BoundsIndex } from './boundsIndex';
+import type { BoundsIndex } from './boundsIndex';
 import { doesSegmentPassNear, isPositionNear } from './proximity';
 
 const DEBOUNCE_MS = 5 * MINUTE_MS;

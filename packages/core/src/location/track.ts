@@ -46,7 +46,7 @@ export function buildTrackPaths(points: TrackPoint[]): Position[][] {
       path = [];
       paths.push(path);
     }
-    const lastVertex = path[path.length - 1];
+    const lastVertex = path.at(-1);
     if (!lastVertex || hasMoved(lastVertex, point)) path.push(point.position);
     previous = point;
   }

@@ -39,8 +39,6 @@ test('acceptance 12: the distance falls from 500 m, and one arrival sound plays 
 });
 
 test('keeps the screen awake', async () => {
-  jest.mocked(useKeepAwake).mockClear();
-
   await startGuiding();
 
   expect(useKeepAwake).toHaveBeenCalled();

@@ -117,7 +117,7 @@ export class LocationController {
 
   private async handleFixes(batch: LocationFix[], previousFix: LocationFix | null): Promise<void> {
     const fixes = selectNewFixes(batch, previousFix, this.runtime.clock.getTimeMs());
-    const latestFix = fixes[fixes.length - 1];
+    const latestFix = fixes.at(-1);
     if (!latestFix) return;
     this.showFix(latestFix);
 

@@ -6,6 +6,7 @@ import { ShareButton } from '../sharing/ShareButton';
 import { TrackBanner } from '../tracks/TrackBanner';
 import { LocateButton } from './LocateButton';
 import { OwnLocationPuck } from './OwnLocationPuck';
+import { useLocationState } from './useOwnFix';
 
 export function LocationLayers(): ReactNode {
   return (
@@ -18,6 +19,9 @@ export function LocationLayers(): ReactNode {
 }
 
 export function LocationBanners(): ReactNode {
+  // Each fix measures and redraws a whole track, which would cost battery in the background.
+  const isForeground = useLocationState((state) => state.isForeground);
+  if (!isForeground) return null;
   return (
     <>
       <GuideBanner />

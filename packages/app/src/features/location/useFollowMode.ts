@@ -50,8 +50,8 @@ export function useFollowMode(): void {
     requestedCameraRef.current = null;
 
     function centerCamera(): void {
-      const { fix, compass, declinationDeg } = store.getState();
-      if (!fix) return;
+      const { fix, compass, declinationDeg, isForeground } = store.getState();
+      if (!fix || !isForeground) return;
       const heading = selectHeading(compass, fix.courseDeg, declinationDeg);
       const bearingDeg = mode === 'headingUp' ? heading?.trueHeadingDeg : 0;
       const camera = { center: fix.position, zoom, bearingDeg };

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { featureCollection } from '../../data/collections';
 import { fillField, pressControl, renderApp, renderIncidentApp } from '../../testing/renderApp';
-import { moveDevice } from '../location/testing/locationActions';
+import { moveDevice, setAppState } from '../location/testing/locationActions';
 
 async function startRecording() {
   await pressControl('More');
@@ -86,6 +86,16 @@ test('a recording continues after a restart with every point', async () => {
   await pressControl(/^Recording/);
 
   expect(await screen.findByLabelText('Chains 12 ch')).toBeOnTheScreen();
+});
+
+test('does not draw the track in the background', async () => {
+  const app = await renderApp();
+  await recordThreeSides(app);
+  await waitFor(() => expect(app.map.getFeatures('track')).toHaveLength(1));
+
+  setAppState('background');
+
+  await waitFor(() => expect(app.map.getFeatures('track')).toEqual([]));
 });
 
 test("a viewer's track is saved to the personal map", async () => {

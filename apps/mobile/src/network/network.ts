@@ -1,10 +1,14 @@
 import type { Network } from '@wildland/app/src/services/Network';
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
-import { fetch } from 'expo/fetch';
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  NetworkStateType,
+  type NetworkState,
+} from 'expo-network';
+import { fetchResponse } from './fetchResponse';
 
 export const network: Network = {
-  // React Native's own fetch cannot stream a response.
-  fetch,
+  fetch: fetchResponse,
   openSocket: (url) => new WebSocket(url),
   watchConnectivity(listener) {
     let lastState: NetworkState | undefined;
@@ -12,11 +16,11 @@ export const network: Network = {
 
     // Android repeats the state as signal strength varies, and each report restarts a sync.
     function reportChange(state: NetworkState): void {
-      if (lastState && state.isConnected === lastState.isConnected && state.type === lastState.type)
-        return;
+      if (!isSubscribed || state.type === lastState?.type) return;
       lastState = state;
-      // Not `isInternetReachable`, which is false on a camp network that has only a local server.
-      if (isSubscribed) listener(state.isConnected !== false);
+      // On Android, `isConnected` is false on a transport that the library does not know, such as
+      // satellite, and `isInternetReachable` is false on a camp network with only a local server.
+      listener(state.type !== NetworkStateType.NONE);
     }
 
     const subscription = addNetworkStateListener(reportChange);
