@@ -31,6 +31,8 @@ export class SyncController {
     status: { phase: 'idle' },
     isOnline: true,
   }));
+  /** The time of the last heartbeat that found nothing to sync; 0 before the first. */
+  readonly confirmedAt = createStore(() => 0);
   private readonly engine: SyncEngine;
 
   constructor(private readonly dependencies: SyncDependencies) {
@@ -53,6 +55,7 @@ export class SyncController {
       }),
       realtime.subscribe(({ type }) => {
         if (PULL_TRIGGERS.includes(type)) void this.requestSync();
+        if (type === 'heartbeat') this.confirmSynced();
       }),
       session.state.subscribe(({ token }, previous) => {
         if (token !== previous.token) void this.restartSync();
@@ -77,6 +80,14 @@ export class SyncController {
     this.dependencies.realtime.restartConnection();
     await this.engine.cancelSync();
     await this.requestSync();
+  }
+
+  /** A socket that is still open would have reported any change since the last sync. */
+  private confirmSynced(): void {
+    const { session, clock } = this.dependencies;
+    const nowMs = clock.getTimeMs();
+    const isIdle = this.state.getState().status.phase === 'idle';
+    if (isIdle && session.getCapabilities(nowMs).canSync) this.confirmedAt.setState(nowMs);
   }
 
   private stopSync(): Promise<void> {

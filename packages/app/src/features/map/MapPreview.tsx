@@ -21,7 +21,7 @@ import { useStagedScene } from './useStagedScene';
 
 const MAX_ZOOM = 14;
 // A point's label is below it.
-const PADDING = { top: SPACING.lg, right: SPACING.xl, bottom: 40, left: SPACING.xl };
+const PADDING = { top: SPACING.xl, right: SPACING.xl, bottom: 40, left: SPACING.xl };
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
 interface StaticMapProps {

@@ -32,9 +32,10 @@ export function useSyncCondition(): SyncCondition {
   return status.error === 'storage_error' ? 'storage_error' : 'server_error';
 }
 
-/** The time since the last complete sync; null if there has been none. */
+/** The time since the device was last known to have everything; null if it never had. */
 export function useSyncAgeMs(): number | null {
   const syncedAt = useDocuments(syncProgressCollection)?.[0]?.syncedAt ?? null;
+  const confirmedAt = useStore(useRuntime().sync.confirmedAt);
   const nowMs = useNowMs(30 * SECOND_MS);
-  return syncedAt === null ? null : nowMs - syncedAt;
+  return syncedAt === null ? null : nowMs - Math.max(syncedAt, confirmedAt);
 }
