@@ -40,7 +40,7 @@ export function findAccessProblem(
       };
     case 'prompt':
       return {
-        message: 'This app needs your permission to use GPS.',
+        message: 'GPS needs your permission.',
         action: { label: 'Allow', onPress: () => void controller.requestPermission('foreground') },
       };
   }

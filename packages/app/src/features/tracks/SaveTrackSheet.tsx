@@ -4,6 +4,7 @@ import { buildFeatureFields } from '@wildland/core/model/feature';
 import { getFeatureCategory } from '@wildland/core/model/featureCategory';
 import { generateFeatureName } from '@wildland/core/model/featureNames';
 import Check from 'lucide-react-native/icons/check';
+import Play from 'lucide-react-native/icons/play';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useMemo, useState, type ReactNode } from 'react';
 import * as v from 'valibot';
@@ -81,6 +82,11 @@ export function SaveTrackSheet({ incidentId }: { incidentId: string | null }): R
     else showSnackbar({ icon: Check, message: `${name} saved to ${mapName}` });
   }
 
+  function resumeRecording(): void {
+    map.closePanel();
+    runSave(() => recorder.resumeRecording());
+  }
+
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: 'Discard this track?',
@@ -107,13 +113,11 @@ export function SaveTrackSheet({ incidentId }: { incidentId: string | null }): R
             color="danger"
             onPress={() => void confirmDiscard()}
           />
-          <Button
-            label="Save"
-            icon={Check}
-            grow
-            disabled={!feature}
-            onPress={() => runSave(saveTrack)}
-          />
+          {feature ? (
+            <Button label="Save" icon={Check} grow onPress={() => runSave(saveTrack)} />
+          ) : (
+            <Button label="Keep recording" icon={Play} grow onPress={resumeRecording} />
+          )}
         </Row>
       }
     >

@@ -108,6 +108,16 @@ test("a viewer's track is saved to the personal map", async () => {
   expect(await screen.findByText(/saved to My map$/)).toBeOnTheScreen();
 });
 
+test('a track that is too short to save can be continued', async () => {
+  await renderApp();
+  await startRecording();
+  await pressControl('Finish');
+
+  await pressControl('Keep recording');
+
+  expect(await screen.findByRole('button', { name: /^Recording/ })).toBeOnTheScreen();
+});
+
 test('discarding a track stops background updates', async () => {
   const app = await renderApp();
   await recordThreeSides(app);
