@@ -1,6 +1,6 @@
 import { isFixCurrent } from '@wildland/core/location/locationFix';
 import { SECOND_MS } from '@wildland/core/time/durations';
-import { formatDuration } from '@wildland/core/time/formatDuration';
+import { formatDuration, getDurationQuantity } from '@wildland/core/time/formatDuration';
 import { getShortDistanceQuantity } from '@wildland/core/units/quantities';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactNode } from 'react';
@@ -46,7 +46,7 @@ export function OwnPositionCard(): ReactNode {
   if (!fix) return <MapCenterCard action={updateButton} />;
 
   const accuracy = getShortDistanceQuantity(fix.accuracyM, unitSystem);
-  const age = formatDuration(nowMs - fix.timeMs);
+  const ageMs = nowMs - fix.timeMs;
   return (
     <RadioCard
       title="Your position"
@@ -55,12 +55,12 @@ export function OwnPositionCard(): ReactNode {
       onClose={map.closePanel}
     >
       {!isFixCurrent(fix, nowMs) && (
-        <Notice tone="warning" message={`This is where you were ${age} ago.`} />
+        <Notice tone="warning" message={`This is where you were ${formatDuration(ageMs)} ago.`} />
       )}
       <StatRow
         stats={[
           { label: 'Accuracy', value: `±${accuracy.value}`, unit: accuracy.unit },
-          { label: 'Fix age', value: age, unit: '' },
+          { label: 'Fix age', ...getDurationQuantity(ageMs) },
         ]}
       />
     </RadioCard>

@@ -1,6 +1,6 @@
 import { buildTrackLine } from '@wildland/core/location/track';
 import { SECOND_MS } from '@wildland/core/time/durations';
-import { formatDuration } from '@wildland/core/time/formatDuration';
+import { getDurationQuantity } from '@wildland/core/time/formatDuration';
 import BatteryWarning from 'lucide-react-native/icons/battery-warning';
 import Flag from 'lucide-react-native/icons/flag';
 import Footprints from 'lucide-react-native/icons/footprints';
@@ -52,7 +52,7 @@ function ActiveTrackSheet({ recording }: { recording: Recording }): ReactNode {
     () => buildTrackStats(buildTrackLine(paths), unitSystem),
     [paths, unitSystem],
   );
-  const duration = formatDuration(getRecordedDurationMs(recording, nowMs));
+  const duration = getDurationQuantity(getRecordedDurationMs(recording, nowMs));
 
   async function finishRecording(): Promise<void> {
     await recorder.pauseRecording();
@@ -71,7 +71,7 @@ function ActiveTrackSheet({ recording }: { recording: Recording }): ReactNode {
         </Row>
       }
     >
-      <StatRow stats={[...stats, { label: 'Time', value: duration, unit: '' }]} />
+      <StatRow stats={[...stats, { label: 'Time', ...duration }]} />
       <Row>
         <GpsBadge />
       </Row>

@@ -1,6 +1,6 @@
 import { estimateWalkingTimes } from '@wildland/core/safety/walkingTime';
 import type { ElevationProfile } from '@wildland/core/terrain/elevationProfile';
-import { formatDuration } from '@wildland/core/time/formatDuration';
+import { getDurationQuantity } from '@wildland/core/time/formatDuration';
 import { formatQuantity } from '@wildland/core/units/quantities';
 import type { ReactNode } from 'react';
 import { Column } from '../../../ui/layout';
@@ -42,8 +42,8 @@ export function WalkingTime({
     <Column gap="xs">
       <StatRow
         stats={[
-          { label: forwardLabel, value: formatDuration(times.value.forwardMs), unit: '' },
-          { label: reverseLabel, value: formatDuration(times.value.reverseMs), unit: '' },
+          { label: forwardLabel, ...getDurationQuantity(times.value.forwardMs) },
+          { label: reverseLabel, ...getDurationQuantity(times.value.reverseMs) },
         ]}
       />
       <Text variant="secondary" color="textMuted">

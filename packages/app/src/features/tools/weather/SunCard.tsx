@@ -1,5 +1,5 @@
 import type { Position } from '@wildland/core/model/geometry';
-import { formatDuration } from '@wildland/core/time/formatDuration';
+import { getDurationQuantity } from '@wildland/core/time/formatDuration';
 import { getSunTimes } from '@wildland/core/weather/sunTimes';
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
@@ -17,7 +17,7 @@ export function SunCard({ position, nowMs }: { position: Position; nowMs: number
     { label: 'Sunset', value: format(sunsetMs, 'HH:mm'), unit: '' },
   ];
   if (nowMs > sunriseMs && nowMs < sunsetMs) {
-    stats.push({ label: 'Sets in', value: formatDuration(sunsetMs - nowMs), unit: '' });
+    stats.push({ label: 'Sets in', ...getDurationQuantity(sunsetMs - nowMs) });
   }
   return (
     <Card>
