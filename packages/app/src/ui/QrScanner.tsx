@@ -50,6 +50,7 @@ function Viewfinder({ onScan }: QrScannerProps): ReactNode {
   }
   return (
     <NightFilter
+      hasCamera
       accessible
       aria-label="Camera. Point it at a QR code."
       style={[styles.viewfinder, { maxWidth }]}
