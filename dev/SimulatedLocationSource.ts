@@ -15,8 +15,17 @@ import type { Clock } from '@wildland/core/time/clock';
 import { SECOND_MS } from '@wildland/core/time/durations';
 
 type PermissionName = 'foreground' | 'background';
+type Route = [position: Position, ...waypoints: Position[]];
 
 const DEFAULT_ACCURACY_M = 4;
+
+/** The rest of a route after `distanceM`, or from its next waypoint if that is nearer. */
+function advanceRoute([position, waypoint, ...laterWaypoints]: Route, distanceM: number): Route {
+  if (!waypoint) return [position];
+  if (getDistanceM(position, waypoint) <= distanceM) return [waypoint, ...laterWaypoints];
+  const nextPosition = getDestination(position, getBearingDeg(position, waypoint), distanceM);
+  return [nextPosition, waypoint, ...laterWaypoints];
+}
 
 /** A GPS, a compass and their permission dialogs, driven by the dev panel or by a test. */
 export class SimulatedLocationSource implements LocationSource {
@@ -95,24 +104,18 @@ export class SimulatedLocationSource implements LocationSource {
   }
 
   /** Emits a fix every second along `route`, and then at its end, until `stopFixes` is called. */
-  walkRoute([position, ...waypoints]: [Position, ...Position[]], speedMps = 1.4): void {
+  walkRoute(route: Route, speedMps = 1.4): void {
     this.stopFixes();
-    const [waypoint, ...laterWaypoints] = waypoints;
-    let remainingRoute: [Position, ...Position[]] = [position];
-    let courseDeg: number | null = null;
-    if (waypoint) {
-      courseDeg = getBearingDeg(position, waypoint);
-      remainingRoute =
-        getDistanceM(position, waypoint) <= speedMps
-          ? [waypoint, ...laterWaypoints]
-          : [getDestination(position, courseDeg, speedMps), ...waypoints];
+    const [position, waypoint] = route;
+    const courseDeg = waypoint ? getBearingDeg(position, waypoint) : null;
+    if (courseDeg !== null) {
       const declinationDeg = getDeclinationDeg(position, this.clock.getTimeMs());
       const magneticHeadingDeg = convertTrueToMagnetic(courseDeg, declinationDeg);
       this.setCompassReading({ magneticHeadingDeg, needsCalibration: false });
     }
     void this.setPosition(position, { courseDeg });
     this.cancelTimer = this.clock.setTimer(
-      () => this.walkRoute(remainingRoute, speedMps),
+      () => this.walkRoute(advanceRoute(route, speedMps), speedMps),
       SECOND_MS,
     );
   }

@@ -11,7 +11,7 @@ const PRODUCTS: Product[] = [
 ];
 const PERIODS_MS: Record<ProductId, number> = { monthly: 30 * DAY_MS, yearly: 365 * DAY_MS };
 
-/** Keeps subscriptions in memory. Its pages do not exist; `submitPage` stands in for using one. */
+/** Keeps subscriptions in memory. Its page URLs do not resolve; `submitPage` simulates a page. */
 export class FakePaymentGateway implements PaymentGateway {
   private readonly subscriptionsByCustomerId = new Map<string, Subscription>();
   private readonly pagesByUrl = new Map<string, { customerId: string; productId?: ProductId }>();

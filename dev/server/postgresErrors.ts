@@ -4,7 +4,7 @@ interface ConnectionTarget {
   user?: string;
 }
 
-const SET_URL_ADVICE = 'DATABASE_URL=postgres://USER:PASSWORD@HOST:5432/wildland_dev';
+const EXAMPLE_SETTING = 'DATABASE_URL=postgres://USER:PASSWORD@HOST:5432/wildland_dev';
 
 function getRemedy(errorCode: string | undefined, user: string): string {
   switch (errorCode) {
@@ -28,6 +28,6 @@ export function describePostgresError(
   return [
     `Cannot use PostgreSQL at ${host}:${port} as "${user}": ${error.message || String(error.code)}`,
     getRemedy(error.code, user),
-    `To use another server, set this in the environment or in .env:\n  ${SET_URL_ADVICE}`,
+    `To use another server, set this in the environment or in .env:\n  ${EXAMPLE_SETTING}`,
   ].join('\n\n');
 }

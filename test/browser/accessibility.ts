@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 const CONTROL_SELECTOR =
   'button, input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]';
-const MIN_TARGET_SIZE = 44;
+const MIN_TARGET_SIZE_PT = 44;
 
 /** Checks that every control on screen has an accessible name and a target of at least 44 pt. */
 export async function expectAccessibleControls(page: Page, screenName: string) {
@@ -21,7 +21,7 @@ export async function expectAccessibleControls(page: Page, screenName: string) {
 
   expect
     .soft(
-      controls.filter(({ name, size }) => !name || size < MIN_TARGET_SIZE),
+      controls.filter(({ name, size }) => !name || size < MIN_TARGET_SIZE_PT),
       screenName,
     )
     .toEqual([]);

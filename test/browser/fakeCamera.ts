@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
-const CAMERA_SIZE = 640;
+const FRAME_SIZE_PX = 640;
 
-/** Replaces the page's camera, and returns a function that puts a PNG image in front of it. */
+/** Replaces the page's camera, and returns a function that sets the PNG image that it captures. */
 export async function installFakeCamera(page: Page) {
   await page.context().grantPermissions(['camera']);
-  const camera = await page.evaluateHandle((size) => {
+  const imageHandle = await page.evaluateHandle((size) => {
     const canvas = Object.assign(document.createElement('canvas'), { width: size, height: size });
     const context = canvas.getContext('2d');
     const image = new Image();
@@ -17,10 +17,10 @@ export async function installFakeCamera(page: Page) {
     }, 100);
     navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
     return image;
-  }, CAMERA_SIZE);
+  }, FRAME_SIZE_PX);
 
   return (png: Buffer) =>
-    camera.evaluate((image, base64) => {
+    imageHandle.evaluate((image, base64) => {
       image.src = `data:image/png;base64,${base64}`;
     }, png.toString('base64'));
 }

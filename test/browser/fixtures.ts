@@ -27,6 +27,15 @@ interface Fixtures {
   openDevice: (options?: DeviceOptions) => Promise<Page>;
 }
 
+function collectErrors(page: Page, errors: Error[]) {
+  page.on('pageerror', (error) => errors.push(error));
+  // React only logs an error that a boundary catches.
+  page.on('console', (message) => {
+    const text = message.text();
+    if (message.type() === 'error' && /^\w*Error: /.test(text)) errors.push(new Error(text));
+  });
+}
+
 export const test = baseTest.extend<Fixtures>({
   settingLabel: [null, { option: true }],
   server: new TestClient(process.env.TEST_SERVER_URL, systemClock),
@@ -48,12 +57,7 @@ export const test = baseTest.extend<Fixtures>({
       contexts.push(context);
       await suspendMapDrawing(context);
       const page = await context.newPage();
-      page.on('pageerror', (error) => pageErrors.push(error));
-      // React only logs an error that a boundary catches.
-      page.on('console', (message) => {
-        if (message.type() === 'error' && /^\w*Error: /.test(message.text()))
-          pageErrors.push(new Error(message.text()));
-      });
+      collectErrors(page, pageErrors);
 
       await page.goto('/incidents');
       if (user) await signIn(page, user);

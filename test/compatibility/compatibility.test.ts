@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -9,10 +8,10 @@ import SqliteDatabase from 'better-sqlite3';
 import { Client } from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { buildDevServer } from '../../dev/server/buildDevServer';
-import { dropDatabase, ensureDatabase } from '../../dev/server/localPostgres';
 import { featureCollection } from '../../packages/app/src/data/collections';
 import { overwriteNoticeCollection } from '../../packages/app/src/data/sync/syncCollections';
 import { openSqliteDevice } from '../support/sqliteDevice';
+import { createTemporaryDatabase } from '../support/temporaryDatabase';
 import { getFeatures, TestClient } from '../support/TestClient';
 
 const FIXTURE_DIRECTORY = join(import.meta.dirname, 'fixtures');
@@ -32,9 +31,8 @@ describe.each(readdirSync(FIXTURE_DIRECTORY))('data stored by %s', (fixtureName)
   }
 
   async function startStoredServer() {
-    const databaseName = `wildland_test_${randomBytes(6).toString('hex')}`;
-    const DATABASE_URL = await ensureDatabase(databaseName);
-    onTestFinished(() => dropDatabase(databaseName));
+    const { url: DATABASE_URL, dropDatabase } = await createTemporaryDatabase();
+    onTestFinished(dropDatabase);
     const client = new Client(DATABASE_URL);
     await client.connect();
     await client.query(readFixture('server.sql')).finally(() => client.end());
@@ -51,12 +49,17 @@ describe.each(readdirSync(FIXTURE_DIRECTORY))('data stored by %s', (fixtureName)
     return openSqliteDevice(apiUrl, databasePath);
   }
 
-  test('the device database opens with its features and notices', async () => {
+  test('the device database opens with its features', async () => {
     const { documents } = await openStoredDevice();
 
     expect(sortByName(await documents.readDocuments(featureCollection))).toMatchObject(
       EXPECTED_FEATURES,
     );
+  });
+
+  test('the device database opens with its overwrite notices', async () => {
+    const { documents } = await openStoredDevice();
+
     expect(await documents.readDocuments(overwriteNoticeCollection)).toMatchObject([
       { lostFields: { name: 'DP-2' } },
     ]);

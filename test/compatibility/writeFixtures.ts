@@ -1,4 +1,4 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildPoint } from '@wildland/core/testing/factories';
@@ -14,6 +14,11 @@ import { dumpPostgres, dumpSqlite } from './databaseDumps';
 const fixtureName = process.argv[2];
 if (!fixtureName) {
   console.error('Usage: npm run -s fixtures:write -- NAME');
+  process.exit(2);
+}
+const outputDirectory = join(import.meta.dirname, 'fixtures', fixtureName);
+if (existsSync(outputDirectory)) {
+  console.error(`${outputDirectory} exists, and a released fixture must not be rewritten.`);
   process.exit(2);
 }
 
@@ -40,8 +45,7 @@ const spotFire = await device.features.createFeature(incident.id, {
 });
 const transfer = await device.transfers.buildTransfer([dropPoint.id, spotFire.id]);
 
-const outputDirectory = join(import.meta.dirname, 'fixtures', fixtureName);
-mkdirSync(outputDirectory, { recursive: true });
+mkdirSync(outputDirectory);
 writeFileSync(join(outputDirectory, 'server.sql'), dumpPostgres(context.config.DATABASE_URL));
 writeFileSync(join(outputDirectory, 'device.sql'), dumpSqlite(databasePath));
 writeFileSync(

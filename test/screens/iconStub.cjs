@@ -1,4 +1,4 @@
-// Stands in for each Lucide icon, whose SVG elements would be a third of a rendered screen.
+// Replaces each Lucide icon, whose SVG elements would be a third of a rendered screen.
 module.exports = function IconStub() {
   return null;
 };

@@ -14,7 +14,7 @@ class SimulatedWriteError extends Error {}
 export class SimulatedDevice {
   data!: DataLayer;
   /** The feature as it was when the user opened a form that is still open. */
-  openForm: Feature | null = null;
+  formFeature: Feature | null = null;
   /** The index of the first step at which the device has a network again. */
   offlineUntilStep = 0;
   readonly services;
@@ -42,7 +42,7 @@ export class SimulatedDevice {
 
   /** Discards everything that is not in storage. */
   async restartApp(): Promise<void> {
-    this.openForm = null;
+    this.formFeature = null;
     this.data = await openDataLayer(this.services);
   }
 
@@ -62,6 +62,10 @@ export class SimulatedDevice {
       if (!(error instanceof SimulatedWriteError)) throw error;
     }
     this.remainingWriteCount = Infinity;
+  }
+
+  readFeature(featureId: string): Promise<Feature | undefined> {
+    return this.data.documents.readDocument(featureCollection, featureId);
   }
 
   /** Sorted by id, so that a seed always picks the same one. */

@@ -1,19 +1,17 @@
-import { randomBytes } from 'node:crypto';
 import type { ServerContext } from '@wildland/server/context';
 import { buildDevServer } from '../../dev/server/buildDevServer';
-import { dropDatabase, ensureDatabase } from '../../dev/server/localPostgres';
+import { createTemporaryDatabase, type TemporaryDatabase } from '../support/temporaryDatabase';
 
 /** The real server on a database of its own, with a clock that the simulation sets and no socket. */
 export class SimulatedServer {
   context!: ServerContext;
   timeMs = 0;
-  private readonly databaseName = `wildland_simulation_${randomBytes(6).toString('hex')}`;
-  private databaseUrl: string | undefined;
+  private database!: TemporaryDatabase;
 
   async startServer(): Promise<void> {
-    this.databaseUrl ??= await ensureDatabase(this.databaseName);
+    this.database ??= await createTemporaryDatabase();
     this.context = await buildDevServer({
-      environment: { DATABASE_URL: this.databaseUrl, LOG_LEVEL: 'silent' },
+      environment: { DATABASE_URL: this.database.url, LOG_LEVEL: 'silent' },
       overrides: { clock: { getTimeMs: () => this.timeMs, setTimer: () => () => undefined } },
     });
   }
@@ -25,7 +23,7 @@ export class SimulatedServer {
 
   async stopServer(): Promise<void> {
     await this.context.server.close();
-    await dropDatabase(this.databaseName);
+    await this.database.dropDatabase();
   }
 
   async handleRequest(path: string, init: RequestInit): Promise<{ status: number; body: string }> {

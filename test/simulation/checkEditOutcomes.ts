@@ -18,7 +18,7 @@ interface AuthorState {
   keptVersions: FeatureFields[];
 }
 
-function holdsValue(fields: TrackedFields, { edit, fieldName }: SavedValue): boolean {
+function hasValue(fields: TrackedFields, { edit, fieldName }: SavedValue): boolean {
   return isDeepStrictEqual(fields[fieldName], edit.writtenFields[fieldName]);
 }
 
@@ -41,7 +41,7 @@ function listNoticeKeys({ archive }: Scenario, value: SavedValue): string[] {
     )
     .filter(
       ({ overwrite: { loser, winner } }) =>
-        holdsValue(loser.fields, value) ||
+        hasValue(loser.fields, value) ||
         (loser.fields.deleted === false && winner.updatedAt > timeMs),
     )
     .map(({ userId, overwrite }) => `${userId}/${overwrite.loser.changeId}`);
@@ -51,13 +51,13 @@ function findAcceptedOutcome(scenario: Scenario, value: SavedValue, author: Auth
   const { archive, deliveredNoticeKeys } = scenario;
   const { featureId } = value.edit;
   const { fields, conflicts } = archive.rowsById.get(featureId);
-  if (holdsValue(fields, value) && (!fields.deleted || value.fieldName === 'deleted')) {
+  if (hasValue(fields, value) && (!fields.deleted || value.fieldName === 'deleted')) {
     return 'on the map';
   }
-  if (listReplacements(scenario, value).some((edit) => holdsValue(edit.seenFields, value))) {
+  if (listReplacements(scenario, value).some((edit) => hasValue(edit.seenFields, value))) {
     return 'replaced by someone who saw it';
   }
-  if (conflicts?.some(({ loser }) => holdsValue(loser.fields, value))) return 'in a conflict';
+  if (conflicts?.some(({ loser }) => hasValue(loser.fields, value))) return 'in a conflict';
 
   const noticeKeys = listNoticeKeys(scenario, value);
   if (noticeKeys.some((key) => deliveredNoticeKeys.has(key))) return 'in history, author notified';
@@ -67,18 +67,18 @@ function findAcceptedOutcome(scenario: Scenario, value: SavedValue, author: Auth
   }
   // The reviewer's edit is accounted for in its own right.
   const isRewritten = listReplacements(scenario, value).some(
-    (edit) => archive.acceptedChangeIds.has(edit.changeId) && holdsValue(edit.writtenFields, value),
+    (edit) => archive.acceptedChangeIds.has(edit.changeId) && hasValue(edit.writtenFields, value),
   );
   return isRewritten ? 'put back by a reviewer' : null;
 }
 
 function findUnacceptedOutcome(scenario: Scenario, value: SavedValue, author: AuthorState) {
   if (value.fieldName === 'deleted') return 'refused delete or restore';
-  if (author.keptVersions.some((fields) => holdsValue(fields, value))) {
+  if (author.keptVersions.some((fields) => hasValue(fields, value))) {
     return "refused, kept on the author's device";
   }
   const isReplaced = listReplacements(scenario, value).some(
-    (edit) => holdsValue(edit.seenFields, value) || holdsValue(edit.storedFields, value),
+    (edit) => hasValue(edit.seenFields, value) || hasValue(edit.storedFields, value),
   );
   return isReplaced ? 'replaced by someone who saw it' : null;
 }

@@ -1,4 +1,5 @@
-import type { FeatureFields } from '@wildland/core/model/feature';
+import type { Feature, FeatureFields } from '@wildland/core/model/feature';
+import type { Scenario } from './scenario';
 import type { SimulatedDevice } from './SimulatedDevice';
 
 /** The fields that simulated users edit. Each value that they type is unique within a seed. */
@@ -22,7 +23,28 @@ export interface LoggedEdit {
   storedFields: TrackedFields;
 }
 
-export function pickTrackedFields(fields: Partial<FeatureFields>): TrackedFields {
+function pickTrackedFields(fields: Partial<FeatureFields>): TrackedFields {
   const names = TRACKED_FIELD_NAMES.filter((name) => name in fields);
   return Object.fromEntries(names.map((name) => [name, fields[name]]));
+}
+
+export function logEdit(
+  scenario: Scenario,
+  device: SimulatedDevice,
+  saved: Feature,
+  fields: { written: TrackedFields; seen?: Feature; stored?: Feature },
+): void {
+  const changeId = saved.localChangeIds.at(-1) ?? 'missing';
+  const writtenFields = { deleted: false, ...pickTrackedFields(fields.written) };
+  scenario.edits.push({
+    changeId,
+    featureId: saved.id,
+    device,
+    timeMs: scenario.server.timeMs,
+    writtenFields,
+    seenFields: pickTrackedFields(fields.seen ?? {}),
+    storedFields: pickTrackedFields(fields.stored ?? {}),
+  });
+  const values = JSON.stringify(writtenFields).slice(0, 200);
+  scenario.recordEvent('saved edits', `${device.name} ${changeId} to ${saved.id}: ${values}`);
 }

@@ -4,15 +4,15 @@ import { removeMember } from '@wildland/server/incidents/removals';
 import { purgeDeletedRecords } from '@wildland/server/sync/purge';
 import { addEditor, archiveServerState, setEntitlement, type Action } from './scenario';
 
-export const loseSignal: Action = async (scenario, device) => {
+export const disconnectDevice: Action = async (scenario, device) => {
   device.offlineUntilStep = scenario.stepIndex + scenario.random.pickInteger(5, 30);
 };
 
-/** Forty days pass, and the server purges. `device` stays away for some steps longer. */
-export const passFortyDays: Action = async (scenario, device) => {
+/** Advances the clock by 40 days and runs the purge. `device` stays offline for some more steps. */
+export const advancePastRetention: Action = async (scenario, device) => {
   const { server } = scenario;
   scenario.recordEvent('40-day absences', device.name);
-  await loseSignal(scenario, device);
+  await disconnectDevice(scenario, device);
   await archiveServerState(scenario);
   server.timeMs += 40 * DAY_MS;
   await purgeDeletedRecords(server.context.db, server.timeMs);

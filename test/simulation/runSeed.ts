@@ -1,14 +1,10 @@
 import { checkConvergence } from './checkConvergence';
 import { checkEditOutcomes } from './checkEditOutcomes';
 import { checkServerState } from './checkServerState';
+import { createScenario } from './createScenario';
 import * as environment from './environmentActions';
-import {
-  archiveServerState,
-  createScenario,
-  setEntitlement,
-  type Action,
-  type Scenario,
-} from './scenario';
+import { reviewConflicts } from './reviewConflicts';
+import { archiveServerState, setEntitlement, type Action, type Scenario } from './scenario';
 import type { SimulatedServer } from './SimulatedServer';
 import * as sync from './syncActions';
 import * as user from './userActions';
@@ -38,11 +34,11 @@ const ACTIONS = [
     [50, user.openForm],
     [290, user.editFeature],
     [80, user.deleteFeature],
-    [50, user.reviewConflicts],
+    [50, reviewConflicts],
     [90, user.handOffFeatures],
     [20, user.failLocalSave],
     [10, sync.deliverLateDuplicate],
-    [20, environment.loseSignal],
+    [20, environment.disconnectDevice],
     [30, environment.changeMembership],
     [20, environment.changeEntitlement],
     [4, environment.restartServer],
@@ -56,14 +52,14 @@ async function runSteps(scenario: Scenario): Promise<void> {
     const device = random.pickItem(devices);
     const runAction =
       scenario.stepIndex === absenceStepIndex
-        ? environment.passFortyDays
+        ? environment.advancePastRetention
         : random.pickItem(ACTIONS);
     const isOffline = scenario.stepIndex < device.offlineUntilStep;
     if (!isOffline || !NETWORK_ACTIONS.includes(runAction)) await runAction(scenario, device);
   }
 }
 
-/** Ends every fault. The first round empties the outboxes, and the second spreads their changes. */
+/** Ends every fault. The first round empties the outboxes, and the second pulls their changes. */
 async function syncAllDevices(scenario: Scenario): Promise<void> {
   for (const userId of scenario.userIds) await setEntitlement(scenario.server, userId, 'active');
   for (const device of [...scenario.devices, ...scenario.devices]) {

@@ -92,11 +92,11 @@ export const syncDuringOpenForm: Action = async (scenario, device) => {
     scenario.devices.filter((other) => other !== device),
   );
   const otherFeatures = await otherDevice.readFeatures();
-  const feature = otherFeatures.find(({ id }) => id === device.openForm?.id);
+  const feature = otherFeatures.find(({ id }) => id === device.formFeature?.id);
   if (!feature || scenario.stepIndex < otherDevice.offlineUntilStep) return;
 
   scenario.recordEvent('pulls during an open form');
-  otherDevice.openForm = feature;
+  otherDevice.formFeature = feature;
   await editFeature(scenario, otherDevice);
   await syncDevice(scenario, otherDevice);
   await syncDevice(scenario, device);

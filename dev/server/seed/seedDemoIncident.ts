@@ -7,25 +7,27 @@ import { addMember } from '@wildland/server/incidents/memberships';
 import { pushChanges } from '@wildland/server/sync/pushChanges';
 import { formatISO } from 'date-fns/formatISO';
 import { DEMO_INCIDENT, DEMO_INCIDENT_ID, DEMO_USERS } from '../../demoIncident';
-import { createDevUser } from '../devRoutes';
+import { createDevUser } from '../createDevUser';
 import { DEMO_FEATURES } from './demoFeatures';
 
+const FEATURE_INTERVAL_MS = 23 * MINUTE_MS;
+
 function buildDemoChanges(nowMs: number): Change[] {
-  const base = { incidentId: DEMO_INCIDENT_ID, baseVersion: 0, baseChangeIds: [] };
+  const commonFields = { incidentId: DEMO_INCIDENT_ID, baseVersion: 0, baseChangeIds: [] };
   const startMs = nowMs - 2 * DAY_MS;
   const startDate = formatISO(startMs, { representation: 'date' });
   return [
     {
-      ...base,
+      ...commonFields,
       type: 'incident',
       changeId: randomUUID(),
       updatedAt: startMs,
       fields: { ...DEMO_INCIDENT, startDate, status: 'active', deleted: false },
     },
     ...DEMO_FEATURES.map((feature, index): Change => {
-      const updatedAt = nowMs - (DEMO_FEATURES.length - index) * 23 * MINUTE_MS;
+      const updatedAt = nowMs - (DEMO_FEATURES.length - index) * FEATURE_INTERVAL_MS;
       return {
-        ...base,
+        ...commonFields,
         type: 'feature',
         changeId: randomUUID(),
         featureId: randomUUID(),

@@ -25,23 +25,23 @@ function findRoutePosition(route: Position[], stepCount: number): Position | und
 export async function simulateDemoMembers({ db, clock, server }: ServerContext): Promise<void> {
   const users = await db.selectFrom('users').select(['userId', 'email']).execute();
   const userIdsByEmail = new Map(users.map(({ userId, email }) => [email, userId]));
-  const releasedUserIds = new Set<string>();
+  const deviceUserIds = new Set<string>();
   let previousStepMs = clock.getTimeMs();
   let stepCount = 0;
 
   async function reportPositions(): Promise<void> {
-    // A row that is newer than the last step came from a device, which now speaks for that member.
+    // A row newer than the last step came from a device, and its member is no longer simulated.
     const deviceRows = await db
       .selectFrom('positions')
       .select('userId')
       .where('recordedAt', '>', new Date(previousStepMs))
       .execute();
-    for (const { userId } of deviceRows) releasedUserIds.add(userId);
+    for (const { userId } of deviceRows) deviceUserIds.add(userId);
 
     previousStepMs = clock.getTimeMs();
     const positions = SIMULATED_MEMBERS.flatMap(({ user, route, ageMs }): LivePosition[] => {
       const userId = userIdsByEmail.get(user.email);
-      if (userId === undefined || releasedUserIds.has(userId)) return [];
+      if (userId === undefined || deviceUserIds.has(userId)) return [];
       const position = findRoutePosition(route, stepCount) ?? user.startPosition;
       const fix = { position, accuracyM: 5, courseDeg: null, timeMs: previousStepMs - ageMs };
       return [{ userId, ...buildPositionReport(DEMO_INCIDENT_ID, fix) }];

@@ -1,12 +1,10 @@
-import { getLocationController } from '@wildland/app/src/features/location/LocationController';
-import { getLocationStore } from '@wildland/app/src/features/location/locationStore';
 import { getMapController } from '@wildland/app/src/features/map/MapController';
 import { getRuntime } from '@wildland/app/src/runtime/runtime';
-import type { LocationAccess } from '@wildland/app/src/services/LocationSource';
 import type { Position } from '@wildland/core/model/geometry';
 import { useState, type ReactNode } from 'react';
 import { findDemoRoute } from '../../../server/seed/demoRoutes';
 import type { DevDevice } from '../devDevice';
+import { LocationAccessControls } from './LocationAccessControls';
 
 const ROUTES = [
   { label: 'Walk to the snag', route: findDemoRoute('Burning snag') },
@@ -20,28 +18,8 @@ const SPEEDS = [
   { label: 'Helicopter', speedMps: 40 },
 ];
 
-const FULL_ACCESS: LocationAccess = {
-  isServiceEnabled: true,
-  foreground: 'granted',
-  background: 'granted',
-  isPrecise: true,
-};
-
-const ACCESS_PRESETS: Record<string, Partial<LocationAccess>> = {
-  Always: {},
-  'While using': { background: 'prompt' },
-  'Always denied': { background: 'denied' },
-  'Approximate only': { isPrecise: false },
-  'Not asked yet': { foreground: 'prompt', background: 'prompt' },
-  Denied: { foreground: 'denied', background: 'denied' },
-  'Location services off': { isServiceEnabled: false },
-};
-
-export function GpsSection({
-  device: { services, locationSource },
-}: {
-  device: DevDevice;
-}): ReactNode {
+export function GpsSection({ device }: { device: DevDevice }): ReactNode {
+  const { services, locationSource } = device;
   const [speedMps, setSpeedMps] = useState(8);
 
   async function readMapCenter(): Promise<Position> {
@@ -51,15 +29,6 @@ export function GpsSection({
   function walkAlong(route: Position[]): void {
     const { lastFix } = locationSource;
     if (lastFix) locationSource.walkRoute([lastFix.position, ...route], speedMps);
-  }
-
-  async function applyAccess(presetName: string): Promise<void> {
-    locationSource.access = { ...FULL_ACCESS, ...ACCESS_PRESETS[presetName] };
-    await getLocationController(await getRuntime(services)).refreshPermissions();
-  }
-
-  async function setIsLocked(isLocked: boolean): Promise<void> {
-    getLocationStore(await getRuntime(services)).setState({ isForeground: !isLocked });
   }
 
   return (
@@ -97,18 +66,7 @@ export function GpsSection({
           ))}
         </select>
       </label>
-      <label>
-        Permission
-        <select onChange={({ target }) => void applyAccess(target.value)}>
-          {Object.keys(ACCESS_PRESETS).map((name) => (
-            <option key={name}>{name}</option>
-          ))}
-        </select>
-      </label>
-      <label>
-        Run location as on a locked phone
-        <input type="checkbox" onChange={({ target }) => void setIsLocked(target.checked)} />
-      </label>
+      <LocationAccessControls device={device} />
     </section>
   );
 }

@@ -1,13 +1,6 @@
-import { attachmentCollection } from '@wildland/app/src/data/attachmentCollection';
-import { featureCollection } from '@wildland/app/src/data/collections';
-import { FIRE_OVERLAY, HEAT_OVERLAY } from '@wildland/app/src/features/liveFire/useLiveOverlay';
-import { themeSetting } from '@wildland/app/src/features/settings/displaySettings';
 import { TOOLS } from '@wildland/app/src/features/tools/tools';
 import type { Runtime } from '@wildland/app/src/runtime/runtime';
 import type { IconComponent } from '@wildland/app/src/ui/Icon';
-import { isPhoto } from '@wildland/core/attachments/attachment';
-import { getNextName } from '@wildland/core/model/featureNames';
-import type { Position } from '@wildland/core/model/geometry';
 import { router } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Camera from 'lucide-react-native/icons/camera';
@@ -17,13 +10,16 @@ import Moon from 'lucide-react-native/icons/moon';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Satellite from 'lucide-react-native/icons/satellite';
 import Users from 'lucide-react-native/icons/users';
-import { DEMO_INCIDENT_ID, DEMO_USERS } from '../../../demoIncident';
-import { findDemoRoute } from '../../../server/seed/demoRoutes';
+import { DEMO_INCIDENT_ID } from '../../../demoIncident';
 import type { DevDevice } from '../devDevice';
 import { openSecondPhone } from '../phoneFrames';
-
-const NEW_SPOT_FIRE_POSITION: Position = [-119.5085, 37.7502];
-const WALK_SPEED_MPS = 60;
+import {
+  openPhotos,
+  startHandOff,
+  toggleLiveFire,
+  toggleNightRed,
+  walkToSnag,
+} from './tourActions';
 
 export interface TourStep {
   title: string;
@@ -31,35 +27,6 @@ export interface TourStep {
   icon: IconComponent;
   /** Called with the app on the demo incident's map. */
   runStep: (runtime: Runtime, device: DevDevice) => void | Promise<void>;
-}
-
-/** Marks a spot fire offline and shows its code, while the second phone opens its scanner. */
-async function startHandOff({ documents, features }: Runtime, device: DevDevice): Promise<void> {
-  device.network.setIsOnline(false);
-  const names = (await documents.readDocuments(featureCollection)).map(({ name }) => name);
-  const spotFire = await features.createFeature(DEMO_INCIDENT_ID, {
-    name: getNextName('Spot ', names),
-    symbolCode: 'hot-spot-spot-fire',
-    geometry: { type: 'Point', coordinates: NEW_SPOT_FIRE_POSITION },
-  });
-  router.push(`/hand-off/send?featureIds=${spotFire.id}`);
-  openSecondPhone('crew', '/hand-off/receive');
-}
-
-async function openPhotos({ documents }: Runtime): Promise<void> {
-  const featureId = (await documents.readDocuments(attachmentCollection)).find(isPhoto)?.featureId;
-  router.push(featureId ? `/feature/${featureId}/photos` : '/features');
-}
-
-async function toggleLiveFire({ settings }: Runtime): Promise<void> {
-  const isOn = !settings.getValue(FIRE_OVERLAY.isOnSetting);
-  await settings.setValue(FIRE_OVERLAY.isOnSetting, isOn);
-  await settings.setValue(HEAT_OVERLAY.isOnSetting, isOn);
-}
-
-function toggleNightRed({ settings }: Runtime): Promise<void> {
-  const isNightRed = settings.getValue(themeSetting) === 'nightRed';
-  return settings.setValue(themeSetting, isNightRed ? 'system' : 'nightRed');
 }
 
 export const TOUR_STEPS: TourStep[] = [
@@ -98,11 +65,7 @@ export const TOUR_STEPS: TourStep[] = [
     title: 'Proximity alert',
     hint: 'Walks you toward the burning snag.',
     icon: BellRing,
-    runStep: (_runtime, { locationSource }) =>
-      locationSource.walkRoute(
-        [DEMO_USERS.division.startPosition, ...findDemoRoute('Burning snag')],
-        WALK_SPEED_MPS,
-      ),
+    runStep: walkToSnag,
   },
   {
     title: 'Medical report',

@@ -2,19 +2,19 @@ import { PRIVATE_LAND_CLASS } from '@wildland/core/overlays/landOwnership';
 import sharp from 'sharp';
 import { parseOpaqueColor } from './colors';
 
-const TILE_SIZE_PX = 256;
+export const LAND_TILE_SIZE_PX = 256;
 
-function encodeTile(pixels: Buffer): Promise<Uint8Array> {
-  const raw = { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 4 } as const;
+export function encodeLandTile(pixels: Buffer): Promise<Uint8Array> {
+  const raw = { width: LAND_TILE_SIZE_PX, height: LAND_TILE_SIZE_PX, channels: 4 } as const;
   return sharp(pixels, { raw }).png().toBuffer();
 }
 
-function decodeTile(png: Uint8Array): Promise<Buffer> {
-  return sharp(png).resize(TILE_SIZE_PX, TILE_SIZE_PX).ensureAlpha().raw().toBuffer();
+function decodeLandTile(png: Uint8Array): Promise<Buffer> {
+  return sharp(png).resize(LAND_TILE_SIZE_PX, LAND_TILE_SIZE_PX).ensureAlpha().raw().toBuffer();
 }
 
 export function renderTransparentTile(): Promise<Uint8Array> {
-  return encodeTile(Buffer.alloc(TILE_SIZE_PX ** 2 * 4));
+  return encodeLandTile(Buffer.alloc(LAND_TILE_SIZE_PX ** 2 * 4));
 }
 
 /** The provider has no map of private land alone, so this colors what only `allLand` draws. */
@@ -23,8 +23,8 @@ export async function renderPrivateLand(
   publicLand: Uint8Array,
 ): Promise<Uint8Array> {
   const [allPixels, publicPixels] = await Promise.all([
-    decodeTile(allLand),
-    decodeTile(publicLand),
+    decodeLandTile(allLand),
+    decodeLandTile(publicLand),
   ]);
   const rgba = parseOpaqueColor(PRIVATE_LAND_CLASS.color);
   const pixels = Buffer.alloc(allPixels.length);
@@ -32,5 +32,5 @@ export async function renderPrivateLand(
     const isPrivate = allPixels[offset + 3] !== 0 && publicPixels[offset + 3] === 0;
     if (isPrivate) pixels.writeUInt32BE(rgba, offset);
   }
-  return encodeTile(pixels);
+  return encodeLandTile(pixels);
 }
