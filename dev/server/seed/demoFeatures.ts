@@ -1,6 +1,7 @@
 import { getDestination } from '@wildland/core/geo/sphere';
 import type { NewFeature } from '@wildland/core/model/feature';
 import type { Position } from '@wildland/core/model/geometry';
+import { roughenPath } from './roughenPath';
 
 function buildPoint(
   symbolCode: string,

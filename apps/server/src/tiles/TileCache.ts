@@ -9,34 +9,37 @@ export const TILE_MAX_AGE_MS = 30 * DAY_MS;
 // Short, because a provider that moves its service answers 404 for every tile.
 const NOT_FOUND_MAX_AGE_MS = HOUR_MS;
 
-type Outcome<Value> = Result<Value, TileError>;
+type LoadResult<Value> = Result<Value, TileError>;
 
 interface CacheEntry<Value> {
-  result: Outcome<Value>;
+  result: LoadResult<Value>;
   expiresAtMs: number;
 }
 
 /** Caches tiles on disk, coalesces equal requests, and serves stale tiles when loading fails. */
 export class TileCache {
-  private readonly pendingResults = new Map<string, Promise<Outcome<unknown>>>();
+  private readonly pendingResults = new Map<string, Promise<LoadResult<unknown>>>();
 
   constructor(
     private readonly diskCache: DiskCache,
     private readonly clock: Clock,
   ) {}
 
-  getOrLoad<Value>(key: string, loadValue: () => Promise<Outcome<Value>>): Promise<Outcome<Value>> {
+  getOrLoad<Value>(
+    key: string,
+    loadValue: () => Promise<LoadResult<Value>>,
+  ): Promise<LoadResult<Value>> {
     const pendingResult =
       this.pendingResults.get(key) ??
       this.readThrough(key, loadValue).finally(() => this.pendingResults.delete(key));
     this.pendingResults.set(key, pendingResult);
-    return pendingResult as Promise<Outcome<Value>>;
+    return pendingResult as Promise<LoadResult<Value>>;
   }
 
   private async readThrough<Value>(
     key: string,
-    loadValue: () => Promise<Outcome<Value>>,
-  ): Promise<Outcome<Value>> {
+    loadValue: () => Promise<LoadResult<Value>>,
+  ): Promise<LoadResult<Value>> {
     const cachedEntry = await this.readEntry<Value>(key);
     if (cachedEntry && cachedEntry.expiresAtMs > this.clock.getTimeMs()) return cachedEntry.result;
 

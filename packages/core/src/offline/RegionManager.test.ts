@@ -85,7 +85,7 @@ test('stores the base map, the overlays and elevation', async () => {
   );
 });
 
-test('a download that the app’s end interrupted resumes without fetching a tile twice', async () => {
+test('an interrupted download resumes at the next launch without fetching a tile twice', async () => {
   const device = createDevice();
   device.runDuringRequest(20, () => device.manager.stopJobs());
   await device.downloadRegion();
@@ -98,7 +98,7 @@ test('a download that the app’s end interrupted resumes without fetching a til
   expect(relaunchedDevice.getRegion().state).toBe('ready');
 });
 
-test('waits out a lost connection, however long', async () => {
+test('retries a lost connection without limit', async () => {
   const device = createDevice();
   device.fetchTile.mockResolvedValue(createFailure('unreachable'));
   await device.downloadRegion();
@@ -111,7 +111,7 @@ test('waits out a lost connection, however long', async () => {
   expect(device.getRegion().state).toBe('ready');
 });
 
-test('keeps retrying promptly on a connection that drops again and again', async () => {
+test('resets the backoff whenever an attempt makes progress', async () => {
   const device = createDevice();
   device.fetchTile.mockImplementation(async () =>
     device.fetchTile.mock.calls.length % 50 === 0
@@ -148,7 +148,7 @@ test('fails, with all other tiles stored, when one tile keeps failing', async ()
   expect(device.listTilePaths()).toHaveLength(TILE_COUNT - 1);
 });
 
-test('stops asking a provider that is down', async () => {
+test('ends an attempt early when the provider is down', async () => {
   const device = createDevice();
   device.fetchTile.mockResolvedValue(createFailure('unavailable'));
 
@@ -259,7 +259,7 @@ test('deleting a region during its download leaves nothing', async () => {
   expect(device.styleStore.deleteStyle).toHaveBeenCalledOnce();
 });
 
-test('a deletion that the app’s end interrupted finishes at the next launch', async () => {
+test('an interrupted deletion finishes at the next launch', async () => {
   const device = createDevice();
   await device.downloadRegion();
   await Promise.all([device.manager.deleteRegion(REGION.id), device.manager.stopJobs()]);

@@ -7,7 +7,7 @@ import { getOfflineReadiness, proposeMaxZoom, traceCoverageEdges } from './cover
 const INSIDE: Position = [-119.51, 37.73];
 const TO_THE_EAST: Position = [-119.48, 37.73];
 
-function buildPoint(coordinates: Position): { geometry: Geometry } {
+function buildPointFeature(coordinates: Position): { geometry: Geometry } {
   return { geometry: { type: 'Point', coordinates } };
 }
 
@@ -35,7 +35,7 @@ test.each(['queued', 'downloading', 'paused', 'failed'] as const)(
     const region = buildRegion({ state });
     const distantRegion = buildRegion({ state, bounds: [-110, 40, -109, 41] });
 
-    const readiness = getOfflineReadiness([buildPoint(INSIDE)], [region, distantRegion]);
+    const readiness = getOfflineReadiness([buildPointFeature(INSIDE)], [region, distantRegion]);
 
     expect(readiness).toEqual({ status: 'unfinished', regions: [region] });
   },
@@ -44,18 +44,23 @@ test.each(['queued', 'downloading', 'paused', 'failed'] as const)(
 test('a region that is being deleted covers nothing', () => {
   const regions = [buildRegion({ state: 'deleting' })];
 
-  expect(getOfflineReadiness([buildPoint(INSIDE)], regions).status).toBe('missing');
+  expect(getOfflineReadiness([buildPointFeature(INSIDE)], regions).status).toBe('missing');
 });
 
 test('proposes 3 km around only the features that are not covered', () => {
-  const readiness = getOfflineReadiness([INSIDE, TO_THE_EAST].map(buildPoint), [buildRegion()]);
+  const readiness = getOfflineReadiness([INSIDE, TO_THE_EAST].map(buildPointFeature), [
+    buildRegion(),
+  ]);
 
   assert(readiness.status === 'missing');
   expect(getBoundsSizeM(readiness.bounds).widthM).toBeCloseTo(6000, -1);
 });
 
-test('proposes full detail for a small fire and less for a large one', () => {
+test('proposes full detail for a small fire', () => {
   expect(proposeMaxZoom(buildRegion())).toBe(16);
+});
+
+test('proposes less detail for a large fire', () => {
   expect(proposeMaxZoom(buildRegion({ bounds: [-120, 36.7, -118.9, 37.7] }))).toBe(14);
 });
 

@@ -6,8 +6,8 @@ import { estimateRegionBytes } from './regionTiles';
 
 /** A fire grows, and its access roads lie outside it. */
 const MIN_PROPOSAL_MARGIN_M = 3000;
-const PROPOSAL_MARGIN_SHARE = 0.15;
-/** A proposal gives up detail to stay under this size, which a camp's connection can deliver. */
+const PROPOSAL_MARGIN_FRACTION = 0.15;
+/** A proposal lowers `maxZoom` to stay under this size, which a camp's connection can deliver. */
 const MAX_PROPOSAL_BYTES = 500e6;
 
 const EDGE_OFFSET_M = 0.01;
@@ -27,7 +27,7 @@ export function proposeBounds(features: Shapes): Bounds | null {
   const bounds = getCombinedBounds(features);
   if (!bounds) return null;
   const { widthM, heightM } = getBoundsSizeM(bounds);
-  const marginM = PROPOSAL_MARGIN_SHARE * Math.max(widthM, heightM);
+  const marginM = PROPOSAL_MARGIN_FRACTION * Math.max(widthM, heightM);
   return expandBounds(bounds, Math.max(MIN_PROPOSAL_MARGIN_M, marginM));
 }
 
@@ -38,8 +38,8 @@ export function proposeMaxZoom(region: Omit<RegionContent, 'maxZoom'>): RegionCo
 }
 
 function listUncoveredParts(features: Shapes, regions: OfflineRegion[]): Bounds[] {
-  const covers = regions.map(({ bounds }) => bounds);
-  return features.flatMap(({ geometry }) => subtractBounds(getBounds(geometry), covers));
+  const regionBounds = regions.map(({ bounds }) => bounds);
+  return features.flatMap(({ geometry }) => subtractBounds(getBounds(geometry), regionBounds));
 }
 
 /** Whether a base map and elevation, which every region holds, are stored under all `features`. */
@@ -65,12 +65,12 @@ export function getOfflineReadiness(
   return bounds ? { status: 'missing', bounds, regions } : { status: 'unfinished', regions };
 }
 
-/** The outline of the union of `covers`, as straight segments. */
-export function traceCoverageEdges(covers: Bounds[]): Position[][] {
+/** The outline of the union of `regionBounds`, as straight segments. */
+export function traceCoverageEdges(regionBounds: Bounds[]): Position[][] {
   // Each side is traced just outside its rectangle, so that sides that two of them share drop out.
-  const sides = covers.flatMap((cover): Bounds[] => {
-    const [west, south, east, north] = cover;
-    const [outerWest, outerSouth, outerEast, outerNorth] = expandBounds(cover, EDGE_OFFSET_M);
+  const sides = regionBounds.flatMap((bounds): Bounds[] => {
+    const [west, south, east, north] = bounds;
+    const [outerWest, outerSouth, outerEast, outerNorth] = expandBounds(bounds, EDGE_OFFSET_M);
     return [
       [outerWest, south, outerWest, north],
       [outerEast, south, outerEast, north],
@@ -79,7 +79,7 @@ export function traceCoverageEdges(covers: Bounds[]): Position[][] {
     ];
   });
   return sides
-    .flatMap((side) => subtractBounds(side, covers))
+    .flatMap((side) => subtractBounds(side, regionBounds))
     .map(([west, south, east, north]) => [
       [west, south],
       [east, north],

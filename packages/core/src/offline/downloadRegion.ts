@@ -22,7 +22,7 @@ export interface DownloadDependencies {
   styleStore: StyleStore;
 }
 
-/** Why the rest of a region, of which the share `progress` is stored, cannot be downloaded. */
+/** Why the rest of a region, of which the fraction `progress` is stored, cannot be downloaded. */
 export function findSizeError(
   region: RegionContent,
   freeBytes: number,
@@ -46,11 +46,11 @@ export async function downloadRegion(
   );
   if (sizeError) return createFailure(sizeError);
 
-  const styleShare = estimateHostedStyleBytes(region) / estimateRegionBytes(region);
+  const styleFraction = estimateHostedStyleBytes(region) / estimateRegionBytes(region);
   const style = await dependencies.styleStore.downloadStyle(region, {
     signal,
     onProgress: ({ progress, sizeBytes }) =>
-      onProgress({ progress: progress * styleShare, sizeBytes }),
+      onProgress({ progress: progress * styleFraction, sizeBytes }),
   });
   if (!style.ok) return style;
 
@@ -58,7 +58,7 @@ export async function downloadRegion(
     signal,
     onProgress: ({ progress, sizeBytes }) =>
       onProgress({
-        progress: styleShare + progress * (1 - styleShare),
+        progress: styleFraction + progress * (1 - styleFraction),
         sizeBytes: style.value + sizeBytes,
       }),
   });

@@ -16,11 +16,11 @@ const ACROSS_THE_EDGE: Bounds = [-119.52, 37.73, -119.49, 37.74];
 function buildContext({
   bounds = INSIDE,
   zoom = 13,
-  isOnline = true,
+  isReachable = true,
   regions = [REGION],
 }): PlanContext {
   const camera = { center: getBoundsCenter(bounds), zoom, bearingDeg: 0 };
-  return { view: { camera, bounds }, regions, isReachable: isOnline };
+  return { view: { camera, bounds }, regions, isReachable };
 }
 
 test.each([
@@ -29,7 +29,7 @@ test.each([
   ['beyond a region’s detail uses the network', { zoom: 15 }, ['network']],
   [
     'beyond a region’s detail enlarges it when offline',
-    { zoom: 15, isOnline: false },
+    { zoom: 15, isReachable: false },
     ['surroundings', 'network', 'region-1'],
   ],
   [
@@ -44,7 +44,7 @@ test.each([
   ],
   [
     'in an unfinished region shows what is stored when offline',
-    { regions: [buildRegion({ state: 'paused' })], isOnline: false },
+    { regions: [buildRegion({ state: 'paused' })], isReachable: false },
     ['surroundings', 'network'],
   ],
 ])('a base map %s', (_description, options, expectedSources) => {
@@ -64,17 +64,17 @@ test('offline, an overlay spans all regions in view that hold it', () => {
 
   const source = planOverlaySource(
     'hillshade',
-    buildContext({ bounds: ACROSS_THE_EDGE, isOnline: false, regions }),
+    buildContext({ bounds: ACROSS_THE_EDGE, isReachable: false, regions }),
   );
 
   expect(source.stored).toEqual({ maxZoom: 14, bounds: [-119.53, 37.72, -119.4, 37.75] });
 });
 
 test('an overlay that no region holds stays with the network’s cache', () => {
-  expect(planOverlaySource('slope', buildContext({ isOnline: false })).stored).toBeNull();
+  expect(planOverlaySource('slope', buildContext({ isReachable: false })).stored).toBeNull();
 });
 
-test('a downloaded base map stands in for one that is not', () => {
+test('a downloaded base map replaces one that is not downloaded', () => {
   expect(chooseStoredBaseMap('usgs-topo', buildContext({}))).toBe('national-map');
 });
 

@@ -54,13 +54,13 @@ test('does not count the gap between two parts as a climb', async () => {
   expect(profile?.climbM).toBeCloseTo(40, 0);
 });
 
-test('gives nothing when part of the line has no tile', async () => {
+test('returns null when part of the line has no tile', async () => {
   const loadTile = vi.fn(loadRidgeTile).mockResolvedValueOnce(null);
 
   expect(await sampleProfile([buildPath(0, 5000)], loadTile)).toBeNull();
 });
 
-test('gives nothing for a line without length', async () => {
+test('returns null for a line without length', async () => {
   expect(await sampleProfile([[ORIGIN, ORIGIN]])).toBeNull();
 });
 

@@ -52,7 +52,7 @@ test('reads across the corner where four tiles meet', async () => {
   expect(terrain?.slopePercent).toBeCloseTo(50, 0);
 });
 
-test('gives nothing for a corrupt tile', async () => {
+test('returns null for a corrupt tile', async () => {
   const sampler = new ElevationSampler(async () => new Uint8Array(40));
 
   expect(await samplePointTerrain(sampler, POSITION)).toBeNull();

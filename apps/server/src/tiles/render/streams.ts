@@ -33,14 +33,14 @@ function getStreamWidthPx(catchmentSize: number): number {
 }
 
 function drawDisk(coverage: Float32Array, [centerX, centerY]: Point, diameterPx: number): void {
-  const reach = diameterPx / 2 + 0.5;
-  const endX = Math.min(IMAGE_SIZE_PX, centerX + reach);
-  const endY = Math.min(IMAGE_SIZE_PX, centerY + reach);
-  for (let y = Math.max(0, Math.floor(centerY - reach)); y < endY; y++) {
-    for (let x = Math.max(0, Math.floor(centerX - reach)); x < endX; x++) {
+  const radiusPx = diameterPx / 2 + 0.5;
+  const endX = Math.min(IMAGE_SIZE_PX, centerX + radiusPx);
+  const endY = Math.min(IMAGE_SIZE_PX, centerY + radiusPx);
+  for (let y = Math.max(0, Math.floor(centerY - radiusPx)); y < endY; y++) {
+    for (let x = Math.max(0, Math.floor(centerX - radiusPx)); x < endX; x++) {
       const distance = Math.sqrt((x + 0.5 - centerX) ** 2 + (y + 0.5 - centerY) ** 2);
       const index = y * IMAGE_SIZE_PX + x;
-      coverage[index] = Math.max(coverage[index] ?? 0, Math.min(1, reach - distance));
+      coverage[index] = Math.max(coverage[index] ?? 0, Math.min(1, radiusPx - distance));
     }
   }
 }

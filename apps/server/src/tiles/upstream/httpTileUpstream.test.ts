@@ -64,13 +64,13 @@ test.each<[string, ProviderHandler]>([
   expect(await upstream.fetchTile('national-map', TILE)).toEqual(UNAVAILABLE);
 });
 
-test('does not take an ArcGIS error for a vector tile', async () => {
+test('rejects an ArcGIS error in place of a vector tile', async () => {
   const { upstream } = await startLocalProvider(() => ARCGIS_ERROR);
 
   expect(await upstream.fetchTile('forest-service', TILE)).toEqual(UNAVAILABLE);
 });
 
-test('gives up on a provider that never answers', async () => {
+test('times out on a provider that never responds', async () => {
   const { upstream } = await startLocalProvider(() => new Promise(() => {}), 50);
 
   expect(await upstream.fetchTile('national-map', TILE)).toEqual(UNAVAILABLE);
@@ -142,7 +142,7 @@ test('cuts the Forest Service sprite into images', async () => {
   expect({ name, width, height }).toEqual({ name: 'Campground', width: 30, height: 40 });
 });
 
-test('does not take an ArcGIS error for a style', async () => {
+test('rejects an ArcGIS error in place of a style', async () => {
   const { upstream } = await startLocalProvider(() => ARCGIS_ERROR);
 
   expect(await upstream.fetchForestServiceStyle()).toEqual(UNAVAILABLE);

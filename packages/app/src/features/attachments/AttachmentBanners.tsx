@@ -15,7 +15,7 @@ export function AttachmentBanners(): ReactNode {
   const { account } = useSession();
   const attachments = useAttachments() ?? [];
   const rejectedCount = attachments.filter(({ status }) => status === 'rejected').length;
-  // A map is not news to the person who shared it from another device.
+  // The author's other devices get no banner.
   const [offer, ...otherOffers] = attachments.filter(
     (attachment) =>
       attachment.status === 'offered' &&

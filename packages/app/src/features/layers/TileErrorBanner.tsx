@@ -13,7 +13,7 @@ import { useMapView } from './useMapView';
 
 const DISPLAY_DURATION_MS = 8 * SECOND_MS;
 
-/** Leaves after a while, because a crew can be out of coverage for days. */
+/** Hides after a timeout, because a crew can be out of coverage for days. */
 function TimedBanner(): ReactNode {
   const { clock } = useRuntime();
   // The offline notice gives the cause, so it comes first.
@@ -27,7 +27,7 @@ function TimedBanner(): ReactNode {
   );
 }
 
-/** Appears when a layer fails and no downloaded region makes up for it. */
+/** Appears when a layer fails and no downloaded region covers the map's center. */
 export function TileErrorBanner(): ReactNode {
   const { incidentId } = useMapContent();
   const { baseMapId } = useLayers(incidentId);

@@ -16,7 +16,6 @@ interface LabeledLine {
 export interface LineStyle {
   colors: Colors;
   opacity: number;
-  labelSpacingPt?: number;
 }
 
 type SymbolLayer = Extract<SceneLayer, { type: 'symbol' }>;
@@ -25,14 +24,14 @@ type SymbolLayer = Extract<SceneLayer, { type: 'symbol' }>;
 export function buildLabelLayer(
   source: string,
   { colors, opacity }: LineStyle,
-  placement?: SymbolLayer['layout'],
+  layout?: SymbolLayer['layout'],
 ): SymbolLayer {
   return {
     id: `${source}-labels`,
     type: 'symbol',
     source,
     layout: {
-      ...placement,
+      ...layout,
       'text-field': ['get', 'label'],
       'text-font': MAP_FONT_STACK,
       'text-size': 13,
@@ -51,8 +50,9 @@ export function buildLabeledLineScene(
   source: string,
   lines: LabeledLine[],
   style: LineStyle,
+  labelLayout?: SymbolLayer['layout'],
 ): MapScene {
-  const { colors, opacity, labelSpacingPt = 200 } = style;
+  const { colors, opacity } = style;
   const data = buildGeoJsonSource(
     lines.map(({ path, label, widthPt }) => ({
       geometry: { type: 'LineString', coordinates: path },
@@ -84,7 +84,8 @@ export function buildLabeledLineScene(
       },
       buildLabelLayer(source, style, {
         'symbol-placement': 'line',
-        'symbol-spacing': labelSpacingPt,
+        'symbol-spacing': 200,
+        ...labelLayout,
       }),
     ],
   };

@@ -142,7 +142,7 @@ test('contours follow the user’s units', async () => {
   expect(listTileUrls(map)).toContain('/tiles/contours-metric');
 });
 
-test('the slope legend gives way to a warning when the map is too far out', async () => {
+test('a warning replaces the slope legend below the layer’s minimum zoom', async () => {
   const { map } = await openLayersSheet();
   await pressControl('Slope', 'switch');
   await pressControl('Close');
@@ -162,7 +162,7 @@ test('the grid is labeled in the chosen coordinate format', async () => {
   await waitFor(() => expect(listLabels(map, 'grid')).toContain('278500E'));
 });
 
-test('land ownership explains itself outside the United States', async () => {
+test('land ownership shows a note outside the United States', async () => {
   const { map } = await openLayersSheet();
   await pressControl('Public land', 'switch');
   await screen.findByText('Park Service');
@@ -196,7 +196,7 @@ test('rings around a tapped point take new radii', async () => {
   await waitFor(() => expect(listLabels(map, 'rings')).toEqual(['5 ch', '0.5 mi', '1 mi']));
 });
 
-test('says so when the provider is down, and keeps the source for its cached tiles', async () => {
+test('a provider that is down is reported over its cached tiles', async () => {
   const { map, fetchBaseMapTile } = await renderDropPointMap();
   fetchBaseMapTile.mockImplementation(async () => buildErrorResponse(502, 'unavailable'));
 

@@ -6,10 +6,10 @@ import { useMap } from '../map/useMap';
 
 const UPDATE_INTERVAL_MS = 200;
 /** The bounds reach this far beyond the screen, to cover a pan between two updates. */
-const MARGIN = 120;
+const MARGIN_PT = 120;
 
 function getMapView({ camera, size }: MapState): MapView {
-  const padding = { top: -MARGIN, right: -MARGIN, bottom: -MARGIN, left: -MARGIN };
+  const padding = { top: -MARGIN_PT, right: -MARGIN_PT, bottom: -MARGIN_PT, left: -MARGIN_PT };
   return { camera, bounds: getViewportBounds(camera, { width: 0, height: 0, ...size, padding }) };
 }
 

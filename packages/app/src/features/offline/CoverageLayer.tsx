@@ -11,9 +11,9 @@ import { useRegions } from './useRegions';
 
 const MASK_SOURCE_ID = 'coverage-mask';
 
-function buildCoverageScene(covers: Bounds[], colors: Colors): MapScene {
-  const uncoveredParts = subtractBounds(WORLD_BOUNDS, covers);
-  const edges = traceCoverageEdges(covers).map((path) => ({
+function buildCoverageScene(regionBounds: Bounds[], colors: Colors): MapScene {
+  const uncoveredParts = subtractBounds(WORLD_BOUNDS, regionBounds);
+  const edges = traceCoverageEdges(regionBounds).map((path) => ({
     path,
     label: 'Offline map ends',
     widthPt: 1.5,
@@ -43,8 +43,10 @@ export function CoverageLayer(): ReactNode {
   const regions = useRegions();
   const colors = useMapColors();
   const scene = useMemo(() => {
-    const covers = regions.filter(({ state }) => state === 'ready').map(({ bounds }) => bounds);
-    return covers.length > 0 ? buildCoverageScene(covers, colors) : null;
+    const regionBounds = regions
+      .filter(({ state }) => state === 'ready')
+      .map(({ bounds }) => bounds);
+    return regionBounds.length > 0 ? buildCoverageScene(regionBounds, colors) : null;
   }, [regions, colors]);
   useMapScene('zones', scene);
   return null;

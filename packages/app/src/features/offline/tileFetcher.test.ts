@@ -51,7 +51,7 @@ test.each([200, 404])(
   },
 );
 
-test('gives up after the timeout', async () => {
+test('aborts the request after the timeout', async () => {
   const { clock, fetchTile } = setUpFetcher();
   const result = fetchTile('national-map', TILE);
 

@@ -35,11 +35,11 @@ export function layOutProfile(
 
   const { from, to } = steepestStep;
   const steepestM = (from.distanceM + to.distanceM) / 2;
-  const reachM = (MIN_STEEPEST_WIDTH / 2 / width) * end.distanceM;
+  const halfWidthM = (MIN_STEEPEST_WIDTH / 2 / width) * end.distanceM;
   const steepestSamples = samples.filter(
     ({ distanceM }) =>
-      distanceM >= Math.min(from.distanceM, steepestM - reachM) &&
-      distanceM <= Math.max(to.distanceM, steepestM + reachM),
+      distanceM >= Math.min(from.distanceM, steepestM - halfWidthM) &&
+      distanceM <= Math.max(to.distanceM, steepestM + halfWidthM),
   );
   const linePath = `M${samples.map(formatPoint).join('L')}`;
   return {

@@ -58,7 +58,7 @@ export function PhotosScreen({ featureId }: { featureId: string }): ReactNode {
         <EmptyState
           icon={Camera}
           title="No photos yet"
-          message="Show the next crew what’s here. Photos are saved with no signal."
+          message="Show the next crew what’s here. You don’t need signal."
         />
       ) : (
         <FlashList

@@ -1,7 +1,5 @@
 import type { ImportedPdf } from '@wildland/core/pdf/importedPdf';
 import { getDefaultPdfName } from '@wildland/core/pdf/pdfLabels';
-import { getFileSizeQuantity } from '@wildland/core/units/fileSize';
-import { formatQuantity } from '@wildland/core/units/quantities';
 import Download from 'lucide-react-native/icons/download';
 import MapIcon from 'lucide-react-native/icons/map';
 import Scan from 'lucide-react-native/icons/scan';
@@ -17,7 +15,9 @@ import { joinDetails } from '../../../ui/joinDetails';
 import { Column, Row } from '../../../ui/layout';
 import { navigateToMap } from '../../../ui/navigation';
 import { Text } from '../../../ui/Text';
+import { useIsNarrowLayout } from '../../../ui/useWindowClass';
 import { useAuthorName, useFormatTime } from '../../editor/useFeature';
+import { formatFileSize } from '../../offline/regionText';
 import { OutdatedNotice } from '../../pdfMaps/OutdatedNotice';
 import { usePdfLibrary, useZoomToPdf } from '../../pdfMaps/usePdfMaps';
 import { useAttachmentActions } from '../useAttachmentActions';
@@ -86,13 +86,14 @@ export function SharedMapCard({
   const formatTime = useFormatTime();
   const transferText = useTransferText(sharedMap);
   const { confirmDeletion } = useAttachmentActions(sharedMap);
-  const sizeText = formatQuantity(getFileSizeQuantity(sharedMap.sizeBytes));
+  const sizeText = formatFileSize(sharedMap.sizeBytes);
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <Card>
       <Column gap="md">
         <Row gap="md">
-          <IconTile icon={MapIcon} tone="primary" />
+          {!isNarrow && <IconTile icon={MapIcon} tone="primary" />}
           <Column grow>
             <Text variant="rowTitle" numberOfLines={2}>
               {getDefaultPdfName(sharedMap.fileName)}

@@ -36,7 +36,7 @@ export function SharedMapsScreen({ incident }: { incident: Incident }): ReactNod
   const pdfs = usePdfMaps();
   const canEdit = canEditFeature(incident);
 
-  // Seeing a map here answers its offer, which removes the banner.
+  // A map that has been listed here needs no banner.
   const offer = sharedMaps?.find(({ status }) => status === 'offered');
   useEffect(() => {
     if (offer) repository.setStatus(offer, 'synced').catch(showSaveError);

@@ -11,22 +11,19 @@ export async function copyFeatures(
   incidentId: string | null,
 ): Promise<Result<Feature[], 'photos_downloading'>> {
   const repository = getAttachmentRepository(runtime);
-  const indexesByFeatureId = new Map<string | null, number>(
-    features.map(({ id }, index) => [id, index]),
+  const attachments = await runtime.documents.readDocuments(attachmentCollection);
+  const photoLists = features.map(({ id }) =>
+    attachments.filter(({ featureId, status }) => featureId === id && status !== 'deleting'),
   );
-  const photos = (await runtime.documents.readDocuments(attachmentCollection)).filter(
-    ({ featureId, status }) => indexesByFeatureId.has(featureId) && status !== 'deleting',
-  );
-  if (photos.some(({ status }) => status === 'downloading'))
+  if (photoLists.flat().some(({ status }) => status === 'downloading')) {
     return createFailure('photos_downloading');
+  }
 
   const copies = await runtime.features.saveEdits(
     features.map((feature) => ({ type: 'create', incidentId, feature })),
   );
   for (const [index, copy] of copies.entries()) {
-    for (const photo of photos.filter(
-      ({ featureId }) => indexesByFeatureId.get(featureId) === index,
-    )) {
+    for (const photo of photoLists[index] ?? []) {
       const bytes = await repository.files.readBytes(photo);
       await repository.addAttachment({ ...photo, incidentId, featureId: copy.id }, bytes);
     }

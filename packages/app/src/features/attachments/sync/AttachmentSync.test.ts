@@ -16,7 +16,7 @@ const PHOTO = randomBytes(2.5 * CHUNK_BYTES);
 
 const server = setUpTestServer();
 
-/** Adds a file store and a request log. `link.chunkLimit` drops the connection after that many chunks. */
+/** Adds a file store, and a connection that fails after `link.chunkLimit` chunks. */
 function extendDevice(device: TestDevice) {
   const fileStore = new MemoryFileStore();
   const runtime = { ...device, services: { ...device.services, fileStore } };
@@ -106,7 +106,7 @@ test('an interrupted download resumes without repeating a chunk', async () => {
   expect(await owner.readPhotoStatuses()).toEqual(['synced']);
 });
 
-test('a damaged file is set aside instead of being retried', async () => {
+test('a damaged file is rejected instead of being retried', async () => {
   const { editor } = await addUnsentPhoto();
   const [photo] = await editor.readAttachments();
   await editor.repository.files.writeChunk(photo.id, 1, new Uint8Array(10));

@@ -7,7 +7,8 @@ import { buildLabeledLineScene, buildLabelLayer, type LineStyle } from '../label
 
 const CENTER_SOURCE_ID = 'ring-center';
 const NORTH_POINTS_SOURCE_ID = 'ring-north-points';
-const LABEL_SPACING_PT = 450;
+/** The padding drops a label that would repeat the one at the north point, right beside it. */
+const LINE_LABEL_LAYOUT = { 'symbol-spacing': 450, 'text-padding': 48 };
 
 function buildCenterScene(center: Position, { colors }: LineStyle): MapScene {
   const source = buildGeoJsonSource([{ geometry: { type: 'Point', coordinates: center } }]);
@@ -47,10 +48,10 @@ export function buildRingsScene(center: Position, radii: RingRadius[], style: Li
   const rings = radii.map((radius) => ({
     path: buildDistanceRing(center, getRadiusM(radius)),
     label: formatRadius(radius),
-    widthPt: 1.25,
+    widthPt: 1.75,
   }));
   return mergeScenes([
-    buildLabeledLineScene('rings', rings, { ...style, labelSpacingPt: LABEL_SPACING_PT }),
+    buildLabeledLineScene('rings', rings, style, LINE_LABEL_LAYOUT),
     buildNorthLabelScene(center, radii, style),
     buildCenterScene(center, style),
   ]);

@@ -56,7 +56,7 @@ const useStyles = createStyles((colors) => ({
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: SPACING.xs,
+    padding: SPACING.xs,
     borderRadius: RADIUS.tile,
     backgroundColor: colors.surfaceMuted,
   },
