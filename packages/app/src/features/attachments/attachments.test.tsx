@@ -71,8 +71,9 @@ test('a photo added offline is sent after reconnecting', async () => {
   await expectServerAttachmentCount(user, 1);
 });
 
-test('a photo is recovered when the app was ended while the camera was open', async () => {
-  jest.mocked(launchCameraAsync).mockReturnValue(new Promise(() => undefined));
+test('a photo is recovered when the app was killed while the camera was open', async () => {
+  let closeCamera;
+  jest.mocked(launchCameraAsync).mockReturnValue(new Promise((resolve) => (closeCamera = resolve)));
   jest.mocked(getPendingResultAsync).mockResolvedValueOnce(PICKER_RESULT);
   const { user, restartApp } = await openPhotos();
   await pressControl('Take photo');
@@ -81,6 +82,8 @@ test('a photo is recovered when the app was ended while the camera was open', as
   await restartApp();
 
   await expectServerAttachmentCount(user, 1);
+  // React Query polls a pending mutation on a timer, which would keep Jest from exiting.
+  closeCamera({ canceled: true, assets: null });
 });
 
 test('a denied camera permission points to Settings', async () => {
