@@ -2,14 +2,15 @@ import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DividedScrollView } from './DividedScrollView';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { navigateBack } from './navigation';
 import { Text } from './Text';
 import { MAX_CONTENT_WIDTH, SPACING, type TextVariant } from './tokens';
-import { FontScaleLimit } from './FontScaleLimit';
 import { createStyles, useThemeName } from './useTheme';
 import { useIsShortLayout } from './useWindowClass';
 
@@ -62,7 +63,7 @@ export function Screen({
   const isShort = useIsShortLayout();
   const [footerHeight, setFooterHeight] = useState(0);
   const maxFooterHeight = useWindowDimensions().height * MAX_FIXED_FOOTER_FRACTION;
-  const isFooterFixed = !isScrollable || footerHeight <= maxFooterHeight;
+  const hasFixedFooter = Boolean(footer) && (!isScrollable || footerHeight <= maxFooterHeight);
   const footerContent = (
     <Column gap="sm" onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
       {footer}
@@ -105,21 +106,19 @@ export function Screen({
           </Row>
         </FontScaleLimit>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <DividedScrollView
+            hasFooter={hasFixedFooter}
             contentContainerStyle={[styles.column, styles.scrollContent]}
           >
             {children}
-            {footer && !isFooterFixed ? (
+            {footer && !hasFixedFooter ? (
               <View style={styles.scrollingFooter}>{footerContent}</View>
             ) : null}
-          </ScrollView>
+          </DividedScrollView>
         ) : (
           <View style={[styles.column, styles.fixedContent]}>{children}</View>
         )}
-        {footer && isFooterFixed ? (
-          <View style={[styles.column, styles.footer]}>{footerContent}</View>
-        ) : null}
+        {hasFixedFooter && <View style={[styles.column, styles.footer]}>{footerContent}</View>}
       </Column>
     </KeyboardAvoidingView>
   );

@@ -8,9 +8,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DividedScrollView } from './DividedScrollView';
 import { FontScaleLimit } from './FontScaleLimit';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
-import { SheetScrollView } from './SheetScrollView';
 import { getFloatingShadow, RADIUS, SPACING } from './tokens';
 import { useIsWideLayout } from './useIsWideLayout';
 import { useSheetMotion } from './useSheetMotion';
@@ -113,7 +113,18 @@ export function Sheet({
           </FontScaleLimit>
         </View>
         {isScrollable ? (
-          <SheetScrollView>{children}</SheetScrollView>
+          <DividedScrollView
+            hasFooter={Boolean(footer)}
+            alwaysBounceVertical={false}
+            style={styles.scroller}
+            contentContainerStyle={[
+              styles.content,
+              isShort && styles.shortContent,
+              !footer && styles.lastContent,
+            ]}
+          >
+            {children}
+          </DividedScrollView>
         ) : (
           <View style={styles.fixedContent}>{children}</View>
         )}
@@ -163,7 +174,11 @@ const useStyles = createStyles((colors) => ({
   },
   header: { paddingHorizontal: SPACING.lg, paddingTop: 20, paddingBottom: SPACING.md },
   shortHeader: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  scroller: { flexGrow: 0 },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  shortContent: { gap: SPACING.md, paddingBottom: SPACING.xs },
+  lastContent: { paddingBottom: SPACING.lg },
   fixedContent: { flex: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.xs },
+  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
   shortFooter: { marginTop: 'auto', gap: SPACING.xs, paddingBottom: SPACING.sm },
 }));
