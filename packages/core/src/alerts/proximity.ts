@@ -1,5 +1,5 @@
 import { getBounds } from '../geo/bounds';
-import { containsPosition, getNearestPoint } from '../geo/nearestPoint';
+import { getNearestPoint, getWindingNumber, isInsideRings } from '../geo/nearestPoint';
 import { getSearchBounds } from '../geo/rectangles';
 import { doSegmentsCross, type Segment } from '../geo/segmentCrossing';
 import { getDistanceM } from '../geo/sphere';
@@ -12,6 +12,7 @@ interface PathChunk {
   path: Position[];
   /** The polygon of a MultiPolygon that the chunk belongs to; otherwise 0. */
   partIndex: number;
+  ringIndex: number;
 }
 
 // Geometries are immutable, so object identity is a valid cache key.
@@ -21,9 +22,13 @@ function splitIntoChunks(geometry: Geometry): PathChunk[] {
   const parts = geometry.type === 'MultiPolygon' ? geometry.coordinates : [getPaths(geometry)];
   const chunks: PathChunk[] = [];
   for (const [partIndex, paths] of parts.entries()) {
-    for (const path of paths) {
+    for (const [ringIndex, path] of paths.entries()) {
       for (let start = 0; start < path.length; start += SEGMENTS_PER_CHUNK) {
-        chunks.push({ path: path.slice(start, start + SEGMENTS_PER_CHUNK + 1), partIndex });
+        chunks.push({
+          path: path.slice(start, start + SEGMENTS_PER_CHUNK + 1),
+          partIndex,
+          ringIndex,
+        });
       }
     }
   }
@@ -54,19 +59,19 @@ function getDistanceToPathM(path: Position[], position: Position): number {
   );
 }
 
-/** The even-odd rule counts the edges east of the position, so it needs only those chunks. */
+/** A winding number counts the edges east of the position, so it needs only those chunks. */
 function isInsidePolygon(geometry: Geometry, position: Position): boolean {
   if (getPolygons(geometry).length === 0) return false;
 
   const [lon, lat] = position;
-  const pathsByPart = new Map<number, Position[][]>();
-  for (const chunk of getChunkIndex(geometry).findIntersecting([lon, lat, 180, lat])) {
-    pathsByPart.set(chunk.partIndex, [...(pathsByPart.get(chunk.partIndex) ?? []), chunk.path]);
+  const chunks = getChunkIndex(geometry).findIntersecting([lon, lat, 180, lat]);
+  const windingNumbersByPart = new Map<number, number[]>();
+  for (const { path, partIndex, ringIndex } of chunks) {
+    const windingNumbers = windingNumbersByPart.get(partIndex) ?? [];
+    windingNumbers[ringIndex] = (windingNumbers[ringIndex] ?? 0) + getWindingNumber(path, position);
+    windingNumbersByPart.set(partIndex, windingNumbers);
   }
-  return containsPosition(
-    { type: 'MultiPolygon', coordinates: [...pathsByPart.values()] },
-    position,
-  );
+  return [...windingNumbersByPart.values()].some(isInsideRings);
 }
 
 /** Whether `position` is inside a polygon, or within `radiusM` of a point, segment or edge. */

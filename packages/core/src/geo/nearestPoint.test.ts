@@ -17,6 +17,12 @@ test('a polygon contains a position between its outer ring and its hole', () => 
   expect(containsPosition(polygonWithHole, [0.5, 1.5])).toBe(true);
 });
 
+test('a polygon contains a position that its outline circles twice', () => {
+  const ring = buildSquareRing([0, 0], 3);
+
+  expect(containsPosition(buildPolygon([...ring, ...ring]), [1.5, 1.5])).toBe(true);
+});
+
 test('a polygon does not contain a position in its hole', () => {
   expect(containsPosition(polygonWithHole, [1.5, 1.5])).toBe(false);
 });

@@ -44,20 +44,31 @@ export function getNearestPoint(geometry: Geometry, origin: Position): Position 
   return getNearestLocation(getPaths(geometry), origin).position;
 }
 
-/** Even-odd rule, so a position in a hole is outside. False for points and lines. */
-export function containsPosition(geometry: Geometry, [lon, lat]: Position): boolean {
-  return getPolygons(geometry).some((rings) => {
-    let isInside = false;
-    for (const ring of rings) {
-      let from: Position | undefined;
-      for (const to of ring) {
-        if (from && from[1] > lat !== to[1] > lat) {
-          const crossingLon = from[0] + ((lat - from[1]) / (to[1] - from[1])) * (to[0] - from[0]);
-          if (crossingLon > lon) isInside = !isInside;
-        }
-        from = to;
-      }
+/** How many times `ring` circles the position. It is the sum over the ring's consecutive sections. */
+export function getWindingNumber(ring: Position[], [lon, lat]: Position): number {
+  let windingNumber = 0;
+  let from: Position | undefined;
+  for (const to of ring) {
+    if (from && from[1] > lat !== to[1] > lat) {
+      const crossingLon = from[0] + ((lat - from[1]) / (to[1] - from[1])) * (to[0] - from[0]);
+      if (crossingLon > lon) windingNumber += Math.sign(to[1] - from[1]);
     }
-    return isInside;
-  });
+    from = to;
+  }
+  return windingNumber;
+}
+
+/**
+ * Whether a position with these winding numbers, one for each ring of a polygon, is inside it.
+ * Ground that one ring circles twice is inside, as it is for the area. A hole is outside.
+ */
+export function isInsideRings(windingNumbers: number[]): boolean {
+  return windingNumbers.filter((windingNumber) => windingNumber !== 0).length % 2 === 1;
+}
+
+/** False for points and lines. */
+export function containsPosition(geometry: Geometry, position: Position): boolean {
+  return getPolygons(geometry).some((rings) =>
+    isInsideRings(rings.map((ring) => getWindingNumber(ring, position))),
+  );
 }
