@@ -1,7 +1,14 @@
-import type { Page } from '@playwright/test';
-import { fillField, pressControl } from './actions';
+import type { Locator, Page } from '@playwright/test';
+import { fillField } from './actions';
+import { openMoreAction } from './fileActions';
 
 type PagePoint = [x: number, y: number];
+
+export async function getCenter(locator: Locator): Promise<PagePoint> {
+  const box = await locator.boundingBox();
+  if (!box) throw new Error(`${locator} is not visible`);
+  return [box.x + box.width / 2, box.y + box.height / 2];
+}
 
 export async function tapMap(page: Page, ...points: PagePoint[]) {
   for (const point of points) await page.mouse.click(...point);
@@ -17,8 +24,7 @@ export async function dragMouse(page: Page, from: PagePoint, to: PagePoint) {
 }
 
 export async function openFeatureList(page: Page) {
-  await pressControl(page, 'More');
-  await pressControl(page, 'Features');
+  await openMoreAction(page, 'Features');
   await page.getByRole('heading', { name: 'Features' }).waitFor();
 }
 

@@ -29,6 +29,23 @@ test('a line drawn and adjusted by mouse and keyboard survives a reload before i
   await expect(page.getByLabel('Length 2,476 ft')).toBeVisible();
 });
 
+test('a button responds to the pointer, keyboard focus and its shortcut', async ({
+  openDevice,
+}) => {
+  const page = await openDevice({ viewport: { width: 1000, height: 560 } });
+  await pressControl(page, 'Map', 'tab');
+  const button = page.getByRole('button', { name: 'Zoom in' });
+  await expect(page.getByText('200 mi')).toBeVisible();
+
+  await button.hover();
+  await expect(button).toHaveCSS('background-image', /gradient/);
+  await expect(page.getByRole('tooltip')).toHaveText('Zoom in+');
+
+  await button.press('+');
+  await expect(button).toHaveCSS('outline-style', 'solid');
+  await expect(page.getByText('100 mi')).toBeVisible();
+});
+
 test('a reload in night red shows no background but red and black', async ({ openDevice }) => {
   const page = await openDevice();
   await pressControl(page, 'Settings', 'tab');

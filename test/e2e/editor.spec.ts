@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { buildPoint } from '@wildland/core/testing/factories';
 import { pressControl, waitForMaps } from '../browser/actions';
-import { tapMap } from '../browser/editorActions';
+import { getCenter, tapMap } from '../browser/editorActions';
 import { test } from '../browser/fixtures';
 import { getFeatures } from '../support/TestClient';
 
@@ -30,4 +30,22 @@ test('acceptance 4: a polygon drawn offline goes from pending to synced and show
   expect(getFeatures(await server.postSync(incident.owner)).map(({ name }) => name)).toContain(
     'Polygon 1',
   );
+});
+
+test('in landscape, the crosshair starts on the center of the map, beside the side panel', async ({
+  openDevice,
+}) => {
+  const page = await openDevice({ viewport: { width: 844, height: 390 } });
+  await pressControl(page, 'Map', 'tab');
+  const coordinates = page.getByText(/^N\s\d+°/);
+  const expectedText = await coordinates.innerText();
+
+  await pressControl(page, 'Symbol');
+  await page.getByRole('dialog').getByRole('button', { name: 'Spot Fire' }).first().click();
+
+  // The rail and the panel cover the first 435 points.
+  const expectedCenter = [expect.closeTo((435 + 844) / 2, 0), 195];
+  await expect.poll(() => getCenter(page.getByTestId('reticle'))).toEqual(expectedCenter);
+  expect(await getCenter(page.locator('.maplibregl-interactive canvas'))).toEqual(expectedCenter);
+  await expect(coordinates).toHaveText(expectedText);
 });

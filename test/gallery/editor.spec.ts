@@ -100,7 +100,7 @@ test('splitting a planned line', async ({ server, openDevice }) => {
   await pressControl(page, 'Split');
   await captureScreen(page, 'editor-split');
   await pressControl(page, 'Split here');
-  await pressControl(page, 'Part A', 'checkbox');
+  await pressControl(page, /^Part A/, 'checkbox');
   await captureScreen(page, 'editor-split-result');
 });
 

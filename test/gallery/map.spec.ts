@@ -1,9 +1,11 @@
+import { getDestination } from '@wildland/core/geo/sphere';
 import { buildPoint } from '@wildland/core/testing/factories';
 import { DEMO_USERS } from '../../dev/demoIncident';
 import { RED_FLAG_POSITION } from '../../dev/server/fakeLiveFire';
 import { captureScreen, pressControl, waitForMaps } from '../browser/actions';
 import { openFeatureList } from '../browser/editorActions';
 import { test } from '../browser/fixtures';
+import { moveDevice } from '../browser/moveDevice';
 import { DEMO_DEVICE } from './demoDevice';
 
 test('map of an incident', async ({ openDevice }) => {
@@ -46,6 +48,30 @@ test('map with an alert and several notices', async ({ server, openDevice }) => 
   const dismissButton = page.getByRole('button', { name: 'Dismiss' });
   while (await dismissButton.isVisible()) await dismissButton.click();
   await captureScreen(page, 'map-notices-dismissed');
+});
+
+test('map with everything that floats on it', async ({ server, openDevice }) => {
+  const incident = await server.createIncident();
+  const geometry = buildPoint(getDestination(RED_FLAG_POSITION, 0, 60));
+  await server.addFeatures(incident, [
+    { name: 'Burning snag', symbolCode: 'hazard-tree', geometry, alertRadiusM: 100 },
+  ]);
+  const page = await openDevice({
+    user: incident.owner,
+    incidentName: incident.name,
+    position: getDestination(RED_FLAG_POSITION, 180, 200),
+  });
+  await pressControl(page, 'Layers');
+  for (const name of ['Slope', 'Official fires', 'Satellite heat']) {
+    await pressControl(page, name, 'switch');
+  }
+  await pressControl(page, 'Close');
+  await captureScreen(page, 'map-overlay-keys');
+  await moveDevice(page, RED_FLAG_POSITION);
+  await page.getByRole('button', { name: 'Dismiss alert' }).waitFor();
+  await captureScreen(page, 'map-alerts');
+  await pressControl(page, 'Line');
+  await captureScreen(page, 'map-alerts-drawing');
 });
 
 test('unknown link', async ({ openDevice }) => {

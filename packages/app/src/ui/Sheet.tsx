@@ -12,6 +12,7 @@ import { DividedScrollView } from './DividedScrollView';
 import { FontScaleLimit } from './FontScaleLimit';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { getFloatingShadow, RADIUS, SPACING } from './tokens';
+import { useAndroidBack } from './useAndroidBack';
 import { useIsWideLayout } from './useIsWideLayout';
 import { useSheetMotion } from './useSheetMotion';
 import { useSheetWidth } from './useSheetWidth';
@@ -19,6 +20,9 @@ import { createStyles } from './useTheme';
 import { useIsShortLayout } from './useWindowClass';
 
 const DEFAULT_MAX_HEIGHT_FRACTION = 0.6;
+
+/** A host can put its controls beneath the sheet, yet above the sheet's siblings. */
+export const SHEET_Z_INDEX = 2;
 
 /** How far a sheet reaches in from the bottom edge or, as a side panel, from the left. */
 export interface SheetInsets {
@@ -65,6 +69,7 @@ export function Sheet({
   const variant = useIsWideLayout() ? wideVariant : 'bottomSheet';
   const isBottomSheet = variant === 'bottomSheet';
   const { translateY, isExpanded, dragHandlers } = useSheetMotion(headerProps.onClose);
+  useAndroidBack(headerProps.onClose);
 
   const variantStyles: Record<typeof variant, Animated.WithAnimatedObject<ViewStyle>> = {
     bottomSheet: {
@@ -95,6 +100,7 @@ export function Sheet({
       style={[styles.overlay, variant === 'dialog' && styles.centered]}
     >
       <Animated.View
+        testID="sheet"
         onLayout={reportInsets}
         style={[
           styles.sheet,
@@ -142,6 +148,7 @@ const useStyles = createStyles((colors) => ({
   overlay: {
     position: 'absolute',
     inset: 0,
+    zIndex: SHEET_Z_INDEX,
     justifyContent: 'flex-end',
     overflow: 'hidden',
     pointerEvents: 'box-none',

@@ -1,58 +1,51 @@
 import { useEffect, useRef, useState } from 'react';
-import {
-  Animated,
-  Easing,
-  PanResponder,
-  Platform,
-  type GestureResponderHandlers,
-} from 'react-native';
-import { useAndroidBack } from './useAndroidBack';
-import { useAnimationDurationMs } from './useAnimationDurationMs';
+import { Animated, type GestureResponderEvent, type GestureResponderHandlers } from 'react-native';
+import { useSheetTiming } from './useSheetTiming';
 
 const ENTRY_OFFSET = 48;
-const DRAG_START_DISTANCE = 8;
-const DISMISS_DISTANCE = 80;
-const EXPAND_DISTANCE = 24;
+const MIN_UPWARD_DISTANCE = 24;
+const MIN_DOWNWARD_DISTANCE = 80;
 
 interface SheetMotion {
   translateY: Animated.Value;
-  /** True once the sheet has been dragged up. */
   isExpanded: boolean;
   dragHandlers: GestureResponderHandlers;
 }
 
-/** Slides a sheet in, and calls `onClose` on a downward drag or Android's Back button. */
+/** Slides a sheet in. An upward drag expands it. A downward drag undoes that, or calls `onClose`. */
 export function useSheetMotion(onClose: () => void): SheetMotion {
-  const onCloseRef = useRef(onClose);
-  useEffect(() => {
-    onCloseRef.current = onClose;
-  });
-
+  const [translateY] = useState(() => new Animated.Value(ENTRY_OFFSET));
   const [isExpanded, setIsExpanded] = useState(false);
-  const [motion] = useState(() => {
-    const translateY = new Animated.Value(ENTRY_OFFSET);
-    const { panHandlers } = PanResponder.create({
-      onMoveShouldSetPanResponder: (_event, { dy }) => Math.abs(dy) > DRAG_START_DISTANCE,
-      onPanResponderMove: (_event, { dy }) => {
-        translateY.setValue(Math.max(0, dy));
-        if (dy < -EXPAND_DISTANCE) setIsExpanded(true);
-      },
-      onPanResponderEnd: (_event, { dy }) => {
-        translateY.setValue(0);
-        if (dy > DISMISS_DISTANCE) onCloseRef.current();
-      },
-    });
-    return { translateY, dragHandlers: panHandlers };
-  });
+  const startYRef = useRef(0);
+  const timing = useSheetTiming();
+  useEffect(
+    () => Animated.timing(translateY, { ...timing, toValue: 0 }).start(),
+    [translateY, timing],
+  );
 
-  const duration = useAnimationDurationMs(180);
-  useEffect(() => {
-    const easing = Easing.out(Easing.cubic);
-    const useNativeDriver = Platform.OS !== 'web';
-    Animated.timing(motion.translateY, { toValue: 0, duration, easing, useNativeDriver }).start();
-  }, [motion, duration]);
+  function getDragDistance({ nativeEvent }: GestureResponderEvent): number {
+    return nativeEvent.pageY - startYRef.current;
+  }
 
-  useAndroidBack(onClose);
-
-  return { ...motion, isExpanded };
+  const dragHandlers: GestureResponderHandlers = {
+    // On a phone, a Modal takes any touch that is not claimed at its start.
+    onStartShouldSetResponder: () => true,
+    onResponderTerminationRequest: () => false,
+    onResponderGrant({ nativeEvent }) {
+      startYRef.current = nativeEvent.pageY;
+    },
+    onResponderMove(event) {
+      const distance = getDragDistance(event);
+      translateY.setValue(Math.max(0, distance));
+      if (distance < -MIN_UPWARD_DISTANCE) setIsExpanded(true);
+    },
+    onResponderRelease(event) {
+      translateY.setValue(0);
+      if (getDragDistance(event) < MIN_DOWNWARD_DISTANCE) return;
+      if (isExpanded) setIsExpanded(false);
+      else onClose();
+    },
+    onResponderTerminate: () => translateY.setValue(0),
+  };
+  return { translateY, isExpanded, dragHandlers };
 }

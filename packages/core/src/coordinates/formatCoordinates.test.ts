@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { formatCoordinates } from './formatCoordinates';
+import { formatCoordinates, formatCoordinatesForDisplay } from './formatCoordinates';
 
 test.each([
   ['dd', '37.74590, -119.53320'],
@@ -8,6 +8,13 @@ test.each([
   ['usng', '11S KB 76808 80644'],
 ] as const)('formats a position as %s', (format, expected) => {
   expect(formatCoordinates([-119.5332, 37.7459], format)).toBe(expected);
+});
+
+test('displayed coordinates can wrap only between the latitude and the longitude', () => {
+  expect(formatCoordinatesForDisplay([-119.5332, 37.7459], 'ddm').split(' ')).toEqual([
+    'N\u00A037°\u00A044.754′',
+    'W\u00A0119°\u00A031.992′',
+  ]);
 });
 
 test('writes a one-digit zone without padding', () => {

@@ -19,6 +19,8 @@ export const COORDINATE_FORMAT_NAMES: Record<CoordinateInputFormat, string> = {
   usng: 'US National Grid',
 };
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function formatDecimalDegrees(angleDeg: number): string {
   // Rounding first drops the sign of a value that rounds to zero.
   return Number(angleDeg.toFixed(5)).toFixed(5);
@@ -48,7 +50,19 @@ export function formatCoordinateParts(position: Position, format: CoordinateForm
   return [`${utm.zone}${band} ${square}`, digits.join(' ')];
 }
 
+function joinParts(parts: string[], format: CoordinateFormat): string {
+  return parts.join(format === 'dd' ? ', ' : ' ');
+}
+
 /** One line on WGS 84. Polar positions have no UTM or USNG form and use degrees and minutes. */
 export function formatCoordinates(position: Position, format: CoordinateFormat): string {
-  return formatCoordinateParts(position, format).join(format === 'dd' ? ', ' : ' ');
+  return joinParts(formatCoordinateParts(position, format), format);
+}
+
+/** Wraps only between the groups. Text that is copied or stored uses `formatCoordinates`. */
+export function formatCoordinatesForDisplay(position: Position, format: CoordinateFormat): string {
+  return joinParts(
+    formatCoordinateParts(position, format).map((part) => part.replaceAll(' ', NO_BREAK_SPACE)),
+    format,
+  );
 }

@@ -25,6 +25,12 @@ export interface ScreenOffset {
   y: number;
 }
 
+export const NO_OFFSET: ScreenOffset = { x: 0, y: 0 };
+
+export function addOffsets(a: ScreenOffset, b: ScreenOffset): ScreenOffset {
+  return { x: a.x + b.x, y: a.y + b.y };
+}
+
 function getWorldSizePt(zoom: number): number {
   return WORLD_SIZE_PT * 2 ** zoom;
 }

@@ -1,10 +1,11 @@
+import type { Feature } from '@wildland/core/model/feature';
 import { getFeatureCategory } from '@wildland/core/model/featureCategory';
 import { getFeatureTitle } from '@wildland/core/model/featureNames';
 import { format } from 'date-fns/format';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useSettingValue } from '../../runtime/useSetting';
@@ -17,14 +18,28 @@ import { Touchable } from '../../ui/Touchable';
 import { createStyles } from '../../ui/useTheme';
 import { useLocationController } from '../location/useLocationController';
 import { useLocationState } from '../location/useOwnFix';
+import { useMapState } from '../map/useMap';
 import { unitSystemSetting } from '../settings/displaySettings';
 import { formatHazardLocation } from './alertText';
 import { useOpenZone } from './useOpenZone';
 
+function getAlertLabel(zone: Feature): string {
+  return `Proximity alert: ${getFeatureTitle(zone)}`;
+}
+
+/** A phone's screen reader does not announce a view with the `alert` role by itself. */
+function useAlertAnnouncement(): void {
+  const { alerts } = useLocationController();
+  const alert = useStore(alerts.state, (state) => state.raisedAlerts[0]);
+  const label = alert && getAlertLabel(alert.zone);
+  useEffect(() => {
+    if (label) AccessibilityInfo.announceForAccessibility(label);
+  }, [label, alert?.timeMs]);
+}
+
 /** Shows the newest alert until it is opened or dismissed. */
-export function AlertBanner(): ReactNode {
+function AlertBanner(): ReactNode {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
   const { alerts } = useLocationController();
   const [alert, ...olderAlerts] = useStore(alerts.state, (state) => state.raisedAlerts);
   const unitSystem = useSettingValue(unitSystemSetting);
@@ -39,36 +54,54 @@ export function AlertBanner(): ReactNode {
   const title = getFeatureTitle(zone);
   const typeName = getFeatureCategory(zone).shortName;
   return (
+    <Row role="alert" align="stretch" style={styles.banner}>
+      <Touchable
+        aria-label={getAlertLabel(zone)}
+        onPress={() => openZone(zone)}
+        style={styles.content}
+      >
+        <Icon icon={TriangleAlert} color="onDanger" size={28} />
+        <Column grow>
+          <Text variant="sheetTitle" color="onDanger" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="label" color="onDanger">
+            {joinDetails(
+              zone.symbolCode !== null && !title.includes(typeName) && typeName,
+              position && formatHazardLocation(zone.geometry, position, unitSystem),
+              format(timeMs, 'HH:mm'),
+              olderAlerts.length > 0 && `${olderAlerts.length} more`,
+            )}
+          </Text>
+        </Column>
+      </Touchable>
+      <Touchable
+        aria-label="Dismiss alert"
+        onPress={() => alerts.dismissAlert(zone.id)}
+        style={styles.dismiss}
+      >
+        <Icon icon={X} color="onDanger" />
+      </Touchable>
+    </Row>
+  );
+}
+
+/** The map stacks the alert with its other banners. */
+export function MapAlertBanner(): ReactNode {
+  const isMapFocused = useMapState((state) => state.isFocused);
+  return isMapFocused && <AlertBanner />;
+}
+
+/** On every other screen, the alert floats over the header. */
+export function FloatingAlertBanner(): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const isMapFocused = useMapState((state) => state.isFocused);
+  useAlertAnnouncement();
+  if (isMapFocused) return null;
+  return (
     <View style={[styles.container, { top }]}>
-      <Row role="alert" align="stretch" style={styles.banner}>
-        <Touchable
-          aria-label={`Proximity alert: ${title}`}
-          onPress={() => openZone(zone)}
-          style={styles.content}
-        >
-          <Icon icon={TriangleAlert} color="onDanger" size={32} />
-          <Column grow>
-            <Text variant="sheetTitle" color="onDanger" numberOfLines={2}>
-              {title}
-            </Text>
-            <Text variant="label" color="onDanger">
-              {joinDetails(
-                zone.symbolCode !== null && !title.includes(typeName) && typeName,
-                position && formatHazardLocation(zone.geometry, position, unitSystem),
-                format(timeMs, 'HH:mm'),
-                olderAlerts.length > 0 && `${olderAlerts.length} more`,
-              )}
-            </Text>
-          </Column>
-        </Touchable>
-        <Touchable
-          aria-label="Dismiss alert"
-          onPress={() => alerts.dismissAlert(zone.id)}
-          style={styles.dismiss}
-        >
-          <Icon icon={X} color="onDanger" />
-        </Touchable>
-      </Row>
+      <AlertBanner />
     </View>
   );
 }
@@ -91,8 +124,8 @@ const useStyles = createStyles((colors) => ({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingLeft: SPACING.lg,
+    gap: SPACING.sm,
+    paddingLeft: SPACING.md,
     paddingVertical: SPACING.sm,
   },
   dismiss: { width: TARGET_SIZE.primary, alignItems: 'center', justifyContent: 'center' },

@@ -2,11 +2,9 @@ import { isFixCurrent } from '@wildland/core/location/locationFix';
 import { SECOND_MS } from '@wildland/core/time/durations';
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { useShallow } from 'zustand/react/shallow';
 import { useNowMs } from '../../runtime/useNowMs';
 import { useOwnFix } from '../location/useOwnFix';
 import { useMapColors } from '../map/MapCaption';
-import { getMapCenterOffset } from '../map/mapCenter';
 import { MapOverlay } from '../map/MapOverlay';
 import { useMapState } from '../map/useMap';
 
@@ -18,10 +16,9 @@ export function CenterMarker(): ReactNode {
   const fix = useOwnFix();
   const nowMs = useNowMs(5 * SECOND_MS);
   const hasPanel = useMapState(({ panel }) => panel !== null);
-  const offset = useMapState(useShallow(getMapCenterOffset));
   if (hasPanel || (fix && isFixCurrent(fix, nowMs))) return null;
   return (
-    <MapOverlay offset={offset}>
+    <MapOverlay>
       <Svg aria-hidden width={24} height={24} viewBox="-12 -12 24 24">
         <Path d={CROSS_PATH} stroke={colors.surface} strokeWidth={5} strokeLinecap="round" />
         <Path d={CROSS_PATH} stroke={colors.text} strokeWidth={2} strokeLinecap="round" />

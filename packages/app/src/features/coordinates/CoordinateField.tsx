@@ -12,6 +12,7 @@ interface CoordinateFieldProps {
   autoFocus?: boolean;
   /** Receives null while the text is not a valid position. */
   onChange: (position: Position | null) => void;
+  onSubmit?: () => void;
 }
 
 /** One field for coordinates in every format. */
@@ -19,6 +20,7 @@ export function CoordinateField({
   label = 'Coordinates',
   autoFocus,
   onChange,
+  onSubmit,
 }: CoordinateFieldProps): ReactNode {
   const [text, setText] = useState('');
   const [isFocused, setIsFocused] = useState(false);
@@ -46,6 +48,7 @@ export function CoordinateField({
         autoCorrect={false}
         keyboardType="numbers-and-punctuation"
         onChangeText={changeText}
+        onSubmitEditing={onSubmit}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
       />

@@ -1,7 +1,7 @@
 import {
   COORDINATE_FORMAT_NAMES,
   COORDINATE_FORMATS,
-  formatCoordinates,
+  formatCoordinatesForDisplay,
 } from '@wildland/core/coordinates/formatCoordinates';
 import type { Position } from '@wildland/core/model/geometry';
 import type { ReactNode } from 'react';
@@ -24,7 +24,7 @@ export function CoordinateFormatSection(): ReactNode {
             key={format}
             role="radio"
             title={COORDINATE_FORMAT_NAMES[format]}
-            subtitle={formatCoordinates(SAMPLE_POSITION, format)}
+            subtitle={formatCoordinatesForDisplay(SAMPLE_POSITION, format)}
             isChecked={format === selectedFormat}
             onPress={() => setFormat(format)}
           />

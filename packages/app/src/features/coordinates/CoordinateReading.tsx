@@ -1,6 +1,7 @@
 import {
   COORDINATE_FORMAT_NAMES,
   formatCoordinates,
+  formatCoordinatesForDisplay,
 } from '@wildland/core/coordinates/formatCoordinates';
 import type { ParsedCoordinates } from '@wildland/core/coordinates/parsedCoordinates';
 import Crosshair from 'lucide-react-native/icons/crosshair';
@@ -31,7 +32,7 @@ export function CoordinateReading({
       <ListGroup>
         <ListRow
           icon={Crosshair}
-          title={formatCoordinates(position, format === 'dms' ? 'ddm' : format)}
+          title={formatCoordinatesForDisplay(position, format === 'dms' ? 'ddm' : format)}
           subtitle={`Read as: ${COORDINATE_FORMAT_NAMES[format]}\n${origin.formatOffset(position)} of ${origin.name}`}
           onPress={onPress}
         />

@@ -4,21 +4,19 @@ import { formatDuration, getDurationQuantity } from '@wildland/core/time/formatD
 import { getShortDistanceQuantity } from '@wildland/core/units/quantities';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactNode } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 import { useNowMs } from '../../runtime/useNowMs';
 import { useSettingValue } from '../../runtime/useSetting';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { StatRow } from '../../ui/StatRow';
 import { useOwnFix } from '../location/useOwnFix';
-import { getMapCenter } from '../map/mapCenter';
 import { useMap, useMapState } from '../map/useMap';
 import { unitSystemSetting } from '../settings/displaySettings';
 import { RadioCard } from './RadioCard';
 
 function MapCenterCard({ action }: { action: ReactNode }): ReactNode {
   const map = useMap();
-  const center = useMapState(useShallow(getMapCenter));
+  const center = useMapState(({ camera }) => camera.center);
   return (
     <RadioCard title="Map center" position={center} action={action} onClose={map.closePanel}>
       <Notice tone="warning" message="This is the center of the map, not your GPS position." />

@@ -4,7 +4,6 @@ import { formatDuration } from '@wildland/core/time/formatDuration';
 import { formatQuantity, getShortDistanceQuantity } from '@wildland/core/units/quantities';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { useNowMs } from '../../runtime/useNowMs';
 import { useSettingValue } from '../../runtime/useSetting';
 import { Card } from '../../ui/Card';
@@ -15,7 +14,6 @@ import { RADIUS, SPACING, TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useOwnFix } from '../location/useOwnFix';
 import { useIsSmallPhone } from '../map/layout/useIsSmallPhone';
-import { getMapCenter } from '../map/mapCenter';
 import { useMap, useMapState } from '../map/useMap';
 import { unitSystemSetting } from '../settings/displaySettings';
 import { usePointTerrain } from '../terrain/useTerrain';
@@ -30,7 +28,7 @@ export function PositionReadout(): ReactNode {
   const fix = useOwnFix();
   const terrain = usePointTerrain(fix?.position ?? null);
   const nowMs = useNowMs(5 * SECOND_MS);
-  const position = useMapState(useShallow((state) => fix?.position ?? getMapCenter(state)));
+  const position = useMapState(({ camera }) => fix?.position ?? camera.center);
   const isCurrent = fix !== null && isFixCurrent(fix, nowMs);
   const details = fix
     ? joinDetails(

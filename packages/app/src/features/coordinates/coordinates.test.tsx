@@ -3,6 +3,7 @@ import type { Position } from '@wildland/core/model/geometry';
 import { buildPoint } from '@wildland/core/testing/factories';
 import { setStringAsync } from 'expo-clipboard';
 import { pressControl, renderApp, renderIncidentApp } from '../../testing/renderApp';
+import { setGpsPosition } from '../editor/testing/editorActions';
 import { coordinateFormatSetting } from '../settings/displaySettings';
 
 const POSITION: Position = [-119.5332, 37.7459];
@@ -10,10 +11,7 @@ const COORDINATES = 'N 37° 44.754′ W 119° 31.992′';
 
 async function openOwnPositionCard() {
   const app = await renderApp();
-  await waitFor(async () => {
-    await app.services.locationSource.setPosition(POSITION);
-    screen.getByText(/^You ·/);
-  });
+  await setGpsPosition(app, POSITION);
   await pressControl(/You ·/);
   await screen.findByRole('heading', { name: 'Your position' });
   return app;

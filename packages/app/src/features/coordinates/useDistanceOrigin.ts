@@ -7,7 +7,6 @@ import { useState } from 'react';
 import { useRuntime } from '../../runtime/useRuntime';
 import { useSettingValue } from '../../runtime/useSetting';
 import { useOwnFix } from '../location/useOwnFix';
-import { getMapCenter } from '../map/mapCenter';
 import { useMap } from '../map/useMap';
 import { unitSystemSetting } from '../settings/displaySettings';
 
@@ -47,6 +46,6 @@ export function useDistanceOriginNear(mapCenter: Position): DistanceOrigin {
 
 /** The origin for the view that the map had when the component mounted. */
 export function useDistanceOrigin(): DistanceOrigin {
-  const [mapCenter] = useState(getMapCenter(useMap().state.getState()));
+  const [mapCenter] = useState(useMap().state.getState().camera.center);
   return useDistanceOriginNear(mapCenter);
 }

@@ -1,7 +1,6 @@
 import type { Placement } from '@wildland/core/editing/draft';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import { useFeedback } from '../../ui/feedback/useFeedback';
-import { getMapCenter } from '../map/mapCenter';
 import { useMap } from '../map/useMap';
 import { useMapContent } from '../map/useMapContent';
 import { useCreateFeature } from './useCreateFeature';
@@ -40,7 +39,7 @@ export function useMarkWaypoint(): (placement?: NamedPlacement) => void {
       const gpsPlacement = getGpsPlacement();
       if (gpsPlacement) return saveWaypoint(gpsPlacement, 'saved at your position');
       return saveWaypoint(
-        { position: getMapCenter(map.state.getState()), captureMethod: 'drawn' },
+        { position: map.state.getState().camera.center, captureMethod: 'drawn' },
         'saved at the map center',
       );
     });

@@ -4,7 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 import { useRuntime } from '../../runtime/useRuntime';
 import { FontScaleLimit } from '../../ui/FontScaleLimit';
-import { AlertBanner } from '../alerts/AlertBanner';
+import { FloatingAlertBanner } from '../alerts/AlertBanner';
 import { getMemberPositions } from '../sharing/MemberPositions';
 import { getLocationController } from './LocationController';
 import { getLocationStore } from './locationStore';
@@ -50,7 +50,7 @@ export function LocationHost(): ReactNode {
 
   return (
     <FontScaleLimit>
-      <AlertBanner />
+      <FloatingAlertBanner />
     </FontScaleLimit>
   );
 }

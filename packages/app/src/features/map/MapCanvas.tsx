@@ -1,4 +1,5 @@
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useServices } from '../../runtime/useRuntime';
@@ -8,12 +9,14 @@ import { SPACING } from '../../ui/tokens';
 import { useIsDesktopLayout } from '../../ui/useIsWideLayout';
 import { useThemeName } from '../../ui/useTheme';
 import { useTileAuthorization } from '../layers/useTileAuthorization';
+import { CanvasContainer } from './CanvasContainer';
 import { SCENE_SLOTS, type MapState } from './MapController';
 import { buildAnchorScene, mergeScenes, type MapScene } from './scene/mapScene';
 import { SHADE_SCENES } from './scene/shadeScene';
 import { useCameraRequests } from './useCameraRequests';
 import { useMap, useMapScene, useMapState } from './useMap';
 import { useStagedScene } from './useStagedScene';
+import { getCanvasOffset } from './viewport';
 
 function buildMapScene(scenesById: MapState['scenesById']): MapScene {
   const entries = Object.values(scenesById);
@@ -23,6 +26,12 @@ function buildMapScene(scenesById: MapState['scenesById']): MapScene {
       buildAnchorScene(slot),
     ]),
   );
+}
+
+/** The uncovered corner below the banners, measured on the canvas. */
+function getLogoPosition(state: MapState): { top: number; left: number } {
+  const { x, y } = getCanvasOffset(state);
+  return { top: state.topInset - y, left: state.sheetInsets.left + SPACING.md - x };
 }
 
 /** In a window of a phone's size, the mouse acts as a finger. */
@@ -51,44 +60,36 @@ export function MapCanvas(): ReactNode {
   const scenesById = useMapState((state) => state.scenesById);
   const scene = useStagedScene(useMemo(() => buildMapScene(scenesById), [scenesById]));
   const authorization = useTileAuthorization();
-  const logoPosition = useMapState(
-    useShallow(({ topInset, sheetInsets }) => ({
-      top: topInset,
-      left: sheetInsets.left + SPACING.md,
-    })),
-  );
+  const logoPosition = useMapState(useShallow(getLogoPosition));
   const mouse = useMapMouse();
   useMapScene('shade', SHADE_SCENES[useThemeName()]);
   useCameraRequests(handleRef);
 
+  const isFocused = useIsFocused();
+  useLayoutEffect(() => {
+    map.state.setState({ isFocused });
+    return () => map.state.setState({ isFocused: false });
+  }, [map, isFocused]);
+
   return (
-    <NightFilter
-      testID="map-canvas"
-      style={StyleSheet.absoluteFill}
-      onLayout={({
-        nativeEvent: {
-          layout: { width, height },
-        },
-      }) => {
-        // A hidden tab has no size.
-        if (width > 0) map.state.setState({ size: { width, height } });
-      }}
-    >
-      <MapRenderer
-        ref={handleRef}
-        scene={scene}
-        initialCamera={initialCamera}
-        isInteractive
-        authorization={authorization}
-        mouse={mouse}
-        logoPosition={logoPosition}
-        onCameraChange={(camera, isGesture) => {
-          map.state.setState({ camera });
-          if (isGesture) map.emitEvent('gesture', camera);
-        }}
-        onPress={(position) => map.emitEvent('press', position)}
-        onLongPress={(position) => map.emitEvent('longPress', position)}
-      />
-    </NightFilter>
+    <CanvasContainer>
+      <NightFilter style={StyleSheet.absoluteFill}>
+        <MapRenderer
+          ref={handleRef}
+          scene={scene}
+          initialCamera={initialCamera}
+          isInteractive
+          authorization={authorization}
+          mouse={mouse}
+          logoPosition={logoPosition}
+          onCameraChange={(camera, isGesture) => {
+            map.state.setState({ camera });
+            if (isGesture) map.emitEvent('gesture', camera);
+          }}
+          onPress={(position) => map.emitEvent('press', position)}
+          onLongPress={(position) => map.emitEvent('longPress', position)}
+        />
+      </NightFilter>
+    </CanvasContainer>
   );
 }

@@ -33,10 +33,14 @@ export type CameraRequest = { camera: Partial<Camera> } | { bounds: Bounds; maxZ
 export type ToolCursor = 'crosshair' | 'move';
 
 export interface MapState {
-  /** Changes on every frame of a gesture. */
+  /** Its center is that of the visible map. It changes on every frame of a gesture. */
   camera: Camera;
   /** Null until the map has been laid out. */
   size: { width: number; height: number } | null;
+  /** Whether the map is the screen that the user sees. */
+  isFocused: boolean;
+  /** True while a browser hides the map behind another screen, where it has no layout. */
+  isLayoutStale: boolean;
   /** A movement that waits until the map is on screen. */
   cameraRequest: CameraRequest | null;
   panel: { key: number; element: ReactElement } | null;
@@ -44,6 +48,8 @@ export interface MapState {
   scenesById: Record<string, { slot: SceneSlot; scene: MapScene }>;
   /** The distance from the top of the map to the first point below its header and banners. */
   topInset: number;
+  /** On a phone in landscape the banners are beside the header, and can extend below `topInset`. */
+  bannerHeight: number;
   /** Null unless a mouse is over the map. */
   mouseOffset: ScreenOffset | null;
   /** Whether a mouse has been over the map since the app started. */
@@ -83,11 +89,14 @@ export class MapController {
     this.state = createStore<MapState>(() => ({
       camera,
       size: null,
+      isFocused: false,
+      isLayoutStale: false,
       cameraRequest: null,
       panel: null,
       sheetInsets: { left: 0, bottom: 0 },
       scenesById: {},
       topInset: 0,
+      bannerHeight: 0,
       mouseOffset: null,
       hasMouse: false,
       isFeatureHovered: false,
@@ -99,7 +108,7 @@ export class MapController {
     this.state.setState({ cameraRequest: { camera } });
   }
 
-  /** Frames `bounds`, north up, in the area that controls and sheets leave uncovered. */
+  /** Frames `bounds`, north up, in the area that controls, banners and sheets leave uncovered. */
   showBounds(bounds: Bounds, maxZoom = CLOSE_ZOOM): void {
     this.state.setState({ cameraRequest: { bounds, maxZoom } });
   }

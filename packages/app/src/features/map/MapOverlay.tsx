@@ -1,20 +1,30 @@
-import type { ScreenOffset } from '@wildland/core/geo/camera';
+import { addOffsets, NO_OFFSET, type ScreenOffset } from '@wildland/core/geo/camera';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { FontScaleLimit } from '../../ui/FontScaleLimit';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { useColors } from '../../ui/useTheme';
+import { useMapState } from './useMap';
+import { getCanvasOffset } from './viewport';
 
 interface MapOverlayProps {
-  offset: ScreenOffset;
+  /** From the camera's center. */
+  offset?: ScreenOffset;
+  isTouchable?: boolean;
   children: ReactNode;
 }
 
 /** Centers a view on `offset`, above the map. Moving it sends nothing to the map engine. */
-export function MapOverlay({ offset: { x, y }, children }: MapOverlayProps): ReactNode {
+export function MapOverlay({
+  offset = NO_OFFSET,
+  isTouchable = false,
+  children,
+}: MapOverlayProps): ReactNode {
+  const { x, y } = addOffsets(useMapState(useShallow(getCanvasOffset)), offset);
   return (
-    <View style={styles.overlay}>
+    <View style={[styles.overlay, isTouchable ? styles.touchable : styles.untouchable]}>
       <View style={{ transform: [{ translateX: x }, { translateY: y }] }}>{children}</View>
     </View>
   );
@@ -41,8 +51,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    pointerEvents: 'none',
   },
+  touchable: { pointerEvents: 'box-none' },
+  untouchable: { pointerEvents: 'none' },
   label: {
     maxWidth: 312,
     paddingHorizontal: SPACING.lg,

@@ -1,16 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { PLAIN_CATEGORIES } from '@wildland/core/model/featureCategory';
+import type { Position } from '@wildland/core/model/geometry';
 import { buildPoint } from '@wildland/core/testing/factories';
-import { getFeatures } from '../../../../../test/support/TestClient';
+import { getFeatures, type TestUser } from '../../../../../test/support/TestClient';
 import { getMapPartition } from '../../data/collections';
 import { fillField, pressControl, renderApp, renderIncidentApp } from '../../testing/renderApp';
 import { server } from '../../testing/testServices';
 import { hiddenCategoriesSetting } from '../editor/editorSettings';
+import { setGpsPosition } from '../editor/testing/editorActions';
 import { savedCameraSetting } from './savedCamera';
 
-const POSITION = [-119.5145, 37.7369];
+const POSITION: Position = [-119.5145, 37.7369];
 
-async function readServerFeatureNames(user) {
+async function readServerFeatureNames(user: TestUser) {
   return getFeatures(await server.postSync(user)).map(({ name }) => name);
 }
 
@@ -24,19 +26,17 @@ async function markWaypointOffline() {
 }
 
 test('Mark saves a waypoint at the GPS position', async () => {
-  const { map, services } = await renderApp();
-  await waitFor(async () => {
-    await services.locationSource.setPosition(POSITION);
-    screen.getByText(/^You ·/);
-  });
+  const app = await renderApp();
+  await setGpsPosition(app, POSITION);
 
   await pressControl('Mark');
 
-  await waitFor(() => expect(map.getFeatures()[0].geometry).toEqual(buildPoint(POSITION)));
+  await waitFor(() => expect(app.map.getFeatures()[0].geometry).toEqual(buildPoint(POSITION)));
 });
 
 test('Undo removes a marked waypoint', async () => {
   const { map } = await markWaypointOffline();
+  await waitFor(() => expect(map.getFeatureNames()).toEqual(['Waypoint 1']));
 
   await pressControl('Undo');
 

@@ -3,6 +3,7 @@ import { useSettingValue } from '../../runtime/useSetting';
 import { Column } from '../../ui/layout';
 import { ThemedStatusBar } from '../../ui/Screen';
 import { useIsDesktopLayout } from '../../ui/useIsWideLayout';
+import { MapAlertBanner } from '../alerts/AlertBanner';
 import { AttachmentBanners } from '../attachments/AttachmentBanners';
 import { CenterMarker } from '../coordinates/CenterMarker';
 import { LongPressHandler } from '../coordinates/LongPressHandler';
@@ -80,6 +81,7 @@ export function MapScreen(): ReactNode {
         }
         banners={
           <>
+            <MapAlertBanner />
             <WeatherAlertBanner />
             <LocationBanners />
           </>
@@ -88,12 +90,12 @@ export function MapScreen(): ReactNode {
         indicators={
           <>
             <DismissedNotices />
-            <LiveFireAgeBadges />
             <SlopeLegendCard />
           </>
         }
         compass={<MapCompass />}
         pointerReadout={<PointerReadout />}
+        badges={<LiveFireAgeBadges />}
         captions={
           <>
             <ScaleBar />

@@ -1,28 +1,18 @@
-import {
-  getCenterForOffset,
-  getPositionAtOffset,
-  getUncoveredCenter,
-} from '@wildland/core/geo/camera';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { IconButton } from '../../ui/IconButton';
 import { MAX_MAP_ZOOM } from './scene/mapScene';
-import { getUncoveredViewport } from './useCameraRequests';
-import { useMap } from './useMap';
+import { useMap, useMapState } from './useMap';
 
-/** Zooms about the center of the uncovered map, where the crosshair rests. */
 export function ZoomButtons(): ReactNode {
   const map = useMap();
+  const isAtMaxZoom = useMapState(({ camera }) => camera.zoom >= MAX_MAP_ZOOM);
 
   function changeZoom(step: number): void {
-    const { camera, size, sheetInsets } = map.state.getState();
-    if (!size) return;
-    const offset = getUncoveredCenter(getUncoveredViewport(size, sheetInsets));
-    const zoom = Math.min(MAX_MAP_ZOOM, Math.max(0, camera.zoom + step));
-    const position = getPositionAtOffset(camera, offset);
+    const { camera } = map.state.getState();
     map.emitEvent('gesture', camera);
-    map.moveCamera({ zoom, center: getCenterForOffset({ ...camera, zoom }, position, offset) });
+    map.moveCamera({ zoom: Math.min(MAX_MAP_ZOOM, Math.max(0, camera.zoom + step)) });
   }
 
   return (
@@ -32,6 +22,7 @@ export function ZoomButtons(): ReactNode {
         shortcut="Plus ="
         icon={Plus}
         variant="floating"
+        disabled={isAtMaxZoom}
         onPress={() => changeZoom(1)}
       />
       <IconButton

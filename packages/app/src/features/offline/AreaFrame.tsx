@@ -2,9 +2,9 @@ import { getScreenOffset } from '@wildland/core/geo/camera';
 import { buildBoundsPolygon } from '@wildland/core/geo/rectangles';
 import { getPaths, type Bounds } from '@wildland/core/model/geometry';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useColors } from '../../ui/useTheme';
+import { MapOverlay } from '../map/MapOverlay';
 import { useMapState } from '../map/useMap';
 
 /** Outlines `bounds` and dims the rest. It lies above the map, so it holds still during a pan. */
@@ -24,8 +24,8 @@ export function AreaFrame({ bounds }: { bounds: Bounds }): ReactNode {
   const framePath = `M${corners.join('L')}Z`;
 
   return (
-    <View aria-hidden style={styles.overlay}>
-      <Svg width={width} height={height}>
+    <MapOverlay>
+      <Svg aria-hidden width={width} height={height}>
         <Path d={`M0 0H${width}V${height}H0Z${framePath}`} fill={colors.scrim} fillRule="evenodd" />
         <Path
           d={framePath}
@@ -35,10 +35,6 @@ export function AreaFrame({ bounds }: { bounds: Bounds }): ReactNode {
           strokeLinejoin="round"
         />
       </Svg>
-    </View>
+    </MapOverlay>
   );
 }
-
-const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-});

@@ -6,13 +6,13 @@ import type { Bounds } from '@wildland/core/model/geometry';
 import { proposeBounds } from '@wildland/core/offline/coverage';
 import { useEffect, useMemo, useState } from 'react';
 import { MAX_MAP_ZOOM } from '../map/scene/mapScene';
-import { getUncoveredViewport } from '../map/useCameraRequests';
 import { useFeatures } from '../map/useFeatures';
 import { useMap, useMapEvent, useMapState } from '../map/useMap';
 import { useMapContent } from '../map/useMapContent';
+import { useUncoveredViewport } from '../map/useUncoveredViewport';
 
 /** Away from any feature, the first proposal reaches this far from the center of the map. */
-const INITIAL_REACH_PT = 300;
+const INITIAL_RADIUS_PT = 300;
 
 interface FramedBounds {
   bounds: Bounds;
@@ -24,13 +24,13 @@ interface FramedBounds {
 export function useFramedBounds(): FramedBounds {
   const map = useMap();
   const camera = useMapState((state) => state.camera);
-  const sheetInsets = useMapState((state) => state.sheetInsets);
+  const viewport = useUncoveredViewport();
   const features = useFeatures(useMapContent().incidentId);
   const incidentBounds = useMemo(() => proposeBounds(features ?? []), [features]);
   const [initialBounds] = useState(() =>
     expandBounds(
       getBounds({ type: 'Point', coordinates: camera.center }),
-      INITIAL_REACH_PT * getMetersPerPoint(camera),
+      INITIAL_RADIUS_PT * getMetersPerPoint(camera),
     ),
   );
   const [isIncidentChosen, setIsIncidentChosen] = useState(false);
@@ -43,12 +43,9 @@ export function useFramedBounds(): FramedBounds {
 
   useEffect(() => {
     if (!frame) map.showBounds(proposal, MAX_MAP_ZOOM);
-  }, [map, frame, proposal, sheetInsets]);
+  }, [map, frame, proposal, viewport]);
 
-  useMapEvent('gesture', () => {
-    const { size } = map.state.getState();
-    if (!frame && size) setFrame(getUncoveredViewport(size, sheetInsets));
-  });
+  useMapEvent('gesture', () => setFrame(frame ?? viewport));
 
   function frameIncident(): void {
     setIsIncidentChosen(true);

@@ -1,6 +1,5 @@
 import { getCombinedBounds } from '@wildland/core/geo/bounds';
 import {
-  fitCameraToBounds,
   getMetersPerPoint,
   getPositionAtOffset,
   getUncoveredCenter,
@@ -10,11 +9,12 @@ import type { Bounds, Position } from '@wildland/core/model/geometry';
 import { fitPageToFeatures, fitPageToView } from '@wildland/core/print/fitPage';
 import { getPrintLayout, type PageSetup } from '@wildland/core/print/pageSetup';
 import { getNearestScale, getPrintArea } from '@wildland/core/print/printArea';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useVisibleFeatures } from '../editor/useHiddenCategories';
 import { MAX_MAP_ZOOM } from '../map/scene/mapScene';
-import { getUncoveredViewport } from '../map/useCameraRequests';
+import { useAutoFraming } from '../map/useAutoFraming';
 import { useMap, useMapState } from '../map/useMap';
+import { useUncoveredViewport } from '../map/useUncoveredViewport';
 
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
@@ -33,14 +33,12 @@ interface PrintFrame {
 export function usePrintFrame(setup: PageSetup): PrintFrame {
   const map = useMap();
   const camera = useMapState((state) => state.camera);
-  const size = useMapState((state) => state.size);
-  const sheetInsets = useMapState((state) => state.sheetInsets);
+  const viewport = useUncoveredViewport();
   const features = useVisibleFeatures();
   const featureBounds = useMemo(() => getCombinedBounds(features), [features]);
   const [fixedScale, setFixedScale] = useState<number | null>(null);
 
   const { frame } = getPrintLayout(setup);
-  const viewport = getUncoveredViewport(size ?? { width: 0, height: 0 }, sheetInsets);
   const { top, right, bottom, left } = viewport.padding;
   const screenPointsPerPaperPoint = Math.min(
     (viewport.width - left - right) / frame.width,
@@ -51,21 +49,17 @@ export function usePrintFrame(setup: PageSetup): PrintFrame {
     fixedScale ?? getNearestScale(getMetersPerPoint(camera) * screenPointsPerPaperPoint);
   const { bounds } = getPrintArea(frame, center, scale);
 
-  // Not `map.showBounds`, which would move the page off its frame to clear the banners.
-  function showPage(pageBounds: Bounds): void {
-    map.moveCamera(fitCameraToBounds(pageBounds, viewport, MAX_MAP_ZOOM));
-  }
-
   // The sheet covers part of the map once it is laid out, and the page keeps what was in view.
   const [initialBounds] = useState(() => {
     const viewBounds = getViewportBounds(camera, { ...viewport, padding: NO_PADDING });
     return fitPageToView(frame, bounds, viewBounds, features);
   });
-  const isSheetLaidOut = sheetInsets.bottom > 0 || sheetInsets.left > 0;
-  const showInitialPage = useEffectEvent(() => showPage(initialBounds));
-  useEffect(() => {
-    if (isSheetLaidOut) showInitialPage();
-  }, [isSheetLaidOut]);
+  const shownBoundsRef = useRef(initialBounds);
+  function showPage(pageBounds: Bounds): void {
+    shownBoundsRef.current = pageBounds;
+    map.showBounds(pageBounds, MAX_MAP_ZOOM);
+  }
+  useAutoFraming(() => showPage(shownBoundsRef.current));
 
   const showCurrentPage = useEffectEvent(() => showPage(bounds));
   useEffect(() => {

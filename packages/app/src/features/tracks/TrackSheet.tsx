@@ -4,7 +4,7 @@ import { getDurationQuantity } from '@wildland/core/time/formatDuration';
 import BatteryWarning from 'lucide-react-native/icons/battery-warning';
 import Flag from 'lucide-react-native/icons/flag';
 import Footprints from 'lucide-react-native/icons/footprints';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useNowMs } from '../../runtime/useNowMs';
 import { useRuntime, useServices } from '../../runtime/useRuntime';
 import { useSettingValue } from '../../runtime/useSetting';
@@ -19,24 +19,21 @@ import { GpsBadge } from '../location/GpsBadge';
 import { LocationNotice } from '../location/LocationNotice';
 import { getLocationStore } from '../location/locationStore';
 import { useLocationController } from '../location/useLocationController';
-import { useMap, useMapState } from '../map/useMap';
+import { useAutoFraming } from '../map/useAutoFraming';
+import { useMap } from '../map/useMap';
 import { unitSystemSetting } from '../settings/displaySettings';
 import { SaveTrackSheet } from './SaveTrackSheet';
 import { getRecordedDurationMs, type Recording } from './trackCollections';
 import { buildTrackStats } from './trackStats';
 import { usePauseAction, useRecording, useTrackPaths } from './useTrack';
 
-/** Brings the user into view, once the map knows how much of it the sheet covers. */
 function useShowOwnPosition(): void {
   const map = useMap();
   const store = getLocationStore(useRuntime());
-  const isSheetMeasured = useMapState(
-    ({ sheetInsets }) => sheetInsets.left + sheetInsets.bottom > 0,
-  );
-  useEffect(() => {
+  useAutoFraming(() => {
     const { fix } = store.getState();
-    if (isSheetMeasured && fix) map.showPosition(fix.position);
-  }, [map, store, isSheetMeasured]);
+    if (fix) map.showPosition(fix.position);
+  });
 }
 
 function ActiveTrackSheet({ recording }: { recording: Recording }): ReactNode {

@@ -1,35 +1,29 @@
 import { toast } from 'burnt';
 import { impactAsync } from 'expo-haptics';
-import { useSegments } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner, type BannerProps } from '../Banner';
-import { SPACING } from '../tokens';
-import { useIsWideLayout } from '../useIsWideLayout';
 import { useThemeName } from '../useTheme';
 import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
 import { SnackbarContext } from './SnackbarOutlet';
+import { SnackbarOverlay } from './SnackbarOverlay';
 import { FeedbackContext, type Feedback } from './useFeedback';
 
 const SNACKBAR_DURATION_MS = 7000;
 const TOAST_DURATION_S = 3;
 const MAX_TOAST_LENGTH = 28;
-// These clear a screen's footer, and any tab bar below it.
-const SNACKBAR_BOTTOM_OFFSETS = { withTabBar: 152, withoutTabBar: 88 };
+/** Clears one row of buttons, on a screen that has no `SnackbarOutlet`. */
+const SNACKBAR_BOTTOM_OFFSET = 88;
 const SAVE_ERROR_MESSAGE = 'Couldn’t save. Check that this device has free space, then try again.';
 
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactNode {
   const isNightRed = useThemeName() === 'nightRed';
   const [snackbar, setSnackbar] = useState<BannerProps | null>(null);
   const [dialog, setDialog] = useState<ConfirmDialogProps | null>(null);
-  const [hasOutlet, setHasOutlet] = useState(false);
-  const isWide = useIsWideLayout();
-  const hasTabBar = useSegments()[0] === '(tabs)' && !isWide;
-  const bottom =
-    useSafeAreaInsets().bottom +
-    SNACKBAR_BOTTOM_OFFSETS[hasTabBar ? 'withTabBar' : 'withoutTabBar'];
+  const [outletIds, setOutletIds] = useState<string[]>([]);
+  const bottom = useSafeAreaInsets().bottom + SNACKBAR_BOTTOM_OFFSET;
 
   useEffect(() => {
     if (!snackbar) return;
@@ -80,19 +74,11 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
 
   return (
     <FeedbackContext value={feedback}>
-      <SnackbarContext value={{ snackbar: banner, setHasOutlet }}>{children}</SnackbarContext>
-      {banner && !hasOutlet && <View style={[styles.snackbar, { bottom }]}>{banner}</View>}
+      <SnackbarContext value={{ snackbar: banner, outletIds, setOutletIds }}>
+        {children}
+      </SnackbarContext>
+      {outletIds.length === 0 && <SnackbarOverlay bottom={bottom}>{banner}</SnackbarOverlay>}
       {dialog && <ConfirmDialog {...dialog} />}
     </FeedbackContext>
   );
 }
-
-const styles = StyleSheet.create({
-  snackbar: {
-    position: 'absolute',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 480,
-    paddingHorizontal: SPACING.md,
-  },
-});

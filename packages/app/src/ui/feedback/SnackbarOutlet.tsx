@@ -1,20 +1,35 @@
-import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import {
+  createContext,
+  use,
+  useId,
+  useLayoutEffect,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 
-interface SnackbarSlot {
+interface SnackbarState {
   snackbar: ReactNode;
-  setHasOutlet: (hasOutlet: boolean) => void;
+  /** The outlets of the focused screen. The last one shows the snackbar. */
+  outletIds: string[];
+  setOutletIds: Dispatch<SetStateAction<string[]>>;
 }
 
-export const SnackbarContext = createContext<SnackbarSlot | null>(null);
+export const SnackbarContext = createContext<SnackbarState | null>(null);
 
-/** While it is mounted, the snackbar appears here instead of over the screen's controls. */
+/** The place of the snackbar in a screen's layout, where it covers none of the screen's controls. */
 export function SnackbarOutlet(): ReactNode {
-  const slot = use(SnackbarContext);
-  if (!slot) throw new Error('SnackbarOutlet was rendered outside FeedbackProvider');
-  const { snackbar, setHasOutlet } = slot;
+  const state = use(SnackbarContext);
+  if (!state) throw new Error('SnackbarOutlet was rendered outside FeedbackProvider');
+  const { snackbar, outletIds, setOutletIds } = state;
+  const id = useId();
+  const isFocused = useIsFocused();
+
   useLayoutEffect(() => {
-    setHasOutlet(true);
-    return () => setHasOutlet(false);
-  }, [setHasOutlet]);
-  return snackbar;
+    if (!isFocused) return;
+    setOutletIds((ids) => [...ids, id]);
+    return () => setOutletIds((ids) => ids.filter((otherId) => otherId !== id));
+  }, [setOutletIds, id, isFocused]);
+  return outletIds.at(-1) === id && snackbar;
 }

@@ -30,7 +30,7 @@ export function CoordinatesSheet({ onPlace, onClose }: CoordinatesSheetProps): R
         />
       }
     >
-      <CoordinateField autoFocus onChange={setPosition} />
+      <CoordinateField autoFocus onChange={setPosition} onSubmit={placePosition} />
     </ModalSheet>
   );
 }

@@ -1,13 +1,11 @@
-import { getPositionAtOffset, getScreenOffset, type ScreenOffset } from '@wildland/core/geo/camera';
+import { addOffsets, getPositionAtOffset, getScreenOffset } from '@wildland/core/geo/camera';
 import type { Position } from '@wildland/core/model/geometry';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TARGET_SIZE } from '../../../ui/tokens';
 import type { ToolCursor } from '../../map/MapController';
 import { MapOverlay, OverlayLabel } from '../../map/MapOverlay';
 import { useMap, useMapState } from '../../map/useMap';
 import { DashedLine, Reticle } from './crosshairShapes';
-import { getCrosshairOffset } from './useCrosshair';
 import { useDragOffset } from './useDragOffset';
 
 const LABEL_OFFSETS = { reticle: { x: 0, y: -54 }, mouse: { x: 0, y: -36 } };
@@ -22,10 +20,6 @@ interface CrosshairProps {
   onDrop?: (position: Position) => void;
 }
 
-function addOffsets(a: ScreenOffset, b: ScreenOffset): ScreenOffset {
-  return { x: a.x + b.x, y: a.y + b.y };
-}
-
 /** Shows where the next position goes: at a fixed reticle, or at the mouse while that is on the map. */
 export function Crosshair({
   neighbors = [],
@@ -36,11 +30,9 @@ export function Crosshair({
   const map = useMap();
   const camera = useMapState((state) => state.camera);
   const size = useMapState((state) => state.size);
-  const sheetInsets = useMapState((state) => state.sheetInsets);
   const mouseOffset = useMapState((state) => state.mouseOffset);
-  const restOffset = getCrosshairOffset({ size, sheetInsets });
   const { dragOffset, dragHandlers } = useDragOffset((dropOffset) =>
-    onDrop?.(getPositionAtOffset(camera, addOffsets(restOffset, dropOffset))),
+    onDrop?.(getPositionAtOffset(camera, dropOffset)),
   );
   useLayoutEffect(() => {
     map.state.setState({ toolCursor: cursor });
@@ -48,7 +40,7 @@ export function Crosshair({
   }, [map, cursor]);
   if (!size) return null;
 
-  const offset = mouseOffset ?? addOffsets(restOffset, dragOffset);
+  const offset = mouseOffset ?? dragOffset;
   const label = formatLabel?.(getPositionAtOffset(camera, offset));
 
   return (
@@ -62,8 +54,10 @@ export function Crosshair({
         />
       ))}
       {!mouseOffset && (
-        <MapOverlay offset={offset}>
-          <Reticle />
+        <MapOverlay offset={offset} isTouchable={onDrop !== undefined}>
+          <View testID="reticle" {...dragHandlers} style={styles.reticle}>
+            <Reticle />
+          </View>
         </MapOverlay>
       )}
       {label !== undefined && (
@@ -72,27 +66,8 @@ export function Crosshair({
           text={label}
         />
       )}
-      {onDrop && !mouseOffset && (
-        <View
-          testID="drag-handle"
-          {...dragHandlers}
-          style={[
-            styles.dragHandle,
-            { left: size.width / 2 + offset.x, top: size.height / 2 + offset.y },
-          ]}
-        />
-      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  dragHandle: {
-    position: 'absolute',
-    width: TARGET_SIZE.primary,
-    height: TARGET_SIZE.primary,
-    margin: -TARGET_SIZE.primary / 2,
-    cursor: 'pointer',
-    userSelect: 'none',
-  },
-});
+const styles = StyleSheet.create({ reticle: { cursor: 'pointer', userSelect: 'none' } });

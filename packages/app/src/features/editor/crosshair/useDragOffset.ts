@@ -1,8 +1,7 @@
-import type { ScreenOffset } from '@wildland/core/geo/camera';
+import { NO_OFFSET, type ScreenOffset } from '@wildland/core/geo/camera';
 import { useRef, useState } from 'react';
 import type { GestureResponderEvent, GestureResponderHandlers } from 'react-native';
 
-const NO_OFFSET: ScreenOffset = { x: 0, y: 0 };
 const MIN_DRAG_DISTANCE = 6;
 
 interface Drag {

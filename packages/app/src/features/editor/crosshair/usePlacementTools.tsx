@@ -32,7 +32,7 @@ export function usePlacementTools(
 
   function placeAndShow(placement: Placement): void {
     closeForm();
-    crosshair.aimAt(placement.position);
+    crosshair.setPosition(placement.position);
     onPlace(placement);
   }
 

@@ -15,7 +15,11 @@ import { FontScaleLimit } from '../../../ui/FontScaleLimit';
 import { Sheet } from '../../../ui/Sheet';
 import { useMap, useMapEvent, useMapState } from '../../map/useMap';
 import { Crosshair } from '../crosshair/Crosshair';
-import { useAim, useCrosshair, useInitialAim } from '../crosshair/useCrosshair';
+import {
+  useCrosshair,
+  useIdleCrosshair,
+  useInitialCrosshairPosition,
+} from '../crosshair/useCrosshair';
 import { usePlacementTools } from '../crosshair/usePlacementTools';
 import { getPressToleranceM } from '../pressTolerance';
 import { useHasRoomForIcons } from '../sheet/useHasRoomForIcons';
@@ -39,7 +43,7 @@ export function DrawingPanel({ drawing }: { drawing: Drawing }): ReactNode {
   const hasMouse = useMapState((state) => state.hasMouse);
   const hasIcon = useHasRoomForIcons();
   const crosshair = useCrosshair();
-  const aim = useAim();
+  const { camera, position: crosshairPosition, toleranceM } = useIdleCrosshair();
   const { formatSegment } = useMeasurementFormat();
   const { setDraft } = useDrawingActions();
   const { canSave, saveDrawing, discardDrawing, readOnlyNotice } = useFinishDrawing(drawing);
@@ -59,13 +63,14 @@ export function DrawingPanel({ drawing }: { drawing: Drawing }): ReactNode {
   const measuredGeometry =
     countShapeVertices(shape) > MAX_IMMEDIATE_VERTEX_COUNT ? deferredGeometry : geometry;
   const target = useMemo(
-    () => (mode.type === 'select' ? getVertexMode(shape, aim.position, aim.toleranceM) : undefined),
-    [mode.type, shape, aim],
+    () =>
+      mode.type === 'select' ? getVertexMode(shape, crosshairPosition, toleranceM) : undefined,
+    [mode.type, shape, crosshairPosition, toleranceM],
   );
   const origin = 'origin' in mode ? mode.origin : undefined;
   const activePosition = target?.origin ?? origin;
-  const canDrag = activePosition && getDistanceM(activePosition, aim.position) <= aim.toleranceM;
-  useInitialAim(origin);
+  const canDrag = activePosition && getDistanceM(activePosition, crosshairPosition) <= toleranceM;
+  useInitialCrosshairPosition(origin);
 
   function handleMapPress(position: Position): void {
     setDraft(applyMapPress(draft, position, getPressToleranceM(map.state.getState())));
@@ -93,7 +98,7 @@ export function DrawingPanel({ drawing }: { drawing: Drawing }): ReactNode {
       <DraftLayers
         shape={shape}
         geometry={geometry}
-        camera={aim.camera}
+        camera={camera}
         activePosition={activePosition}
       />
       <Crosshair

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { useMap } from '../../map/useMap';
 import { FeatureIcon } from '../../symbols/FeatureIcon';
-import { useInitialAim } from '../crosshair/useCrosshair';
+import { useInitialCrosshairPosition } from '../crosshair/useCrosshair';
 import { useFeature } from '../useFeature';
 import { useClosePanelWhen } from '../usePanelGuards';
 import { buildUpdates, useUndoSnackbar } from '../useUndoSnackbar';
@@ -22,7 +22,7 @@ export function MovePointPanel({ feature, position }: MovePointPanelProps): Reac
   const { features } = useRuntime();
   const map = useMap();
   const showUndoSnackbar = useUndoSnackbar();
-  useInitialAim(position);
+  useInitialCrosshairPosition(position);
   useClosePanelWhen(useFeature(feature.id) === null);
 
   async function savePlacement(placement: Placement): Promise<void> {

@@ -110,7 +110,7 @@ test('places a symbol at typed coordinates under the next name', async () => {
   await pressControl('Coords');
   await fillField('Coordinates', '37 45.000 119 30.000');
 
-  await pressControl('Use this position');
+  fireEvent(screen.getByLabelText('Coordinates'), 'submitEditing');
 
   await expectFeatures(app, [
     {},

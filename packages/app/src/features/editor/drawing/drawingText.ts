@@ -36,11 +36,11 @@ export function getHint(mode: DraftMode, inputDevice: keyof typeof HINTS): strin
 
 export function getPrimaryButton(
   mode: DraftMode,
-  isAimedAtEdge: boolean,
+  isCrosshairOnEdge: boolean,
 ): { label: string; icon: IconComponent } {
   if (mode.type === 'add') return { label: 'Add point', icon: Plus };
   if (mode.type !== 'select') return PLACE_BUTTON;
-  return isAimedAtEdge
+  return isCrosshairOnEdge
     ? { label: 'Insert point', icon: Plus }
     : { label: 'Move point', icon: Move };
 }

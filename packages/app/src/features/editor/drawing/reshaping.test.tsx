@@ -1,13 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildLine, buildPolygon } from '@wildland/core/testing/factories';
 import { pressControl } from '../../../testing/renderApp';
-import {
-  addPoints,
-  aimAt,
-  expectFeatures,
-  pressControls,
-  selectFeature,
-} from '../testing/editorActions';
+import { addPoints, expectFeatures, pressControls, selectFeature } from '../testing/editorActions';
 import {
   buildPosition,
   EAST,
@@ -29,7 +23,7 @@ async function reshapeLine(line = plannedLine) {
 test('moves a vertex with the crosshair', async () => {
   const app = await reshapeLine();
   app.map.pressAt(EAST);
-  aimAt(app, NORTH);
+  app.map.panTo(NORTH);
 
   await pressControls('Place here', 'Done');
 
@@ -41,10 +35,10 @@ test('moves a vertex by dragging it', async () => {
   app.map.pressAt(ORIGIN);
 
   // At zoom 15 and this latitude, 10 chains are 106.6 points.
-  fireEvent(screen.getByTestId('drag-handle'), 'responderGrant', {
+  fireEvent(screen.getByTestId('reticle'), 'responderGrant', {
     nativeEvent: { pageX: 195, pageY: 400 },
   });
-  fireEvent(screen.getByTestId('drag-handle'), 'responderRelease', {
+  fireEvent(screen.getByTestId('reticle'), 'responderRelease', {
     nativeEvent: { pageX: 195, pageY: 293.4 },
   });
   await pressControl('Done');
@@ -112,13 +106,13 @@ test('replaces a stretch of a perimeter with a new edge', async () => {
     { geometry: buildPolygon([ORIGIN, EAST, NORTHEAST, NORTH, ORIGIN]) },
   ]);
   await pressControls('More actions', 'Move or reshape');
-  aimAt(app, buildPosition(TEN_CHAINS_M / 2, 0));
+  app.map.panTo(buildPosition(TEN_CHAINS_M / 2, 0));
   await pressControl('Extend');
   await addPoints(app, [
     buildPosition(2 * TEN_CHAINS_M, 0),
     buildPosition(2 * TEN_CHAINS_M, TEN_CHAINS_M),
   ]);
-  aimAt(app, buildPosition(0.8 * TEN_CHAINS_M, TEN_CHAINS_M));
+  app.map.panTo(buildPosition(0.8 * TEN_CHAINS_M, TEN_CHAINS_M));
 
   await pressControl('Join');
 
@@ -128,7 +122,7 @@ test('replaces a stretch of a perimeter with a new edge', async () => {
 
 async function splitPlannedLine() {
   const app = await selectFeature([plannedLine]);
-  aimAt(app, EAST);
+  app.map.panTo(EAST);
   await pressControls('Split', 'Split here');
   return app;
 }
@@ -136,7 +130,7 @@ async function splitPlannedLine() {
 test('a split and one tap complete part of a planned line', async () => {
   const app = await splitPlannedLine();
 
-  await pressControl('Part A', 'checkbox');
+  await pressControl(/^Part A/, 'checkbox');
 
   await expectFeatures(app, [
     { name: 'Hand Line 1', symbolCode: 'completed-hand-line', ...matchLine(ORIGIN, EAST) },

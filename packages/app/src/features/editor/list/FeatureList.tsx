@@ -21,6 +21,7 @@ import { Column, Row } from '../../../ui/layout';
 import { ListCell } from '../../../ui/ListCell';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
+import { useIsShortLayout } from '../../../ui/useWindowClass';
 import { useDistanceOrigin, type DistanceOrigin } from '../../coordinates/useDistanceOrigin';
 import { featureOrderSetting } from '../editorSettings';
 import { FeatureRow } from '../FeatureRow';
@@ -57,18 +58,19 @@ export function FeatureList({
   const formatTime = useFormatTime();
   const [hiddenCodes] = useHiddenCategories();
   const order = useSettingValue(featureOrderSetting);
+  const isShort = useIsShortLayout();
   const [filter, setFilter] = useState<FeatureFilter>(NO_FILTER);
   const [initialOrigin] = useState(useDistanceOrigin());
   const origin = props.origin ?? initialOrigin;
 
-  const deferredFilter = useDelayedValue(filter);
+  const delayedFilter = useDelayedValue(filter);
   const sortedFeatures = useMemo(
     () => sortFeatures(features, order, origin.position),
     [features, order, origin.position],
   );
   const matches = useMemo(
-    () => filterFeatures(sortedFeatures, deferredFilter),
-    [sortedFeatures, deferredFilter],
+    () => filterFeatures(sortedFeatures, delayedFilter),
+    [sortedFeatures, delayedFilter],
   );
 
   function toggleFeature({ id }: Feature): void {
@@ -96,8 +98,13 @@ export function FeatureList({
   }
 
   const areAllSelected = matches.every(({ id }) => selectedIds?.has(id));
-  const header = (
-    <Column gap="sm" style={styles.header}>
+  const filterBar = (
+    <FontScaleLimit>
+      <FilterBar features={features} filter={filter} onChange={setFilter} />
+    </FontScaleLimit>
+  );
+  const summary = (
+    <>
       {!selectedIds && (
         <FontScaleLimit maxScale={1.5}>
           <FeatureTotals features={matches} />
@@ -121,14 +128,12 @@ export function FeatureList({
           <OrderChip />
         )}
       </Row>
-    </Column>
+    </>
   );
 
   return (
     <>
-      <FontScaleLimit>
-        <FilterBar features={features} filter={filter} onChange={setFilter} />
-      </FontScaleLimit>
+      {!isShort && filterBar}
       <FlashList
         data={matches}
         renderItem={renderRow}
@@ -136,7 +141,13 @@ export function FeatureList({
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
-        ListHeaderComponent={matches.length > 0 ? header : null}
+        ListHeaderComponent={
+          <Column gap="sm" style={styles.header}>
+            {/* In a short window the filters scroll away, to leave room for rows. */}
+            {isShort && filterBar}
+            {matches.length > 0 && summary}
+          </Column>
+        }
         ListEmptyComponent={
           <EmptyState
             isCompact

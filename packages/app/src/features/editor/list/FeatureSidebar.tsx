@@ -1,6 +1,6 @@
 import PanelLeftClose from 'lucide-react-native/icons/panel-left-close';
 import PanelLeftOpen from 'lucide-react-native/icons/panel-left-open';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSetting } from '../../../runtime/useSetting';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -12,9 +12,8 @@ import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
 import { createStyles } from '../../../ui/useTheme';
 import { useDistanceOriginNear } from '../../coordinates/useDistanceOrigin';
-import { getMapCenter } from '../../map/mapCenter';
 import { useFeatures } from '../../map/useFeatures';
-import { useIdleMapState } from '../../map/useIdleMapState';
+import { useIdleCamera } from '../../map/useIdleCamera';
 import { useMapState } from '../../map/useMap';
 import { useMapContent } from '../../map/useMapContent';
 import { isSidebarOpenSetting } from '../editorSettings';
@@ -27,8 +26,7 @@ export function FeatureSidebar(): ReactNode {
   const paddingTop = useSafeAreaInsets().top + SPACING.xl;
   // The map draws an edit or an import first, and the list and its totals follow.
   const features = useDelayedValue(useFeatures(useMapContent().incidentId));
-  const mapState = useIdleMapState();
-  const origin = useDistanceOriginNear(useMemo(() => getMapCenter(mapState), [mapState]));
+  const origin = useDistanceOriginNear(useIdleCamera().center);
   return (
     <Column grow gap="md" style={[styles.sidebar, { paddingTop }]}>
       <FontScaleLimit>

@@ -13,7 +13,11 @@ import { useFeatures } from '../../map/useFeatures';
 import { useMap, useMapEvent, useMapScene, useMapState } from '../../map/useMap';
 import { FeatureIcon } from '../../symbols/FeatureIcon';
 import { Crosshair } from '../crosshair/Crosshair';
-import { useAim, useCrosshair, useInitialAim } from '../crosshair/useCrosshair';
+import {
+  useCrosshair,
+  useIdleCrosshair,
+  useInitialCrosshairPosition,
+} from '../crosshair/useCrosshair';
 import { buildHighlightScene } from '../scene/highlightScene';
 import { useExclusiveSave } from '../useExclusiveSave';
 import { useFeature } from '../useFeature';
@@ -35,7 +39,7 @@ function LineSplitter({
   const map = useMap();
   const mapFeatures = useFeatures(line.incidentId) ?? [];
   const crosshair = useCrosshair();
-  const { position } = useAim();
+  const { position } = useIdleCrosshair();
   const hasMouse = useMapState((state) => state.hasMouse);
   const { getLength } = useMeasurementFormat();
   const runSave = useExclusiveSave();
@@ -49,13 +53,13 @@ function LineSplitter({
   useMapEvent('press', (pressedPosition) => {
     // The preview already follows a mouse, so its click confirms the split.
     if (map.state.getState().mouseOffset) saveSplit();
-    else crosshair.aimAt(pressedPosition);
+    else crosshair.setPosition(pressedPosition);
   });
-  useMapEvent('longPress', crosshair.aimAt);
+  useMapEvent('longPress', crosshair.setPosition);
   useCloseWhenReadOnly();
 
-  const [initialTarget] = useState(() => preview?.position ?? getLineCenter(line.geometry));
-  useInitialAim(initialTarget);
+  const [initialPosition] = useState(() => preview?.position ?? getLineCenter(line.geometry));
+  useInitialCrosshairPosition(initialPosition);
 
   function saveSplit(): void {
     const split = splitLine(line.geometry, crosshair.getPosition());

@@ -67,8 +67,8 @@ export function SplitResultSheet({
   function renderPart(part: Feature): ReactNode {
     const lengthText = formatQuantity(getLength(getLengthM(part.geometry), part.symbolCode));
     const rowProps = {
-      title: part.id === original.id ? 'Part A' : 'Part B',
-      subtitle: joinDetails(getFeatureCategory(part).shortName, lengthText),
+      title: joinDetails(part.id === original.id ? 'Part A' : 'Part B', lengthText),
+      subtitle: getFeatureCategory(part).shortName,
       leading: <FeatureIcon feature={part} />,
     };
     const status = findLineStatus(part);

@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { getCenterForOffset } from '@wildland/core/geo/camera';
 import type { NewFeature } from '@wildland/core/model/feature';
 import type { Position } from '@wildland/core/model/geometry';
 import { featureCollection } from '../../../data/collections';
@@ -9,22 +8,13 @@ import {
   renderIncidentApp,
   type renderApp,
 } from '../../../testing/renderApp';
-import { getMapController } from '../../map/MapController';
-import { getCrosshairOffset } from '../crosshair/useCrosshair';
 import { ORIGIN } from './editorFixtures';
 
 type App = Pick<Awaited<ReturnType<typeof renderApp>>, 'map' | 'runtime' | 'services'>;
 
-const ZOOM = 15;
-
-export function aimAt({ map, runtime }: App, position: Position) {
-  const offset = getCrosshairOffset(getMapController(runtime).state.getState());
-  map.panTo(getCenterForOffset({ ...map.camera, zoom: ZOOM }, position, offset), ZOOM);
-}
-
 export async function addPoints(app: App, positions: Position[]) {
   for (const position of positions) {
-    aimAt(app, position);
+    app.map.panTo(position);
     await pressControl('Add point');
   }
 }
@@ -62,7 +52,7 @@ export async function selectFeature(
 ) {
   const app = await renderIncidentApp({ ...options, features });
   await waitFor(() => expect(app.map.getFeatures()).toHaveLength(features.length));
-  aimAt(app, ORIGIN);
+  app.map.panTo(ORIGIN);
   app.map.pressAt(ORIGIN);
   return app;
 }

@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useServices } from '../../../runtime/useRuntime';
 import { SPACING } from '../../../ui/tokens';
 import { useMap } from '../useMap';
@@ -17,18 +17,19 @@ export function IndicatorArea({ compass, children }: IndicatorAreaProps): ReactN
   const areaRef = useRef<View>(null);
   const hasMapboxLogo = useServices().nativeStyles !== null;
 
-  function reportTopInset(): void {
+  function reportTopInset({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     areaRef.current?.measure((_x, _y, width, _height, _pageX, pageY) => {
-      // A hidden tab has no size.
+      // A hidden tab has no size. It can become hidden between the event and this measurement.
       if (width > 0) map.state.setState({ topInset: pageY + SPACING.sm });
+      map.state.setState({ isLayoutStale: layout.width === 0 });
     });
   }
 
   return (
     <View ref={areaRef} onLayout={reportTopInset} style={styles.area}>
-      <View style={styles.indicators}>
+      <View style={styles.column}>
         {hasMapboxLogo && <View style={styles.logoSpace} />}
-        {children}
+        <View style={styles.indicators}>{children}</View>
       </View>
       <View>{compass}</View>
     </View>
@@ -46,6 +47,12 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },
-  indicators: { flex: 1, gap: SPACING.sm, pointerEvents: 'box-none' },
+  column: { flex: 1, gap: SPACING.sm, pointerEvents: 'box-none' },
+  indicators: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
   logoSpace: { height: MAPBOX_LOGO_HEIGHT, pointerEvents: 'none' },
 });

@@ -19,6 +19,8 @@ export interface MapControls {
   compass?: ReactNode;
   pointerReadout?: ReactNode;
   snackbar: ReactNode;
+  /** Unlike `indicators`, they are never clipped. */
+  badges?: ReactNode;
   captions: ReactNode;
   readout?: ReactNode;
   edgeButtons?: ReactNode;
@@ -35,6 +37,7 @@ export function PortraitControls(controls: MapControls): ReactNode {
       <View style={styles.bottomRow}>
         <View style={styles.growingColumn}>
           {controls.snackbar}
+          {controls.badges}
           <View style={styles.bottomRow}>{controls.captions}</View>
           {controls.readout}
         </View>
@@ -67,6 +70,7 @@ export function WideControls(controls: MapControls): ReactNode {
         {!areBannersBesideHeader && controls.banners}
         <IndicatorArea>{controls.indicators}</IndicatorArea>
         {controls.snackbar}
+        {controls.badges}
         {!hasTwoColumns && readouts}
         {controls.toolbar}
       </View>

@@ -1,10 +1,9 @@
-import { useIsFocused } from 'expo-router';
-import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SnackbarOutlet } from '../../../ui/feedback/SnackbarOutlet';
 import { FontScaleLimit } from '../../../ui/FontScaleLimit';
-import { SheetHostContext } from '../../../ui/Sheet';
+import { SHEET_Z_INDEX, SheetHostContext } from '../../../ui/Sheet';
 import { useIsDesktopLayout, useIsWideLayout } from '../../../ui/useIsWideLayout';
 import { useSheetWidth } from '../../../ui/useSheetWidth';
 import { TAB_BAR_HEIGHT } from '../../shell/tabs';
@@ -13,7 +12,7 @@ import { BannerStack } from './BannerStack';
 import { PortraitControls, WideControls, type MapControls } from './MapControls';
 import { useIsSmallPhone } from './useIsSmallPhone';
 
-/** Above a bottom sheet, a lower strip of map has room for alerts only. */
+/** Above a bottom sheet, a lower strip of map has room only for alerts and the snackbar. */
 const MIN_UNCOVERED_HEIGHT = 300;
 const SMALL_PHONE_MAX_FONT_SCALE = 1.1;
 
@@ -34,14 +33,13 @@ export function MapLayout({ notice, sidebar, ...slots }: MapLayoutProps): ReactN
     ({ size }) => size !== null && size.height - sheetInsets.bottom < MIN_UNCOVERED_HEIGHT,
   );
   const safeArea = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const isWide = useIsWideLayout();
   const isSmallPhone = useIsSmallPhone();
   const hasControls = useIsDesktopLayout() || !panel;
-  const hasMessages = !panel || !isMostlyCovered;
+  const hasRoom = !panel || !isMostlyCovered;
   const sheetWidth = useSheetWidth();
   const sidebarWidth = sidebar ? sheetWidth : 0;
-  const [bannerHeight, setBannerHeight] = useState(0);
+  const bannerHeight = useMapState((state) => state.bannerHeight);
   const sheetHost = useMemo(
     () => ({ reservedHeight: bannerHeight, onInsetsChange: map.setSheetInsets }),
     [map, bannerHeight],
@@ -56,7 +54,7 @@ export function MapLayout({ notice, sidebar, ...slots }: MapLayoutProps): ReactN
     top: safeArea.top,
     right: safeArea.right,
     bottom: Math.max(
-      hasMessages ? sheetInsets.bottom : 0,
+      hasRoom ? sheetInsets.bottom : 0,
       safeArea.bottom + (isWide ? 0 : TAB_BAR_HEIGHT),
     ),
     left: sheetInsets.left,
@@ -71,13 +69,13 @@ export function MapLayout({ notice, sidebar, ...slots }: MapLayoutProps): ReactN
           <Controls
             {...(hasControls && slots)}
             banners={
-              <BannerStack onHeightChange={setBannerHeight}>
+              <BannerStack>
                 {slots.banners}
-                {hasMessages && notice}
+                {hasRoom ? notice : <SnackbarOutlet />}
               </BannerStack>
             }
-            snackbar={hasMessages && isFocused && <SnackbarOutlet />}
-            captions={hasMessages && slots.captions}
+            snackbar={hasRoom && <SnackbarOutlet />}
+            captions={hasRoom && slots.captions}
             toolbar={hasControls && !isToolActive && slots.toolbar}
           />
         </FontScaleLimit>
@@ -91,6 +89,7 @@ export function MapLayout({ notice, sidebar, ...slots }: MapLayoutProps): ReactN
 
 const styles = StyleSheet.create({
   sidebar: { position: 'absolute', top: 0, bottom: 0, left: 0 },
-  controls: { position: 'absolute', pointerEvents: 'box-none' },
+  // Above the crosshair or frame that a panel draws on the map.
+  controls: { position: 'absolute', zIndex: SHEET_Z_INDEX - 1, pointerEvents: 'box-none' },
   hidden: { display: 'none' },
 });

@@ -34,7 +34,6 @@ export function DismissedNotices(): ReactNode {
 const useStyles = createStyles((colors) => ({
   button: {
     height: TARGET_SIZE.minimum,
-    alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
