@@ -79,7 +79,7 @@ test('feature sheets and the editor', async ({ openDevice }) => {
   await pressControl(page, 'Close');
   await openFeature(page, 'Burning snag');
   await captureScreen(page, 'editor-sheet-point');
-  await pressControl(page, /^Alert within/);
+  await pressControl(page, '300 ft alert');
   await captureScreen(page, 'editor-alert');
   await page.keyboard.press('Escape');
   await pressControl(page, 'Edit');

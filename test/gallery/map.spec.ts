@@ -70,6 +70,9 @@ test('map with everything that floats on it', async ({ server, openDevice }) => 
   await moveDevice(page, RED_FLAG_POSITION);
   await page.getByRole('button', { name: 'Dismiss alert' }).waitFor();
   await captureScreen(page, 'map-alerts');
+  await openFeatureList(page);
+  await captureScreen(page, 'alert-above-screen');
+  await pressControl(page, 'Back');
   await pressControl(page, 'Line');
   await captureScreen(page, 'map-alerts-drawing');
 });

@@ -6,7 +6,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useSettingValue } from '../../runtime/useSetting';
 import { Icon } from '../../ui/Icon';
@@ -25,16 +24,6 @@ import { useOpenZone } from './useOpenZone';
 
 function getAlertLabel(zone: Feature): string {
   return `Proximity alert: ${getFeatureTitle(zone)}`;
-}
-
-/** A phone's screen reader does not announce a view with the `alert` role by itself. */
-function useAlertAnnouncement(): void {
-  const { alerts } = useLocationController();
-  const alert = useStore(alerts.state, (state) => state.raisedAlerts[0]);
-  const label = alert && getAlertLabel(alert.zone);
-  useEffect(() => {
-    if (label) AccessibilityInfo.announceForAccessibility(label);
-  }, [label, alert?.timeMs]);
 }
 
 /** Shows the newest alert until it is opened or dismissed. */
@@ -92,15 +81,20 @@ export function MapAlertBanner(): ReactNode {
   return isMapFocused && <AlertBanner />;
 }
 
-/** On every other screen, the alert floats over the header. */
-export function FloatingAlertBanner(): ReactNode {
+/** The alert above every other screen. */
+export function ScreenAlertBanner(): ReactNode {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
   const isMapFocused = useMapState((state) => state.isFocused);
-  useAlertAnnouncement();
-  if (isMapFocused) return null;
+  const alert = useStore(useLocationController().alerts.state, (state) => state.raisedAlerts[0]);
+  const label = alert && getAlertLabel(alert.zone);
+  // A phone's screen reader does not announce a view with the `alert` role by itself.
+  useEffect(() => {
+    if (label) AccessibilityInfo.announceForAccessibility(label);
+  }, [label, alert?.timeMs]);
+
+  if (!alert || isMapFocused) return null;
   return (
-    <View style={[styles.container, { top }]}>
+    <View style={styles.container}>
       <AlertBanner />
     </View>
   );
@@ -108,12 +102,10 @@ export function FloatingAlertBanner(): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   container: {
-    position: 'absolute',
     alignSelf: 'center',
     width: '100%',
     maxWidth: 480,
     padding: SPACING.sm,
-    pointerEvents: 'box-none',
   },
   banner: {
     borderRadius: RADIUS.card,

@@ -9,12 +9,17 @@ interface AlertPreset {
   radius: number | null;
 }
 
+/** `radius` is in feet or meters. */
+export function formatRadius(radius: number, unitSystem: UnitSystem): string {
+  return `${formatNumber(radius)} ${ALERT_RADIUS_UNITS[unitSystem]}`;
+}
+
 export function listAlertPresets(unitSystem: UnitSystem, isPolygon: boolean): AlertPreset[] {
   return [
     { label: 'Off', radius: null },
     ...(isPolygon ? [{ label: 'On entry', radius: 0 }] : []),
     ...PRESET_RADII[unitSystem].map((radius) => ({
-      label: `${formatNumber(radius)} ${ALERT_RADIUS_UNITS[unitSystem]}`,
+      label: formatRadius(radius, unitSystem),
       radius,
     })),
   ];

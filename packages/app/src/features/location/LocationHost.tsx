@@ -3,15 +3,13 @@ import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 import { useRuntime } from '../../runtime/useRuntime';
-import { FontScaleLimit } from '../../ui/FontScaleLimit';
-import { FloatingAlertBanner } from '../alerts/AlertBanner';
 import { getMemberPositions } from '../sharing/MemberPositions';
 import { getLocationController } from './LocationController';
 import { getLocationStore } from './locationStore';
 
 const PERIODIC_WORK_INTERVAL_MS = 5 * SECOND_MS;
 
-/** Connects the location controller to the app's lifecycle, and shows alerts above every screen. */
+/** Connects the location controller to the app's lifecycle. */
 export function LocationHost(): ReactNode {
   const runtime = useRuntime();
 
@@ -48,9 +46,5 @@ export function LocationHost(): ReactNode {
     [runtime],
   );
 
-  return (
-    <FontScaleLimit>
-      <FloatingAlertBanner />
-    </FontScaleLimit>
-  );
+  return null;
 }

@@ -19,6 +19,7 @@ import { PdfMapsHost } from '../pdfMaps/PdfMapsHost';
 import { fontScaleSetting } from '../settings/displaySettings';
 import { SyncAlerts } from '../sync/SyncAlerts';
 import { useAutomaticSync } from '../sync/useAutomaticSync';
+import { AlertArea } from './AlertArea';
 import { HostErrorBanner } from './HostErrorBanner';
 import { renderInErrorBoundary } from './RecoveryScreen';
 
@@ -44,6 +45,7 @@ export function AppShell(): ReactNode {
       <FontScaleProvider appFontScale={fontScale}>
         <ThemeProvider value={navigationTheme}>
           <FeedbackProvider>
+            <AlertArea />
             <OnboardingGate>
               <Stack screenOptions={STACK_OPTIONS} screenLayout={renderInErrorBoundary} />
             </OnboardingGate>

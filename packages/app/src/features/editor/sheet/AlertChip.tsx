@@ -1,4 +1,5 @@
 import { isAlertZone } from '@wildland/core/alerts/alertZones';
+import { convertAlertRadius } from '@wildland/core/editing/featureForm';
 import type { Feature } from '@wildland/core/model/feature';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -8,9 +9,9 @@ import { Badge } from '../../../ui/Badge';
 import { Chip } from '../../../ui/Chip';
 import type { IconComponent } from '../../../ui/Icon';
 import { mutedZoneIdsSetting } from '../../alerts/AlertMonitor';
-import { formatAlertRange } from '../../alerts/alertText';
 import { useMapContent } from '../../map/useMapContent';
 import { unitSystemSetting } from '../../settings/displaySettings';
+import { formatRadius } from '../alertPresets';
 import { AlertSheet } from './AlertSheet';
 
 function useAlertStatus(feature: Feature): { icon: IconComponent; label: string } {
@@ -18,7 +19,9 @@ function useAlertStatus(feature: Feature): { icon: IconComponent; label: string 
   const mutedIds = useSettingValue(mutedZoneIdsSetting);
   if (!isAlertZone(feature)) return { icon: BellOff, label: 'No alert' };
   if (mutedIds.includes(feature.id)) return { icon: BellOff, label: 'Alert muted' };
-  return { icon: Bell, label: `Alert ${formatAlertRange(feature, unitSystem).toLowerCase()}` };
+  if (feature.alertRadiusM === 0) return { icon: Bell, label: 'Entry alert' };
+  const radius = convertAlertRadius(feature.alertRadiusM, unitSystem);
+  return { icon: Bell, label: `${formatRadius(radius, unitSystem)} alert` };
 }
 
 /** Shows a feature's alert, and lets an editor change it. */
