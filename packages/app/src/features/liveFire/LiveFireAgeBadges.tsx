@@ -1,9 +1,9 @@
-import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../ui/Badge';
 import { Row } from '../../ui/layout';
+import { MapCaption } from '../map/MapCaption';
 import type { FeedState } from './useLiveFeed';
 import { FIRE_OVERLAY, HEAT_OVERLAY, useLiveOverlay } from './useLiveOverlay';
 
@@ -13,11 +13,11 @@ function AgeBadge({ name, state }: { name: string; state: FeedState }): ReactNod
   return hasProblem ? (
     <Badge icon={TriangleAlert} tone="warning" label={label} />
   ) : (
-    <Badge icon={Clock} label={label} />
+    <MapCaption text={label} />
   );
 }
 
-/** The age of each live overlay that is on. */
+/** The age of each live overlay that is on. Old or missing data stands out. */
 export function LiveFireAgeBadges(): ReactNode {
   const fires = useLiveOverlay(FIRE_OVERLAY);
   const heat = useLiveOverlay(HEAT_OVERLAY);

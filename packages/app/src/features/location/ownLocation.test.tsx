@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildPoint } from '@wildland/core/testing/factories';
+import { buildLine, buildPoint } from '@wildland/core/testing/factories';
 import { getOffsetPosition, ORIGIN } from '@wildland/core/testing/locationFactories';
 import { MINUTE_MS } from '@wildland/core/time/durations';
 import { pressControl, renderApp } from '../../testing/renderApp';
+import { expectFeatures, pickSymbol, pressControls } from '../editor/testing/editorActions';
 import { STALE_MARKER_COLOR } from '../sharing/memberScene';
 import { moveDevice, setAppState } from './testing/locationActions';
 
@@ -58,11 +59,31 @@ test('follow mode keeps the map on the user', async () => {
 test('follow mode resumes when a panel closes', async () => {
   await startFollowing();
 
-  for (const name of ['More', 'Record track']) await pressControl(name);
+  await pressControls('More', 'Record track');
   await screen.findByRole('heading', { name: 'Recording track' });
   await pressControl('Close');
 
   expect(await screen.findByRole('button', { name: 'Turn the map with me' })).toBeOnTheScreen();
+});
+
+test('framing a line in its sheet ends follow mode', async () => {
+  const { runtime } = await startFollowing();
+  const geometry = buildLine(getOffsetPosition(-100), getOffsetPosition(300));
+  await runtime.features.createFeature(null, { name: 'Spur', geometry });
+
+  await pressControls('More', 'Features', /^Spur/, 'Close');
+
+  expect(await screen.findByRole('button', { name: 'Locate me' })).toBeOnTheScreen();
+});
+
+test('in follow mode, the crosshair starts on the user', async () => {
+  const app = await startFollowing();
+  await pressControl('Symbol');
+  await pickSymbol('Spot Fire');
+
+  await pressControl('Place here');
+
+  await expectFeatures(app, [{ geometry: buildPoint(getOffsetPosition(0)) }]);
 });
 
 test('the puck opens into a ring over a waypoint', async () => {

@@ -4,7 +4,7 @@ import type { Position } from '@wildland/core/model/geometry';
 import { dequal as isEqual } from 'dequal/lite';
 import { useEffect, useRef } from 'react';
 import { useRuntime } from '../../runtime/useRuntime';
-import type { MapState } from '../map/MapController';
+import type { CameraRequest, MapState } from '../map/MapController';
 import { useMap, useMapEvent, useMapState } from '../map/useMap';
 import { getLocationStore } from './locationStore';
 import { useLocationState } from './useOwnFix';
@@ -18,9 +18,15 @@ function isOnScreen({ camera, size }: MapState, position: Position): boolean {
   return size !== null && Math.abs(x) < size.width / 2 && Math.abs(y) < size.height / 2;
 }
 
+function isAreaRequest(request: CameraRequest): boolean {
+  if (!('bounds' in request)) return false;
+  const [west, south, east, north] = request.bounds;
+  return west < east || south < north;
+}
+
 /**
  * Keeps the map centered on the user until a gesture or another feature moves it. A panel only
- * suspends following, unless it leaves the user off the screen.
+ * suspends following, unless it frames an area or leaves the user off the screen.
  */
 export function useFollowMode(): void {
   const store = getLocationStore(useRuntime());
@@ -34,12 +40,13 @@ export function useFollowMode(): void {
     () =>
       map.state.subscribe((state, previous) => {
         const { fix, followMode } = store.getState();
-        if (followMode === 'off' || state.panel) return;
-        const request = state.cameraRequest;
-        const isOtherRequest =
-          request && !('camera' in request && request.camera === requestedCameraRef.current);
-        const isLeftOffScreen = previous.panel && fix && !isOnScreen(state, fix.position);
-        if (isOtherRequest || isLeftOffScreen) store.setState({ followMode: 'off' });
+        if (followMode === 'off') return;
+        const { cameraRequest: request, panel } = state;
+        const isOwnRequest =
+          request && 'camera' in request && request.camera === requestedCameraRef.current;
+        const isMovedAway = request && (panel ? isAreaRequest(request) : !isOwnRequest);
+        const isLeftOffScreen = previous.panel && !panel && fix && !isOnScreen(state, fix.position);
+        if (isMovedAway || isLeftOffScreen) store.setState({ followMode: 'off' });
       }),
     [map, store],
   );

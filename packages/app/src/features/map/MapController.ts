@@ -118,9 +118,12 @@ export class MapController {
     this.showBounds(getBounds(geometry), geometry.type === 'Point' ? CLOSE_ZOOM : MAX_SHAPE_ZOOM);
   }
 
-  /** Centers the position in the uncovered area, zooming in if the map is far out. */
+  /** Centers the map, or the part that a sheet leaves, on a position. It zooms in from far out. */
   showPosition([lon, lat]: Position): void {
-    this.showBounds([lon, lat, lon, lat], Math.max(CLOSE_ZOOM, this.state.getState().camera.zoom));
+    const { camera, panel } = this.state.getState();
+    const zoom = Math.max(CLOSE_ZOOM, camera.zoom);
+    if (panel) this.showBounds([lon, lat, lon, lat], zoom);
+    else this.moveCamera({ center: [lon, lat], zoom, bearingDeg: 0 });
   }
 
   /** Shows `element`, usually a `Sheet`, in place of the map's controls and any other panel. */

@@ -89,8 +89,8 @@ export function MapScreen(): ReactNode {
         notice={<NoticeBanner />}
         indicators={
           <>
-            <DismissedNotices />
             <SlopeLegendCard />
+            <DismissedNotices />
           </>
         }
         compass={<MapCompass />}

@@ -1,58 +1,69 @@
-import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 import { useServices } from '../../../runtime/useRuntime';
 import { SPACING } from '../../../ui/tokens';
 import { useMap } from '../useMap';
 
 const MAPBOX_LOGO_HEIGHT = 24;
 
+/** Invisible while it is taller than `maxHeight`, so that it is never seen in part. */
+function OptionalView({
+  maxHeight,
+  style,
+  children,
+}: ViewProps & { maxHeight: number }): ReactNode {
+  const [height, setHeight] = useState(0);
+  const isHidden = height > maxHeight;
+  return (
+    <View
+      aria-hidden={isHidden}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={[style, isHidden && styles.hidden]}
+    >
+      {children}
+    </View>
+  );
+}
+
 interface IndicatorAreaProps {
   compass?: ReactNode;
   children: ReactNode;
 }
 
-/** The open map between the banners and the bottom controls. It clips what does not fit. */
+/** The open map between the banners and the bottom controls. It hides what does not fit. */
 export function IndicatorArea({ compass, children }: IndicatorAreaProps): ReactNode {
   const map = useMap();
   const areaRef = useRef<View>(null);
+  const [areaHeight, setAreaHeight] = useState(Infinity);
   const hasMapboxLogo = useServices().nativeStyles !== null;
 
-  function reportTopInset({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setAreaHeight(layout.height);
     areaRef.current?.measure((_x, _y, width, _height, _pageX, pageY) => {
       // A hidden tab has no size. It can become hidden between the event and this measurement.
-      if (width > 0) map.state.setState({ topInset: pageY + SPACING.sm });
+      if (width > 0) map.state.setState({ topInset: pageY });
       map.state.setState({ isLayoutStale: layout.width === 0 });
     });
   }
 
   return (
-    <View ref={areaRef} onLayout={reportTopInset} style={styles.area}>
-      <View style={styles.column}>
-        {hasMapboxLogo && <View style={styles.logoSpace} />}
-        <View style={styles.indicators}>{children}</View>
-      </View>
-      <View>{compass}</View>
+    <View ref={areaRef} onLayout={handleLayout} style={styles.row}>
+      <OptionalView maxHeight={areaHeight} style={[styles.row, hasMapboxLogo && styles.belowLogo]}>
+        {children}
+      </OptionalView>
+      <OptionalView maxHeight={areaHeight}>{compass}</OptionalView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The margin and padding keep shadows inside the clipped area.
-  area: {
+  row: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    margin: -SPACING.sm,
-    padding: SPACING.sm,
-    overflow: 'hidden',
-    pointerEvents: 'box-none',
-  },
-  column: { flex: 1, gap: SPACING.sm, pointerEvents: 'box-none' },
-  indicators: {
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  logoSpace: { height: MAPBOX_LOGO_HEIGHT, pointerEvents: 'none' },
+  belowLogo: { paddingTop: MAPBOX_LOGO_HEIGHT + SPACING.sm },
+  hidden: { opacity: 0, pointerEvents: 'none' },
 });

@@ -19,7 +19,7 @@ export interface MapControls {
   compass?: ReactNode;
   pointerReadout?: ReactNode;
   snackbar: ReactNode;
-  /** Unlike `indicators`, they are never clipped. */
+  /** Unlike `indicators`, they are never hidden. */
   badges?: ReactNode;
   captions: ReactNode;
   readout?: ReactNode;
