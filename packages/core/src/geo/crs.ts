@@ -1,64 +1,72 @@
 import proj4, { type Converter } from 'proj4';
 import type { Position } from '../model/geometry';
 import { createFailure, createSuccess, type Result } from '../result';
-import { findEpsgDefinition } from './epsgDefinitions';
-import { getNad27Shift } from './nad27';
+import { createDatumShiftLookup, isDatumSupported, LON_LAT_WITHOUT_DATUM } from './crsDatums';
+import {
+  getDatumName,
+  normalizeDefinition,
+  parseProjection,
+  type Projection,
+} from './crsDefinition';
+import { findUnsupportedParameter, isMethodSupported } from './crsMethods';
 
 /** Easting and northing in the system's unit, or longitude and latitude on its datum. */
 export type CrsPoint = [x: number, y: number];
 
-/** A coordinate reference system. A point outside its domain converts to non-finite values. */
+/** A coordinate reference system. It is plain JSON, so it can be stored. */
 export interface Crs {
   /** The name in the WKT; otherwise the definition itself. */
   name: string;
-  isGeographic: boolean;
+  /** OGC or Esri WKT, a PROJ string, or a code such as `EPSG:26911`. */
+  definition: string;
+}
+
+/** A point outside the system's domain converts to non-finite values. */
+export interface CrsConverter {
   toWgs84: (point: CrsPoint) => Position;
   fromWgs84: (position: Position) => CrsPoint;
   /** Projects a longitude and latitude that are already on the system's own datum. */
   projectLonLat: (lonLat: CrsPoint) => CrsPoint;
 }
 
-interface CrsError {
-  kind: 'unsupported-crs';
-  crsName: string;
+/** Fails, with the cause in the user's words, for a system that could be placed wrongly. */
+export function parseCrs(text: string): Result<Crs, string> {
+  const name = /"([^"]+)"/.exec(text)?.[1]?.replaceAll('_', ' ') ?? text.trim();
+  const definition = normalizeDefinition(text);
+  const projection = parseProjection(definition);
+  const subject = `The coordinate system “${name.slice(0, 80)}”`;
+  if (!projection) return createFailure(`${subject} isn’t supported.`);
+
+  const component = describeUnsupportedComponent(definition, projection)?.replaceAll('_', ' ');
+  return component
+    ? createFailure(`${subject} uses ${component}, which can’t be placed reliably.`)
+    : createSuccess({ name, definition });
 }
 
-type Projection = InstanceType<typeof proj4.Proj>;
-type DatumShiftLookup = (lon: number, lat: number) => Converter;
+function describeUnsupportedComponent(definition: string, projection: Projection): string | null {
+  const { projName = '', units = 'degree', axis } = projection;
+  if (projName === 'identity') return 'a local grid';
+  if (!isMethodSupported(projection)) return `the ${projName} projection`;
+  const parameterName = findUnsupportedParameter(definition);
+  if (parameterName) return `the parameter “${parameterName}”`;
+  if (axis.includes('w')) return 'an axis that points west';
+  if (projection.from_greenwich) return 'a prime meridian other than Greenwich';
+  if (projName === 'longlat' && !/deg|dms/.test(units)) return `the unit “${units}”`;
+  if (isDatumSupported(definition, projection)) return null;
+  const datumName = getDatumName(definition).replace(/^D_/, '');
+  return datumName ? `the ${datumName} datum` : 'an unnamed datum';
+}
 
-const WGS84_SEMI_MAJOR_AXIS_M = 6_378_137;
-const NAD27_DATUM_PATTERN =
-  /\+datum=NAD27|\bDATUM\s*\[\s*"[^"]*(1927|NAD.?27|Hawaiian|Puerto.Rico)/i;
-/** Some county systems put NAD83 on an ellipsoid that is enlarged to the height of the ground. */
-const NAD83_DATUM_PATTERN = /\bDATUM\s*\[\s*"[^"]*NAD.?(19)?83/i;
-/** Esri appends the vertical system to the horizontal one, which is then not valid WKT. */
-const VERTICAL_SYSTEM_PATTERN = /,\s*VERTCS\s*\[[^]*/i;
-
-// proj4 accepts these but returns wrong positions: it reads a local grid as degrees, and ignores
-// the azimuth of a WKT 2 oblique Mercator and the standard parallel of Esri's Mercator.
-const MISREAD_WKT_PATTERNS = [
-  /^LOCAL_CS/i,
-  /METHOD\["Hotine/i,
-  /PROJECTION\["Mercator"\][^]*"Standard_Parallel_1",\s*-?[0.]*[1-9]/i,
-];
-
-// proj4 skips the datum shift when either side has no datum.
-const LON_LAT_WITHOUT_DATUM = new proj4.Proj('+proj=longlat');
-
-/** `definition` is OGC or Esri WKT, a PROJ string, or a code such as `EPSG:26911`. */
-export function parseCrs(definition: string): Result<Crs, CrsError> {
-  const name = /"([^"]+)"/.exec(definition)?.[1]?.replaceAll('_', ' ') ?? definition.trim();
-  const expandedDefinition = expandEpsgCode(definition.trim().replace(VERTICAL_SYSTEM_PATTERN, ''));
-  const projection = parseProjection(expandedDefinition);
-  const getDatumShift = projection && findDatumShiftLookup(expandedDefinition, projection);
-  if (!getDatumShift) return createFailure({ kind: 'unsupported-crs', crsName: name });
+/** `crs` comes from `parseCrs` or from a stored map, which must open under any later rules. */
+export function createCrsConverter({ definition }: Crs): CrsConverter {
+  const projection = parseProjection(definition);
+  if (!projection) throw new Error(`crs.definition cannot be parsed: ${definition}`);
 
   // The datum shift is a separate step, because for NAD27 it depends on the position.
+  const getDatumShift = createDatumShiftLookup(definition, projection);
   projection.datum = LON_LAT_WITHOUT_DATUM.datum;
   const { forward, inverse } = proj4(LON_LAT_WITHOUT_DATUM, projection);
-  return createSuccess({
-    name,
-    isGeographic: projection.names.includes('longlat'),
+  return {
     toWgs84: (point) => {
       const lonLat = convertPoint(inverse, point);
       return convertPoint(getDatumShift(lonLat[0], lonLat[1]).forward, lonLat);
@@ -66,35 +74,7 @@ export function parseCrs(definition: string): Result<Crs, CrsError> {
     fromWgs84: ([lon, lat]) =>
       convertPoint(forward, convertPoint(getDatumShift(lon, lat).inverse, [lon, lat])),
     projectLonLat: (lonLat) => convertPoint(forward, lonLat),
-  });
-}
-
-function expandEpsgCode(definition: string): string {
-  const code = /^EPSG:(\d+)$/i.exec(definition)?.[1];
-  return code ? (findEpsgDefinition(Number(code)) ?? `EPSG:${code}`) : definition;
-}
-
-function parseProjection(definition: string): Projection | null {
-  if (MISREAD_WKT_PATTERNS.some((pattern) => pattern.test(definition))) return null;
-  try {
-    return new proj4.Proj(definition);
-  } catch {
-    return null;
-  }
-}
-
-/** Returns null for a datum with no known shift, which can be hundreds of meters from WGS 84. */
-function findDatumShiftLookup(definition: string, projection: Projection): DatumShiftLookup | null {
-  if (NAD27_DATUM_PATTERN.test(definition)) return getNad27Shift;
-
-  const { datum } = projection;
-  const hasKnownShift = datum.datum_type !== LON_LAT_WITHOUT_DATUM.datum.datum_type;
-  const isEarthCentered =
-    datum.a === WGS84_SEMI_MAJOR_AXIS_M || datum.es === 0 || NAD83_DATUM_PATTERN.test(definition);
-  if (!hasKnownShift && !isEarthCentered) return null;
-
-  const shift = proj4(new proj4.Proj({ title: '', projName: 'longlat', datum }), 'WGS84');
-  return () => shift;
+  };
 }
 
 /** For a point outside the domain, proj4 throws, returns null or returns NaN, by projection. */

@@ -1,4 +1,4 @@
-import { createFailure, createSuccess, type Result } from '../result';
+import { createSuccess, type Result } from '../result';
 import {
   applyMatrix,
   fitMatrix,
@@ -8,11 +8,9 @@ import {
 } from './affine';
 import { getOutlineBox } from './pageGeometry';
 import type { MapFrame, PagePoint } from './pdfMap';
+import { createPdfFailure, type PdfMapError } from './pdfMapError';
 
-export type GeoreferenceResult = Result<
-  Omit<MapFrame, 'outline'>,
-  'invalid-georeference' | 'unsupported-crs'
->;
+export type GeoreferenceResult = Result<Omit<MapFrame, 'outline'>, PdfMapError>;
 
 /** A frame that failed keeps its outline, so that an inset cannot be taken for the main map. */
 export interface FrameCandidate {
@@ -25,9 +23,7 @@ export interface FrameCandidate {
 const MAX_RESIDUAL_RATIO = 0.02;
 
 /** Fits page points to CRS points; fails when the points are degenerate or contradict each other. */
-export function fitPageToCrs(
-  controlPoints: ControlPoint[],
-): Result<AffineMatrix, 'invalid-georeference'> {
+export function fitPageToCrs(controlPoints: ControlPoint[]): Result<AffineMatrix, PdfMapError> {
   const pageToCrs = fitMatrix(controlPoints);
   const crsToPage = invertMatrix(pageToCrs);
   const [left, bottom, right, top] = getOutlineBox(controlPoints.map(({ source }) => source));
@@ -38,5 +34,5 @@ export function fitPageToCrs(
   });
   return controlPoints.length > 0 && isConsistent
     ? createSuccess(pageToCrs)
-    : createFailure('invalid-georeference');
+    : createPdfFailure('invalid-georeference');
 }

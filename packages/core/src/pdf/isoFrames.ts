@@ -1,11 +1,12 @@
 import type { PDFObject } from '@cantoo/pdf-lib';
-import { parseCrs, type Crs } from '../geo/crs';
-import { createFailure, createSuccess } from '../result';
+import { createCrsConverter, parseCrs, type Crs } from '../geo/crs';
+import { createSuccess, type Result } from '../result';
 import { applyMatrix, type AffineMatrix, type Point } from './affine';
 import { fitPageToCrs, type FrameCandidate, type GeoreferenceResult } from './frameCandidate';
 import type { LoadedPage } from './loadPdfPages';
 import { getBoxCorners, removeClosingPoint } from './pageGeometry';
 import type { PagePoint } from './pdfMap';
+import { createPdfFailure } from './pdfMapError';
 import { getEntry, readList, readNumber, readNumbers, readPoints, readText } from './pdfValues';
 
 const UNIT_SQUARE = getBoxCorners([0, 0, 1, 1]);
@@ -49,40 +50,33 @@ function readMeasure(measure: PDFObject | undefined, pagePoints: PagePoint[]): G
   const groundPoints = readMeasurePoints(measure, 'GPTS');
   const system = getEntry(measure, 'GCS');
   if (!system || groundPoints.length !== pagePoints.length) {
-    return createFailure('invalid-georeference');
+    return createPdfFailure('invalid-georeference');
   }
-  const parsedSystem = readCoordinateSystem(system);
-  if (!parsedSystem) return createFailure('unsupported-crs');
+  const crs = readCoordinateSystem(system);
+  if (!crs.ok) return createPdfFailure('unsupported-crs', crs.error);
 
-  const { crs, definition } = parsedSystem;
   const pageToCrs = fitPageToCrs(
-    convertGroundPoints(groundPoints, crs).map((target, index) => ({
+    convertGroundPoints(groundPoints, crs.value).map((target, index) => ({
       source: pagePoints[index] ?? [NaN, NaN],
       target,
     })),
   );
   if (!pageToCrs.ok) return pageToCrs;
-  return createSuccess({
-    encoding: 'iso32000',
-    crs: { name: crs.name, definition },
-    pageToCrs: pageToCrs.value,
-  });
+  return createSuccess({ encoding: 'iso32000', crs: crs.value, pageToCrs: pageToCrs.value });
 }
 
 /** A system has a WKT, an EPSG code or both. */
-function readCoordinateSystem(system: PDFObject): { crs: Crs; definition: string } | null {
-  const wkt = readText(getEntry(system, 'WKT')) ?? '';
-  const epsgCode = readNumber(getEntry(system, 'EPSG')) ?? '';
-  for (const definition of [wkt, `EPSG:${epsgCode}`]) {
-    const crs = parseCrs(definition);
-    if (crs.ok) return { crs: crs.value, definition };
-  }
-  return null;
+function readCoordinateSystem(system: PDFObject): Result<Crs, string> {
+  const wkt = readText(getEntry(system, 'WKT'));
+  const crsFromCode = parseCrs(`EPSG:${readNumber(getEntry(system, 'EPSG')) ?? ''}`);
+  if (!wkt) return crsFromCode;
+  const crsFromWkt = parseCrs(wkt);
+  return !crsFromWkt.ok && crsFromCode.ok ? crsFromCode : crsFromWkt;
 }
 
 /** GPTS holds latitude and longitude on the system's datum; some writers put northing and easting. */
 function convertGroundPoints(groundPoints: Point[], crs: Crs): Point[] {
   const points = groundPoints.map(([y, x]): Point => [x, y]);
   const isProjected = points.flat().some((value) => Math.abs(value) > 360);
-  return isProjected ? points : points.map(crs.projectLonLat);
+  return isProjected ? points : points.map(createCrsConverter(crs).projectLonLat);
 }

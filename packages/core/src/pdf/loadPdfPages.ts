@@ -3,13 +3,16 @@ import { normalizeBearingDeg } from '../geo/sphere';
 import { createFailure, createSuccess, type Result } from '../result';
 import { systemClock } from '../time/clock';
 import { runTask } from '../time/task';
-import { countJpegPixels } from './countJpegPixels';
+import { countJpegPixels, type PageImage } from './imageMemory';
 import { intersectBoxes } from './pageGeometry';
+import { listPageImages } from './pageImages';
 import type { PageBox, PageLayout } from './pdfMap';
 import { removeStreams } from './removeStreams';
 
-export interface LoadedPage extends PageLayout {
+export interface LoadedPage {
+  layout: PageLayout;
   dictionary: PDFDict;
+  images: PageImage[];
 }
 
 // At this speed the parser yields to the event loop after every 100 objects.
@@ -37,14 +40,18 @@ function decryptWithoutPassword(bytes: Uint8Array): Promise<PDFDocument | null> 
 
 function describePage(page: PDFPage, pageIndex: number): LoadedPage {
   const mediaBox = convertRectangle(page.getMediaBox());
-  return {
+  // A page can inherit its resources.
+  const images = listPageImages(
+    page.doc.context.obj({ Resources: page.node.Resources(), Annots: page.node.Annots() }),
+  );
+  const layout = {
     pageIndex,
     mediaBox,
     cropBox: intersectBoxes(convertRectangle(page.getCropBox()), mediaBox),
     rotationDeg: normalizeBearingDeg(page.getRotation().angle),
-    jpegPixelCount: countJpegPixels(page.node.Resources()),
-    dictionary: page.node,
+    jpegPixelCount: countJpegPixels(images),
   };
+  return { layout, dictionary: page.node, images };
 }
 
 function convertRectangle({ x, y, width, height }: ReturnType<PDFPage['getMediaBox']>): PageBox {

@@ -1,7 +1,7 @@
 import type { PDFObject } from '@cantoo/pdf-lib';
+import type { Crs } from '../geo/crs';
 import { METERS_PER_FOOT } from '../units/quantities';
 import { readOgcDatum } from './ogcDatum';
-import type { MapFrame } from './pdfMap';
 import { getEntry, readNumber, readText } from './pdfValues';
 
 const METHODS = new Map([
@@ -32,7 +32,7 @@ const METERS_PER_UNIT = new Map([
 ]);
 
 /** Converts an OGC projection dictionary to a PROJ string; null for an unknown method or datum. */
-export function readOgcProjection(projection: PDFObject | undefined): MapFrame['crs'] | null {
+export function readOgcProjection(projection: PDFObject | undefined): Crs | null {
   function readCode(key: string): string {
     return readText(getEntry(projection, key))?.toUpperCase() ?? '';
   }

@@ -1,4 +1,4 @@
-import { parseCrs } from '../geo/crs';
+import { createCrsConverter } from '../geo/crs';
 import type { Position } from '../model/geometry';
 import { applyMatrix, invertMatrix } from './affine';
 import type { MapFrame, PagePoint } from './pdfMap';
@@ -11,10 +11,7 @@ interface PageProjection {
 
 /** Parses the frame's CRS, so create one per page and reuse it. */
 export function createPageProjection(frame: Pick<MapFrame, 'crs' | 'pageToCrs'>): PageProjection {
-  const crs = parseCrs(frame.crs.definition);
-  if (!crs.ok) throw new Error(`frame.crs.definition is unsupported: ${frame.crs.definition}`);
-
-  const { toWgs84, fromWgs84 } = crs.value;
+  const { toWgs84, fromWgs84 } = createCrsConverter(frame.crs);
   const crsToPage = invertMatrix(frame.pageToCrs);
   return {
     toPosition: (point) => toWgs84(applyMatrix(frame.pageToCrs, point)),

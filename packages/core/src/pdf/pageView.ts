@@ -1,8 +1,9 @@
 import type { Bounds } from '../model/geometry';
 import { applyMatrix, fitMatrix } from './affine';
+import { getJpegScale } from './imageMemory';
 import { getBoxCorners, getBoxToCanvas } from './pageGeometry';
 import type { PageLayout } from './pdfMap';
-import { getJpegScale, MAX_CANVAS_SIZE_PX, type RasterRequest } from './rasterRequest';
+import { MAX_CANVAS_SIZE_PX, type RasterRequest } from './rasterRequest';
 
 /** At the map's highest zoom, the long side of a page then measures about 15,000 points. */
 const PAGE_SIZE_DEG = 0.02;
@@ -38,7 +39,7 @@ export function buildPageViewRequest(
   });
   return {
     pageIndex: layout.pageIndex,
-    jpegScale: getJpegScale(layout),
+    jpegScale: getJpegScale(layout.jpegPixelCount),
     pageToCanvas: fitMatrix(controlPoints),
     outline,
     images: [{ path, leftPx: 0, topPx: 0, widthPx, heightPx }],

@@ -1,3 +1,4 @@
+import type { Crs } from '../geo/crs';
 import type { Bounds } from '../model/geometry';
 import type { AffineMatrix, Point } from './affine';
 
@@ -9,8 +10,7 @@ export type PageBox = [left: number, bottom: number, right: number, top: number]
 /** One georeferenced area of a page: the main map or an inset. */
 export interface MapFrame {
   encoding: 'iso32000' | 'ogc';
-  /** `definition` is an argument for `parseCrs`. */
-  crs: { name: string; definition: string };
+  crs: Crs;
   pageToCrs: AffineMatrix;
   /** The edge of the map, without margins or legend. The first point is not repeated. */
   outline: PagePoint[];

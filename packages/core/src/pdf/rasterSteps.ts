@@ -2,6 +2,7 @@ import { projectPosition, unprojectPoint } from '../geo/mercator';
 import { fillTileTemplate } from '../tiles/tileCoordinates';
 import { iterateTiles, type TileRange } from '../tiles/tileRanges';
 import { fitMatrix, type AffineMatrix } from './affine';
+import { getJpegScale } from './imageMemory';
 import { getOverviewPath, getTilePathTemplate } from './importedPdf';
 import {
   densifyOutline,
@@ -12,7 +13,7 @@ import {
 } from './pageGeometry';
 import { createPageProjection } from './pageProjection';
 import { listTileBlocks, PDF_TILE_SIZE_PX, type RasterPage } from './rasterPage';
-import { getJpegScale, type RasterRequest } from './rasterRequest';
+import type { RasterRequest } from './rasterRequest';
 
 /** The page's projection is not Web Mercator, so each block gets a matrix of its own. */
 function fitPageToBlock(page: RasterPage, { z, minX, minY, maxX, maxY }: TileRange): AffineMatrix {
@@ -39,7 +40,7 @@ function fitPageToBlock(page: RasterPage, { z, minX, minY, maxX, maxY }: TileRan
 /** The request for the next step of an incomplete page. */
 export function buildStepRequest(pdfId: string, page: RasterPage): RasterRequest {
   const { pageIndex, outline, overview, completedStepCount } = page;
-  const pageFields = { pageIndex, outline, jpegScale: getJpegScale(page) };
+  const pageFields = { pageIndex, outline, jpegScale: getJpegScale(page.jpegPixelCount) };
   const block = completedStepCount > 0 && listTileBlocks(page)[completedStepCount - 1];
   if (!block) {
     const { widthPx, heightPx } = overview;

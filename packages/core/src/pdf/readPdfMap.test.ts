@@ -43,6 +43,19 @@ describe('readPdfMap', () => {
     expect(await readErrorKind(await createPdf([{}]))).toBe('no-georeference');
   });
 
+  it('rejects imagery that exceeds the memory limit', async () => {
+    const image = { Width: 20_000, Height: 20_000, Filter: 'FlateDecode' };
+    const bytes = await createPdf([{ ...MAP_PAGE, Resources: { XObject: { image } } }]);
+    expect(await readErrorKind(bytes)).toBe('imagery-too-large');
+  });
+
+  it('names an unsupported coordinate system', async () => {
+    const bytes = await createPdf([{ VP: [createViewport({ GCS: { EPSG: 4087 } })] }]);
+    expect(await readPdfMap(bytes)).toMatchObject({
+      error: { message: expect.stringContaining('EPSG:4087') },
+    });
+  });
+
   it('rejects a PDF that needs a password', async () => {
     expect(await readErrorKind(await createPdf([MAP_PAGE], 'secret'))).toBe('encrypted');
   });

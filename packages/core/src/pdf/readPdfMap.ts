@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { positionSchema, type Bounds } from '../model/geometry';
-import { createFailure, createSuccess, type Result } from '../result';
+import { createSuccess, type Result } from '../result';
 import { invertMatrix } from './affine';
+import { fitsMemoryLimit } from './imageMemory';
 import { readIsoFrames } from './isoFrames';
 import { loadPdfPages, type LoadedPage } from './loadPdfPages';
 import { findMainFrame } from './mainFrame';
@@ -9,7 +10,7 @@ import { readOgcFrames } from './ogcFrames';
 import { densifyOutline } from './pageGeometry';
 import { createPageProjection } from './pageProjection';
 import type { MapFrame, PageLayout, PdfMap, PdfMapPage } from './pdfMap';
-import { createPdfMapError, type PdfMapError, type PdfMapErrorKind } from './pdfMapError';
+import { createPdfFailure, type PdfMapError } from './pdfMapError';
 import { getFrameBounds, getVisibleOutline } from './visibleFrame';
 
 /** A straight edge on the page is a curve in longitude and latitude. */
@@ -18,31 +19,38 @@ const SEGMENTS_PER_EDGE = 16;
 /** A page with no georeference is left out; a page with a faulty one fails the whole file. */
 export async function readPdfMap(bytes: Uint8Array): Promise<Result<PdfMap, PdfMapError>> {
   const loadedPages = await loadPdfPages(bytes);
-  if (!loadedPages.ok) return createFailure(createPdfMapError(loadedPages.error));
+  if (!loadedPages.ok) return createPdfFailure(loadedPages.error);
 
   const pages: PdfMapPage[] = [];
   for (const loadedPage of loadedPages.value) {
     const page = readPage(loadedPage);
     if (page.ok) pages.push(page.value);
-    else if (page.error !== 'no-georeference') return createFailure(createPdfMapError(page.error));
+    else if (page.error.kind !== 'no-georeference') return page;
   }
-  if (pages.length === 0) return createFailure(createPdfMapError('no-georeference'));
-  const pageLayouts = loadedPages.value.map(({ dictionary, ...layout }) => layout);
-  return createSuccess({ pageLayouts, pages });
+  if (pages.length === 0) return createPdfFailure('no-georeference');
+  if (!loadedPages.value.every(({ images }) => fitsMemoryLimit(images))) {
+    return createPdfFailure('imagery-too-large');
+  }
+  return createSuccess({ pageLayouts: loadedPages.value.map(({ layout }) => layout), pages });
 }
 
-function readPage(page: LoadedPage): Result<PdfMapPage, PdfMapErrorKind> {
+function readPage(page: LoadedPage): Result<PdfMapPage, PdfMapError> {
   const candidates = [...readIsoFrames(page), ...readOgcFrames(page)];
-  if (candidates.length === 0) return createFailure('no-georeference');
+  if (candidates.length === 0) return createPdfFailure('no-georeference');
 
-  const mainFrame = findMainFrame(candidates, page.cropBox);
-  if (!mainFrame) return createFailure('invalid-georeference');
+  const mainFrame = findMainFrame(candidates, page.layout.cropBox);
+  if (!mainFrame) return createPdfFailure('invalid-georeference');
   if (!mainFrame.georeference.ok) return mainFrame.georeference;
 
-  const { dictionary, ...layout } = page;
-  const placedPage = { ...layout, ...mainFrame.georeference.value, outline: mainFrame.outline };
+  const placedPage = {
+    ...page.layout,
+    ...mainFrame.georeference.value,
+    outline: mainFrame.outline,
+  };
   const bounds = findVisibleBounds(placedPage);
-  return bounds ? createSuccess({ ...placedPage, bounds }) : createFailure('invalid-georeference');
+  return bounds
+    ? createSuccess({ ...placedPage, bounds })
+    : createPdfFailure('invalid-georeference');
 }
 
 /** Returns null when the frame's matrix is singular or its outline is not on the Earth. */

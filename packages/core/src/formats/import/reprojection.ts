@@ -1,27 +1,21 @@
-import { parseCrs, type Crs } from '../../geo/crs';
+import { createCrsConverter, parseCrs } from '../../geo/crs';
 import type { Task } from '../../time/task';
 import { ImportError } from './ImportError';
 import { listPaths, type SourceRecord } from './sourceRecord';
 
 const VERTICES_PER_STEP = 100;
 
-function requireCrs(definition: string): Crs {
-  const result = parseCrs(definition);
-  if (result.ok) return result.value;
-  throw new ImportError(
-    'unsupported-crs',
-    `The coordinate system “${result.error.crsName.slice(0, 80)}” isn’t supported. Ask for the file in WGS 84.`,
-  );
-}
-
 /** Converts the positions of `records` to WGS 84 in place. */
 export function* reprojectRecords(records: SourceRecord[], crsDefinition: string): Task<void> {
-  const crs = requireCrs(crsDefinition);
+  const crs = parseCrs(crsDefinition);
+  if (!crs.ok) throw new ImportError('unsupported-crs', `${crs.error} Ask for the file in WGS 84.`);
+
+  const { toWgs84 } = createCrsConverter(crs.value);
   let vertexCount = 0;
   for (const [index, record] of records.entries()) {
     for (const path of listPaths(record.parts)) {
       for (const position of path) {
-        [position[0], position[1]] = crs.toWgs84([position[0], position[1]]);
+        [position[0], position[1]] = toWgs84([position[0], position[1]]);
         if (++vertexCount % VERTICES_PER_STEP === 0) yield index / records.length;
       }
     }
