@@ -11,7 +11,6 @@ module.exports = [
   'domelementtype',
   'domhandler',
   'domutils',
-  'ensure-string',
   'entities',
   'flatbush',
   'flatqueue',

@@ -44,8 +44,8 @@ async function readRecords(
     return { records: await runReader(readArchive(bytes, warnings)) };
   }
 
-  const { decodeFile } = await import('../../text/decodeText');
-  const text = removeCodeFence(await runReader(decodeFile(bytes)));
+  const { decodeText } = await import('../../text/decodeText');
+  const text = removeCodeFence(decodeText(bytes));
   switch (detectTextFormat(text)) {
     case 'gpx': {
       const { readGpx } = await import('./gpx/readGpx');

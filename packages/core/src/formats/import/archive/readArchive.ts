@@ -1,5 +1,5 @@
 import { sumValues } from '../../../sumValues';
-import { decodeFile } from '../../../text/decodeText';
+import { decodeText } from '../../../text/decodeText';
 import { runSubtask, type Task } from '../../../time/task';
 import { readGeoJson } from '../geojson/readGeoJson';
 import { readGpx } from '../gpx/readGpx';
@@ -46,10 +46,10 @@ function* readLayer(
 ): Task<SourceRecord[]> {
   const { warnings } = context;
   if (NESTED_ARCHIVE_PATTERN.test(path)) return yield* readLayers(bytes, [LAYER_PATTERN], context);
-  if (/\.gpx$/i.test(path)) return yield* readGpx(yield* decodeFile(bytes));
-  if (/\.geojson$/i.test(path)) return yield* readGeoJson(yield* decodeFile(bytes), warnings);
+  if (/\.gpx$/i.test(path)) return yield* readGpx(decodeText(bytes));
+  if (/\.geojson$/i.test(path)) return yield* readGeoJson(decodeText(bytes), warnings);
   if (/\.kml$/i.test(path)) {
-    return yield* readKml(yield* decodeFile(bytes), warnings, [...files.keys()]);
+    return yield* readKml(decodeText(bytes), warnings, [...files.keys()]);
   }
 
   const stem = path.replace(LAYER_PATTERN, '');
