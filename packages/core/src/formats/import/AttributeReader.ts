@@ -1,20 +1,24 @@
-import { ARCGIS_NULL_TEXT, normalizeKey, type Attributes } from './sourceRecord';
+import { ARCGIS_NULL_TEXT, type Attributes } from './sourceRecord';
+
+function isEmptyValue(value: Attributes[string]): boolean {
+  if (typeof value === 'number') return !Number.isFinite(value);
+  return typeof value === 'string' && (value === ARCGIS_NULL_TEXT || value.trim() === '');
+}
 
 /** Looks up a record's attributes by normalized key, and tracks those that became fields. */
 export class AttributeReader {
   private readonly keysByNormalizedKey = new Map<string, string>();
-  private readonly consumedKeys = new Set<string>();
+  private readonly remainingValues = new Map<string, Attributes[string]>();
 
-  /** `normalizedKeyCache` is shared between the records of a file, which repeat the same keys. */
   constructor(
     private readonly attributes: Attributes,
-    normalizedKeyCache: Map<string, string>,
+    normalizeKey: (key: string) => string,
   ) {
     for (const key of Object.keys(attributes)) {
-      if (!this.hasValue(key)) continue;
-      const normalizedKey = normalizedKeyCache.get(key) ?? normalizeKey(key);
-      normalizedKeyCache.set(key, normalizedKey);
-      this.keysByNormalizedKey.set(normalizedKey, key);
+      const value = attributes[key];
+      if (value === undefined || isEmptyValue(value)) continue;
+      this.keysByNormalizedKey.set(normalizeKey(key), key);
+      this.remainingValues.set(key, value);
     }
   }
 
@@ -41,23 +45,13 @@ export class AttributeReader {
       if (key === undefined) continue;
       const value = parseText(String(this.attributes[key]).trim());
       if (value === undefined) continue;
-      this.consumedKeys.add(key);
+      this.remainingValues.delete(key);
       return value;
     }
     return undefined;
   }
 
   getRemaining(): Attributes {
-    const remaining: Attributes = {};
-    for (const [key, value] of Object.entries(this.attributes)) {
-      if (this.hasValue(key) && !this.consumedKeys.has(key)) remaining[key] = value;
-    }
-    return remaining;
-  }
-
-  private hasValue(key: string): boolean {
-    const value = this.attributes[key];
-    if (typeof value === 'number') return Number.isFinite(value);
-    return typeof value !== 'string' || (value !== ARCGIS_NULL_TEXT && value.trim() !== '');
+    return Object.fromEntries(this.remainingValues);
   }
 }

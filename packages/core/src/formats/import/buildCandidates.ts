@@ -6,6 +6,7 @@ import { NAME_KEYS } from './attributeKeys';
 import { AttributeReader } from './AttributeReader';
 import { buildGeometries } from './buildGeometries';
 import { buildImportedFeature } from './buildImportedFeature';
+import { createFieldParsers } from './fieldParsers';
 import type { ImportWarnings, WarningKind } from './ImportWarnings';
 import { assertFeatureCount } from './limits';
 import type { SourceRecord } from './sourceRecord';
@@ -45,19 +46,19 @@ export function* buildCandidates(
   nowMs: number,
 ): Task<ImportCandidate[]> {
   const candidates: ImportCandidate[] = [];
-  const normalizedKeyCache = new Map<string, string>();
+  const parsers = createFieldParsers();
   for (const [index, record] of records.entries()) {
     const progress = index / records.length;
     yield progress;
     const { name = '', label } = record;
-    const attributes = new AttributeReader(record.attributes, normalizedKeyCache);
+    const attributes = new AttributeReader(record.attributes, parsers.normalizeKey);
     const addWarning = (kind: WarningKind): void => {
       const recordName = name || attributes.getText(NAME_KEYS);
       warnings.add(kind, recordName ? `${label} (${recordName})` : label);
     };
     for (const geometry of buildGeometries(record.parts, addWarning)) {
       if (hasSwappedAxes(geometry)) addWarning('swapped-axes');
-      const feature = buildImportedFeature(geometry, record, attributes, addWarning);
+      const feature = buildImportedFeature(geometry, record, { attributes, parsers, addWarning });
       candidates.push({
         feature: buildFeatureFields(feature, nowMs),
         exclusionReason: getExclusionReason(geometry, attributes),

@@ -1,5 +1,3 @@
-import { colord, extend } from 'colord';
-import namesPlugin from 'colord/plugins/names';
 import * as v from 'valibot';
 import { normalizeBearingDeg } from '../../geo/sphere';
 import {
@@ -14,16 +12,16 @@ import { getSymbolKind } from '../../symbols/symbolCatalog';
 import * as keys from './attributeKeys';
 import type { AttributeReader } from './AttributeReader';
 import { convertHtml } from './convertHtml';
+import type { FieldParsers } from './fieldParsers';
 import type { WarningKind } from './ImportWarnings';
 import { inferSymbolCode } from './inferSymbol';
 import { parseTimeMs } from './parseTime';
 import type { SourceRecord } from './sourceRecord';
 
-extend([namesPlugin]);
-
-function parseColor(text: string): string | undefined {
-  const color = colord(text.replace(/^(?=[\da-f]{6}$)/i, '#'));
-  return color.isValid() && color.alpha() > 0 ? color.alpha(1).toHex().toUpperCase() : undefined;
+interface RecordContext {
+  attributes: AttributeReader;
+  parsers: FieldParsers;
+  addWarning: (kind: WarningKind) => void;
 }
 
 function parseRotationDeg(text: string): number | undefined {
@@ -56,8 +54,7 @@ function truncateText(text: string, maxLength: number): string {
 export function buildImportedFeature(
   geometry: Geometry,
   record: SourceRecord,
-  attributes: AttributeReader,
-  addWarning: (kind: WarningKind) => void,
+  { attributes, parsers, addWarning }: RecordContext,
 ): NewFeature {
   const kind = getSymbolKind(geometry);
   const { name: recordName = '', notes: recordNotes = '', time = '' } = record;
@@ -70,12 +67,12 @@ export function buildImportedFeature(
     .replace(/\r\n?/g, '\n')
     .trim();
   const color = record.color
-    ? parseColor(record.color)
+    ? parsers.parseColor(record.color)
     : attributes.consumeValue(
         kind === 'point' ? keys.POINT_COLOR_KEYS : keys.SHAPE_COLOR_KEYS,
-        parseColor,
+        parsers.parseColor,
       );
-  const symbolCode = inferSymbolCode(record, attributes, kind);
+  const symbolCode = inferSymbolCode(record, attributes, kind, parsers.symbolCodeLookups[kind]);
   const rotationDeg = symbolCode && attributes.consumeValue(['angle'], parseRotationDeg);
   const createdAt =
     parseTimeMs(time.trim()) ?? attributes.consumeValue(keys.TIME_KEYS, parseTimeMs);

@@ -1,10 +1,7 @@
-import {
-  findSymbolByName,
-  type IncidentSymbol,
-  type SymbolKind,
-} from '../../symbols/symbolCatalog';
+import type { IncidentSymbol, SymbolKind } from '../../symbols/symbolCatalog';
 import { CATEGORY_KEYS, FIRE_NAME_KEYS, SYMBOL_KEYS } from './attributeKeys';
 import type { AttributeReader } from './AttributeReader';
+import type { SymbolCodeLookup } from './fieldParsers';
 import { normalizeKey, type SourceRecord } from './sourceRecord';
 
 type SymbolCode = IncidentSymbol['code'];
@@ -33,8 +30,8 @@ export function inferSymbolCode(
   record: SourceRecord,
   attributes: AttributeReader,
   kind: SymbolKind,
+  findCode: SymbolCodeLookup,
 ): SymbolCode | undefined {
-  const findCode = (name: string): SymbolCode | undefined => findSymbolByName(name, kind)?.code;
   const category = attributes.getText(CATEGORY_KEYS);
   if (category) {
     const code = attributes.consumeValue(CATEGORY_KEYS, findCode);

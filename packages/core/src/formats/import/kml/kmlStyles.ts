@@ -1,3 +1,4 @@
+import { memoizeByText } from '../memoizeByText';
 import type { GeometryParts } from '../sourceRecord';
 import { findChild, findDescendants, getChildText, type XmlElement } from '../xml/xmlElement';
 import { readColor } from './kmlColor';
@@ -5,17 +6,27 @@ import { readColor } from './kmlColor';
 // Ends the lookup when style maps refer to each other in a cycle.
 const MAX_REFERENCE_DEPTH = 4;
 
-export type StylesById = Map<string | undefined, XmlElement>;
+type StylesById = Map<string | undefined, XmlElement>;
+
+export interface StyleReference {
+  inlineStyle?: XmlElement;
+  styleUrl: string;
+}
+
+type StyleColors = Record<'icon' | 'line' | 'fill', string | undefined>;
 
 function isStyleSelector({ name }: XmlElement): boolean {
   return name === 'Style' || name === 'StyleMap' || name === 'CascadingStyle';
 }
 
-export function isStyleReference(element: XmlElement): boolean {
-  return element.name === 'styleUrl' || isStyleSelector(element);
+export function readStyleReference(owner: XmlElement): StyleReference {
+  return {
+    inlineStyle: owner.children.find(isStyleSelector),
+    styleUrl: getChildText(owner, 'styleUrl'),
+  };
 }
 
-export function indexStyles(root: XmlElement): StylesById {
+function indexStyles(root: XmlElement): StylesById {
   return new Map(
     findDescendants(root, isStyleSelector).map((style) => [
       style.attributes.id ?? style.attributes['kml:id'],
@@ -24,36 +35,46 @@ export function indexStyles(root: XmlElement): StylesById {
   );
 }
 
-/** The `Style` elements that apply to `element`, inline before shared. */
+/** The `Style` elements that apply, inline before shared. */
 function resolveStyles(
-  element: XmlElement | undefined,
+  { inlineStyle, styleUrl }: StyleReference,
   stylesById: StylesById,
   depth = 0,
 ): XmlElement[] {
-  if (!element || depth > MAX_REFERENCE_DEPTH) return [];
-  if (element.name === 'Style') return [element];
-
-  const owner = element.children.find((pair) => getChildText(pair, 'key') === 'normal') ?? element;
-  const styleUrl = getChildText(owner, 'styleUrl');
   const sharedStyle = stylesById.get(styleUrl.slice(styleUrl.indexOf('#') + 1));
-  const inlineStyles = resolveStyles(owner.children.find(isStyleSelector), stylesById, depth + 1);
-  return inlineStyles.concat(resolveStyles(sharedStyle, stylesById, depth + 1));
+  return [inlineStyle, sharedStyle].flatMap((selector) => {
+    if (!selector || depth === MAX_REFERENCE_DEPTH) return [];
+    if (selector.name === 'Style') return [selector];
+    const normalPair = selector.children.find((pair) => getChildText(pair, 'key') === 'normal');
+    return resolveStyles(readStyleReference(normalPair ?? selector), stylesById, depth + 1);
+  });
 }
 
-function getSubstyleNames({ lines, polygons }: GeometryParts): string[] {
-  if (polygons.length > 0) return ['LineStyle', 'PolyStyle'];
-  return lines.length > 0 ? ['LineStyle'] : ['IconStyle'];
+function resolveColors(reference: StyleReference, stylesById: StylesById): StyleColors {
+  const styles = resolveStyles(reference, stylesById);
+  const findColor = (name: string): string | undefined =>
+    styles
+      .flatMap((style) => findChild(style, name) ?? [])
+      .map(readColor)
+      .find(Boolean);
+  return {
+    icon: findColor('IconStyle'),
+    line: findColor('LineStyle'),
+    fill: findColor('PolyStyle'),
+  };
 }
 
-export function getPlacemarkColor(
-  placemark: XmlElement,
-  parts: GeometryParts,
-  stylesById: StylesById,
-): string | undefined {
-  const styles = resolveStyles(placemark, stylesById);
-  for (const name of getSubstyleNames(parts)) {
-    const color = styles.map((style) => readColor(findChild(style, name))).find(Boolean);
-    if (color) return color;
-  }
-  return undefined;
+/** Returns a function that gives the color of a placemark of the document `root`. */
+export function createColorLookup(
+  root: XmlElement,
+): (reference: StyleReference, parts: GeometryParts) => string | undefined {
+  const stylesById = indexStyles(root);
+  const getSharedColors = memoizeByText((styleUrl) => resolveColors({ styleUrl }, stylesById));
+  return (reference, { lines, polygons }) => {
+    const colors = reference.inlineStyle
+      ? resolveColors(reference, stylesById)
+      : getSharedColors(reference.styleUrl);
+    if (polygons.length > 0) return colors.line ?? colors.fill;
+    return lines.length > 0 ? colors.line : colors.icon;
+  };
 }

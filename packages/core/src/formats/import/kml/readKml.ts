@@ -7,7 +7,7 @@ import type { SourceRecord } from '../sourceRecord';
 import { parseXml } from '../xml/parseXml';
 import { findChild, findDescendants, getChildText, type XmlElement } from '../xml/xmlElement';
 import { readPlacemarkParts } from './kmlGeometry';
-import { getPlacemarkColor, indexStyles, isStyleReference } from './kmlStyles';
+import { createColorLookup, readStyleReference, type StyleReference } from './kmlStyles';
 
 /** Turns markup that a description holds without CDATA back into HTML text. */
 function consumeDescriptionMarkup({ name, text, parent }: XmlElement): boolean {
@@ -71,15 +71,17 @@ export function* readKml(
   warnings: ImportWarnings,
   archivePaths: string[] = [],
 ): Task<SourceRecord[]> {
-  const placemarks: { record: SourceRecord; styleOwner: XmlElement }[] = [];
+  const placemarks: { record: SourceRecord; style: StyleReference }[] = [];
 
   function consumeElement(element: XmlElement): boolean {
     switch (element.name) {
       case 'Placemark':
         placemarks.push({
           record: readPlacemark(element, `Placemark ${placemarks.length + 1}`, warnings),
-          styleOwner: { ...element, children: element.children.filter(isStyleReference) },
+          style: readStyleReference(element),
         });
+        // An inline style would otherwise hold the rest of its placemark in memory.
+        element.children = [];
         assertFeatureCount(placemarks.length);
         return true;
       case 'GroundOverlay':
@@ -99,9 +101,9 @@ export function* readKml(
 
   const root = yield* runSubtask(parseXml(text, consumeElement), 0, 0.9);
   // Colors are resolved last, because a shared style can follow the placemarks that use it.
-  const stylesById = indexStyles(root);
-  const records = mapItems(placemarks, ({ record, styleOwner }) => {
-    record.color = getPlacemarkColor(styleOwner, record.parts, stylesById);
+  const getColor = createColorLookup(root);
+  const records = mapItems(placemarks, ({ record, style }) => {
+    record.color = getColor(style, record.parts);
     return record;
   });
   return yield* runSubtask(records, 0.9, 1);
