@@ -51,6 +51,14 @@ test('stops a response of undeclared size at the limit', async () => {
   ).rejects.toThrow('50 MB');
 });
 
+test('rejects a body that ends before its declared length', async () => {
+  const response = new Response('ab', { headers: { 'content-length': '3' } });
+
+  const download = downloadFrom(() => undefined, { network: { fetch: async () => response } });
+
+  await expect(download).rejects.toThrow('stopped partway');
+});
+
 test('times out when the response stalls', async () => {
   const clock = new FakeClock();
 

@@ -54,7 +54,7 @@ export async function downloadFile(
     let receivedBytes = 0;
     for (;;) {
       const { done, value: chunk } = await reader.read().catch(throwConnectionError);
-      if (done) return concatenateBytes(chunks);
+      if (done) break;
       chunks.push(chunk);
       receivedBytes += chunk.length;
       assertFileSize(receivedBytes);
@@ -62,6 +62,11 @@ export async function downloadFile(
       cancelTimeout();
       cancelTimeout = clock.setTimer(abortRequest, STALL_TIMEOUT_MS);
     }
+    // On Android, a connection that drops before the first read ends the body without an error.
+    if (receivedBytes < totalBytes) {
+      throw new DownloadError('The download stopped partway. Check your signal and try again.');
+    }
+    return concatenateBytes(chunks);
   } finally {
     cancelTimeout();
     abortRequest();
