@@ -52,6 +52,10 @@ test('import of a table', async ({ openDevice }) => {
   await openMoreAction(page, 'Import');
   await chooseFile(page, 'spots.gpx', '<gpx><wpt lat="37.7"');
   await captureScreen(page, 'import-unreadable');
+  const crs = { properties: { name: 'LOCAL_CS["Timber_Sale_Grid",UNIT["Foot",0.3048]]' } };
+  await chooseFile(page, 'units.geojson', JSON.stringify({ ...buildPoint(), crs }));
+  await expect(page.getByText(/uses a local grid/)).toBeVisible();
+  await captureScreen(page, 'import-unsupported-crs');
   await chooseFile(
     page,
     'helispots.csv',

@@ -4,26 +4,21 @@ import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
+import { ButtonFooter } from './ButtonFooter';
 import { useImportController, type ImportFailure } from './ImportController';
 import { usePickFile } from './usePickFile';
 
 function LinkActions({ url }: { url: string }): ReactNode {
   const controller = useImportController();
   return (
-    <Column gap="sm">
-      <Row gap="sm" wrap>
-        <Button label="Start over" variant="secondary" grow onPress={controller.resetImport} />
-        <Button
-          label="Open in browser"
-          variant="secondary"
-          grow
-          onPress={() => void Linking.openURL(url)}
-        />
-      </Row>
-      <Button label="Try again" onPress={() => controller.openLink(url)} />
-    </Column>
+    <ButtonFooter
+      secondaryActions={[
+        { label: 'Start over', onPress: controller.resetImport },
+        { label: 'Open in browser', onPress: () => void Linking.openURL(url) },
+      ]}
+      primaryAction={{ label: 'Try again', onPress: () => controller.openLink(url) }}
+    />
   );
 }
 

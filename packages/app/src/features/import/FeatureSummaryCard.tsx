@@ -22,6 +22,7 @@ import { useIsShortLayout } from '../../ui/useWindowClass';
 import { MapPreview } from '../map/MapPreview';
 import { buildSceneFeature } from '../map/scene/featureScene';
 import { unitSystemSetting } from '../settings/displaySettings';
+import { useIsLandscapePhone } from './useIsLandscapePhone';
 
 const MAP_HEIGHT = 220;
 const SHORT_MAP_HEIGHT = 150;
@@ -56,6 +57,7 @@ export const FeatureSummaryCard = memo(function FeatureSummaryCard({
 }: FeatureSummaryCardProps): ReactNode {
   const unitSystem = useSettingValue(unitSystemSetting);
   const mapHeight = useIsShortLayout() ? SHORT_MAP_HEIGHT : MAP_HEIGHT;
+  const isSideBySide = useIsLandscapePhone();
   const fireArea = formatFireArea(features, unitSystem);
   const stats = Object.entries(KIND_LABELS).map(([kind, label]) => ({
     label,
@@ -63,9 +65,11 @@ export const FeatureSummaryCard = memo(function FeatureSummaryCard({
     unit: '',
   }));
   return (
-    <Card variant="flush">
-      <MapPreview features={features} height={mapHeight} incidentId={incidentId} />
-      <Column gap="md" style={{ padding: SPACING.lg }}>
+    <Card variant="flush" style={isSideBySide && { flexDirection: 'row' }}>
+      <Column style={isSideBySide && { width: '45%' }}>
+        <MapPreview features={features} height={mapHeight} incidentId={incidentId} />
+      </Column>
+      <Column gap="md" justify="center" grow={isSideBySide} style={{ padding: SPACING.lg }}>
         <Row justify="space-between" gap="sm" wrap>
           <Text variant="sheetTitle">{formatCount(features.length, 'feature')}</Text>
           {fireArea !== null && <Badge icon={Flame} label={fireArea} />}

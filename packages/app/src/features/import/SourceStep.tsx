@@ -3,10 +3,9 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Link from 'lucide-react-native/icons/link';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
+import { ButtonFooter } from './ButtonFooter';
 import { LastImportSection } from './LastImportSection';
 import { LinkSheet } from './LinkSheet';
 import { ScanSheet } from './ScanSheet';
@@ -21,25 +20,13 @@ export function SourceStep(): ReactNode {
     <Screen
       title="Import"
       footer={
-        <Column gap="sm">
-          <Row gap="sm" wrap>
-            <Button
-              label="Scan QR code"
-              icon={ScanQrCode}
-              variant="secondary"
-              grow
-              onPress={() => setOpenSheet('scan')}
-            />
-            <Button
-              label="From a link"
-              icon={Link}
-              variant="secondary"
-              grow
-              onPress={() => setOpenSheet('link')}
-            />
-          </Row>
-          <Button label="Choose a file" icon={FolderOpen} onPress={pickFile} />
-        </Column>
+        <ButtonFooter
+          secondaryActions={[
+            { label: 'Scan QR code', icon: ScanQrCode, onPress: () => setOpenSheet('scan') },
+            { label: 'From a link', icon: Link, onPress: () => setOpenSheet('link') },
+          ]}
+          primaryAction={{ label: 'Choose a file', icon: FolderOpen, onPress: pickFile }}
+        />
       }
     >
       <LastImportSection />

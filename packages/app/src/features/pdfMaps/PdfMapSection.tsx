@@ -34,11 +34,10 @@ function PdfMapRow({ pdf }: { pdf: ImportedPdf }): ReactNode {
   const progress = getRasterProgress(pdf);
   const progressText = progress < 1 ? `Sharpening ${Math.floor(progress * 100)}%` : null;
   const hasWarning = hasFailed || outdatedAge !== null;
-  const subtitle = joinDetails(
-    formatPdfShift(fileName),
-    outdatedAge,
+  const subtitleLines = [
+    joinDetails(formatPdfShift(fileName), outdatedAge),
     hasFailed ? 'Couldn’t be drawn' : progressText,
-  );
+  ];
   const icon = hasWarning ? (
     <IconTile icon={TriangleAlert} tone="warning" />
   ) : (
@@ -50,7 +49,7 @@ function PdfMapRow({ pdf }: { pdf: ImportedPdf }): ReactNode {
       <Column grow>
         <ListRow
           title={name}
-          subtitle={subtitle || undefined}
+          subtitle={subtitleLines.filter(Boolean).join('\n') || undefined}
           subtitleColor={hasWarning ? 'warning' : 'textMuted'}
           leading={isNarrow ? undefined : icon}
           trailing={null}

@@ -80,6 +80,8 @@ export function PageCanvas({ renderer, initialLayout, size }: PageCanvasProps): 
   );
   const moveCamera = (target: Partial<Camera>): void =>
     handleRef.current?.moveCamera(target, durationMs);
+  // The buttons lie along the side that the page leaves empty.
+  const ButtonGroup = size.width > size.height ? Column : Row;
   return (
     <>
       <NightFilter style={StyleSheet.absoluteFill}>
@@ -92,7 +94,7 @@ export function PageCanvas({ renderer, initialLayout, size }: PageCanvasProps): 
           onCameraChange={(newCamera) => setCamera(newCamera)}
         />
       </NightFilter>
-      <Row gap="sm" style={styles.buttons}>
+      <ButtonGroup gap="sm" style={styles.buttons}>
         <IconButton
           label="Fit page"
           icon={Scan}
@@ -105,7 +107,7 @@ export function PageCanvas({ renderer, initialLayout, size }: PageCanvasProps): 
           variant="floating"
           onPress={() => moveCamera({ zoom: (camera ?? pageCamera).zoom + 1 })}
         />
-      </Row>
+      </ButtonGroup>
     </>
   );
 }

@@ -2,8 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Screen } from '../../../ui/Screen';
 import { SPACING } from '../../../ui/tokens';
-import { useIsWideLayout } from '../../../ui/useIsWideLayout';
-import { useIsShortLayout } from '../../../ui/useWindowClass';
+import { useIsLandscapePhone } from '../../import/useIsLandscapePhone';
 import { PdfViewer } from './PdfViewer';
 
 interface PdfViewerScreenProps extends ComponentProps<typeof PdfViewer> {
@@ -21,9 +20,7 @@ export function PdfViewerScreen({
   buttons,
   ...viewerProps
 }: PdfViewerScreenProps): ReactNode {
-  const isWide = useIsWideLayout();
-  const isShort = useIsShortLayout();
-  const hasSideBar = isWide && isShort && buttons !== undefined;
+  const hasSideBar = useIsLandscapePhone() && buttons !== undefined;
   return (
     <Screen title={title} subtitle={subtitle} isScrollable={false}>
       <View style={[styles.content, hasSideBar && styles.row]}>
