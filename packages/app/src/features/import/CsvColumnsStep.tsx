@@ -12,6 +12,7 @@ import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { CsvColumnRow } from './CsvColumnRow';
+import { formatFileName } from './formatFileName';
 import { useImportController, type LoadedFile } from './ImportController';
 
 const ARRANGEMENT_OPTIONS = [
@@ -50,7 +51,7 @@ export function CsvColumnsStep({ file, layout, message }: CsvColumnsStepProps): 
   return (
     <Screen
       title="Choose columns"
-      subtitle={file.fileName}
+      subtitle={formatFileName(file.fileName)}
       footer={
         <Button
           label="Preview"

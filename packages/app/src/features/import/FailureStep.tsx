@@ -6,6 +6,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { ButtonFooter } from './ButtonFooter';
+import { formatFileName } from './formatFileName';
 import { useImportController, type ImportFailure } from './ImportController';
 import { usePickFile } from './usePickFile';
 
@@ -33,7 +34,7 @@ export function FailureStep({
   return (
     <Screen
       title="Import"
-      subtitle={fileName}
+      subtitle={formatFileName(fileName)}
       footer={
         failure.url ? (
           <LinkActions url={failure.url} />

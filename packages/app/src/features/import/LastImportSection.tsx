@@ -1,4 +1,5 @@
 import { canEditFeature } from '@wildland/core/access/roles';
+import type { Feature } from '@wildland/core/model/feature';
 import { formatCount } from '@wildland/core/units/quantities';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -12,17 +13,34 @@ import { getMapName } from '../incidents/incidentText';
 import { useIncident } from '../incidents/useIncidents';
 import { useFeatures } from '../map/useFeatures';
 import { formatFileName } from './formatFileName';
-import { getLastImportStore, useUndoImport, type CompletedImport } from './useSaveImport';
+import { getLastImportStore, useUndoImport } from './useSaveImport';
 
-function UndoableImport({ fileName, incidentId, features }: CompletedImport): ReactNode {
+interface UndoableImport {
+  fileName: string;
+  mapName: string;
+  remainingFeatures: Feature[];
+}
+
+/** The last import; null once its features are gone or read-only. */
+export function useUndoableImport(): UndoableImport | null {
+  const { lastImport } = useStore(getLastImportStore(useRuntime()));
+  const incidentId = lastImport?.incidentId ?? null;
   const incident = useIncident(incidentId) ?? null;
+  const importedIds = new Set(lastImport?.features.map(({ id }) => id));
+  const remainingFeatures = useFeatures(incidentId)?.filter(({ id }) => importedIds.has(id)) ?? [];
+  if (!lastImport || remainingFeatures.length === 0 || !canEditFeature(incident)) return null;
+  return { fileName: lastImport.fileName, mapName: getMapName(incident), remainingFeatures };
+}
+
+/** Keeps Undo available after its snackbar has gone. */
+export function LastImportSection({
+  fileName,
+  mapName,
+  remainingFeatures,
+}: UndoableImport): ReactNode {
   const undoImport = useUndoImport();
   const { confirmAction } = useFeedback();
-  const importedIds = new Set(features.map(({ id }) => id));
-  const remainingFeatures = useFeatures(incidentId)?.filter(({ id }) => importedIds.has(id)) ?? [];
-  if (remainingFeatures.length === 0 || !canEditFeature(incident)) return null;
-
-  const summary = `${formatCount(remainingFeatures.length, 'feature')} on ${getMapName(incident)}`;
+  const summary = `${formatCount(remainingFeatures.length, 'feature')} on ${mapName}`;
 
   async function confirmUndo(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -47,10 +65,4 @@ function UndoableImport({ fileName, incidentId, features }: CompletedImport): Re
       </ListGroup>
     </Section>
   );
-}
-
-/** Keeps Undo available after its snackbar has gone. */
-export function LastImportSection(): ReactNode {
-  const { lastImport } = useStore(getLastImportStore(useRuntime()));
-  return lastImport && <UndoableImport {...lastImport} />;
 }

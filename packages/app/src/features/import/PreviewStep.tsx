@@ -15,6 +15,7 @@ import { currentIncidentIdSetting, useIncident } from '../incidents/useIncidents
 import { CsvOptions } from './CsvOptions';
 import { FeatureChoiceRow } from './FeatureChoiceRow';
 import { FeatureSummaryCard } from './FeatureSummaryCard';
+import { formatFileName } from './formatFileName';
 import type { LoadedFile } from './ImportController';
 import { MapChoiceRow } from './MapChoiceRow';
 import { SKIP_DETAILS } from './skipReasons';
@@ -62,7 +63,7 @@ export function PreviewStep({
     );
 
   return (
-    <Screen title="Import" subtitle={file.fileName} footer={footer}>
+    <Screen title="Import" subtitle={formatFileName(file.fileName)} footer={footer}>
       <FeatureSummaryCard
         features={styledFeatures.length > 0 ? styledFeatures : features}
         incidentId={incidentId}

@@ -5,14 +5,18 @@ import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { useState, type ReactNode } from 'react';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
+import { useIsShortLayout } from '../../ui/useWindowClass';
 import { ButtonFooter } from './ButtonFooter';
-import { LastImportSection } from './LastImportSection';
+import { LastImportSection, useUndoableImport } from './LastImportSection';
 import { LinkSheet } from './LinkSheet';
 import { ScanSheet } from './ScanSheet';
 import { usePickFile } from './usePickFile';
 
 export function SourceStep(): ReactNode {
   const pickFile = usePickFile();
+  const lastImport = useUndoableImport();
+  // In a short window, both would push the buttons out of view.
+  const hasIntroduction = !useIsShortLayout() || !lastImport;
   const [openSheet, setOpenSheet] = useState<'link' | 'scan' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -29,12 +33,14 @@ export function SourceStep(): ReactNode {
         />
       }
     >
-      <LastImportSection />
-      <EmptyState
-        icon={FileDown}
-        title="Put a file on your map"
-        message="A PDF map, GPX, KML, KMZ, GeoJSON, CSV or zipped shapefile, up to 50 MB."
-      />
+      {lastImport && <LastImportSection {...lastImport} />}
+      {hasIntroduction && (
+        <EmptyState
+          icon={FileDown}
+          title="Put a file on your map"
+          message="A PDF map, GPX, KML, KMZ, GeoJSON, CSV or zipped shapefile, up to 50 MB."
+        />
+      )}
       {openSheet === 'link' && <LinkSheet onClose={closeSheet} />}
       {openSheet === 'scan' && <ScanSheet onClose={closeSheet} />}
     </Screen>

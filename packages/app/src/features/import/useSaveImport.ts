@@ -21,7 +21,7 @@ interface ImportRequest {
   features: FeatureFields[];
 }
 
-export interface CompletedImport extends ImportRequest {
+interface CompletedImport extends ImportRequest {
   features: Feature[];
 }
 

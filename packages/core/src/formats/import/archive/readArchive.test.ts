@@ -46,14 +46,16 @@ describe('archive', () => {
     expect((await importContent(zipSync({ 'Cañón.kml': KML }))).features).toHaveLength(1);
   });
 
-  test('reads every layer and ignores macOS metadata', async () => {
-    const archive = zipSync({
-      'doc.kml': KML,
-      'gis/A.SHP': POINT_SHP,
-      '__MACOSX/gis/._A.SHP': KML,
-    });
+  test('reads every layer', async () => {
+    const archive = zipSync({ 'doc.kml': KML, 'gis/A.SHP': POINT_SHP });
 
     expect((await importContent(archive)).features).toHaveLength(2);
+  });
+
+  test('ignores macOS metadata', async () => {
+    const archive = zipSync({ 'doc.kml': KML, '__MACOSX/._doc.kml': KML });
+
+    expect((await importContent(archive)).features).toHaveLength(1);
   });
 
   test('reports a data file that it does not read', async () => {

@@ -76,6 +76,14 @@ test.each([
   expect((await importPlacemark(style + POINT))?.color).toBe(expectedColor);
 });
 
+test('prefers an inline style to a shared one', async () => {
+  const buildStyle = (color: string) =>
+    `<Style id="line"><LineStyle><color>${color}</color></LineStyle></Style>`;
+  const content = `<styleUrl>#line</styleUrl>${buildStyle('ff0000ff')}${LINE}`;
+
+  expect((await importPlacemark(content, buildStyle('ff332211')))?.color).toBe('#FF0000');
+});
+
 test('ignores a style map that refers to itself', async () => {
   const styles =
     '<StyleMap id="map"><Pair><key>normal</key><styleUrl>#map</styleUrl></Pair></StyleMap>';
