@@ -11,6 +11,7 @@ module.exports = [
   'domelementtype',
   'domhandler',
   'domutils',
+  'ensure-string',
   'entities',
   'flatbush',
   'flatqueue',

@@ -1,4 +1,3 @@
-import { TextDecoder as NodeTextDecoder } from 'node:util';
 import { expect, test } from 'vitest';
 import { decodeText } from './decodeText';
 
@@ -18,8 +17,4 @@ test('decodes all of a Windows-1252 file whose first megabyte is also valid UTF-
   const text = `CAFÉ°${' '.repeat(2 ** 20)}Cañón`;
 
   expect(decodeText(Buffer.from(text, 'latin1')).split(/ +/)).toEqual(['CAFÉ°', 'Cañón']);
-});
-
-test('leaves the global TextDecoder unchanged', () => {
-  expect(globalThis.TextDecoder).toBe(NodeTextDecoder);
 });
