@@ -1,10 +1,13 @@
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { runExpo } from '../scripts/runExpo';
-import { DEMO_USERS } from './demoIncident';
+import { printSummary } from './printSummary';
 import { loadEnvironment } from './server/environment';
 import { startDevServer } from './server/startDevServer';
+
+const METRO_POLL_INTERVAL_MS = 250;
 
 const { values: flags } = parseArgs({
   options: {
@@ -24,30 +27,21 @@ function getLanAddress(): string {
   return lanAddress.address;
 }
 
-function printSummary(apiUrl: string): void {
-  const lines = [
-    ...(flags.phone ? [] : [`App     ${appUrl}`]),
-    `Server  ${apiUrl}`,
-    '',
-    'Demo accounts',
-    ...Object.values(DEMO_USERS).map(
-      ({ email, password, role }) =>
-        `  ${email.padEnd(30)} password: ${password}   ${role ?? 'not a member'}`,
-    ),
-    '',
-    'Ctrl-C stops everything.',
-  ];
-  console.log(`\n${lines.join('\n')}\n`);
+async function waitForMetro(): Promise<void> {
+  while (!(await fetch(`${appUrl}/status`).catch(() => null))?.ok) {
+    await sleep(METRO_POLL_INTERVAL_MS, undefined, { ref: false });
+  }
 }
 
 async function runDevelopment(): Promise<void> {
+  console.log('Starting the server and Metro…');
   const host = flags.phone ? getLanAddress() : '127.0.0.1';
   const { server, config } = await startDevServer({
     environment: { HOST: host, DESKTOP_APP_URL: appUrl },
     tiles: { isLive: flags['live-tiles'], terrainDirectory: flags['terrain-directory'] },
   });
   const apiUrl = `http://${host}:${config.PORT}`;
-  printSummary(apiUrl);
+  void waitForMetro().then(() => printSummary(flags.phone ? null : appUrl, apiUrl));
 
   const shutdown = new AbortController();
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => shutdown.abort());
@@ -66,6 +60,8 @@ async function runDevelopment(): Promise<void> {
           EXPO_PUBLIC_API_URL: apiUrl,
           // Otherwise Expo downloads its phone debugger and advertises itself on the LAN.
           EXPO_UNSTABLE_HEADLESS: String(!flags.phone),
+          // Headless mode would print a warning that it skips this check.
+          EXPO_NO_WEB_SETUP: 'false',
         },
       },
     );

@@ -160,8 +160,8 @@ section {
   display: flex;
   flex-wrap: wrap;
   gap: 8px 6px;
-  margin-top: 12px;
-  padding: 14px;
+  margin-top: 10px;
+  padding: 12px 14px;
   border-radius: 16px;
   background: var(--card);
 }
@@ -181,7 +181,7 @@ label {
 .tour button {
   flex-basis: 100%;
   gap: 12px;
-  padding: 8px;
+  padding: 6px 8px;
   border-radius: 12px;
   background: var(--card);
   color: var(--text);

@@ -11,10 +11,27 @@
         height: 100%;
       }
       body {
+        margin: 0;
         overflow: hidden;
       }
       #root {
         display: flex;
+      }
+      /* A spinner, until the app has rendered. */
+      #root:empty::before {
+        content: '';
+        width: 32px;
+        height: 32px;
+        margin: auto;
+        border: 4px solid #e1ede5;
+        border-top-color: #1f4d3a;
+        border-radius: 50%;
+        animation: spin 1s linear infinite;
+      }
+      @keyframes spin {
+        to {
+          rotate: 1turn;
+        }
       }
     </style>
     <script>

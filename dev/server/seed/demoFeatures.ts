@@ -19,6 +19,10 @@ function buildLine(symbolCode: string, name: string, coordinates: Position[]): N
 const ANCHOR_POINT: Position = [-119.5098, 37.7352];
 const FIRE_HEAD: Position = [-119.4921, 37.7392];
 const MEADOW: Position = [-119.5163, 37.745];
+const SNAG: Position = [-119.5082, 37.7432];
+
+/** Inside the burning snag's alert radius. */
+export const NEAR_SNAG_POSITION = getDestination(SNAG, 220, 60);
 
 // prettier-ignore
 export const OPEN_EDGE = roughenPath([ANCHOR_POINT, [-119.5052, 37.7386], [-119.5018, 37.7452], [-119.5001, 37.7518], [-119.4948, 37.7484], FIRE_HEAD], 0.22);
@@ -60,7 +64,7 @@ export const DEMO_FEATURES: NewFeature[] = [
   buildPoint('hot-spot-spot-fire', 'Spot 2', [-119.4962, 37.7542], 'Quarter acre, creeping.'),
   buildPoint('dip-site', 'River dip', [-119.5087, 37.7268]),
   {
-    ...buildPoint('hazard-tree', 'Burning snag', [-119.5082, 37.7432], 'Leaning toward the line.'),
+    ...buildPoint('hazard-tree', 'Burning snag', SNAG, 'Leaning toward the line.'),
     alertRadiusM: 91,
   },
   {

@@ -4,23 +4,23 @@ import type { PrintLayer } from '@wildland/core/print/printJob';
 import { TILE_LAYERS } from '@wildland/core/tiles/tileLayers';
 import { startUpload, storeChunk } from '@wildland/server/attachments/uploads';
 import type { ServerContext } from '@wildland/server/context';
-import { DEMO_INCIDENT_ID } from '../../demoIncident';
+import { DEMO_INCIDENT_ID, DEMO_USERS, type DemoUser } from '../../demoIncident';
 import { drawDemoPdfMap } from './demoPdfMap';
 import { drawDemoPhoto } from './demoPhoto';
 
 /** Each further level would quadruple the tiles that the first start has to render. */
 const BASE_MAP_ZOOM = 14;
 
-async function uploadAsOwner(
+async function uploadAttachment(
   context: ServerContext,
+  author: DemoUser,
   fields: Pick<Attachment, 'featureId' | 'fileName'>,
   bytes: Uint8Array,
 ): Promise<void> {
   const { userId } = await context.db
-    .selectFrom('memberships')
+    .selectFrom('users')
     .select('userId')
-    .where('incidentId', '=', DEMO_INCIDENT_ID)
-    .where('role', '=', 'owner')
+    .where('email', '=', author.email)
     .executeTakeFirstOrThrow();
   const attachmentId = randomUUID();
   await startUpload(context, userId, {
@@ -55,8 +55,9 @@ export async function seedDemoAttachments(context: ServerContext): Promise<void>
   if (!spotFire) throw new Error('No demo feature is named "Spot 2"');
   for (const seed of [1, 2]) {
     const fields = { featureId: spotFire.featureId, fileName: `Photo ${seed}.jpg` };
-    await uploadAsOwner(context, fields, await drawDemoPhoto(seed));
+    await uploadAttachment(context, DEMO_USERS.crew, fields, await drawDemoPhoto(seed));
   }
   const pdf = await drawDemoPdfMap(buildBaseMapLayer(context));
-  await uploadAsOwner(context, { featureId: null, fileName: 'Briefing map.pdf' }, pdf);
+  const pdfFields = { featureId: null, fileName: 'Briefing map.pdf' };
+  await uploadAttachment(context, DEMO_USERS.division, pdfFields, pdf);
 }

@@ -2,12 +2,13 @@ import { getMapController } from '@wildland/app/src/features/map/MapController';
 import { getRuntime } from '@wildland/app/src/runtime/runtime';
 import type { Position } from '@wildland/core/model/geometry';
 import { useState, type ReactNode } from 'react';
+import { NEAR_SNAG_POSITION } from '../../../server/seed/demoFeatures';
 import { findDemoRoute } from '../../../server/seed/demoRoutes';
 import type { DevDevice } from '../devDevice';
 import { LocationAccessControls } from './LocationAccessControls';
 
 const ROUTES = [
-  { label: 'Walk to the snag', route: findDemoRoute('Burning snag') },
+  { label: 'Walk to the snag', route: [NEAR_SNAG_POSITION] },
   { label: 'Walk the escape route', route: findDemoRoute('Div A escape route') },
   { label: 'Walk the perimeter', route: findDemoRoute('Granite Creek perimeter') },
 ];
@@ -40,7 +41,7 @@ export function GpsSection({ device }: { device: DevDevice }): ReactNode {
         Jump to map center
       </button>
       <button onClick={() => void readMapCenter().then((center) => walkAlong([center]))}>
-        Walk there
+        Walk to map center
       </button>
       {ROUTES.map(({ label, route }) => (
         <button key={label} onClick={() => walkAlong(route)}>

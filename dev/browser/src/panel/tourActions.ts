@@ -8,7 +8,7 @@ import { getNextName } from '@wildland/core/model/featureNames';
 import type { Position } from '@wildland/core/model/geometry';
 import { router } from 'expo-router';
 import { DEMO_INCIDENT_ID, DEMO_USERS } from '../../../demoIncident';
-import { findDemoRoute } from '../../../server/seed/demoRoutes';
+import { NEAR_SNAG_POSITION } from '../../../server/seed/demoFeatures';
 import type { DevDevice } from '../devDevice';
 import { openSecondPhone } from '../phoneFrames';
 
@@ -49,5 +49,5 @@ export function toggleNightRed({ settings }: Runtime): Promise<void> {
 
 export function walkToSnag(_runtime: Runtime, { locationSource }: DevDevice): void {
   const { startPosition } = DEMO_USERS.division;
-  locationSource.walkRoute([startPosition, ...findDemoRoute('Burning snag')], TOUR_SPEED_MPS);
+  locationSource.walkRoute([startPosition, NEAR_SNAG_POSITION], TOUR_SPEED_MPS);
 }

@@ -50,13 +50,13 @@ export const TOUR_STEPS: TourStep[] = [
   },
   {
     title: 'Live fire data',
-    hint: 'Official perimeter and satellite heat.',
+    hint: 'Perimeter and satellite heat, on or off.',
     icon: Satellite,
     runStep: toggleLiveFire,
   },
   {
     title: 'Briefing map',
-    hint: 'A PDF map shared with the crew.',
+    hint: 'Download the PDF, then show it.',
     icon: MapIcon,
     runStep: () => router.push(`/incident/${DEMO_INCIDENT_ID}/pdf-maps`),
   },
