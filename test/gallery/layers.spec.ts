@@ -73,7 +73,6 @@ test('offline maps', async ({ server, openDevice }) => {
   await captureScreen(page, 'offline-downloading');
   await expect(page.getByText('Downloading maps')).toBeHidden({ timeout: 90_000 });
   await page.context().setOffline(true);
-  await captureScreen(page, 'offline-coverage');
   await pressControl(page, 'Layers');
   await pressControl(page, 'Download this area');
   await pressControl(page, 'Download');
@@ -82,4 +81,7 @@ test('offline maps', async ({ server, openDevice }) => {
   await captureScreen(page, 'offline-maps');
   await pressControl(page, /^Rename Area 2/);
   await captureScreen(page, 'offline-rename');
+  await pressControl(page, 'Save');
+  await pressControl(page, 'Show');
+  await captureScreen(page, 'offline-coverage');
 });

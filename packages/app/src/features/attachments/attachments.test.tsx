@@ -104,6 +104,21 @@ test('a photo that does not fit in storage is reported', async () => {
   expect(await screen.findByText(/^A photo couldn’t be added/)).toBeOnTheScreen();
 });
 
+test('an unreadable photo does not discard the rest of a selection', async () => {
+  const [asset] = PICKER_RESULT.assets;
+  jest
+    .mocked(launchImageLibraryAsync)
+    .mockResolvedValue({ canceled: false, assets: [asset, asset] });
+  resizeImage.mockImplementationOnce(() => {
+    throw new Error('Decoding failed');
+  });
+  const { user } = await openPhotos();
+
+  await pressControl('Library');
+
+  await expectServerAttachmentCount(user, 1);
+});
+
 test('a viewer cannot add a photo', async () => {
   await selectFeature('viewer');
 

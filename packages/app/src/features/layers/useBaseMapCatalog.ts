@@ -7,10 +7,13 @@ import {
 } from '@wildland/core/api/baseMapEndpoints';
 import type { Endpoint } from '@wildland/core/api/endpoint';
 import { BASE_MAP_IDS, isHostedBaseMap, type BaseMapId } from '@wildland/core/tiles/baseMaps';
+import { SECOND_MS } from '@wildland/core/time/durations';
 import { defineSetting, type Setting } from '../../data/SettingsStore';
 import { useRuntime, useServices } from '../../runtime/useRuntime';
 import { useSetting } from '../../runtime/useSetting';
 import { useIsOffline } from '../sync/useIsOffline';
+
+const RETRY_INTERVAL_MS = 30 * SECOND_MS;
 
 const baseMapListSetting = defineSetting('baseMapList', baseMapListSchema, { baseMapIds: [] });
 
@@ -33,6 +36,7 @@ function useStoredResponse<Response>(
       if (result.ok) setResponse(result.value);
       return result;
     },
+    refetchInterval: ({ state }) => !state.data?.ok && RETRY_INTERVAL_MS,
   });
   return response;
 }

@@ -1,3 +1,4 @@
+import { containsPoint } from '@wildland/core/geo/rectangles';
 import { findSizeError } from '@wildland/core/offline/downloadRegion';
 import { REGION_MAX_ZOOMS, type RegionContent } from '@wildland/core/offline/offlineRegion';
 import { estimateRegionBytes } from '@wildland/core/offline/regionTiles';
@@ -46,6 +47,7 @@ export function DownloadSheet(): ReactNode {
   const { showSnackbar } = useFeedback();
   const unitSystem = useSettingValue(unitSystemSetting);
   const [chosenMaxZoom, setChosenMaxZoom] = useState<RegionContent['maxZoom']>();
+  const [initialCamera] = useState(map.state.getState().camera);
   const freeBytes = useFreeBytes();
   const isNarrow = useIsNarrowLayout();
   const isOffline = useIsOffline();
@@ -54,9 +56,16 @@ export function DownloadSheet(): ReactNode {
   const content = { ...proposal, maxZoom: chosenMaxZoom ?? proposal.maxZoom };
   const sizeError = findSizeError(content, freeBytes ?? Infinity);
 
+  /** Framing the area zooms the map out, so a view that lay inside it is restored. */
+  function closeSheet(): void {
+    map.closePanel();
+    const isZoomedOut = map.state.getState().camera.zoom < initialCamera.zoom;
+    if (isZoomedOut && containsPoint(bounds, initialCamera.center)) map.moveCamera(initialCamera);
+  }
+
   function confirmDownload(): void {
     startDownload(content);
-    map.closePanel();
+    closeSheet();
     if (isOffline)
       showSnackbar({ icon: Download, message: 'The download starts when you have signal.' });
   }
@@ -67,7 +76,7 @@ export function DownloadSheet(): ReactNode {
       <Sheet
         title="Download this area"
         subtitle="Move the map to change it"
-        onClose={map.closePanel}
+        onClose={closeSheet}
         footer={
           <Row gap="sm">
             {frameIncident && (

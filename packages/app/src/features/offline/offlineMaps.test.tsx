@@ -103,6 +103,15 @@ test('downloads the framed area with the chosen detail', async () => {
   expect((bounds[0] + bounds[2]) / 2).toBeCloseTo(-119.52, 5);
 });
 
+test('closing the download sheet restores the view from which it zoomed out', async () => {
+  const { map } = await openDownloadSheet();
+  await waitFor(() => expect(map.camera.zoom).toBeLessThan(13));
+
+  await pressControl('Close');
+
+  await waitFor(() => expect(map.camera.zoom).toBeGreaterThan(13));
+});
+
 test('refuses an area over 2 GB', async () => {
   const { map } = await openDownloadSheet();
 

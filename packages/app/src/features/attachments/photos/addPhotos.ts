@@ -44,17 +44,28 @@ async function downscalePhoto({ uri, width, height }: ImagePickerAsset): Promise
   return fromBase64(base64);
 }
 
+async function savePhoto(
+  runtime: Runtime,
+  target: PhotoTarget,
+  asset: ImagePickerAsset,
+): Promise<void> {
+  const bytes = await downscalePhoto(asset);
+  const createdAt = runtime.clock.getTimeMs();
+  const fileName = getPhotoFileName(createdAt);
+  await getAttachmentRepository(runtime).addAttachment({ ...target, fileName, createdAt }, bytes);
+}
+
+/** One at a time, to bound memory. Rejects with the first failure after saving all the others. */
 async function savePhotos(
   runtime: Runtime,
   target: PhotoTarget,
   { assets }: ImagePickerResult,
 ): Promise<void> {
+  const errors: unknown[] = [];
   for (const asset of assets ?? []) {
-    const bytes = await downscalePhoto(asset);
-    const createdAt = runtime.clock.getTimeMs();
-    const fileName = getPhotoFileName(createdAt);
-    await getAttachmentRepository(runtime).addAttachment({ ...target, fileName, createdAt }, bytes);
+    await savePhoto(runtime, target, asset).catch((error: unknown) => errors.push(error));
   }
+  if (errors.length > 0) throw errors[0];
 }
 
 export async function choosePhotos(runtime: Runtime, target: PhotoTarget): Promise<void> {
