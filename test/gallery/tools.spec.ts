@@ -29,8 +29,10 @@ test('reports', async ({ toolsPage: page }) => {
   await captureFromText(page, 'Age', 'tools-medical-assessment');
   await pressControl(page, /H-3/);
   await captureFromText(page, '4. Evacuation plan', 'tools-medical-evacuation');
+  await captureFromText(page, '6. Communications', 'tools-medical-communications');
   await pressControl(page, 'Read aloud');
   await captureScreen(page, 'tools-medical-read-aloud');
+  await captureFromText(page, 'Patient position', 'tools-medical-read-aloud-blanks');
   for (const name of ['Edit', 'Finish report', 'Finish', /^Finished reports/]) {
     await pressControl(page, name);
   }

@@ -18,3 +18,12 @@ test('lists the two nearest landing sites, then the nearest drop points', () => 
   const names = findEvacuationSites(features, ORIGIN).map(({ feature }) => feature.name);
   expect(names).toEqual(['H-2', 'Base', 'DP-1']);
 });
+
+test('a helispot with several points is measured to the nearest', () => {
+  const coordinates = [getOffsetPosition(900), getOffsetPosition(300)];
+  const feature = buildFeature({
+    symbolCode: 'helispot',
+    geometry: { type: 'MultiPoint', coordinates },
+  });
+  expect(findEvacuationSites([feature], ORIGIN)[0].distanceM).toBeCloseTo(300, 0);
+});

@@ -9,7 +9,9 @@ function listSections(patientCount: string) {
 test.each([
   ['', 1],
   ['0', 1],
+  ['-2', 1],
   ['2', 2],
+  ['2,', 2],
   ['500', 10],
 ])('a patient count of "%s" gives %d assessments', (patientCount, expectedCount) => {
   const assessments = listSections(patientCount).filter(({ title }) => title.startsWith('3.'));

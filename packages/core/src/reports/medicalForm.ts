@@ -60,14 +60,14 @@ const ASSESSMENT_FIELDS: FieldDefinition[] = [
   { type: 'paragraph', key: 'treatment', label: 'Treatment' },
 ];
 
-// prettier-ignore
-function buildChannelFields(key: string, name: string): FieldDefinition[] {
+function buildChannelFields(key: string, name: string, shortName = name): FieldDefinition[] {
+  const flags = { isHalfWidth: true, isOptional: true } as const;
   return [
     { type: 'text', key: `${key}.channel`, label: `${name} channel` },
-    { type: 'number', key: `${key}.receive`, label: `${name} RX`, isHalfWidth: true },
-    { type: 'text', key: `${key}.receiveTone`, label: 'RX tone or NAC', isHalfWidth: true },
-    { type: 'number', key: `${key}.transmit`, label: `${name} TX`, isHalfWidth: true },
-    { type: 'text', key: `${key}.transmitTone`, label: 'TX tone or NAC', isHalfWidth: true },
+    { type: 'number', key: `${key}.receive`, label: `${shortName} RX`, ...flags },
+    { type: 'text', key: `${key}.receiveTone`, label: `${shortName} RX tone/NAC`, ...flags },
+    { type: 'number', key: `${key}.transmit`, label: `${shortName} TX`, ...flags },
+    { type: 'text', key: `${key}.transmitTone`, label: `${shortName} TX tone/NAC`, ...flags },
   ];
 }
 
@@ -89,7 +89,7 @@ const PLAN_SECTIONS: SectionDefinition[] = [
     title: '6. Communications',
     fields: [
       ...buildChannelFields('command', 'Command'),
-      ...buildChannelFields('airToGround', 'Air-to-ground'),
+      ...buildChannelFields('airToGround', 'Air-to-ground', 'A/G'),
       ...buildChannelFields('tactical', 'Tactical'),
       { type: 'text', key: 'emsContacts', label: 'EMS frequencies and hospital contacts' },
     ],

@@ -3,6 +3,8 @@ import type { TabColor } from '../guide/model';
 interface BaseField {
   key: string;
   label: string;
+  /** The read-aloud view does not prompt for the field when it is blank. */
+  isOptional?: true;
 }
 
 export interface TextFieldDefinition extends BaseField {

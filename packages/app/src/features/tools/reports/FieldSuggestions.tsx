@@ -4,7 +4,6 @@ import type { Position } from '@wildland/core/model/geometry';
 import type { ReportLocation } from '@wildland/core/reports/report';
 import type { TextFieldDefinition } from '@wildland/core/reports/reportForm';
 import { MINUTE_MS } from '@wildland/core/time/durations';
-import { getAreaQuantity } from '@wildland/core/units/quantities';
 import { buildRadioScript } from '@wildland/core/weather/radioScript';
 import { findPreviousObservation } from '@wildland/core/weather/trend';
 import { format } from 'date-fns/format';
@@ -18,6 +17,7 @@ import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
 import { LabeledControl } from '../../editor/LabeledControl';
 import { FeatureIcon } from '../../symbols/FeatureIcon';
+import { formatAcres } from '../formatAcres';
 import { PolygonPicker } from '../PolygonPicker';
 import { TOOLS } from '../tools';
 import { useObservations } from '../weather/useObservations';
@@ -64,9 +64,7 @@ function PolygonSuggestion({ onPick }: SuggestionProps): ReactNode {
       />
       {isPickerOpen && (
         <PolygonPicker
-          onPick={({ geometry }) =>
-            onPick(`${getAreaQuantity(getAreaM2(geometry), 'us').value} acres`)
-          }
+          onPick={({ geometry }) => onPick(formatAcres(getAreaM2(geometry)))}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

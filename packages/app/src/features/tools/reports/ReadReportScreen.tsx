@@ -23,7 +23,7 @@ import { useReportPrefill } from './useReportPrefill';
 
 function ReadAloudScreen({ report }: { report: Report }): ReactNode {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  useReportPrefill(report);
+  useReportPrefill(report, { isReadingAloud: true });
   return (
     <Screen
       title="Read aloud"

@@ -3,19 +3,21 @@ import type { FieldDefinition } from '@wildland/core/reports/reportForm';
 import { listReportSections } from '@wildland/core/reports/reportSections';
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Card } from '../../../ui/Card';
 import { useFeedback } from '../../../ui/feedback/useFeedback';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
 import { useIsNarrowLayout } from '../../../ui/useWindowClass';
+import { LabeledControl } from '../../editor/LabeledControl';
 import { FieldSuggestions } from './FieldSuggestions';
-import { LocationField } from './LocationField';
+import { LocationEditor } from './LocationEditor';
 import { useReportPrefill } from './useReportPrefill';
 import { useReportStore } from './useReportStore';
 import { ValueField } from './ValueField';
 
 export function ReportForm({ report }: { report: Report }): ReactNode {
-  useReportPrefill(report);
+  useReportPrefill(report, { isReadingAloud: false });
   const store = useReportStore(report.kind);
   const isNarrow = useIsNarrowLayout();
   const { showSaveError, showSnackbar } = useFeedback();
@@ -36,7 +38,13 @@ export function ReportForm({ report }: { report: Report }): ReactNode {
 
   function renderField(field: FieldDefinition): ReactNode {
     if (field.type === 'location') {
-      return <LocationField label={field.label} location={report.location} store={store} />;
+      return (
+        <LabeledControl label={field.label}>
+          <Card>
+            <LocationEditor label={field.label} report={report} />
+          </Card>
+        </LabeledControl>
+      );
     }
     return (
       <>

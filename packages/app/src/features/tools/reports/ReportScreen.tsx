@@ -48,7 +48,7 @@ function ReportScreen({ kind }: { kind: ReportKind }): ReactNode {
               variant="accent"
               icon={Megaphone}
               label="Read aloud"
-              onPress={() => router.push(`/tools/reports/${report.id}`)}
+              onPress={() => router.navigate(`/tools/reports/${report.id}`)}
             />
           </Row>
         )

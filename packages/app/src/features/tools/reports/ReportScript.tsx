@@ -2,19 +2,20 @@ import { getFeatureTitle } from '@wildland/core/model/featureNames';
 import type { Position } from '@wildland/core/model/geometry';
 import { getFieldValue, type Report } from '@wildland/core/reports/report';
 import type { FieldDefinition } from '@wildland/core/reports/reportForm';
-import { listReportSections } from '@wildland/core/reports/reportSections';
+import { buildReportScript } from '@wildland/core/reports/reportScript';
 import type { ReactNode } from 'react';
 import { Card } from '../../../ui/Card';
-import { Notice } from '../../../ui/Notice';
+import { joinDetails } from '../../../ui/joinDetails';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { LabeledControl } from '../../editor/LabeledControl';
-import { LocationReadout, LocationWarning } from './LocationReadout';
+import { LocationEditor } from './LocationEditor';
+import { LocationReadout } from './LocationReadout';
 import { useEvacuationSites } from './useEvacuationSites';
 
 interface ReportScriptProps {
   report: Report;
-  /** A finished report shows nothing from today's map or GPS. */
+  /** A finished report shows only what was entered, and nothing from today's map or GPS. */
   isFinished: boolean;
 }
 
@@ -41,43 +42,41 @@ function FieldText({
   if (field.type !== 'location') {
     return <Text variant="screenTitle">{getFieldValue(report, field.key).trim()}</Text>;
   }
-  if (!report.location) {
-    return <Notice tone="warning" message="No position. Describe the location." />;
-  }
-  return (
-    <>
-      <LocationReadout location={report.location} />
-      {!isFinished && <LocationWarning location={report.location} />}
-    </>
+  if (!isFinished) return <LocationEditor label={field.label} report={report} />;
+  return report.location ? (
+    <LocationReadout location={report.location} />
+  ) : (
+    <Text color="textMuted">Not recorded</Text>
   );
 }
 
-/** The fields that have a value, in large type. */
+/** The fields that have a value, in large type, and a reminder of those that have none. */
 export function ReportScript({ report, isFinished }: ReportScriptProps): ReactNode {
-  return listReportSections(report).map(({ title, instruction, fields }) => {
-    const filledFields = fields.filter(
-      ({ type, key }) => type === 'location' || getFieldValue(report, key).trim() !== '',
-    );
-    const hasSites = fields.some(
-      (field) => 'suggestionSource' in field && field.suggestionSource === 'evacuationSites',
-    );
-    return (
+  return buildReportScript(report).map(
+    ({ title, instruction, filledFields, blankLabels, hasEvacuationSites }) => (
       <Section key={title} title={title}>
         <Card>
-          {instruction !== undefined && <Text variant="rowTitle">{instruction}</Text>}
-          {instruction === undefined && filledFields.length === 0 && (
-            <Text color="textMuted">Nothing entered</Text>
+          {!isFinished && instruction !== undefined && (
+            <Text variant="rowTitle">{instruction}</Text>
           )}
           {filledFields.map((field) => (
             <LabeledControl key={field.key} label={field.label}>
               <FieldText field={field} report={report} isFinished={isFinished} />
             </LabeledControl>
           ))}
-          {hasSites && !isFinished && report.location && (
+          {isFinished && filledFields.length === 0 && (
+            <Text color="textMuted">Nothing entered</Text>
+          )}
+          {!isFinished && blankLabels.length > 0 && (
+            <LabeledControl label="Not entered. Say what you know:">
+              <Text>{joinDetails(...blankLabels)}</Text>
+            </LabeledControl>
+          )}
+          {!isFinished && hasEvacuationSites && report.location && (
             <NearestSites origin={report.location.position} />
           )}
         </Card>
       </Section>
-    );
-  });
+    ),
+  );
 }

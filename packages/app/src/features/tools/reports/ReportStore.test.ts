@@ -42,6 +42,18 @@ test('a report that was edited 12 hours ago is finished, and a new one starts', 
   expect(await readFinishedReports()).toMatchObject([{ values: { incidentName: 'Dome' } }]);
 });
 
+test('a reopened report is no longer among the finished ones', async () => {
+  const { store, getOpenReport, readFinishedReports } = await openSizeUp();
+  await store.setFieldValue('incidentName', 'Dome');
+  await store.startReport();
+  const [report] = await readFinishedReports();
+
+  await store.reopenReport(report);
+
+  expect(getOpenReport()).toEqual(report);
+  expect(await readFinishedReports()).toEqual([]);
+});
+
 test('a new report has the account’s callsign', async () => {
   const { store, session, getOpenReport } = await openSizeUp();
   session.state.setState({ account: buildAccount({ callsign: 'DIV A' }) });
@@ -62,7 +74,8 @@ test('a report that was never edited is not kept', async () => {
 test('a new position clears the terrain of the previous one', async () => {
   const { store, getOpenReport } = await openSizeUp();
   const location = { position: ORIGIN, accuracyM: 5, timeMs: 0 };
-  await store.updateReport({ location, prefilledValues: { slope: '40%' } });
+  await store.setLocation(location);
+  await store.prefillValues({ slope: '40%' });
 
   await store.setLocation({ ...location, position: getOffsetPosition(500) });
 

@@ -1,3 +1,4 @@
+import type { LocationFix } from '@wildland/core/location/locationFix';
 import {
   buildReport,
   isReportInProgress,
@@ -6,6 +7,7 @@ import {
   type ReportKind,
   type ReportLocation,
 } from '@wildland/core/reports/report';
+import { canPrefillLocation } from '@wildland/core/reports/reportLocation';
 import { dequal as isEqual } from 'dequal/lite';
 import * as v from 'valibot';
 import type { Collection } from '../../../data/database/collection';
@@ -55,6 +57,15 @@ export class ReportStore {
     await this.setReport(null);
   }
 
+  /** Undoes the `startReport` that finished `report`. */
+  async reopenReport(report: Report): Promise<void> {
+    await this.archiveReport();
+    await this.setReport(report);
+    await this.runtime.documents.writeBatch((batch) =>
+      batch.removeDocument(finishedReportCollection, report.id),
+    );
+  }
+
   setFieldValue(key: string, value: string): Promise<void> {
     const values = { ...this.getReport()?.values, [key]: value };
     return this.updateReport({ values, editedAt: this.runtime.clock.getTimeMs() });
@@ -69,8 +80,18 @@ export class ReportStore {
     });
   }
 
-  /** Counts as the user's edit only if `changes` has `editedAt`. */
-  async updateReport(changes: Partial<Report>): Promise<void> {
+  /** Does nothing unless `canPrefillLocation` allows it. A prefill does not count as an edit. */
+  async prefillLocation(fix: LocationFix): Promise<void> {
+    const report = this.getReport();
+    if (!report || !canPrefillLocation(report, fix, this.runtime.clock.getTimeMs())) return;
+    await this.updateReport({ location: fix, prefilledValues: {} });
+  }
+
+  prefillValues(prefilledValues: Report['prefilledValues']): Promise<void> {
+    return this.updateReport({ prefilledValues });
+  }
+
+  private async updateReport(changes: Partial<Report>): Promise<void> {
     const report = this.getReport();
     if (report) await this.setReport({ ...report, ...changes });
   }

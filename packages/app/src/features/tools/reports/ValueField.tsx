@@ -1,64 +1,13 @@
 import type { ChoiceFieldDefinition, TextFieldDefinition } from '@wildland/core/reports/reportForm';
 import { dequal as isEqual } from 'dequal/lite';
 import { memo, type ReactNode } from 'react';
-import type { Action } from '../../../ui/Button';
-import { ChoiceRow } from '../../../ui/ChoiceRow';
-import { ListGroup } from '../../../ui/ListGroup';
-import { Notice } from '../../../ui/Notice';
 import { TextField } from '../../../ui/TextField';
-import { LabeledControl } from '../../editor/LabeledControl';
-import { ColorTab } from '../../guide/ColorTab';
-import { openGuideSection } from '../../guide/guideNavigation';
-import { LabeledChoice } from '../LabeledChoice';
+import { ChoiceField } from './ChoiceField';
 
-const CPR_ACTION: Action = {
-  label: 'CPR steps',
-  onPress: () => openGuideSection('cpr', { blockIndex: 0 }),
-};
-
-interface FieldProps<Definition> {
-  field: Definition;
+interface ValueFieldProps {
+  field: TextFieldDefinition | ChoiceFieldDefinition;
   value: string;
   onChange: (key: string, value: string) => void;
-}
-
-/** Pressing the selected option clears it, so that a mistaken finding is not read out. */
-function ChoiceField({ field, value, onChange }: FieldProps<ChoiceFieldDefinition>): ReactNode {
-  const { key, label, options, columnCount, detailsByOption } = field;
-  const toggleOption = (option: string): void => onChange(key, option === value ? '' : option);
-  if (!detailsByOption) {
-    const segments = options.map((option) => ({ value: option, label: option }));
-    const prompt = field.resuscitationPromptsByOption?.[value];
-    return (
-      <>
-        <LabeledChoice
-          label={label}
-          options={segments}
-          columnCount={columnCount}
-          value={value}
-          onChange={toggleOption}
-        />
-        {prompt !== undefined && <Notice tone="danger" message={prompt} action={CPR_ACTION} />}
-      </>
-    );
-  }
-  return (
-    <LabeledControl label={label}>
-      <ListGroup>
-        {Object.entries(detailsByOption).map(([option, { color, description }]) => (
-          <ChoiceRow
-            key={option}
-            role="radio"
-            leading={<ColorTab color={color} />}
-            title={option}
-            subtitle={description}
-            isChecked={option === value}
-            onPress={() => toggleOption(option)}
-          />
-        ))}
-      </ListGroup>
-    </LabeledControl>
-  );
 }
 
 /** Memoized, so that a keystroke renders one field instead of the whole form. */
@@ -66,9 +15,10 @@ export const ValueField = memo(function ValueField({
   field,
   value,
   onChange,
-}: FieldProps<TextFieldDefinition | ChoiceFieldDefinition>): ReactNode {
+}: ValueFieldProps): ReactNode {
+  const changeValue = (newValue: string): void => onChange(field.key, newValue);
   if (field.type === 'choice') {
-    return <ChoiceField field={field} value={value} onChange={onChange} />;
+    return <ChoiceField field={field} value={value} onChange={changeValue} />;
   }
   return (
     <TextField
@@ -77,10 +27,12 @@ export const ValueField = memo(function ValueField({
       value={value}
       multiline={field.type === 'paragraph'}
       keyboardType={field.type === 'number' ? 'decimal-pad' : 'default'}
+      // Without this, the iOS decimal pad has no key that closes it.
+      returnKeyType={field.type === 'paragraph' ? 'default' : 'done'}
       autoComplete="off"
       // Autocorrect rewrites callsigns and medical abbreviations.
       autoCorrect={false}
-      onChangeText={(text) => onChange(field.key, text)}
+      onChangeText={changeValue}
     />
   );
 }, isEqual);

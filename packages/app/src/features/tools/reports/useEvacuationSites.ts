@@ -1,4 +1,4 @@
-import { formatCoordinates } from '@wildland/core/coordinates/formatCoordinates';
+import { formatCoordinateParts } from '@wildland/core/coordinates/formatCoordinates';
 import type { Feature } from '@wildland/core/model/feature';
 import type { Position } from '@wildland/core/model/geometry';
 import { findEvacuationSites } from '@wildland/core/reports/evacuationSites';
@@ -12,6 +12,7 @@ interface SiteDescription {
   feature: Feature;
   /** "0.8 mi at 016° true". */
   distanceAndBearing: string;
+  /** Latitude and longitude on separate lines, so that neither wraps. */
   coordinates: string;
 }
 
@@ -25,6 +26,6 @@ export function useEvacuationSites(origin: Position): SiteDescription[] {
     distanceAndBearing: [getLength(distanceM), getBearing(origin, position)]
       .map(formatQuantity)
       .join(' at '),
-    coordinates: formatCoordinates(position, 'ddm'),
+    coordinates: formatCoordinateParts(position, 'ddm').join('\n'),
   }));
 }

@@ -1,5 +1,6 @@
 import type { Report } from '@wildland/core/reports/report';
 import { buildTerrainValues } from '@wildland/core/reports/sizeUpForm';
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useFeedback } from '../../../ui/feedback/useFeedback';
 import { usePointTerrain } from '../../terrain/useTerrain';
@@ -7,21 +8,25 @@ import { useCurrentFix } from '../useCurrentFix';
 import { useReportStore } from './useReportStore';
 
 /**
- * Fills in the open report's location and a size-up's terrain. The location is the first current
- * fix and then holds, so that digits do not change while they are read out.
+ * Fills in the open report's location and a size-up's terrain. With `isReadingAloud`, a location
+ * is never replaced, so that digits do not change while they are read out.
  */
-export function useReportPrefill({ kind, location }: Report): void {
+export function useReportPrefill(
+  { kind, location }: Report,
+  { isReadingAloud }: { isReadingAloud: boolean },
+): void {
   const store = useReportStore(kind);
   const { showSaveError } = useFeedback();
   const fix = useCurrentFix();
+  // The form stays mounted behind the read-aloud screen.
+  const isLocationLocked = !useIsFocused() || (isReadingAloud && location !== null);
   const terrain = usePointTerrain(kind === 'sizeUp' && location ? location.position : null);
 
   useEffect(() => {
-    if (!location && fix) store.updateReport({ location: fix }).catch(showSaveError);
-  }, [store, location, fix, showSaveError]);
+    if (fix && !isLocationLocked) store.prefillLocation(fix).catch(showSaveError);
+  }, [store, fix, isLocationLocked, showSaveError]);
 
   useEffect(() => {
-    if (!terrain) return;
-    store.updateReport({ prefilledValues: buildTerrainValues(terrain) }).catch(showSaveError);
+    if (terrain) store.prefillValues(buildTerrainValues(terrain)).catch(showSaveError);
   }, [store, terrain, showSaveError]);
 }

@@ -1,23 +1,23 @@
 import type { Position } from '@wildland/core/model/geometry';
-import type { ReportLocation } from '@wildland/core/reports/report';
+import type { Report, ReportLocation } from '@wildland/core/reports/report';
 import { formatDuration } from '@wildland/core/time/formatDuration';
+import { dequal as isEqual } from 'dequal/lite';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactNode } from 'react';
 import { useRuntime } from '../../../runtime/useRuntime';
 import { Button } from '../../../ui/Button';
-import { Card } from '../../../ui/Card';
 import { useFeedback } from '../../../ui/feedback/useFeedback';
-import { Row } from '../../../ui/layout';
+import { Column, Row } from '../../../ui/layout';
 import { ModalSheet } from '../../../ui/ModalSheet';
-import { Text } from '../../../ui/Text';
+import { Notice } from '../../../ui/Notice';
 import { CoordinateField } from '../../coordinates/CoordinateField';
-import { LabeledControl } from '../../editor/LabeledControl';
 import { LocationNotice } from '../../location/LocationNotice';
 import { useOwnFix } from '../../location/useOwnFix';
 import { useCurrentFix } from '../useCurrentFix';
-import { LocationReadout, LocationWarning } from './LocationReadout';
-import type { ReportStore } from './ReportStore';
+import { LocationReadout } from './LocationReadout';
+import { useLocationWarning } from './useLocationWarning';
+import { useReportStore } from './useReportStore';
 
 interface TypedPositionSheetProps {
   title: string;
@@ -44,22 +44,31 @@ function TypedPositionSheet({ title, onSubmit, onClose }: TypedPositionSheetProp
   );
 }
 
-interface LocationFieldProps {
+interface LocationEditorProps {
   label: string;
-  location: ReportLocation | null;
-  store: ReportStore;
+  report: Report;
+  /** Leaves out the buttons unless there is a warning. */
+  isReadingAloud?: boolean;
 }
 
-export function LocationField({ label, location, store }: LocationFieldProps): ReactNode {
+/** The open report's location, with its warning and the buttons that replace it. */
+export function LocationEditor({ label, report, isReadingAloud }: LocationEditorProps): ReactNode {
+  const { location } = report;
   const { clock } = useRuntime();
+  const store = useReportStore(report.kind);
   const { runSave, showSnackbar } = useFeedback();
   const currentFix = useCurrentFix();
   const latestFix = useOwnFix();
+  const warning = useLocationWarning(location, currentFix);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  if (isReadingAloud && location && warning === null && !isSheetOpen) {
+    return <LocationReadout location={location} />;
+  }
 
   function replaceLocation(newLocation: ReportLocation): void {
     runSave(() => store.setLocation(newLocation));
-    if (!location) return;
+    if (!location || isEqual(location.position, newLocation.position)) return;
     showSnackbar({
       message: `${label} replaced`,
       action: { label: 'Undo', onPress: () => runSave(() => store.setLocation(location)) },
@@ -67,42 +76,32 @@ export function LocationField({ label, location, store }: LocationFieldProps): R
   }
 
   return (
-    <LabeledControl label={label}>
-      <Card>
-        {location ? (
-          <>
-            <LocationReadout location={location} />
-            <LocationWarning location={location} />
-          </>
-        ) : (
-          <Text color="textMuted">
-            Waiting for a GPS fix. Your position fills in when there is one.
-          </Text>
-        )}
-        <LocationNotice />
-        <Row gap="sm" wrap>
-          {latestFix && (
-            <Button
-              grow
-              variant="secondary"
-              icon={LocateFixed}
-              label={
-                currentFix
-                  ? 'Use GPS'
-                  : `Use fix from ${formatDuration(clock.getTimeMs() - latestFix.timeMs)} ago`
-              }
-              onPress={() => replaceLocation(latestFix)}
-            />
-          )}
+    <Column gap="md">
+      {location && <LocationReadout location={location} />}
+      {warning !== null && <Notice tone="warning" message={warning} />}
+      <LocationNotice />
+      <Row gap="sm" wrap>
+        {latestFix && (
           <Button
             grow
             variant="secondary"
-            icon={Keyboard}
-            label="Type it"
-            onPress={() => setIsSheetOpen(true)}
+            icon={LocateFixed}
+            label={
+              currentFix
+                ? 'Use GPS'
+                : `Use fix from ${formatDuration(clock.getTimeMs() - latestFix.timeMs)} ago`
+            }
+            onPress={() => replaceLocation(latestFix)}
           />
-        </Row>
-      </Card>
+        )}
+        <Button
+          grow
+          variant="secondary"
+          icon={Keyboard}
+          label="Type it"
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </Row>
       {isSheetOpen && (
         <TypedPositionSheet
           title={label}
@@ -113,6 +112,6 @@ export function LocationField({ label, location, store }: LocationFieldProps): R
           }}
         />
       )}
-    </LabeledControl>
+    </Column>
   );
 }
