@@ -1,13 +1,16 @@
+import { buildDecimalSchema } from '@wildland/core/units/decimalSchema';
 import { formatNumber } from '@wildland/core/units/quantities';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import * as v from 'valibot';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { TextInput } from './TextInput';
 import { SPACING, TARGET_SIZE } from './tokens';
+import { MAX_LABEL_FONT_SCALE } from './useFontScale';
 import { useIsNarrowLayout } from './useWindowClass';
 
 const INPUT_WIDTH = 72;
@@ -15,6 +18,8 @@ const INPUT_WIDTH = 72;
 interface StepperRowProps {
   label: string;
   unit: string;
+  /** Follows the unit, in parentheses. */
+  detail?: string;
   value: number | null;
   min: number;
   max: number;
@@ -29,6 +34,7 @@ interface StepperRowProps {
 export function StepperRow({
   label,
   unit,
+  detail,
   value,
   min,
   max,
@@ -38,10 +44,17 @@ export function StepperRow({
 }: StepperRowProps): ReactNode {
   const isNarrow = useIsNarrowLayout();
   const [typedText, setTypedText] = useState('');
+  const errorMessage = `Enter a whole number from ${formatNumber(min)} to ${formatNumber(max)}.`;
+  const schema = v.pipe(
+    buildDecimalSchema(errorMessage),
+    v.integer(),
+    v.minValue(min),
+    v.maxValue(max),
+  );
 
   function parseValue(text: string): number | null {
-    const number = Number(text);
-    return /^\d+$/.test(text) && number >= min && number <= max ? number : null;
+    const result = v.safeParse(schema, text);
+    return result.success ? result.output : null;
   }
 
   function changeText(newText: string): void {
@@ -57,15 +70,15 @@ export function StepperRow({
   // The parent can replace `value` after the user has typed.
   const text = parseValue(typedText) === value ? typedText : String(value ?? '');
   return (
-    <Column gap="xs" style={styles.row}>
-      <Row gap="xs" justify="flex-end" wrap={isNarrow}>
-        <Column grow style={isNarrow && styles.narrowLabel}>
+    <Column gap="xs" style={[styles.row, isNarrow && styles.narrowRow]}>
+      <Row gap="xs" wrap={isNarrow}>
+        <Column grow wrap={isNarrow} style={isNarrow && styles.narrowLabel}>
           <Text variant="rowTitle">{label}</Text>
           <Text variant="secondary" color="textMuted">
-            {unit}
+            {detail === undefined ? unit : `${unit} (${detail})`}
           </Text>
         </Column>
-        <Row style={styles.controls}>
+        <Row style={isNarrow ? styles.narrowControls : styles.controls}>
           <IconButton
             label={`Decrease ${label.toLowerCase()}`}
             icon={Minus}
@@ -81,7 +94,7 @@ export function StepperRow({
             keyboardType="number-pad"
             returnKeyType="done"
             selectTextOnFocus
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={isNarrow ? MAX_LABEL_FONT_SCALE : 1.2}
             onChangeText={changeText}
             style={styles.input}
           />
@@ -96,7 +109,7 @@ export function StepperRow({
       </Row>
       {value === null && text !== '' && (
         <Text role="alert" variant="secondary" color="danger">
-          {`Enter a whole number from ${formatNumber(min)} to ${formatNumber(max)}.`}
+          {errorMessage}
         </Text>
       )}
     </Column>
@@ -105,7 +118,14 @@ export function StepperRow({
 
 const styles = StyleSheet.create({
   row: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingVertical: SPACING.sm },
-  narrowLabel: { minWidth: '100%' },
+  narrowRow: { paddingLeft: SPACING.md, paddingRight: SPACING.md },
+  narrowLabel: {
+    minWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
+  narrowControls: { width: '100%' },
   controls: { width: 2 * TARGET_SIZE.primary + INPUT_WIDTH },
   input: { paddingHorizontal: 0, textAlign: 'center' },
 });

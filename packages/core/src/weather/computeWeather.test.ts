@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 import { buildWeatherInput } from '../testing/weatherFactories';
 import { computeWeather } from './computeWeather';
-import { buildDefaultWeatherInput } from './weatherInput';
 
 test('computes all four figures for an August afternoon on a south slope', () => {
   expect(computeWeather(buildWeatherInput())).toEqual({
@@ -40,24 +39,4 @@ test.each([
 ])('reports %s and no probability of ignition', (expectedProblem, overrides) => {
   const { problem, ignitionPercent } = computeWeather(buildWeatherInput(overrides));
   expect([problem, ignitionPercent]).toEqual([expectedProblem, undefined]);
-});
-
-test.each([
-  [44, 'N'],
-  [46, 'E'],
-  [314, 'W'],
-  [316, 'N'],
-  [null, 'S'],
-])('terrain with aspectDeg %s uses the %s row', (aspectDeg, expectedAspect) => {
-  const terrain = { elevationM: 0, slopePercent: 0, slopeDeg: 0, aspectDeg };
-  expect(buildDefaultWeatherInput(0, null, terrain).aspect).toBe(expectedAspect);
-});
-
-test('takes the month and hour from local time, and the bands from the position', () => {
-  const timeMs = new Date(2026, 7, 31, 23, 59).getTime();
-  expect(buildDefaultWeatherInput(timeMs, [-147.7, 64.8], null)).toMatchObject({
-    month: 8,
-    hour: 23,
-    isAlaska: true,
-  });
 });

@@ -9,7 +9,7 @@ export const UNKNOWN_VALUE = '–';
 interface LargeStatProps {
   label: string;
   /** Undefined when it is not known. */
-  value: string | undefined;
+  value?: string;
   unit: string;
   detail?: string;
   isHighlighted?: boolean;
@@ -27,7 +27,7 @@ export function LargeStat({
   const highlightColor = useThemeName() === 'light' ? 'warning' : 'accent';
   const valueColor = isHighlighted ? highlightColor : 'text';
   const isKnown = value !== undefined;
-  const description = isKnown ? [label, value, unit, detail] : [label, 'unknown'];
+  const description = isKnown ? [label, value, unit, detail] : [label, 'unknown', detail];
   return (
     <Column accessible aria-label={description.join(' ').trim()} style={styles.stat}>
       <Text variant="sectionLabel" color="textMuted">
@@ -37,7 +37,11 @@ export function LargeStat({
         {value ?? UNKNOWN_VALUE}
         {isKnown && <Text variant="statValue" color="textMuted">{` ${unit}`}</Text>}
       </Text>
-      {detail !== undefined && <Text variant="readout">{detail}</Text>}
+      {detail !== undefined && (
+        <Text variant="readout" color={isKnown ? 'text' : 'textMuted'}>
+          {detail}
+        </Text>
+      )}
     </Column>
   );
 }

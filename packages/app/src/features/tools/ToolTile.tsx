@@ -9,21 +9,22 @@ import { Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useColors, useThemeName } from '../../ui/useTheme';
-import { useIsNarrowLayout } from '../../ui/useWindowClass';
+import { useIsNarrowLayout, useIsShortLayout } from '../../ui/useWindowClass';
 import { TOOLS, type Tool } from './tools';
 
 const MIN_TILE_HEIGHT = 156;
 
 export function ToolTile({ tool, description }: { tool: Tool; description: string }): ReactNode {
   const isNarrow = useIsNarrowLayout();
+  const isShort = useIsShortLayout();
   return (
     <Touchable
-      onPress={() => router.push(tool.path)}
+      onPress={() => router.navigate(tool.path)}
       style={isNarrow ? styles.fullWidth : styles.halfWidth}
     >
-      <Card style={styles.card}>
-        <IconTile icon={tool.icon} />
-        <Column gap="xs">
+      <Card style={[styles.card, isShort || isNarrow ? styles.row : styles.column]}>
+        {!isNarrow && <IconTile icon={tool.icon} />}
+        <Column gap="xs" style={styles.text}>
           <Text variant="button">{tool.title}</Text>
           <Text variant="secondary" color="textMuted">
             {description}
@@ -36,20 +37,22 @@ export function ToolTile({ tool, description }: { tool: Tool; description: strin
 
 export function MedicalTile({ description }: { description: string }): ReactNode {
   const colors = useColors();
+  const isShort = useIsShortLayout();
   // A solid tile of this size would glare on a dark screen.
   const isSolid = useThemeName() === 'light';
   const textColor = isSolid ? 'onDanger' : 'text';
   const { title, icon, path } = TOOLS.medical;
   return (
     <Touchable
-      onPress={() => router.push(path)}
+      onPress={() => router.navigate(path)}
       style={[
         styles.medical,
+        isShort ? styles.row : styles.column,
         { backgroundColor: isSolid ? colors.danger : colors.dangerContainer },
       ]}
     >
       <Icon icon={icon} size={44} color={isSolid ? 'onDanger' : 'danger'} />
-      <Column gap="xs">
+      <Column gap="xs" style={styles.text}>
         <Text variant="sheetTitle" color={textColor}>
           {title}
         </Text>
@@ -64,12 +67,9 @@ export function MedicalTile({ description }: { description: string }): ReactNode
 const styles = StyleSheet.create({
   fullWidth: { width: '100%' },
   halfWidth: { width: '40%', flexGrow: 1 },
-  card: { flexGrow: 1, minHeight: MIN_TILE_HEIGHT, justifyContent: 'space-between' },
-  medical: {
-    minHeight: MIN_TILE_HEIGHT,
-    justifyContent: 'space-between',
-    gap: SPACING.lg,
-    padding: SPACING.lg,
-    borderRadius: RADIUS.card,
-  },
+  column: { minHeight: MIN_TILE_HEIGHT, justifyContent: 'space-between' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  text: { flexShrink: 1 },
+  card: { flexGrow: 1 },
+  medical: { gap: SPACING.lg, padding: SPACING.lg, borderRadius: RADIUS.card },
 });

@@ -62,5 +62,5 @@ export const MEDICAL_ACTION: MapAction = {
   label: 'Medical',
   icon: TOOLS.medical.icon,
   color: 'danger',
-  onPress: () => router.push(TOOLS.medical.path),
+  onPress: () => router.navigate(TOOLS.medical.path),
 };

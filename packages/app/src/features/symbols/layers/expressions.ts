@@ -35,7 +35,7 @@ export function selectSymbolImage(suffix: string): ExpressionSpecification {
   return ['concat', ['get', 'symbol'], suffix];
 }
 
-/** Shrinks a size at overview zooms, where full-size symbols would bury the fire. */
+/** Shrinks a size at overview zooms, where full-size symbols would cover the fire's perimeter. */
 export function scaleByZoom(size: ExpressionSpecification | number): ExpressionSpecification {
   return ['interpolate', ['linear'], ['zoom'], 9, ['*', size, 0.5], 13.5, size];
 }

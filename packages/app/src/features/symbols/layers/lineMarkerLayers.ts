@@ -1,3 +1,4 @@
+import { groupItems } from '@wildland/core/groupItems';
 import { LINE_STYLES } from '@wildland/core/symbols/drawings/lineStyles';
 import { END_IMAGE_SUFFIX, LINE_PIXELS_PER_PT } from '@wildland/core/symbols/mapImages';
 import type { SceneLayer } from '../../map/scene/mapScene';
@@ -8,7 +9,6 @@ import {
   selectBySymbol,
   selectSymbolImage,
 } from './expressions';
-import { groupItems } from './groupItems';
 import type { SymbolPalette } from './symbolPalette';
 
 const MIN_MARKER_ZOOM = 10;

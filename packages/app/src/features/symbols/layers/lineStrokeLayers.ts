@@ -1,9 +1,9 @@
+import { groupItems } from '@wildland/core/groupItems';
 import { LINE_STYLES, type LineStyle } from '@wildland/core/symbols/drawings/lineStyles';
 import { WHITE } from '@wildland/core/symbols/drawings/symbolColors';
 import { LINE_PIXELS_PER_PT } from '@wildland/core/symbols/mapImages';
 import type { SceneLayer } from '../../map/scene/mapScene';
 import { matchKinds, matchSymbols, NO_SYMBOL, scaleByZoom, selectBySymbol } from './expressions';
-import { groupItems } from './groupItems';
 import type { SymbolPalette } from './symbolPalette';
 
 const PLAIN_WIDTH_PX = 3.5;

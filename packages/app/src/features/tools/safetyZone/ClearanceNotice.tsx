@@ -13,7 +13,7 @@ interface ClearanceNoticeProps {
   center: Position;
 }
 
-/** Compares distances rather than areas, since a long, narrow polygon has many acres and no room. */
+/** Compares distances rather than areas, since a narrow polygon can have a large area. */
 export function ClearanceNotice({ separation, polygon, center }: ClearanceNoticeProps): ReactNode {
   const name = getFeatureTitle(polygon);
   const radiusFt = getLargestSeparationFt(separation);

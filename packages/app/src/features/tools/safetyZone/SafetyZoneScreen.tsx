@@ -77,7 +77,7 @@ export function SafetyZoneScreen(): ReactNode {
         />
       }
     >
-      <SeparationResults separation={separation} />
+      <SeparationResults input={values} separation={separation} />
       <SeparationFields input={values} onChange={updateValues} />
       <Section title="Compare with">
         <ListGroup>

@@ -5,6 +5,7 @@ import { Section } from '../../../ui/Section';
 import { StepperRow } from '../../../ui/StepperRow';
 import { Text } from '../../../ui/Text';
 import { LabeledChoice } from '../LabeledChoice';
+import { useMetricEquivalent } from '../useMetricEquivalent';
 
 const WIND_OPTIONS = [
   { value: 'light', label: '0–10' },
@@ -33,6 +34,7 @@ interface SeparationFieldsProps {
 }
 
 export function SeparationFields({ input, onChange }: SeparationFieldsProps): ReactNode {
+  const formatMetricEquivalent = useMetricEquivalent();
   return (
     <>
       <ListGroup>
@@ -42,6 +44,7 @@ export function SeparationFields({ input, onChange }: SeparationFieldsProps): Re
           step={5}
           initialValue={20}
           value={input.flameHeightFt ?? null}
+          detail={formatMetricEquivalent(input.flameHeightFt)}
           onChange={(flameHeightFt) => onChange({ flameHeightFt })}
         />
       </ListGroup>
@@ -52,6 +55,7 @@ export function SeparationFields({ input, onChange }: SeparationFieldsProps): Re
             label="Vegetation height"
             initialValue={6}
             value={input.vegetationHeightFt ?? null}
+            detail={formatMetricEquivalent(input.vegetationHeightFt)}
             onChange={(vegetationHeightFt) => onChange({ vegetationHeightFt })}
           />
         </ListGroup>

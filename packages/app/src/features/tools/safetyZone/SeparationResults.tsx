@@ -1,35 +1,61 @@
-import { getCircleAreaM2, type Separation } from '@wildland/core/safety/separation';
-import { formatNumber, getAreaQuantity } from '@wildland/core/units/quantities';
+import {
+  getCircleAreaM2,
+  type Separation,
+  type SeparationInput,
+} from '@wildland/core/safety/separation';
+import { formatNumber } from '@wildland/core/units/quantities';
 import type { ReactNode } from 'react';
 import { Card } from '../../../ui/Card';
+import { FontScaleLimit } from '../../../ui/FontScaleLimit';
+import { joinDetails } from '../../../ui/joinDetails';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { FontScaleLimit } from '../../../ui/FontScaleLimit';
-import { LargeStat, UNKNOWN_VALUE } from '../LargeStat';
+import { formatAcres } from '../formatAcres';
+import { LargeStat } from '../LargeStat';
+import { useMetricEquivalent } from '../useMetricEquivalent';
 
-interface DistanceStatProps {
-  label: string;
-  radiusFt: number | null | undefined;
-  isHighlighted?: boolean;
+/** In the order of the form. */
+const MISSING_INPUT_PROMPTS: [key: keyof SeparationInput, prompt: string][] = [
+  ['flameHeightFt', 'Needs flame height'],
+  ['vegetationHeightFt', 'Needs vegetation'],
+  ['wind', 'Needs wind'],
+  ['steepness', 'Needs slope'],
+  ['burningCondition', 'Needs conditions'],
+];
+
+interface SeparationResultsProps {
+  input: SeparationInput;
+  separation: Separation | null;
 }
 
-function DistanceStat({ radiusFt, ...props }: DistanceStatProps): ReactNode {
-  const acres = radiusFt ? getAreaQuantity(getCircleAreaM2(radiusFt), 'us').value : UNKNOWN_VALUE;
-  const value = radiusFt ? formatNumber(radiusFt) : undefined;
-  return <LargeStat {...props} value={value} unit="ft" detail={`${acres} acres`} />;
-}
+export function SeparationResults({ input, separation }: SeparationResultsProps): ReactNode {
+  const formatMetricEquivalent = useMetricEquivalent();
+  const prompt = MISSING_INPUT_PROMPTS.find(([key]) => !input[key])?.[1];
 
-export function SeparationResults({ separation }: { separation: Separation | null }): ReactNode {
+  function describeRadius(radiusFt?: number | null): { value?: string; detail?: string } {
+    if (!radiusFt) return { detail: prompt };
+    const acres = formatAcres(getCircleAreaM2(radiusFt));
+    return {
+      value: formatNumber(radiusFt),
+      detail: joinDetails(formatMetricEquivalent(radiusFt), acres),
+    };
+  }
+
   return (
     <FontScaleLimit maxScale={1.3}>
       <Card>
         <Row wrap gap="sm" align="flex-start">
-          <DistanceStat label="Pocket guide" radiusFt={separation?.guideFt} />
-          <DistanceStat isHighlighted label="Research" radiusFt={separation?.researchFt} />
+          <LargeStat label="Pocket guide" unit="ft" {...describeRadius(separation?.guideFt)} />
+          <LargeStat
+            isHighlighted
+            label="Research"
+            unit="ft"
+            {...describeRadius(separation?.researchFt)}
+          />
         </Row>
         <Text variant="secondary" color="textMuted">
-          The least distance from the flames on all sides. The guide’s assumes flat ground, no wind
-          and a crew of three.
+          Minimum distance from the flames on all sides. The guide assumes flat ground, no wind and
+          a crew of three.
         </Text>
       </Card>
     </FontScaleLimit>

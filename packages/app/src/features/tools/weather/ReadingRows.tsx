@@ -15,12 +15,12 @@ const WIND_DIRECTION_OPTIONS = ['NW', 'N', 'NE', 'W', null, 'E', 'SW', 'S', 'SE'
 
 export interface WeatherInputProps {
   input: WeatherInput;
-  /** The newest saved observation, where an empty stepper starts. */
-  latest: WeatherInput | undefined;
+  /** Supplies the initial value of an empty stepper. */
+  latestObservation: WeatherInput | undefined;
   onChange: (changes: Partial<WeatherInput>) => void;
 }
 
-export function ReadingRows({ input, latest, onChange }: WeatherInputProps): ReactNode {
+export function ReadingRows({ input, latestObservation, onChange }: WeatherInputProps): ReactNode {
   return (
     <>
       <ListGroup>
@@ -28,14 +28,14 @@ export function ReadingRows({ input, latest, onChange }: WeatherInputProps): Rea
           {...TEMPERATURE_RANGE}
           label="Dry bulb"
           value={input.dryBulbF}
-          initialValue={latest?.dryBulbF ?? 80}
+          initialValue={latestObservation?.dryBulbF ?? 80}
           onChange={(dryBulbF) => onChange({ dryBulbF })}
         />
         <StepperRow
           {...TEMPERATURE_RANGE}
           label="Wet bulb"
           value={input.wetBulbF}
-          initialValue={latest?.wetBulbF ?? 55}
+          initialValue={latestObservation?.wetBulbF ?? 55}
           onChange={(wetBulbF) => onChange({ wetBulbF })}
         />
         <StepperRow
@@ -44,12 +44,12 @@ export function ReadingRows({ input, latest, onChange }: WeatherInputProps): Rea
           min={0}
           max={120}
           value={input.windMph}
-          initialValue={latest?.windMph ?? 5}
+          initialValue={latestObservation?.windMph ?? 5}
           onChange={(windMph) => onChange({ windMph })}
         />
         <ChoiceSheetRow
           label="Wind from"
-          hint="The direction you face with the wind in your face."
+          hint="Face into the wind, and pick that direction."
           options={WIND_DIRECTION_OPTIONS}
           columnCount={3}
           value={input.windDirection}
@@ -57,7 +57,10 @@ export function ReadingRows({ input, latest, onChange }: WeatherInputProps): Rea
         />
       </ListGroup>
       {input.wetBulbF !== null && input.wetBulbF < FREEZING_POINT_F && (
-        <Notice tone="warning" message="These figures hold only if the wick isn’t frozen." />
+        <Notice
+          tone="warning"
+          message="Wet bulb is below freezing. Check that it’s in °F, and that the wick isn’t frozen."
+        />
       )}
     </>
   );

@@ -10,6 +10,7 @@ import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { StepperRow } from '../../../ui/StepperRow';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { LabeledChoice } from '../LabeledChoice';
+import { useMetricEquivalent } from '../useMetricEquivalent';
 import type { WeatherInputProps } from './ReadingRows';
 import { ChoiceSheetRow, SheetRow } from './SheetRow';
 import {
@@ -31,10 +32,11 @@ interface SiteSectionProps extends WeatherInputProps {
 export function SiteSection({
   input,
   enteredValues,
-  latest,
+  latestObservation,
   onChange,
   onReset,
 }: SiteSectionProps): ReactNode {
+  const formatMetricEquivalent = useMetricEquivalent();
   const { elevationFt, aspect, slopePercent } = input;
   const periodStartHour = findPeriodStartHour(input.hour) ?? NIGHT_START_HOUR;
   const isElevationOverridden = 'elevationFt' in enteredValues || 'isAlaska' in enteredValues;
@@ -57,7 +59,8 @@ export function SiteSection({
               max={20_000}
               step={100}
               value={elevationFt}
-              initialValue={latest?.elevationFt ?? 3000}
+              detail={formatMetricEquivalent(elevationFt)}
+              initialValue={latestObservation?.elevationFt ?? 3000}
               onChange={(value) => onChange({ elevationFt: value })}
             />
             <SwitchRow
@@ -91,7 +94,7 @@ export function SiteSection({
               max={300}
               step={5}
               value={slopePercent}
-              initialValue={latest?.slopePercent ?? 30}
+              initialValue={latestObservation?.slopePercent ?? 30}
               onChange={(value) => onChange({ slopePercent: value })}
             />
           </ListGroup>
@@ -126,6 +129,7 @@ export function SiteSection({
           <LabeledChoice
             label="Time"
             options={PERIOD_OPTIONS}
+            columnCount={3}
             value={periodStartHour}
             onChange={(hour) => onChange({ hour })}
           />

@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { useState, type ReactNode } from 'react';
 import Svg, { Circle, Polygon, Polyline } from 'react-native-svg';
 import { Card } from '../../../ui/Card';
+import { FontScaleLimit } from '../../../ui/FontScaleLimit';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import type { ColorName } from '../../../ui/themes';
@@ -77,16 +78,23 @@ export function TrendChart({ observations }: { observations: Observation[] }): R
   }
 
   return (
-    <Card>
-      <Series label="Dry bulb" unit="°F" color="warning" samples={listSamples('dryBulbF')} />
-      <Series label="Humidity" unit="%" color="primary" samples={listSamples('humidityPercent')} />
-      <Row justify="space-between">
-        {[startMs, endMs].map((timeMs) => (
-          <Text key={timeMs} variant="secondary" color="textMuted" maxFontSizeMultiplier={1.3}>
-            {format(timeMs, 'MMM d, HH:mm')}
-          </Text>
-        ))}
-      </Row>
-    </Card>
+    <FontScaleLimit>
+      <Card>
+        <Series label="Dry bulb" unit="°F" color="warning" samples={listSamples('dryBulbF')} />
+        <Series
+          label="Humidity"
+          unit="%"
+          color="primary"
+          samples={listSamples('humidityPercent')}
+        />
+        <Row justify="space-between">
+          {[startMs, endMs].map((timeMs) => (
+            <Text key={timeMs} variant="secondary" color="textMuted">
+              {format(timeMs, 'MMM d, HH:mm')}
+            </Text>
+          ))}
+        </Row>
+      </Card>
+    </FontScaleLimit>
   );
 }

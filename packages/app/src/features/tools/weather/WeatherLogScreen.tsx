@@ -1,3 +1,4 @@
+import { groupItems } from '@wildland/core/groupItems';
 import { DAY_MS } from '@wildland/core/time/durations';
 import { formatReadings, type Observation } from '@wildland/core/weather/observation';
 import { findPreviousObservation } from '@wildland/core/weather/trend';
@@ -50,13 +51,8 @@ function ObservationRow({
   );
 }
 
-function groupByDay(observations: Observation[]): [day: string, observations: Observation[]][] {
-  const observationsByDay = new Map<string, Observation[]>();
-  for (const observation of observations) {
-    const day = format(observation.timeMs, 'EEEE, MMM d, yyyy');
-    observationsByDay.set(day, [...(observationsByDay.get(day) ?? []), observation]);
-  }
-  return [...observationsByDay];
+function formatDay({ timeMs }: Observation): string {
+  return format(timeMs, 'EEEE, MMM d, yyyy');
 }
 
 function ExportButton({ observations }: { observations: Observation[] }): ReactNode {
@@ -78,9 +74,9 @@ function ExportButton({ observations }: { observations: Observation[] }): ReactN
 
 export function WeatherLogScreen(): ReactNode {
   const observations = useObservations();
-  const [selected, setSelected] = useState<Observation | null>(null);
-  const latest = observations?.[0];
-  if (!latest) {
+  const [selectedObservation, setSelectedObservation] = useState<Observation | null>(null);
+  const latestObservation = observations?.[0];
+  if (!latestObservation) {
     return (
       <Screen title={TITLE}>
         {observations ? (
@@ -96,16 +92,21 @@ export function WeatherLogScreen(): ReactNode {
     );
   }
 
-  const groups = groupByDay(observations).map(([title, dayObservations]) => ({
-    title,
+  const groups = groupItems(observations, formatDay).map((dayObservations) => ({
+    title: formatDay(dayObservations[0]),
     rows: dayObservations.map((observation) => ({
       key: observation.id,
       renderRow: () => (
-        <ObservationRow observation={observation} onPress={() => setSelected(observation)} />
+        <ObservationRow
+          observation={observation}
+          onPress={() => setSelectedObservation(observation)}
+        />
       ),
     })),
   }));
-  const chartedObservations = observations.filter(({ timeMs }) => latest.timeMs - timeMs <= DAY_MS);
+  const chartedObservations = observations.filter(
+    ({ timeMs }) => latestObservation.timeMs - timeMs <= DAY_MS,
+  );
   return (
     <Screen
       title={TITLE}
@@ -113,16 +114,21 @@ export function WeatherLogScreen(): ReactNode {
       footer={
         <Row gap="sm">
           <ExportButton observations={observations} />
-          <Button grow icon={Megaphone} label="Radio script" onPress={() => setSelected(latest)} />
+          <Button
+            grow
+            icon={Megaphone}
+            label="Radio script"
+            onPress={() => setSelectedObservation(latestObservation)}
+          />
         </Row>
       }
     >
       <GroupedList groups={groups} header={<TrendChart observations={chartedObservations} />} />
-      {selected && (
+      {selectedObservation && (
         <RadioScriptSheet
-          observation={selected}
-          previous={findPreviousObservation(observations, selected.timeMs)}
-          onClose={() => setSelected(null)}
+          observation={selectedObservation}
+          previous={findPreviousObservation(observations, selectedObservation.timeMs)}
+          onClose={() => setSelectedObservation(null)}
         />
       )}
     </Screen>

@@ -4,10 +4,11 @@ import type { WeatherOutput, WeatherProblem } from '@wildland/core/weather/compu
 import type { Observation } from '@wildland/core/weather/observation';
 import type { ReactNode } from 'react';
 import { Card } from '../../../ui/Card';
+import { FontScaleLimit } from '../../../ui/FontScaleLimit';
 import { Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
 import { StatRow, type Stat } from '../../../ui/StatRow';
-import { FontScaleLimit } from '../../../ui/FontScaleLimit';
+import type { Tone } from '../../../ui/themes';
 import { LargeStat, UNKNOWN_VALUE } from '../LargeStat';
 
 const PROBLEM_MESSAGES: Record<WeatherProblem, string> = {
@@ -25,15 +26,24 @@ const PROBLEM_MESSAGES: Record<WeatherProblem, string> = {
     'Outside the tables: fuel is wetter than their highest column, 17%, where ignition is 10%.',
 };
 
+const PROBLEM_TONES: Partial<Record<WeatherProblem, Tone>> = {
+  missingReadings: 'neutral',
+  moistureBelowIgnitionTable: 'danger',
+};
+
 export function WeatherProblemNotice({ problem }: { problem: WeatherProblem }): ReactNode {
-  const tone = problem === 'missingReadings' ? 'neutral' : 'warning';
-  return <Notice tone={tone} message={PROBLEM_MESSAGES[problem]} />;
+  return <Notice tone={PROBLEM_TONES[problem] ?? 'warning'} message={PROBLEM_MESSAGES[problem]} />;
+}
+
+/** Uses the minus sign, since a hyphen is too short to see in glare. */
+function formatInteger(value: number): string {
+  return String(value).replace('-', '−');
 }
 
 function buildStat(label: string, value: number | undefined, unit: string): Stat {
   return value === undefined
     ? { label, value: UNKNOWN_VALUE, unit: '' }
-    : { label, value: String(value), unit };
+    : { label, value: formatInteger(value), unit };
 }
 
 interface WeatherResultsProps {
@@ -43,12 +53,13 @@ interface WeatherResultsProps {
 }
 
 function buildTrendStat({ output, previous, nowMs }: WeatherResultsProps): Stat {
-  if (!previous || output.humidityPercent === undefined)
+  if (!previous || output.humidityPercent === undefined) {
     return buildStat('RH trend', undefined, '%');
+  }
   const changePercent = output.humidityPercent - previous.humidityPercent;
   return {
     label: `RH, ${formatDuration(Math.max(MINUTE_MS, nowMs - previous.timeMs))}`,
-    value: `${changePercent > 0 ? '+' : ''}${changePercent}`,
+    value: `${changePercent > 0 ? '+' : ''}${formatInteger(changePercent)}`,
     unit: '%',
   };
 }

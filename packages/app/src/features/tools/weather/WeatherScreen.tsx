@@ -51,7 +51,12 @@ export function WeatherScreen(): ReactNode {
 
   const input = { ...buildDefaultWeatherInput(nowMs, position, terrain ?? null), ...values };
   const output = computeWeather(input);
-  const { dryBulbF, wetBulbF, windMph, windDirection } = input;
+
+  /** Keeps the input that neither the position nor the clock supplies. */
+  function clearOverrides(): void {
+    const { dryBulbF, wetBulbF, windMph, windDirection, shading, relativeElevation } = input;
+    replaceValues({ dryBulbF, wetBulbF, windMph, windDirection, shading, relativeElevation });
+  }
 
   async function saveObservation(): Promise<void> {
     const metadata = { id: generateId(), timeMs: clock.getTimeMs(), position };
@@ -89,14 +94,14 @@ export function WeatherScreen(): ReactNode {
         previous={findPreviousObservation(observations, nowMs)}
         nowMs={nowMs}
       />
-      <ReadingRows input={input} latest={observations[0]} onChange={updateValues} />
+      <ReadingRows input={input} latestObservation={observations[0]} onChange={updateValues} />
       {output.problem && <WeatherProblemNotice problem={output.problem} />}
       <SiteSection
         input={input}
         enteredValues={values}
-        latest={observations[0]}
+        latestObservation={observations[0]}
         onChange={updateValues}
-        onReset={() => replaceValues({ dryBulbF, wetBulbF, windMph, windDirection })}
+        onReset={clearOverrides}
       />
       <LocationNotice />
       {terrain === null && <NoElevationNotice />}
