@@ -42,7 +42,7 @@ export function SymbolGrid({ symbols, selectedCode, onSelect }: SymbolGridProps)
               onPress={() => onSelect(symbol)}
               style={[styles.tile, isSelected && styles.selected]}
             >
-              <View style={styles.picture}>
+              <View style={styles.icon}>
                 <SymbolIcon symbol={symbol} size={isPoint ? 38 : 30} sampleWidth={112} />
               </View>
               <Text variant="caption" align="center">
@@ -70,5 +70,5 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.background,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
-  picture: { height: 38, justifyContent: 'center' },
+  icon: { height: 38, justifyContent: 'center' },
 }));

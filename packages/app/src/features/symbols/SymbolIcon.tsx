@@ -21,16 +21,16 @@ export const SymbolIcon = memo(function SymbolIcon({
   sampleWidth = size,
 }: SymbolIconProps): ReactNode {
   const width = symbol.kind === 'point' ? size : sampleWidth;
-  // The standard's black lines need a light ground. Point symbols have their own halo.
-  const needsPaper = useThemeName() === 'dark' && symbol.kind !== 'point';
+  // The standard's black lines need a light background. Point symbols have their own halo.
+  const needsBackground = useThemeName() === 'dark' && symbol.kind !== 'point';
   return (
-    <View style={[needsPaper && styles.paper, symbol.kind === 'line' && styles.line]}>
+    <View style={[needsBackground && styles.background, symbol.kind === 'line' && styles.line]}>
       <DrawingView drawing={buildSymbolPreview(symbol, width, size)} width={width} height={size} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  paper: { backgroundColor: COLORS_BY_THEME.light.border },
+  background: { backgroundColor: COLORS_BY_THEME.light.border },
   line: { paddingHorizontal: SPACING.xs, borderRadius: SPACING.sm },
 });

@@ -16,7 +16,7 @@ test('searches all groups while one is chosen', async () => {
   expect(await screen.findByRole('button', { name: 'Command Post' })).toBeOnTheScreen();
 });
 
-test('lists a chosen symbol under Recent', async () => {
+test('lists a chosen symbol among the recent ones', async () => {
   await openPicker();
   await fillField('Search symbols', 'culvert');
   await pressControl('Culvert');
@@ -24,6 +24,6 @@ test('lists a chosen symbol under Recent', async () => {
 
   await pressControl('Symbol');
 
-  expect(await screen.findByRole('heading', { name: 'Recent' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Recent and common' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Culvert' })).toBeOnTheScreen();
 });

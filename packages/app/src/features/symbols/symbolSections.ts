@@ -7,7 +7,7 @@ import {
 } from '@wildland/core/symbols/symbolCatalog';
 import { SYMBOL_GROUPS } from '@wildland/core/symbols/symbolGroups';
 
-const RECENT_COUNT = 4;
+const SHORTCUT_COUNT = 4;
 
 // The most frequent categories in the national incident archive, and the safety symbols.
 const COMMON_CODES = [
@@ -52,17 +52,15 @@ export function buildGroupSections(kind: SymbolKind | undefined): SymbolSection[
   );
 }
 
-/** The recently used symbols or, before any has been used, the common ones. */
+/** One row of the recently used symbols, filled up with the common ones. */
 function buildShortcutSections(
   recentCodes: string[],
   kind: SymbolKind | undefined,
 ): SymbolSection[] {
-  const findSymbols = (codes: string[]): IncidentSymbol[] =>
-    codes.flatMap((code) => findSymbol(code) ?? []);
-  const recentSections = buildSections('Recent', findSymbols(recentCodes), kind, RECENT_COUNT);
-  return recentSections.length > 0
-    ? recentSections
-    : buildSections('Common', findSymbols(COMMON_CODES), kind, RECENT_COUNT);
+  const codes = [...new Set([...recentCodes, ...COMMON_CODES])];
+  const symbols = codes.flatMap((code) => findSymbol(code) ?? []);
+  const title = recentCodes.length > 0 ? 'Recent and common' : 'Common';
+  return buildSections(title, symbols, kind, SHORTCUT_COUNT);
 }
 
 export function buildVisibleSections(
