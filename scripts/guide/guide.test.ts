@@ -48,6 +48,11 @@ describe.each([
     ['8-line', 'medical-incident-report'],
     ['fire orders', 'fire-orders'],
     ['shelter', 'last-resort-survival'],
+    ['trapped', 'last-resort-survival'],
+    ['heatstroke', 'heat-related-injury'],
+    ['broken leg', 'specific-treatments'],
+    ['not breathing', 'cpr'],
+    ['no pulse', 'cpr'],
     ['p 6', 'safety-zones'],
     ['p 13', 'wildland-urban-interface'],
   ])('"%s" finds %s first', (text, expectedId) => {

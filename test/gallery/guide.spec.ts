@@ -30,6 +30,8 @@ test('guide contents and search', async ({ openDevice }) => {
   await captureScreen(page, 'guide-search-empty');
   await fillField(page, 'Search the guide', 'safety zone');
   await captureScreen(page, 'guide-search');
+  await openFirstResult(page, 'LCES', 'LCES');
+  await pressControl(page, 'Back');
   await openFirstResult(page, 'septic', 'Wildland Urban');
   await pressControl(page, 'Bookmark');
   await captureScreen(page, 'guide-match');
@@ -65,7 +67,7 @@ test('guide at the largest font step', async ({ openDevice }) => {
   await pressControl(page, 'Text size and colors');
   await pressControl(page, 'Text size 5', 'radio');
   await captureScreen(page, 'guide-appearance');
-  await pressControl(page, 'Close');
+  await pressControl(page, 'Text size and colors');
   await pressControl(page, 'Back');
   await captureSection(page, 'Engine Typing', 'guide-table-scrolling');
   await openFirstResult(page, 'p 46', 'Fine Fuel');

@@ -38,7 +38,7 @@ interface ParagraphBlock {
   runs: TextRun[];
 }
 
-/** Lists are flat, so that one block index addresses a search match, a tick or a position. */
+/** Lists are flat, so that one block index addresses a search match, a check or a position. */
 export interface ListItemBlock {
   type: 'listItem';
   page: PageLabel;

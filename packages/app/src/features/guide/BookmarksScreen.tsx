@@ -12,7 +12,7 @@ export function BookmarksScreen(): ReactNode {
   const bookmarks = useSettingValue(bookmarksSetting);
   const recentSectionIds = useSettingValue(recentSectionIdsSetting);
   const bookmarkedSections = findSections(bookmarks);
-  const recentSections = findSections(recentSectionIds);
+  const recentSections = findSections(recentSectionIds.filter((id) => !bookmarks.includes(id)));
   return (
     <Screen title="Bookmarks">
       {bookmarkedSections.length > 0 ? (

@@ -7,6 +7,7 @@ import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { SPACING } from '../../ui/tokens';
+import { useIsNarrowLayout } from '../../ui/useWindowClass';
 import { findSections, guide, listChapterSections } from './bundledGuide';
 import { ChapterTab } from './ChapterTab';
 import { recentSectionIdsSetting } from './guideSettings';
@@ -14,6 +15,7 @@ import { SectionGroup } from './SectionGroup';
 import { Shortcuts } from './Shortcuts';
 
 export function GuideContents(): ReactNode {
+  const isNarrow = useIsNarrowLayout();
   const recentSectionIds = useSettingValue(recentSectionIdsSetting);
   const lastSections = findSections(recentSectionIds).slice(0, 1);
   return (
@@ -36,7 +38,7 @@ export function GuideContents(): ReactNode {
               key={id}
               leading={<ChapterTab chapterId={id} />}
               title={title}
-              value={String(listChapterSections(id).length)}
+              value={isNarrow ? undefined : String(listChapterSections(id).length)}
               onPress={() => router.push(`/guide/chapter/${id}`)}
             />
           ))}

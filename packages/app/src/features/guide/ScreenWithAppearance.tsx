@@ -1,13 +1,16 @@
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Moon from 'lucide-react-native/icons/moon';
 import { useState, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSetting } from '../../runtime/useSetting';
+import { FontScaleLimit } from '../../ui/FontScaleLimit';
 import { IconButton } from '../../ui/IconButton';
+import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
-import { FontScaleLimit } from '../../ui/FontScaleLimit';
+import { useIsWideLayout } from '../../ui/useIsWideLayout';
 import { useAppThemeName } from '../settings/displaySettings';
 import { FontStepControl } from './FontStepControl';
 import { schemeSetting } from './guideSettings';
@@ -31,12 +34,32 @@ function SchemeControl(): ReactNode {
   );
 }
 
-/** Adds the text size and color sheet. It is not modal, so that the screen is its preview. */
+function AppearanceControls(): ReactNode {
+  return (
+    <FontScaleLimit maxScale={1.2}>
+      <Row wrap gap="md">
+        <View style={styles.control}>
+          <FontStepControl />
+        </View>
+        <View style={styles.control}>
+          <SchemeControl />
+        </View>
+      </Row>
+    </FontScaleLimit>
+  );
+}
+
+/**
+ * Adds the text size and color controls, with the screen as their preview. A side panel would cover
+ * the text, so a wide window shows them below the header.
+ */
 export function ScreenWithAppearance({
   headerActions,
+  children,
   ...props
 }: ComponentProps<typeof Screen>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
+  const isWide = useIsWideLayout();
   return (
     <>
       <Screen
@@ -47,19 +70,23 @@ export function ScreenWithAppearance({
             <IconButton
               label="Text size and colors"
               icon={ALargeSmall}
+              isSelected={isOpen}
               onPress={() => setIsOpen(!isOpen)}
             />
           </>
         }
-      />
-      {isOpen && (
+      >
+        {isOpen && isWide && <AppearanceControls />}
+        {children}
+      </Screen>
+      {isOpen && !isWide && (
         <Sheet title="Text size and colors" onClose={() => setIsOpen(false)}>
-          <FontScaleLimit maxScale={1.2}>
-            <FontStepControl />
-            <SchemeControl />
-          </FontScaleLimit>
+          <AppearanceControls />
         </Sheet>
       )}
     </>
   );
 }
+
+// The controls share a row where two of this width fit.
+const styles = StyleSheet.create({ control: { width: 280, flexGrow: 1 } });
