@@ -1,5 +1,3 @@
-import type { TabColor } from '../guide/model';
-
 interface BaseField {
   key: string;
   label: string;
@@ -20,7 +18,7 @@ export interface ChoiceFieldDefinition extends BaseField {
   options: string[];
   columnCount?: number;
   /** With these, the options are shown as a list. */
-  detailsByOption?: Record<string, { color: TabColor; description: string }>;
+  detailsByOption?: Record<string, { color: 'red' | 'yellow' | 'green'; description: string }>;
   /** What IRPG p. 108 says to do at once when the option is chosen. */
   resuscitationPromptsByOption?: Record<string, string>;
 }

@@ -10,6 +10,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
+import { SPACING } from '../../ui/tokens';
 import { useIsWideLayout } from '../../ui/useIsWideLayout';
 import { useAppThemeName } from '../settings/displaySettings';
 import { FontStepControl } from './FontStepControl';
@@ -37,7 +38,7 @@ function SchemeControl(): ReactNode {
 function AppearanceControls(): ReactNode {
   return (
     <FontScaleLimit maxScale={1.2}>
-      <Row wrap gap="md">
+      <Row wrap style={styles.controls}>
         <View style={styles.control}>
           <FontStepControl />
         </View>
@@ -88,5 +89,8 @@ export function ScreenWithAppearance({
   );
 }
 
-// The controls share a row where two of this width fit.
-const styles = StyleSheet.create({ control: { width: 280, flexGrow: 1 } });
+const styles = StyleSheet.create({
+  controls: { rowGap: SPACING.md, columnGap: SPACING.xl },
+  // The controls share a row where two of this width fit.
+  control: { width: 280, flexGrow: 1 },
+});

@@ -11,12 +11,14 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useIsNarrowLayout } from '../../ui/useWindowClass';
 import { findChapter, guideSearch } from './bundledGuide';
 import { ChapterTab } from './ChapterTab';
 import { openGuideSection } from './guideNavigation';
 import { TextRuns } from './reader/TextRuns';
 
 function SearchResultCard({ result }: { result: GuideSearchResult }): ReactNode {
+  const isNarrow = useIsNarrowLayout();
   const { section, terms } = result;
   const { blockIndex, text } = buildSnippet(result);
   const page = section.blocks[blockIndex]?.page ?? section.page;
@@ -34,7 +36,7 @@ function SearchResultCard({ result }: { result: GuideSearchResult }): ReactNode 
           <Column grow>
             <Text variant="rowTitle">{section.title}</Text>
             <Text variant="secondary" color="textMuted" numberOfLines={1}>
-              {joinDetails(formatPage(page), findChapter(section.chapterId)?.title)}
+              {joinDetails(formatPage(page), !isNarrow && findChapter(section.chapterId)?.title)}
             </Text>
           </Column>
         </Row>

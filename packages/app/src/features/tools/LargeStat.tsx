@@ -29,7 +29,11 @@ export function LargeStat({
   const isKnown = value !== undefined;
   const description = isKnown ? [label, value, unit, detail] : [label, 'unknown', detail];
   return (
-    <Column accessible aria-label={description.join(' ').trim()} style={styles.stat}>
+    <Column
+      accessible
+      aria-label={description.join(' ').trim()}
+      style={isKnown ? styles.known : styles.unknown}
+    >
       <Text variant="sectionLabel" color="textMuted">
         {label}
       </Text>
@@ -46,4 +50,7 @@ export function LargeStat({
   );
 }
 
-const styles = StyleSheet.create({ stat: { minWidth: '47%', flexShrink: 1 } });
+const styles = StyleSheet.create({
+  known: { minWidth: '47%', flexShrink: 1 },
+  unknown: { width: '47%' },
+});

@@ -37,6 +37,7 @@ export function ToolTile({ tool, description }: { tool: Tool; description: strin
 
 export function MedicalTile({ description }: { description: string }): ReactNode {
   const colors = useColors();
+  const isNarrow = useIsNarrowLayout();
   const isShort = useIsShortLayout();
   // A solid tile of this size would glare on a dark screen.
   const isSolid = useThemeName() === 'light';
@@ -47,11 +48,11 @@ export function MedicalTile({ description }: { description: string }): ReactNode
       onPress={() => router.navigate(path)}
       style={[
         styles.medical,
-        isShort ? styles.row : styles.column,
+        isShort || isNarrow ? styles.row : styles.column,
         { backgroundColor: isSolid ? colors.danger : colors.dangerContainer },
       ]}
     >
-      <Icon icon={icon} size={44} color={isSolid ? 'onDanger' : 'danger'} />
+      {!isNarrow && <Icon icon={icon} size={44} color={isSolid ? 'onDanger' : 'danger'} />}
       <Column gap="xs" style={styles.text}>
         <Text variant="sheetTitle" color={textColor}>
           {title}

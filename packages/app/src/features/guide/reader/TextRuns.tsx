@@ -9,6 +9,9 @@ import { createStyles } from '../../../ui/useTheme';
 import { guide } from '../bundledGuide';
 import { openGuideSection } from '../guideNavigation';
 
+/** Left out of a link's text, so that the address fits one line. */
+const URL_PREFIX_PATTERN = /^https:\/\/(www\.)?/;
+
 /** The inline content of a `Text`, from which it inherits its size and color. */
 export function TextRuns({
   runs,
@@ -47,7 +50,7 @@ export function TextRuns({
           suppressHighlighting
           style={style}
         >
-          {text}
+          {link ? text.replace(URL_PREFIX_PATTERN, '') : text}
         </NativeText>
       );
     },

@@ -6,12 +6,47 @@ import { Card } from '../../../ui/Card';
 import { ChoiceRow } from '../../../ui/ChoiceRow';
 import { FontScaleLimit } from '../../../ui/FontScaleLimit';
 import { Column } from '../../../ui/layout';
+import { TONES } from '../../../ui/themes';
 import { MAX_LABEL_FONT_SCALE } from '../../../ui/useFontScale';
-import { createStyles } from '../../../ui/useTheme';
+import { useColors } from '../../../ui/useTheme';
 import { LabeledControl } from '../../editor/LabeledControl';
 import { ColorTab } from '../../guide/ColorTab';
 import { openGuideSection } from '../../guide/guideNavigation';
 import { LabeledChoice } from '../LabeledChoice';
+
+const TONES_BY_COLOR = { red: TONES.danger, yellow: TONES.warning, green: TONES.primary };
+
+interface PriorityOptionProps {
+  title: string;
+  color: keyof typeof TONES_BY_COLOR;
+  description: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function PriorityOption({
+  title,
+  color,
+  description,
+  isSelected,
+  onPress,
+}: PriorityOptionProps): ReactNode {
+  const colors = useColors();
+  const { background, foreground } = TONES_BY_COLOR[color];
+  const selectedStyle = { borderColor: colors[foreground], backgroundColor: colors[background] };
+  return (
+    <Card variant="flush" style={[{ borderWidth: 2 }, isSelected && selectedStyle]}>
+      <ChoiceRow
+        role="radio"
+        leading={<ColorTab color={color} />}
+        title={title}
+        subtitle={description}
+        isChecked={isSelected}
+        onPress={onPress}
+      />
+    </Card>
+  );
+}
 
 interface ChoiceFieldProps {
   field: ChoiceFieldDefinition;
@@ -21,7 +56,6 @@ interface ChoiceFieldProps {
 
 /** Pressing the selected option clears it, so that a mistaken finding is not read out. */
 export function ChoiceField({ field, value, onChange }: ChoiceFieldProps): ReactNode {
-  const styles = useStyles();
   const { label, options, columnCount, detailsByOption } = field;
   const toggleOption = (option: string): void => onChange(option === value ? '' : option);
 
@@ -30,21 +64,14 @@ export function ChoiceField({ field, value, onChange }: ChoiceFieldProps): React
       <LabeledControl label={label}>
         <FontScaleLimit maxScale={MAX_LABEL_FONT_SCALE}>
           <Column role="radiogroup" aria-label={label} gap="sm">
-            {Object.entries(detailsByOption).map(([option, { color, description }]) => (
-              <Card
+            {Object.entries(detailsByOption).map(([option, details]) => (
+              <PriorityOption
                 key={option}
-                variant="flush"
-                style={[styles.option, option === value && styles.selected]}
-              >
-                <ChoiceRow
-                  role="radio"
-                  leading={<ColorTab color={color} />}
-                  title={option}
-                  subtitle={description}
-                  isChecked={option === value}
-                  onPress={() => toggleOption(option)}
-                />
-              </Card>
+                title={option}
+                {...details}
+                isSelected={option === value}
+                onPress={() => toggleOption(option)}
+              />
             ))}
           </Column>
         </FontScaleLimit>
@@ -73,8 +100,3 @@ export function ChoiceField({ field, value, onChange }: ChoiceFieldProps): React
     </>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  option: { borderWidth: 2 },
-  selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
-}));

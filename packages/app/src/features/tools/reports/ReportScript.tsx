@@ -5,7 +5,6 @@ import type { FieldDefinition } from '@wildland/core/reports/reportForm';
 import { buildReportScript } from '@wildland/core/reports/reportScript';
 import type { ReactNode } from 'react';
 import { Card } from '../../../ui/Card';
-import { joinDetails } from '../../../ui/joinDetails';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { LabeledControl } from '../../editor/LabeledControl';
@@ -42,7 +41,7 @@ function FieldText({
   if (field.type !== 'location') {
     return <Text variant="screenTitle">{getFieldValue(report, field.key).trim()}</Text>;
   }
-  if (!isFinished) return <LocationEditor label={field.label} report={report} />;
+  if (!isFinished) return <LocationEditor isReadingAloud label={field.label} report={report} />;
   return report.location ? (
     <LocationReadout location={report.location} />
   ) : (
@@ -69,7 +68,7 @@ export function ReportScript({ report, isFinished }: ReportScriptProps): ReactNo
           )}
           {!isFinished && blankLabels.length > 0 && (
             <LabeledControl label="Not entered. Say what you know:">
-              <Text>{joinDetails(...blankLabels)}</Text>
+              <Text>{blankLabels.join('\n')}</Text>
             </LabeledControl>
           )}
           {!isFinished && hasEvacuationSites && report.location && (

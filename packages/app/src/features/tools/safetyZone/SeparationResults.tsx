@@ -16,11 +16,11 @@ import { useMetricEquivalent } from '../useMetricEquivalent';
 
 /** In the order of the form. */
 const MISSING_INPUT_PROMPTS: [key: keyof SeparationInput, prompt: string][] = [
-  ['flameHeightFt', 'Needs flame height'],
-  ['vegetationHeightFt', 'Needs vegetation'],
-  ['wind', 'Needs wind'],
-  ['steepness', 'Needs slope'],
-  ['burningCondition', 'Needs conditions'],
+  ['flameHeightFt', 'Add height'],
+  ['vegetationHeightFt', 'Add vegetation'],
+  ['wind', 'Add wind'],
+  ['steepness', 'Add slope'],
+  ['burningCondition', 'Add conditions'],
 ];
 
 interface SeparationResultsProps {

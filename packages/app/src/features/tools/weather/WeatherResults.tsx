@@ -52,25 +52,29 @@ interface WeatherResultsProps {
   nowMs: number;
 }
 
-function buildTrendStat({ output, previous, nowMs }: WeatherResultsProps): Stat {
-  if (!previous || output.humidityPercent === undefined) {
-    return buildStat('RH trend', undefined, '%');
-  }
-  const changePercent = output.humidityPercent - previous.humidityPercent;
+function buildTrendStat(
+  humidityPercent: number | undefined,
+  previous: Observation,
+  nowMs: number,
+): Stat {
+  const label = `RH, ${formatDuration(Math.max(MINUTE_MS, nowMs - previous.timeMs))}`;
+  if (humidityPercent === undefined) return buildStat(label, undefined, '%');
+  const changePercent = humidityPercent - previous.humidityPercent;
   return {
-    label: `RH, ${formatDuration(Math.max(MINUTE_MS, nowMs - previous.timeMs))}`,
+    label,
     value: `${changePercent > 0 ? '+' : ''}${formatInteger(changePercent)}`,
     unit: '%',
   };
 }
 
-export function WeatherResults(props: WeatherResultsProps): ReactNode {
-  const { humidityPercent, dewPointF, fuelMoisturePercent, ignitionPercent } = props.output;
+/** An unknown figure keeps its space, so that the steppers below do not move while they are pressed. */
+export function WeatherResults({ output, previous, nowMs }: WeatherResultsProps): ReactNode {
+  const { humidityPercent, dewPointF, fuelMoisturePercent, ignitionPercent } = output;
   const stats = [
     buildStat('Dew point', dewPointF, '°F'),
     buildStat('Fine fuel', fuelMoisturePercent, '%'),
-    buildTrendStat(props),
   ];
+  if (previous) stats.push(buildTrendStat(humidityPercent, previous, nowMs));
   return (
     <FontScaleLimit maxScale={1.3}>
       <Card>
