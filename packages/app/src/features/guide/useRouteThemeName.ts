@@ -7,7 +7,8 @@ import { schemeSetting } from './guideSettings';
 
 /** Whether the route is the guide's, or is a tool that was opened from the Guide tab. */
 function useIsGuideRoute(): boolean {
-  const [rootSegment, tabName]: string[] = useSegments();
+  const segments: string[] = useSegments();
+  const [rootSegment, tabName] = segments;
   const [lastTabName, setLastTabName] = useState<string>();
   if (rootSegment !== '(tabs)') {
     return rootSegment === 'guide' || (rootSegment === 'tools' && lastTabName === 'guide');

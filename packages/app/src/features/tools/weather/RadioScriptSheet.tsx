@@ -51,7 +51,7 @@ export function RadioScriptSheet({
     >
       <Column gap="md">
         {sentences.map((sentence) => (
-          <Text key={sentence} variant="screenTitle">
+          <Text key={sentence} variant="screenTitle" maxFontSizeMultiplier={1.2}>
             {sentence}
           </Text>
         ))}

@@ -18,6 +18,7 @@ import { ListRow } from '../../../ui/ListRow';
 import { LoadingState } from '../../../ui/LoadingState';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
+import { useIsNarrowLayout } from '../../../ui/useWindowClass';
 import { TOOLS } from '../tools';
 import { RadioScriptSheet } from './RadioScriptSheet';
 import { TrendChart } from './TrendChart';
@@ -58,6 +59,7 @@ function formatDay({ timeMs }: Observation): string {
 function ExportButton({ observations }: { observations: Observation[] }): ReactNode {
   const { clock, services } = useRuntime();
   const { showError } = useFeedback();
+  const label = useIsNarrowLayout() ? 'Export' : 'Export CSV';
 
   function shareCsv(): void {
     services.shareSheet
@@ -69,7 +71,7 @@ function ExportButton({ observations }: { observations: Observation[] }): ReactN
       .catch(() => showError('Couldn’t export the log. Try again.'));
   }
 
-  return <Button grow variant="secondary" icon={Share} label="Export CSV" onPress={shareCsv} />;
+  return <Button grow variant="secondary" icon={Share} label={label} onPress={shareCsv} />;
 }
 
 export function WeatherLogScreen(): ReactNode {
