@@ -4,7 +4,7 @@ import { longPressMap } from '../browser/editorActions';
 import { test } from '../browser/fixtures';
 import { DEMO_DEVICE } from './demoDevice';
 
-const FIELD_LABEL = 'Place, feature or coordinates';
+const FIELD_LABEL = 'Name or coordinates';
 
 test('map search', async ({ openDevice }) => {
   const page = await openDevice(DEMO_DEVICE);

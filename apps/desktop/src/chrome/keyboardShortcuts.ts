@@ -23,16 +23,27 @@ function isHandledElsewhere({ key, target }: KeyboardEvent): boolean {
   return key === 'Enter' && target.matches('[role][tabindex]:not(canvas)');
 }
 
+/** A clicked button keeps the focus, but has no use for the arrow keys. */
+function panMap(event: KeyboardEvent): void {
+  const mapCanvas = findLastVisible('.maplibregl-interactive canvas');
+  const { target } = event;
+  const isUnhandled =
+    target instanceof Element && target.matches('body, [role=button], [role=tab]');
+  if (!mapCanvas || !isUnhandled) return;
+  event.preventDefault();
+  mapCanvas.dispatchEvent(new KeyboardEvent(event.type, event));
+}
+
 /** Presses the control on screen whose `aria-keyshortcuts` matches `event`, or pans the map. */
 export function handleKeyDown(event: KeyboardEvent): void {
   if (isHandledElsewhere(event)) return;
-  if (event.key.startsWith('Arrow') && event.target === document.body) {
-    const mapCanvas = findLastVisible('.maplibregl-interactive canvas');
-    mapCanvas?.dispatchEvent(new KeyboardEvent(event.type, event));
+  const shortcut = getShortcut(event);
+  if (shortcut.startsWith('Arrow')) {
+    panMap(event);
     return;
   }
 
-  const control = findLastVisible(`[aria-keyshortcuts~="${CSS.escape(getShortcut(event))}"]`);
+  const control = findLastVisible(`[aria-keyshortcuts~="${CSS.escape(shortcut)}"]`);
   if (!control) return;
   event.preventDefault();
   event.stopPropagation();

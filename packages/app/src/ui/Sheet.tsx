@@ -111,7 +111,7 @@ export function Sheet({
       >
         <View
           {...(isBottomSheet && dragHandlers)}
-          style={[styles.header, isShort && styles.shortHeader]}
+          style={[styles.header, isShort && styles.shortHeader, isBottomSheet && styles.draggable]}
         >
           {isBottomSheet && <View style={styles.handle} />}
           <FontScaleLimit>
@@ -185,6 +185,8 @@ const useStyles = createStyles((colors) => ({
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   shortContent: { gap: SPACING.md, paddingBottom: SPACING.xs },
   lastContent: { paddingBottom: SPACING.lg },
+  // In a browser, selecting text would end the drag.
+  draggable: { cursor: 'pointer', userSelect: 'none' },
   fixedContent: { flex: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
   footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
   shortFooter: { marginTop: 'auto', gap: SPACING.xs, paddingBottom: SPACING.sm },

@@ -1,4 +1,5 @@
 import type { Position } from '../model/geometry';
+import { preventWrapping } from '../text/preventWrapping';
 import { formatDegreesMinutes } from './degreesMinutes';
 import { findLatitudeBand } from './latitudeBands';
 import { convertToSquare } from './usng';
@@ -18,8 +19,6 @@ export const COORDINATE_FORMAT_NAMES: Record<CoordinateInputFormat, string> = {
   utm: 'UTM',
   usng: 'US National Grid',
 };
-
-const NO_BREAK_SPACE = '\u00A0';
 
 function formatDecimalDegrees(angleDeg: number): string {
   // Rounding first drops the sign of a value that rounds to zero.
@@ -61,8 +60,5 @@ export function formatCoordinates(position: Position, format: CoordinateFormat):
 
 /** Wraps only between the groups. Text that is copied or stored uses `formatCoordinates`. */
 export function formatCoordinatesForDisplay(position: Position, format: CoordinateFormat): string {
-  return joinParts(
-    formatCoordinateParts(position, format).map((part) => part.replaceAll(' ', NO_BREAK_SPACE)),
-    format,
-  );
+  return joinParts(formatCoordinateParts(position, format).map(preventWrapping), format);
 }

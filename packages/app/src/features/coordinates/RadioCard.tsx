@@ -3,6 +3,7 @@ import {
   formatCoordinates,
 } from '@wildland/core/coordinates/formatCoordinates';
 import type { Position } from '@wildland/core/model/geometry';
+import { preventWrapping } from '@wildland/core/text/preventWrapping';
 import { useState, type ReactNode } from 'react';
 import { useSettingValue } from '../../runtime/useSetting';
 import { joinDetails } from '../../ui/joinDetails';
@@ -42,7 +43,7 @@ export function RadioCard({
   return (
     <Sheet
       title={title}
-      subtitle={joinDetails(COORDINATE_FORMAT_NAMES[format], 'Datum\u00A0WGS\u00A084')}
+      subtitle={joinDetails(COORDINATE_FORMAT_NAMES[format], preventWrapping('Datum WGS 84'))}
       maxHeightFraction={1}
       onClose={onClose}
       footer={

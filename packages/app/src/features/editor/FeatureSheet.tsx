@@ -4,6 +4,7 @@ import { getFeatureCategory } from '@wildland/core/model/featureCategory';
 import { getFeatureTitle } from '@wildland/core/model/featureNames';
 import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { FontScaleLimit } from '../../ui/FontScaleLimit';
 import { joinDetails } from '../../ui/joinDetails';
 import { Row } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
@@ -70,7 +71,9 @@ function FeatureSummary({ feature, isFramed }: { feature: Feature; isFramed: boo
       footer={!isDesktop && actions}
     >
       <FeatureConflictNotice feature={feature} />
-      <FeatureStats feature={feature} hasChart={hasChart} />
+      <FontScaleLimit>
+        <FeatureStats feature={feature} hasChart={hasChart} />
+      </FontScaleLimit>
       {!readOnlyReason && <SymbolShortcuts feature={feature} onSplit={startSplit} />}
       {feature.notes !== '' && <Text numberOfLines={MAX_NOTES_LINE_COUNT}>{feature.notes}</Text>}
       <Row gap="sm" wrap>

@@ -48,7 +48,7 @@ export function SearchSheet(): ReactNode {
     <Sheet title="Search" isScrollable={false} onClose={map.closePanel}>
       <SearchField
         autoFocus
-        placeholder="Place, feature or coordinates"
+        placeholder="Name or coordinates"
         value={text}
         onChangeText={setText}
         onSubmitEditing={showCoordinates}

@@ -5,7 +5,7 @@ import { fillField, pressControl, renderApp, renderIncidentApp } from '../../tes
 
 async function searchMap(text: string) {
   await pressControl('Search the map');
-  await fillField('Place, feature or coordinates', text);
+  await fillField('Name or coordinates', text);
 }
 
 test('moves the map to a place found without a network', async () => {

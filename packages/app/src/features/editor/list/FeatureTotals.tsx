@@ -3,6 +3,7 @@ import { getAreaM2 } from '@wildland/core/geo/measurements';
 import { getFeatureKind, type Feature } from '@wildland/core/model/feature';
 import { getFireAreaM2 } from '@wildland/core/model/fireArea';
 import { sumValues } from '@wildland/core/sumValues';
+import { preventWrapping } from '@wildland/core/text/preventWrapping';
 import { formatQuantity } from '@wildland/core/units/quantities';
 import { useMemo, type ReactNode } from 'react';
 import { Card } from '../../../ui/Card';
@@ -44,7 +45,7 @@ export function FeatureTotals({ features }: { features: Feature[] }): ReactNode 
   if (stats.length === 0) return null;
 
   const formatStatus = (lengthM: number, status: string): string | false =>
-    lengthM > 0 && `${formatQuantity(getFirelineLength(lengthM))} ${status}`;
+    lengthM > 0 && preventWrapping(`${formatQuantity(getFirelineLength(lengthM))} ${status}`);
   return (
     <Card style={{ gap: SPACING.sm }}>
       <StatRow stats={stats} />
