@@ -22,6 +22,12 @@ test('names an invalid variable', () => {
   expect(() => parseConfig({ ...environment, PORT: 'http' })).toThrow('PORT: ');
 });
 
+test('refuses a DESKTOP_APP_URL without a scheme, which would break every mailed link', () => {
+  expect(() => parseConfig({ ...environment, DESKTOP_APP_URL: 'map.example.com:443' })).toThrow(
+    'DESKTOP_APP_URL: Expected an http:// or https:// URL',
+  );
+});
+
 test('does not repeat an invalid DATABASE_URL, which can contain a password', () => {
   expect(() => parseConfig({ ...environment, DATABASE_URL: 'mysql://app:secret@db' })).toThrow(
     /DATABASE_URL: Expected a postgres:\/\/ URL$/,

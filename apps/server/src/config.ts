@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { optionalStripeEntries } from './billing/stripe/stripeConfig';
+import { httpUrlSchema } from './http/httpUrlSchema';
 import { liveFireConfigSchema } from './liveFire/liveFireConfig';
 import { tileConfigSchema } from './tiles/tileConfig';
 
@@ -10,7 +11,7 @@ const configSchema = v.object({
   HOST: v.optional(v.string(), '127.0.0.1'),
   PORT: v.optional(portSchema, '4000'),
   /** The address of the desktop app. Its origin is the only one that CORS allows. */
-  DESKTOP_APP_URL: v.pipe(v.string(), v.url()),
+  DESKTOP_APP_URL: httpUrlSchema,
   /** The exported desktop app, for this server to serve. */
   DESKTOP_APP_DIRECTORY: v.optional(v.string()),
   /** The number of reverse proxies in front of the server, for reading the client's IP address. */

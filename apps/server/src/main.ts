@@ -5,11 +5,12 @@ import { buildServer } from './buildServer';
 import { parseConfig } from './config';
 import { createHttpLiveFireUpstream } from './liveFire/upstream/httpLiveFireUpstream';
 import { createSmtpMailer } from './mail/smtpMailer';
+import { shutDownServer } from './operations/shutDownServer';
 import { createHttpTileUpstream } from './tiles/upstream/httpTileUpstream';
 
 const config = parseConfig(process.env);
 const stripeConfig = findStripeConfig(config);
-const { server } = await buildServer({
+const context = await buildServer({
   config,
   clock: systemClock,
   liveFireUpstream: createHttpLiveFireUpstream(config),
@@ -18,7 +19,8 @@ const { server } = await buildServer({
   tileUpstream: createHttpTileUpstream(config),
 });
 
-for (const signal of ['SIGINT', 'SIGTERM']) {
-  process.once(signal, () => void server.close());
-}
-await server.listen({ host: config.HOST, port: config.PORT });
+// The handlers stay installed, because npm forwards a signal that the process group also receives.
+const stopSignal = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+await context.server.listen({ host: config.HOST, port: config.PORT });
+await stopSignal;
+await shutDownServer(context);

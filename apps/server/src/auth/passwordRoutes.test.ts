@@ -82,6 +82,16 @@ test('a password set after sign-up works for sign-in', async () => {
   expect((await postCredentials(email, NEW_PASSWORD)).status).toBe(200);
 });
 
+test('stores a password as an Argon2id hash that takes 19 MiB', async () => {
+  const user = await server.createUser();
+
+  await setPassword(user, user.email);
+
+  const query = server.db.selectFrom('users').where('userId', '=', user.userId);
+  const { passwordHash } = await query.select('passwordHash').executeTakeFirstOrThrow();
+  expect(passwordHash).toContain('$argon2id$v=19$m=19456,');
+});
+
 test('setting a first password keeps other devices signed in', async () => {
   const email = 'two-devices@example.com';
   const phone = await signInByMail(email);

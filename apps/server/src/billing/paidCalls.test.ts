@@ -6,7 +6,7 @@ import { buildIncidentChange } from '@wildland/core/testing/syncFactories';
 import { TILE_LAYER_IDS, TILE_LAYERS } from '@wildland/core/tiles/tileLayers';
 import { getForestServiceStyleEndpoint } from '@wildland/core/tiles/vectorStyle';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { buildReport } from '../incidents/testing/incidentActions';
+import { buildReport } from '../realtime/testing/buildReport';
 import { setUpTestServer, type TestUser } from '../testing/TestServer';
 
 const PAID_LAYER_IDS = TILE_LAYER_IDS.filter((id) => TILE_LAYERS[id].requiredCapability !== null);

@@ -32,7 +32,12 @@ const SECURITY_HEADERS: FastifyHelmetOptions = {
 export async function createHttpServer(config: Config): Promise<FastifyInstance> {
   const proxyCount = config.TRUSTED_PROXY_COUNT;
   const server = fastify({
-    logger: { level: config.LOG_LEVEL, serializers: { req: serializeRequest } },
+    logger: {
+      level: config.LOG_LEVEL,
+      serializers: { req: serializeRequest },
+      // @fastify/websocket logs the whole URL of a refused upgrade under this key.
+      redact: ['path'],
+    },
     logController: new RequestLogController(),
     // If a local proxy were not trusted, every client would share its address and its rate limits.
     trustProxy:

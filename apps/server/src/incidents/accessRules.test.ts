@@ -10,15 +10,14 @@ import { createSession } from '../auth/sessions';
 import { writeEntitlement } from '../billing/entitlements';
 import { getRoomName, publishEvent } from '../realtime/events';
 import { listRetainedPositions } from '../realtime/positionStore';
+import { buildReport } from '../realtime/testing/buildReport';
 import { createIncidentWithFeature } from '../sync/testing/syncFixtures';
 import { setUpTestServer } from '../testing/TestServer';
 import { openSocket } from '../testing/testSocket';
 import { addMember } from './memberships';
-import { buildReport, createActions, type ActionName } from './testing/incidentActions';
+import { createActions, type ActionName } from './testing/incidentActions';
 
 const server = setUpTestServer();
-
-const USER_DATA_PATH_PATTERN = /^\/(account|auth|billing|features|incidents|positions|sync)/;
 
 const OWNER = ['owner'];
 const EDITORS = ['editor', ...OWNER];
@@ -38,6 +37,10 @@ const ALLOWED_ACTORS: Record<ActionName, string[]> = {
   'delete a feature': EDITORS,
   'edit a feature through another incident': [],
   'edit a feature through the personal map': [],
+  'list a photo': SUBSCRIBED_MEMBERS,
+  'download a photo': SUBSCRIBED_MEMBERS,
+  'upload a photo': EDITORS,
+  'delete a photo': EDITORS,
   'rename the incident': OWNER,
   'archive the incident': OWNER,
   'delete the incident': OWNER,
@@ -46,6 +49,7 @@ const ALLOWED_ACTORS: Record<ActionName, string[]> = {
   'set a role': OWNER,
   'transfer ownership': OWNER,
   'remove a member': OWNER,
+  'join with the invite code': ['non-member', ...SUBSCRIBED_MEMBERS],
   'leave the incident': [...UNSUBSCRIBED_EDITORS, 'viewer', 'editor'],
   'report a position': SUBSCRIBED_MEMBERS,
 };
@@ -85,8 +89,11 @@ async function createFixture() {
   });
 
   const { userId } = await createActor(incidentId, 'editor');
-  const target = { incidentId, inviteCode, userId, featureId: creation.featureId };
-  return { actors, target, ownerActions: createActions(server, owner, target) };
+  const { featureId } = creation;
+  const target = { incidentId, inviteCode, userId, featureId, attachmentId: randomUUID() };
+  const ownerActions = createActions(server, owner, target);
+  await ownerActions['upload a photo'](target.attachmentId);
+  return { actors, target, ownerActions };
 }
 
 type Fixture = Awaited<ReturnType<typeof createFixture>>;
@@ -186,12 +193,12 @@ describe('socket events', () => {
   });
 });
 
-test('only sign-in and the price list answer without a session', async () => {
+test('only sign-in and public data answer without a session', async () => {
   const { paths } = await (await fetch(`${server.url}/openapi.json`)).json();
-  const userDataPaths = Object.keys(paths).filter((path) => USER_DATA_PATH_PATTERN.test(path));
+  const productionPaths = Object.keys(paths).filter((path) => !path.startsWith('/dev/'));
 
   const publicPaths: string[] = [];
-  for (const path of userDataPaths) {
+  for (const path of productionPaths) {
     const { status } = await fetch(server.url + path, { method: 'POST' });
     if (status !== 401) publicPaths.push(path);
   }
@@ -202,6 +209,8 @@ test('only sign-in and the price list answer without a session', async () => {
     '/auth/magic-link/verify',
     '/auth/password',
     '/auth/password/reset',
+    '/base-maps/list',
     '/billing/products',
+    '/live-fire/weather-alerts',
   ]);
 });

@@ -35,6 +35,14 @@ test('sends an update at once while idle', () => {
   expect(messages).toEqual([buildUpdate('ridge', 'crew')]);
 });
 
+test('serializes an update once for all sockets of its room', () => {
+  const receiver = { sendPositionUpdate: vi.fn() };
+
+  new PositionBroadcaster(() => [receiver, receiver]).addUpdate(buildUpdate('ridge', 'crew'));
+
+  expect(new Set(receiver.sendPositionUpdate.mock.calls.flat()).size).toBe(1);
+});
+
 test('sends to waiting rooms in order, within 4,000 socket writes a second', () => {
   const { broadcaster, messages } = createThrottledBroadcaster();
   for (const incidentId of ['first', 'second', 'third']) {

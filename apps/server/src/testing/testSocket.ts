@@ -8,8 +8,8 @@ import { onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
 
 /** Opens an unauthenticated socket that is closed when the test finishes. */
-export async function openSocket(server: { url: string }) {
-  const socket = new WebSocket(server.url + REALTIME_PATH);
+export async function openSocket(server: { url: string }, path = REALTIME_PATH) {
+  const socket = new WebSocket(server.url + path);
   onTestFinished(() => socket.terminate());
   const messageEvents = on(socket, 'message');
   const closeCode = new Promise<number>((resolve) => socket.once('close', resolve));

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { httpUrlSchema } from '../../http/httpUrlSchema';
 
 const settingSchema = v.pipe(v.string(), v.nonEmpty('Expected a value'));
 
@@ -8,7 +9,7 @@ const stripeConfigSchema = v.object({
   STRIPE_MONTHLY_PRICE_ID: settingSchema,
   STRIPE_YEARLY_PRICE_ID: settingSchema,
   /** The public address of this server, which Stripe's pages return to. */
-  STRIPE_RETURN_ORIGIN: v.pipe(v.string(), v.url()),
+  STRIPE_RETURN_ORIGIN: httpUrlSchema,
 });
 
 export type StripeConfig = v.InferOutput<typeof stripeConfigSchema>;

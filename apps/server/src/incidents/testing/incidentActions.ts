@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import {
+  joinIncidentEndpoint,
   leaveIncidentEndpoint,
   regenerateInviteCodeEndpoint,
   removeMemberEndpoint,
@@ -6,6 +8,13 @@ import {
 } from '@wildland/core/api/incidentEndpoints';
 import type { Endpoint } from '@wildland/core/api/endpoint';
 import { reportPositionEndpoint } from '@wildland/core/api/positionEndpoints';
+import {
+  deleteAttachmentEndpoint,
+  downloadChunkEndpoint,
+  listAttachmentsEndpoint,
+  startUploadEndpoint,
+  uploadChunkEndpoint,
+} from '@wildland/core/attachments/attachmentEndpoints';
 import type { FeatureFields } from '@wildland/core/model/feature';
 import type { IncidentFields } from '@wildland/core/model/incident';
 import {
@@ -15,25 +24,22 @@ import {
 import { INITIAL_CURSOR, syncEndpoint, type Change } from '@wildland/core/sync/protocol';
 import { buildFeatureChange, buildIncidentChange } from '@wildland/core/testing/syncFactories';
 import type { TestClient } from '../../../../../test/support/TestClient';
+import { buildReport } from '../../realtime/testing/buildReport';
 
 interface ActionTarget {
   incidentId: string;
   inviteCode: string;
   featureId: string;
+  attachmentId: string;
   /** An editor other than the actor. */
   userId: string;
 }
 
 export type ActionName = keyof ReturnType<typeof createActions>;
 
-export function buildReport({ clock }: TestClient, incidentId: string) {
-  const reading = { lat: 37.7369, lon: -119.5145, accuracyM: 4, headingDeg: null };
-  return { incidentId, ...reading, timestamp: clock.getTimeMs() };
-}
-
 /** Everything that can be done to an incident over HTTP. Each resolves to whether it was allowed. */
 export function createActions(server: TestClient, actor: { token: string }, target: ActionTarget) {
-  const { incidentId, inviteCode, featureId, userId } = target;
+  const { incidentId, inviteCode, featureId, attachmentId, userId } = target;
   const edit = { incidentId, baseVersion: 1, updatedAt: server.clock.getTimeMs() };
 
   async function postRequest<Request>(endpoint: Endpoint<Request, unknown, string>, body: Request) {
@@ -62,6 +68,19 @@ export function createActions(server: TestClient, actor: { token: string }, targ
     return pushChanges(buildIncidentChange({ ...edit, fields }));
   }
 
+  async function uploadPhoto(id: string = randomUUID()) {
+    const file = { fileName: 'Photo.jpg', sizeBytes: 3, authorId: null, createdAt: 0 };
+    return (
+      (await postRequest(startUploadEndpoint, { id, incidentId, featureId, ...file })) &&
+      postRequest(uploadChunkEndpoint, { attachmentId: id, chunkIndex: 0, base64: 'AAAA' })
+    );
+  }
+
+  async function listPhoto() {
+    const { body } = await server.postRequest(actor, listAttachmentsEndpoint, { digest: null });
+    return JSON.stringify(body).includes(attachmentId);
+  }
+
   /** Names the target's feature in a change to a new incident that the actor owns. */
   function buildCrossIncidentChanges() {
     const creation = buildIncidentChange();
@@ -81,6 +100,10 @@ export function createActions(server: TestClient, actor: { token: string }, targ
     'delete a feature': () => editFeature({ deleted: true }),
     'edit a feature through another incident': () => pushChanges(...buildCrossIncidentChanges()),
     'edit a feature through the personal map': () => pushChanges(buildFeatureChange({ featureId })),
+    'list a photo': listPhoto,
+    'download a photo': () => postRequest(downloadChunkEndpoint, { attachmentId, chunkIndex: 0 }),
+    'upload a photo': uploadPhoto,
+    'delete a photo': () => postRequest(deleteAttachmentEndpoint, { attachmentId }),
     'rename the incident': () => editIncident({ name: 'Tenaya' }),
     'archive the incident': () => editIncident({ status: 'archived' }),
     'delete the incident': () => editIncident({ deleted: true }),
@@ -90,6 +113,7 @@ export function createActions(server: TestClient, actor: { token: string }, targ
     'transfer ownership': () =>
       postRequest(setMemberRoleEndpoint, { incidentId, userId, role: 'owner' }),
     'remove a member': () => postRequest(removeMemberEndpoint, { incidentId, userId }),
+    'join with the invite code': () => postRequest(joinIncidentEndpoint, { inviteCode }),
     'leave the incident': () => postRequest(leaveIncidentEndpoint, { incidentId }),
     'report a position': () => postRequest(reportPositionEndpoint, buildReport(server, incidentId)),
   };

@@ -1,7 +1,8 @@
+import { buildPoint } from '@wildland/core/testing/factories';
 import { HOUR_MS } from '@wildland/core/time/durations';
 import { setUpTestServer } from '@wildland/server/testing/TestServer';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { openTestDevice } from '../testing/testDevice';
+import { openSharedIncident, openTestDevice } from '../testing/testDevice';
 
 const server = setUpTestServer();
 
@@ -43,4 +44,17 @@ test('a heartbeat confirms nothing while sync is paused', async () => {
   receiveHeartbeat();
 
   expect(sync.confirmedAt.getState()).toBe(0);
+});
+
+test('pulls what changed while the socket was closed when it reconnects', async () => {
+  const { incident, editor } = await openSharedIncident(server);
+  onTestFinished(editor.sync.startAutomaticSync());
+  await editor.sync.restartSync();
+  editor.realtime.closeConnection();
+  await editor.sync.requestSync();
+  await server.addFeatures(incident, [{ name: 'DP-2', geometry: buildPoint() }]);
+
+  editor.realtime.restartConnection();
+
+  await expect.poll(() => editor.readNames(incident.id)).toEqual(['DP-1', 'DP-2']);
 });
