@@ -35,6 +35,13 @@ test('sign-up', async ({ openDevice, server }) => {
   await captureScreen(mailPage, 'sign-in-phone-link');
 });
 
+test('expired sign-in link', async ({ openDevice }) => {
+  const page = await openDevice();
+  await page.goto('/sign-in/link#expired');
+  await page.getByRole('button', { name: 'Get a new one' }).waitFor();
+  await captureScreen(page, 'sign-in-link-expired');
+});
+
 test('settings', async ({ openDevice, server }) => {
   const owner = await server.createUser({ displayName: 'Division A', callsign: 'DIV A' });
   const incident = await server.createIncident({ owner });

@@ -59,7 +59,7 @@ function PasswordSteps({ email }: { email: string }): ReactNode {
       <EmptyState
         icon={KeyRound}
         title="Set or change your password"
-        message={`A password signs you in when you can’t reach your email. First confirm it’s you, with a code sent to ${email}.`}
+        message={`First confirm it’s you, with a code sent to ${email}.`}
       />
       <ErrorNotice message={mailRequest.errorMessage} />
     </Screen>

@@ -14,6 +14,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { COMMON_ERROR_MESSAGES } from '../../ui/feedback/errorMessages';
 import { useFeedback } from '../../ui/feedback/useFeedback';
+import { Row } from '../../ui/layout';
 import { ListGroup } from '../../ui/ListGroup';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -31,22 +32,21 @@ function SyncNowButton(): ReactNode {
   const { token } = useSession();
   const { canSync } = useCapabilities();
   const isSyncing = useStore(sync.state, ({ status }) => status.phase === 'syncing');
-  const isOffline = useIsOffline();
 
-  if (token === null)
-    return <Button label="Sign in to sync" onPress={() => router.push('/sign-in')} />;
-  if (!canSync)
-    return <Button label="Subscribe to sync" onPress={() => router.push('/subscription')} />;
+  if (token === null) {
+    return <Button label="Sign in to sync" grow onPress={() => router.push('/sign-in')} />;
+  }
+  if (!canSync) {
+    return <Button label="Subscribe to sync" grow onPress={() => router.push('/subscription')} />;
+  }
   return (
-    <>
-      {isOffline && <Notice tone="warning" message={COMMON_ERROR_MESSAGES.unreachable} />}
-      <Button
-        label="Sync now"
-        icon={RefreshCw}
-        isLoading={isSyncing}
-        onPress={() => void sync.restartSync()}
-      />
-    </>
+    <Button
+      label="Sync now"
+      icon={RefreshCw}
+      grow
+      isLoading={isSyncing}
+      onPress={() => void sync.restartSync()}
+    />
   );
 }
 
@@ -56,6 +56,7 @@ export function SignOutScreen(): ReactNode {
   const { canSync } = useCapabilities();
   const { confirmAction, showSaveError } = useFeedback();
   const closeScreen = useCloseScreen();
+  const isOffline = useIsOffline();
   const unsentCounts = useUnsentCounts();
   const fileCount = useAttachments()?.filter(isUnsent).length;
   const mutation = useMutation({
@@ -99,15 +100,16 @@ export function SignOutScreen(): ReactNode {
     <Screen
       title="Sign out"
       footer={
-        <>
-          <SyncNowButton />
+        <Row gap="sm" wrap>
           <Button
             label="Sign out anyway"
             variant="dangerMuted"
+            grow
             isLoading={mutation.isPending}
             onPress={() => void confirmSignOut()}
           />
-        </>
+          <SyncNowButton />
+        </Row>
       }
     >
       <EmptyState
@@ -126,6 +128,7 @@ export function SignOutScreen(): ReactNode {
         ))}
         {fileCount > 0 && <UnsentFilesRow fileCount={fileCount} />}
       </ListGroup>
+      {isOffline && <Notice tone="warning" message={COMMON_ERROR_MESSAGES.unreachable} />}
     </Screen>
   );
 }

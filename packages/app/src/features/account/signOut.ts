@@ -25,7 +25,7 @@ import { getLocationController } from '../location/LocationController';
 import { savedCameraSetting } from '../map/savedCamera';
 import { deliveryTimesSetting, pendingRemovalIdsSetting } from '../sharing/sharingSettings';
 
-// Preferences, downloaded areas, PDF maps and a track in progress belong to the device, and stay.
+// Preferences, downloads, PDF maps, field tool records and a track in progress belong to the device.
 const ACCOUNT_COLLECTIONS: Collection<never>[] = [
   drawingProgressCollection,
   drawingSubjectCollection,

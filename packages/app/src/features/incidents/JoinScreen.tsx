@@ -1,20 +1,18 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { joinRequestSchema } from '@wildland/core/api/incidentEndpoints';
-import { formatInviteCode, parseInviteLink } from '@wildland/core/model/inviteCode';
+import { formatInviteCode } from '@wildland/core/model/inviteCode';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Users from 'lucide-react-native/icons/users';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { useSession } from '../../runtime/useSession';
 import { Button } from '../../ui/Button';
 import { ErrorNotice } from '../../ui/ErrorNotice';
 import { FormTextField } from '../../ui/FormTextField';
 import { Introduction } from '../../ui/Introduction';
 import { Row } from '../../ui/layout';
-import { QrScanner } from '../../ui/QrScanner';
 import { Screen } from '../../ui/Screen';
+import { InviteScanner } from './InviteScanner';
 import { useJoinIncident } from './useJoinIncident';
 
 /** `linkedCode` is the code of the invite link that opened the screen; otherwise empty. */
@@ -22,39 +20,32 @@ export function JoinScreen({ linkedCode }: { linkedCode: string }): ReactNode {
   const isSignedIn = useSession().token !== null;
   const [isScanning, setIsScanning] = useState(false);
   const { joinIncident, isPending, errorMessage } = useJoinIncident();
-  const { control, handleSubmit, setError, setValue } = useForm({
+  const { control, handleSubmit, setValue } = useForm({
     resolver: valibotResolver(joinRequestSchema),
     defaultValues: { inviteCode: linkedCode && formatInviteCode(linkedCode) },
   });
   const submitForm = (): void => void handleSubmit(({ inviteCode }) => joinIncident(inviteCode))();
 
-  function toggleScanner(): void {
-    Keyboard.dismiss();
-    setIsScanning(!isScanning);
-  }
-
-  function handleScan(text: string): void {
-    const inviteCode = parseInviteLink(text);
-    if (inviteCode === null) {
-      setError('inviteCode', { message: 'That QR code isn’t an invite. Scan the one in Members.' });
-      return;
-    }
+  function handleScan(inviteCode: string): void {
     setIsScanning(false);
     setValue('inviteCode', formatInviteCode(inviteCode));
     submitForm();
   }
 
+  if (isScanning) {
+    return <InviteScanner onScan={handleScan} onCancel={() => setIsScanning(false)} />;
+  }
   return (
     <Screen
       title="Join by code"
       footer={
         <Row gap="sm" wrap>
           <Button
-            label={isScanning ? 'Stop' : 'Scan'}
-            icon={isScanning ? X : ScanLine}
+            label="Scan"
+            icon={ScanLine}
             variant="secondary"
             grow
-            onPress={toggleScanner}
+            onPress={() => setIsScanning(true)}
           />
           <Button
             label={isSignedIn ? 'Join' : 'Sign in to join'}
@@ -65,14 +56,10 @@ export function JoinScreen({ linkedCode }: { linkedCode: string }): ReactNode {
         </Row>
       }
     >
-      {isScanning ? (
-        <QrScanner onScan={handleScan} />
-      ) : (
-        <Introduction
-          icon={Users}
-          message="Type the incident’s 8-character code, or scan it from a teammate’s Members screen."
-        />
-      )}
+      <Introduction
+        icon={Users}
+        message="Type the incident’s 8-character code, or scan it from a teammate’s Members screen."
+      />
       <FormTextField
         control={control}
         name="inviteCode"

@@ -7,7 +7,6 @@ import {
 } from '@wildland/core/model/member';
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useSession } from '../../runtime/useSession';
 import { EmptyState } from '../../ui/EmptyState';
@@ -76,14 +75,7 @@ export function MembersScreen({ incident }: { incident: Incident }): ReactNode {
   if (members.length === 0) {
     return (
       <Screen title="Members">
-        <InviteSection incident={incident} />
-        {incident.version === 0 && (
-          <EmptyState
-            icon={UserPlus}
-            title="Only you so far"
-            message="Your crew appears here as they join."
-          />
-        )}
+        <InviteSection incident={incident} isOnlyMember={incident.version === 0} />
       </Screen>
     );
   }

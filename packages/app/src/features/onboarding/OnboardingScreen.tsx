@@ -1,12 +1,13 @@
 import { APP_NAME } from '@wildland/core/api/appLinks';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { BackHandler, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRuntime } from '../../runtime/useRuntime';
 import { Button } from '../../ui/Button';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../ui/tokens';
+import { useAndroidBack } from '../../ui/useAndroidBack';
 import { useAnimationDurationMs } from '../../ui/useAnimationDurationMs';
 import { createStyles } from '../../ui/useTheme';
 import { getLocationController } from '../location/LocationController';
@@ -56,14 +57,7 @@ export function OnboardingScreen({ onFinish }: { onFinish: () => void }): ReactN
     pagerRef.current?.scrollTo({ x: pageIndex * width, animated: isAnimated });
   }, [pageIndex, width, isAnimated]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android' || pageIndex === 0) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setPageIndex(pageIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [pageIndex]);
+  useAndroidBack(() => setPageIndex(pageIndex - 1), pageIndex > 0);
 
   function handleScroll(offset: number): void {
     const nearestIndex = Math.round(offset / width);

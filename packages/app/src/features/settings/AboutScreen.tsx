@@ -76,7 +76,6 @@ export function AboutScreen(): ReactNode {
         <ListRow
           title={joinDetails('Pocket guide', guide.edition)}
           subtitle={GUIDE_SOURCE_LABEL}
-
           onPress={() => router.push('/guide/about')}
         />
       </ListGroup>

@@ -12,6 +12,8 @@ import { createStyles } from '../../ui/useTheme';
 import { useIsNarrowLayout } from '../../ui/useWindowClass';
 import { formatPrice, PLAN_TEXTS } from './subscriptionText';
 
+export const DEFAULT_PRODUCT_ID: ProductId = 'yearly';
+
 const MONTHS_PER_YEAR = 12;
 
 interface PlanPickerProps {
@@ -27,6 +29,12 @@ function getYearlySavingPercent(products: Product[]): number {
   return Math.floor(100 * (1 - yearly.unitAmount / (MONTHS_PER_YEAR * monthly.unitAmount)));
 }
 
+/** A small screen shows only the first plan above Purchase, so that must be the one it buys. */
+function sortDefaultFirst(products: Product[]): Product[] {
+  const getRank = ({ productId }: Product): number => (productId === DEFAULT_PRODUCT_ID ? 0 : 1);
+  return [...products].sort((a, b) => getRank(a) - getRank(b));
+}
+
 export function PlanPicker({ products, selectedId, onSelect }: PlanPickerProps): ReactNode {
   const styles = useStyles();
   const isNarrow = useIsNarrowLayout();
@@ -34,7 +42,7 @@ export function PlanPicker({ products, selectedId, onSelect }: PlanPickerProps):
   return (
     <Column gap="sm">
       <Row role="radiogroup" aria-label="Plan" gap="sm" align="stretch" wrap>
-        {products.map((product) => {
+        {sortDefaultFirst(products).map((product) => {
           const { productId } = product;
           const isSelected = productId === selectedId;
           const hasSaving = productId === 'yearly' && savingPercent > 0;

@@ -1,4 +1,4 @@
-import type { BillingStatus } from '@wildland/core/model/subscription';
+import { TRIAL_DAY_COUNT, type BillingStatus } from '@wildland/core/model/subscription';
 import { MINUTE_MS } from '@wildland/core/time/durations';
 import Flame from 'lucide-react-native/icons/flame';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -18,9 +18,10 @@ import { describeJoinRequirement, describeSubscription } from './subscriptionTex
 interface StatusCardProps {
   status: BillingStatus;
   isJoining: boolean;
+  canStartTrial: boolean;
 }
 
-export function StatusCard({ status, isJoining }: StatusCardProps): ReactNode {
+export function StatusCard({ status, isJoining, canStartTrial }: StatusCardProps): ReactNode {
   const colors = useColors();
   const isNarrow = useIsNarrowLayout();
   const describeStatus = isJoining ? describeJoinRequirement : describeSubscription;
@@ -40,6 +41,11 @@ export function StatusCard({ status, isJoining }: StatusCardProps): ReactNode {
         </Text>
       </Row>
       <Text>{message}</Text>
+      {canStartTrial && (
+        <Text variant="rowTitle" color={foreground}>
+          Free for {TRIAL_DAY_COUNT} days. No card needed.
+        </Text>
+      )}
     </Column>
   );
 }

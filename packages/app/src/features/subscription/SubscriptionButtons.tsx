@@ -1,14 +1,9 @@
-import {
-  isSubscriptionOpen,
-  TRIAL_DAY_COUNT,
-  type ProductId,
-} from '@wildland/core/model/subscription';
+import { isSubscriptionOpen, type ProductId } from '@wildland/core/model/subscription';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSession } from '../../runtime/useSession';
 import { Button, type Action } from '../../ui/Button';
 import { Row } from '../../ui/layout';
-import { Text } from '../../ui/Text';
 import type { SubscriptionAction, SubscriptionState } from './useSubscription';
 
 interface SubscriptionButtonsProps {
@@ -17,9 +12,8 @@ interface SubscriptionButtonsProps {
 }
 
 export function SubscriptionButtons({ state, productId }: SubscriptionButtonsProps): ReactNode {
-  const { entitlement, subscription, pendingAction, runAction } = state;
+  const { subscription, canStartTrial, pendingAction, runAction } = state;
   const isSignedIn = useSession().token !== null;
-  const hasTrial = entitlement.status === 'none';
 
   function getButtonProps(
     action: SubscriptionAction,
@@ -27,19 +21,8 @@ export function SubscriptionButtons({ state, productId }: SubscriptionButtonsPro
     return { isLoading: pendingAction === action, onPress: () => runAction(action) };
   }
 
-  const trialTerms = hasTrial && (
-    <Text variant="secondary" color="textMuted" align="center">
-      Free for {TRIAL_DAY_COUNT} days. No card needed.
-    </Text>
-  );
-
   if (!isSignedIn) {
-    return (
-      <>
-        {trialTerms}
-        <Button label="Sign in to continue" onPress={() => router.push('/sign-in')} />
-      </>
-    );
+    return <Button label="Sign in to continue" onPress={() => router.push('/sign-in')} />;
   }
   if (isSubscriptionOpen(subscription)) {
     const label = subscription?.state === 'payment_failed' ? 'Update card' : 'Manage subscription';
@@ -54,17 +37,14 @@ export function SubscriptionButtons({ state, productId }: SubscriptionButtonsPro
     );
   }
   return (
-    <>
-      {trialTerms}
-      <Row gap="sm" wrap>
-        <Button
-          label="Purchase"
-          variant={hasTrial ? 'secondary' : 'primary'}
-          grow
-          {...getButtonProps(productId)}
-        />
-        {hasTrial && <Button label="Start free trial" grow {...getButtonProps('trial')} />}
-      </Row>
-    </>
+    <Row gap="sm" wrap>
+      <Button
+        label="Purchase"
+        variant={canStartTrial ? 'secondary' : 'primary'}
+        grow
+        {...getButtonProps(productId)}
+      />
+      {canStartTrial && <Button label="Start free trial" grow {...getButtonProps('trial')} />}
+    </Row>
   );
 }

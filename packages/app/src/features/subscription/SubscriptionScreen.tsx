@@ -1,4 +1,4 @@
-import { isSubscriptionOpen, type ProductId } from '@wildland/core/model/subscription';
+import { isSubscriptionOpen } from '@wildland/core/model/subscription';
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useCapabilities, useSession } from '../../runtime/useSession';
@@ -10,7 +10,7 @@ import { navigateBack } from '../../ui/navigation';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { BenefitList } from './BenefitList';
-import { PlanPicker } from './PlanPicker';
+import { DEFAULT_PRODUCT_ID, PlanPicker } from './PlanPicker';
 import { StatusCard } from './StatusCard';
 import { SubscriptionButtons } from './SubscriptionButtons';
 import { useSubscription } from './useSubscription';
@@ -35,7 +35,7 @@ function useReturnOnUnlock(isBusy: boolean): void {
 /** `isJoining` says that the user was led here on their way to join an incident. */
 export function SubscriptionScreen({ isJoining }: { isJoining: boolean }): ReactNode {
   const isSignedIn = useSession().token !== null;
-  const [productId, setProductId] = useState<ProductId>('yearly');
+  const [productId, setProductId] = useState(DEFAULT_PRODUCT_ID);
   const state = useSubscription();
   const { entitlement, subscription, products, loadError } = state;
   const isBusy = state.pendingAction !== undefined;
@@ -67,7 +67,7 @@ export function SubscriptionScreen({ isJoining }: { isJoining: boolean }): React
         )
       }
     >
-      <StatusCard status={state} isJoining={isJoining} />
+      <StatusCard status={state} isJoining={isJoining} canStartTrial={state.canStartTrial} />
       {loadError && (
         <Notice
           tone="warning"

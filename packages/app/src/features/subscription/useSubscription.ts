@@ -36,6 +36,7 @@ export type SubscriptionAction = 'trial' | 'manage' | 'restore' | ProductId;
 export interface SubscriptionState extends BillingStatus {
   /** Undefined until both the products and the user's plan have loaded. */
   products: Product[] | undefined;
+  canStartTrial: boolean;
   loadError: { message: string; onRetry?: () => void } | undefined;
   runAction: (action: SubscriptionAction) => void;
   pendingAction: SubscriptionAction | undefined;
@@ -93,10 +94,12 @@ export function useSubscription(): SubscriptionState {
 
   const failure = [productsQuery.data, statusQuery.data].find((result) => result?.ok === false);
   const hasLoadedStatus = !isSignedIn || statusQuery.data?.ok === true;
+  const products = productsQuery.data?.ok && hasLoadedStatus ? productsQuery.data.value : undefined;
   return {
     entitlement,
     subscription: statusQuery.data?.ok ? statusQuery.data.value.subscription : null,
-    products: productsQuery.data?.ok && hasLoadedStatus ? productsQuery.data.value : undefined,
+    products,
+    canStartTrial: products !== undefined && entitlement.status === 'none',
     loadError: failure && {
       message: ERROR_MESSAGES[failure.error],
       onRetry: failure.error === 'purchases_unavailable' ? undefined : reloadQueries,
