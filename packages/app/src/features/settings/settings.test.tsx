@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { pressControl, renderApp } from '../../testing/renderApp';
 
 test('Largest doubles the size of body text and leaves the system no further scale', async () => {
