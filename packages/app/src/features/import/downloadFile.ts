@@ -32,6 +32,11 @@ function throwConnectionError(cause: unknown): never {
   );
 }
 
+/** Content-Length is the encoded size, and a browser hides the encoding of another origin. */
+function hasPlainBody({ type, headers }: Response): boolean {
+  return type !== 'cors' && !headers.has('content-encoding');
+}
+
 /** Stops as soon as the file proves larger than the import limit. */
 export async function downloadFile(
   url: string,
@@ -63,7 +68,7 @@ export async function downloadFile(
       cancelTimeout = clock.setTimer(abortRequest, STALL_TIMEOUT_MS);
     }
     // On Android, a connection that drops before the first read ends the body without an error.
-    if (receivedBytes < totalBytes) {
+    if (receivedBytes < totalBytes && hasPlainBody(response)) {
       throw new DownloadError('The download stopped partway. Check your signal and try again.');
     }
     return concatenateBytes(chunks);

@@ -8,7 +8,8 @@ const VERTICES_PER_STEP = 100;
 /** Converts the positions of `records` to WGS 84 in place. */
 export function* reprojectRecords(records: SourceRecord[], crsDefinition: string): Task<void> {
   const crs = parseCrs(crsDefinition);
-  if (!crs.ok) throw new ImportError('unsupported-crs', `${crs.error} Ask for the file in WGS 84.`);
+  if (!crs.ok)
+    throw new ImportError('unsupported-crs', `${crs.error} Ask for the file in WGS\u00a084.`);
 
   const { toWgs84 } = createCrsConverter(crs.value);
   let vertexCount = 0;

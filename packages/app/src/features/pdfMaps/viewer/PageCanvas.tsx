@@ -73,15 +73,17 @@ export function PageCanvas({ renderer, initialLayout, size }: PageCanvasProps): 
     );
   }
 
+  const pageBounds = getPageViewBounds(layout);
   const pageCamera = fitCameraToBounds(
-    getPageViewBounds(layout),
+    pageBounds,
     { ...size, padding: PAGE_PADDING },
     MAX_MAP_ZOOM,
   );
   const moveCamera = (target: Partial<Camera>): void =>
     handleRef.current?.moveCamera(target, durationMs);
   // The buttons lie along the side that the page leaves empty.
-  const ButtonGroup = size.width > size.height ? Column : Row;
+  const [, , pageWidth, pageHeight] = pageBounds;
+  const ButtonGroup = size.width / size.height > pageWidth / pageHeight ? Column : Row;
   return (
     <>
       <NightFilter style={StyleSheet.absoluteFill}>
