@@ -18,7 +18,7 @@ export function AlertZoneList(): ReactNode {
       <EmptyState
         icon={Radar}
         title="No alert zones"
-        message="Edit a feature on the map and give it an alert distance. Everyone on the incident is warned when they come that close."
+        message="Edit a feature and give it an alert distance to warn your crew."
       />
     );
   }

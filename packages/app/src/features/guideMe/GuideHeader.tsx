@@ -11,6 +11,7 @@ import { IconTile } from '../../ui/IconTile';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useIsWideLayout } from '../../ui/useIsWideLayout';
+import { useIsNarrowLayout } from '../../ui/useWindowClass';
 import { GpsBadge } from '../location/GpsBadge';
 import { FeatureIcon } from '../symbols/FeatureIcon';
 import type { GuidanceView } from './useGuidance';
@@ -34,16 +35,18 @@ export function GuideHeader({
 }): ReactNode {
   const nowMs = useNowMs(5 * SECOND_MS);
   const isWide = useIsWideLayout();
+  const isNarrow = useIsNarrowLayout();
   const { feature, memberPosition } = view.resolvedTarget ?? {};
   const isStale =
     memberPosition && getPositionFreshness(memberPosition.timestamp, nowMs) !== 'live';
+  const icon = feature ? (
+    <FeatureIcon feature={feature} />
+  ) : (
+    <IconTile icon={memberPosition ? User : MapPin} />
+  );
   return (
     <Row gap="md">
-      {feature ? (
-        <FeatureIcon feature={feature} />
-      ) : (
-        <IconTile icon={memberPosition ? User : MapPin} />
-      )}
+      {!isNarrow && icon}
       <Column grow>
         <Text role="heading" variant="sheetTitle" numberOfLines={2}>
           {view.name}

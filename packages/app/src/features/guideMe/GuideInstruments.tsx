@@ -31,7 +31,7 @@ function formatInstruction(guidance: Guidance | null, heading: Heading | null): 
   if (!heading)
     return `Head ${formatCompassPoint(guidance.trueBearingDeg)} · North is up until you move`;
   const turn = formatTurn(heading.trueHeadingDeg, guidance.trueBearingDeg);
-  return heading.source === 'course' ? `${turn} · By GPS course` : turn;
+  return heading.source === 'course' ? `${turn} · By GPS` : turn;
 }
 
 /** The arrow, the distance and the bearings. */
@@ -74,10 +74,15 @@ export function GuideInstruments({ guidance }: { guidance: Guidance | null }): R
             <Text
               aria-label={`Distance ${formatQuantity(distance)}`}
               variant="displayLarge"
+              allowFontScaling={false}
               color={isStale ? 'textMuted' : 'text'}
             >
               {distance.value}
-              <Text variant="screenTitle" color="textMuted">{` ${distance.unit}`}</Text>
+              <Text
+                variant="screenTitle"
+                color="textMuted"
+                allowFontScaling={false}
+              >{` ${distance.unit}`}</Text>
             </Text>
           )}
           <Text

@@ -7,12 +7,13 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSettingValue } from '../../runtime/useSetting';
 import { Card } from '../../ui/Card';
+import { FontScaleLimit } from '../../ui/FontScaleLimit';
 import { StatRow, type Stat } from '../../ui/StatRow';
 import { useLocationState } from '../location/useOwnFix';
 import { unitSystemSetting } from '../settings/displaySettings';
 import { usePointTerrain } from '../terrain/useTerrain';
 
-/** In a narrower window, the card's padding would wrap the third figure. */
+/** In a narrower window, the card's padding or larger text would wrap the third figure. */
 const MIN_CARD_WINDOW_WIDTH = 360;
 
 export function GuideStats({
@@ -39,5 +40,6 @@ export function GuideStats({
     stats.push({ label, ...getShortDistanceQuantity(Math.abs(climbM), unitSystem) });
   }
   const statRow = <StatRow stats={stats} />;
-  return width < MIN_CARD_WINDOW_WIDTH ? statRow : <Card>{statRow}</Card>;
+  if (width < MIN_CARD_WINDOW_WIDTH) return <FontScaleLimit maxScale={1}>{statRow}</FontScaleLimit>;
+  return <Card>{statRow}</Card>;
 }

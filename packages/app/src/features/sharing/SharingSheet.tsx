@@ -6,6 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useCapabilities, useSession } from '../../runtime/useSession';
 import { useSettingValue } from '../../runtime/useSetting';
+import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconTile } from '../../ui/IconTile';
 import { ListGroup } from '../../ui/ListGroup';
@@ -18,34 +19,23 @@ import { SharingIntervalSection } from './SharingIntervalSection';
 import { sharedIncidentIdsSetting } from './sharingSettings';
 import { SharingSwitchRow } from './SharingSwitchRow';
 
+const SIGN_IN_PROMPT = {
+  icon: Users,
+  title: 'Sign in to share your location',
+  message: 'You and your crew then see each other on this map.',
+  action: { label: 'Sign in', onPress: () => router.push('/sign-in') },
+};
+
+const SUBSCRIPTION_PROMPT = {
+  icon: Lock,
+  title: 'Sharing needs a subscription',
+  message: 'Alerts, Guide me and tracks stay free.',
+  action: { label: 'See plans', onPress: () => router.push('/subscription') },
+};
+
 function SharingControls({ incidentId }: { incidentId: string }): ReactNode {
-  const { token } = useSession();
-  const { canShare } = useCapabilities();
   const sharedIds = useSettingValue(sharedIncidentIdsSetting);
   const isLimited = useIsForegroundOnly() && sharedIds.includes(incidentId);
-
-  if (token === null) {
-    return (
-      <EmptyState
-        isCompact
-        icon={Users}
-        title="Sign in to share your location"
-        message="You and your crew then see each other on this map."
-        action={{ label: 'Sign in', onPress: () => router.push('/sign-in') }}
-      />
-    );
-  }
-  if (!canShare) {
-    return (
-      <EmptyState
-        isCompact
-        icon={Lock}
-        title="Sharing needs a subscription"
-        message="Proximity alerts, Guide me and tracks stay free."
-        action={{ label: 'See plans', onPress: () => router.push('/subscription') }}
-      />
-    );
-  }
   return (
     <>
       <ListGroup>
@@ -58,14 +48,22 @@ function SharingControls({ incidentId }: { incidentId: string }): ReactNode {
 }
 
 export function SharingSheet({ incident }: { incident: Incident }): ReactNode {
+  const { token } = useSession();
+  const { canShare } = useCapabilities();
+  const prompt = token === null ? SIGN_IN_PROMPT : !canShare && SUBSCRIPTION_PROMPT;
   return (
     <Sheet
       title="Location sharing"
-      subtitle={`With everyone on ${incident.name}`}
+      subtitle={prompt ? undefined : `With everyone on ${incident.name}`}
       leading={<IconTile icon={Radio} />}
+      footer={prompt && <Button {...prompt.action} />}
       onClose={useMap().closePanel}
     >
-      <SharingControls incidentId={incident.id} />
+      {prompt ? (
+        <EmptyState isCompact icon={prompt.icon} title={prompt.title} message={prompt.message} />
+      ) : (
+        <SharingControls incidentId={incident.id} />
+      )}
     </Sheet>
   );
 }
