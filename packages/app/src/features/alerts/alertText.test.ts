@@ -1,4 +1,9 @@
-import { buildLine, buildPolygon, buildSquareRing } from '@wildland/core/testing/factories';
+import {
+  buildLine,
+  buildPoint,
+  buildPolygon,
+  buildSquareRing,
+} from '@wildland/core/testing/factories';
 import { getOffsetPosition, ORIGIN } from '@wildland/core/testing/locationFactories';
 import { expect, test } from 'vitest';
 import { formatHazardLocation } from './alertText';
@@ -13,4 +18,8 @@ test('says that the user is inside a polygon', () => {
   const polygon = buildPolygon(buildSquareRing(ORIGIN, 0.01));
 
   expect(formatHazardLocation(polygon, getOffsetPosition(50, 50), 'us')).toBe('You’re inside it');
+});
+
+test('gives no direction to a feature at the user’s position', () => {
+  expect(formatHazardLocation(buildPoint(ORIGIN), ORIGIN, 'us')).toBe('Right where you are');
 });

@@ -1,9 +1,13 @@
 import type { AlertZone } from '@wildland/core/alerts/alertZones';
 import { ALERT_RADIUS_UNITS, convertAlertRadius } from '@wildland/core/editing/featureForm';
 import { containsPosition, getNearestPoint } from '@wildland/core/geo/nearestPoint';
+import { getDistanceM } from '@wildland/core/geo/sphere';
 import { formatDistanceAndDirection } from '@wildland/core/location/bearings';
 import type { Geometry, Position } from '@wildland/core/model/geometry';
 import { formatNumber, type UnitSystem } from '@wildland/core/units/quantities';
+
+/** Nearer than a phone's best GPS accuracy, a direction is noise. */
+const MIN_DIRECTION_DISTANCE_M = 3;
 
 /** Says when `zone` alerts: "Within 300 ft". */
 export function formatAlertRange({ alertRadiusM }: AlertZone, unitSystem: UnitSystem): string {
@@ -20,5 +24,6 @@ export function formatHazardLocation(
 ): string {
   if (containsPosition(geometry, position)) return 'You’re inside it';
   const nearestPoint = getNearestPoint(geometry, position);
+  if (getDistanceM(position, nearestPoint) < MIN_DIRECTION_DISTANCE_M) return 'Right where you are';
   return `${formatDistanceAndDirection(position, nearestPoint, unitSystem)} of you`;
 }

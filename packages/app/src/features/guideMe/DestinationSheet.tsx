@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { formatCoordinates } from '@wildland/core/coordinates/formatCoordinates';
+import { formatCoordinatesForDisplay } from '@wildland/core/coordinates/formatCoordinates';
 import { parseCoordinates } from '@wildland/core/coordinates/parseCoordinates';
 import { sortFeatures } from '@wildland/core/editing/featureQuery';
 import { getNearestPoint } from '@wildland/core/geo/nearestPoint';
@@ -113,7 +113,7 @@ export function DestinationSheet(): ReactNode {
             selectTarget({
               type: 'position',
               position,
-              name: formatCoordinates(position, coordinateFormat),
+              name: formatCoordinatesForDisplay(position, coordinateFormat),
             });
           }}
         />
