@@ -32,11 +32,6 @@ function throwConnectionError(cause: unknown): never {
   );
 }
 
-/** Content-Length is the encoded size, and a browser hides the encoding of another origin. */
-function hasPlainBody({ type, headers }: Response): boolean {
-  return type !== 'cors' && !headers.has('content-encoding');
-}
-
 /** Stops as soon as the file proves larger than the import limit. */
 export async function downloadFile(
   url: string,
@@ -59,7 +54,7 @@ export async function downloadFile(
     let receivedBytes = 0;
     for (;;) {
       const { done, value: chunk } = await reader.read().catch(throwConnectionError);
-      if (done) break;
+      if (done) return concatenateBytes(chunks);
       chunks.push(chunk);
       receivedBytes += chunk.length;
       assertFileSize(receivedBytes);
@@ -67,11 +62,6 @@ export async function downloadFile(
       cancelTimeout();
       cancelTimeout = clock.setTimer(abortRequest, STALL_TIMEOUT_MS);
     }
-    // On Android, a connection that drops before the first read ends the body without an error.
-    if (receivedBytes < totalBytes && hasPlainBody(response)) {
-      throw new DownloadError('The download stopped partway. Check your signal and try again.');
-    }
-    return concatenateBytes(chunks);
   } finally {
     cancelTimeout();
     abortRequest();
