@@ -64,3 +64,8 @@ input:autofill {
   width: max-content;
   pointer-events: none;
 }
+
+/* A multiline input grows with its text, as on the phone. */
+textarea {
+  field-sizing: content;
+}

@@ -83,6 +83,20 @@ test('notifies the author of a relayed change, not the member who sent it', asyn
   expect(getRecords(await server.postSync(editor), 'overwrite')).toHaveLength(1);
 });
 
+test('applies an edit that replaces the value of an author who has no account', async () => {
+  const { owner, editor, postEdit } = await createSharedFeature();
+  const { change } = await postEdit(owner, { name: 'DP-2' }, { ageMs: MINUTE_MS });
+  await server.db
+    .updateTable('history')
+    .set({ authorId: crypto.randomUUID() })
+    .where('changeId', '=', change.changeId)
+    .execute();
+
+  const { response } = await postEdit(editor, { name: 'DP-3' });
+
+  expect(getFeatures(response)).toMatchObject([{ name: 'DP-3' }]);
+});
+
 test('clamps an edit time in the future to the present', async () => {
   const { owner, postEdit } = await createIncidentWithFeature(server);
 

@@ -4,6 +4,7 @@ import { splitArray } from '@wildland/core/splitArray';
 import type { EditPair } from '@wildland/core/sync/merge';
 import type { FeatureChange, IncidentOverwrite, Overwrite } from '@wildland/core/sync/protocol';
 import type { Database } from '../db/database';
+import { lockUsers } from './lockUsers';
 import { reserveSequences, type SequenceRange } from './scopes';
 
 // PostgreSQL accepts 65,535 parameters in one statement.
@@ -36,11 +37,17 @@ export function buildIncidentNotices(
   );
 }
 
+/** Leaves out a notice whose user was deleted after their authorship was read. */
 export async function appendNotices(
   transaction: Database,
   scopeId: string,
-  notices: Notice[],
+  candidates: Notice[],
 ): Promise<void> {
+  const userIds = await lockUsers(
+    transaction,
+    candidates.map(({ userId }) => userId),
+  );
+  const notices = candidates.filter(({ userId }) => userIds.includes(userId));
   if (notices.length === 0) return;
   const firstSequence = await reserveSequences(transaction, scopeId, notices.length, 'features');
   const rows = notices.map(({ userId, overwrite }, index) => ({

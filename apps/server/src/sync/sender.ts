@@ -1,5 +1,6 @@
 import type { FeatureChange } from '@wildland/core/sync/protocol';
 import type { Database } from '../db/database';
+import { lockUsers } from './lockUsers';
 
 /** The user whose request is being applied. */
 export interface Sender {
@@ -7,26 +8,20 @@ export interface Sender {
   receivedAtMs: number;
 }
 
-/** The lock makes an account deletion wait, so that it also clears the authorship written now. */
-async function lockPastAndPresentMembers(
-  transaction: Database,
+/** Those of `userIds` who are or were members of the incident. */
+async function findPastOrPresentMembers(
+  db: Database,
   incidentId: string,
+  userIds: string[],
 ): Promise<string[]> {
-  const memberIds = transaction
+  if (userIds.length === 0) return [];
+  const rows = await db
     .selectFrom('memberships')
     .select('userId')
     .where('incidentId', '=', incidentId)
-    .unionAll(
-      transaction.selectFrom('removals').select('userId').where('incidentId', '=', incidentId),
-    );
-  // A deleted account has removals, but no row in this table.
-  const rows = await transaction
-    .selectFrom('users')
-    .select('userId')
-    .where('userId', 'in', memberIds)
-    .forKeyShare()
+    .unionAll(db.selectFrom('removals').select('userId').where('incidentId', '=', incidentId))
     .execute();
-  return rows.map((row) => row.userId);
+  return rows.map((row) => row.userId).filter((userId) => userIds.includes(userId));
 }
 
 /** A relayed change keeps its `authorId` if that user was ever a member. Any other is the sender's. */
@@ -36,10 +31,11 @@ export async function assignAuthors(
   scopeId: string,
   changes: FeatureChange[],
 ): Promise<(FeatureChange & { authorId: string })[]> {
-  const hasRelayedChange = changes.some((change) => change.authorId !== undefined);
-  const memberIds = hasRelayedChange ? await lockPastAndPresentMembers(transaction, scopeId) : [];
+  const claimedIds = changes.flatMap((change) => change.authorId ?? []);
+  const memberIds = await findPastOrPresentMembers(transaction, scopeId, claimedIds);
+  const authorIds = await lockUsers(transaction, memberIds);
   return changes.map((change) => {
-    const authorId = memberIds.find((memberId) => memberId === change.authorId) ?? sender.userId;
+    const authorId = authorIds.find((id) => id === change.authorId) ?? sender.userId;
     return Object.assign({}, change, { authorId });
   });
 }

@@ -11,6 +11,7 @@ import { Column, Row } from './layout';
 import { navigateBack } from './navigation';
 import { Text } from './Text';
 import { MAX_CONTENT_WIDTH, SPACING, type TextVariant } from './tokens';
+import { useIsDesktopLayout } from './useIsWideLayout';
 import { createStyles, useThemeName } from './useTheme';
 import { useIsShortLayout } from './useWindowClass';
 
@@ -61,6 +62,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isShort = useIsShortLayout();
+  const isDesktop = useIsDesktopLayout();
   const [footerHeight, setFooterHeight] = useState(0);
   const maxFooterHeight = useWindowDimensions().height * MAX_FIXED_FOOTER_FRACTION;
   const hasFixedFooter = Boolean(footer) && (!isScrollable || footerHeight <= maxFooterHeight);
@@ -108,6 +110,7 @@ export function Screen({
         {isScrollable ? (
           <DividedScrollView
             hasFooter={hasFixedFooter}
+            style={isDesktop && hasFixedFooter && styles.desktopScroller}
             contentContainerStyle={[styles.column, styles.scrollContent]}
           >
             {children}
@@ -135,6 +138,8 @@ const useStyles = createStyles((colors) => ({
   header: { minHeight: 72, paddingVertical: SPACING.md },
   shortHeader: { minHeight: 56, paddingVertical: SPACING.xs },
   stackHeader: { paddingLeft: SPACING.xs },
+  // With no thumb to reach it, the footer stays next to short content.
+  desktopScroller: { flexGrow: 0 },
   scrollContent: { flexGrow: 1, gap: SPACING.lg, paddingBottom: SPACING.lg },
   fixedContent: { flex: 1, gap: SPACING.md },
   scrollingFooter: { marginTop: 'auto' },

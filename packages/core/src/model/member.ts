@@ -51,6 +51,9 @@ export function getInitials(name: string): string {
     .toUpperCase();
 }
 
+// Hermes builds a new collator for each call to `localeCompare`.
+const nameCollator = new Intl.Collator();
+
 /** The owner first, then by name. */
 export function sortMembers<Item extends Pick<Member, 'role' | 'displayName' | 'callsign'>>(
   members: readonly Item[],
@@ -58,6 +61,6 @@ export function sortMembers<Item extends Pick<Member, 'role' | 'displayName' | '
   return [...members].sort(
     (a, b) =>
       Number(b.role === 'owner') - Number(a.role === 'owner') ||
-      getMemberName(a).localeCompare(getMemberName(b)),
+      nameCollator.compare(getMemberName(a), getMemberName(b)),
   );
 }
