@@ -5,6 +5,8 @@ import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DividedScrollView } from './DividedScrollView';
+import { SnackbarOutlet } from './feedback/SnackbarOutlet';
+import { SnackbarOverlay } from './feedback/SnackbarOverlay';
 import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
@@ -107,20 +109,26 @@ export function Screen({
             {headerActions}
           </Row>
         </FontScaleLimit>
-        {isScrollable ? (
-          <DividedScrollView
-            hasFooter={hasFixedFooter}
-            style={isDesktop && hasFixedFooter && styles.desktopScroller}
-            contentContainerStyle={[styles.column, styles.scrollContent]}
-          >
-            {children}
-            {footer && !hasFixedFooter ? (
-              <View style={styles.scrollingFooter}>{footerContent}</View>
-            ) : null}
-          </DividedScrollView>
-        ) : (
-          <View style={[styles.column, styles.fixedContent]}>{children}</View>
-        )}
+        <View
+          style={isDesktop && hasFixedFooter && isScrollable ? styles.desktopBody : styles.body}
+        >
+          {isScrollable ? (
+            <DividedScrollView
+              hasFooter={hasFixedFooter}
+              contentContainerStyle={[styles.column, styles.scrollContent]}
+            >
+              {children}
+              {footer && !hasFixedFooter ? (
+                <View style={styles.scrollingFooter}>{footerContent}</View>
+              ) : null}
+            </DividedScrollView>
+          ) : (
+            <View style={[styles.column, styles.fixedContent]}>{children}</View>
+          )}
+          <SnackbarOverlay>
+            <SnackbarOutlet />
+          </SnackbarOverlay>
+        </View>
         {hasFixedFooter && <View style={[styles.column, styles.footer]}>{footerContent}</View>}
       </Column>
     </KeyboardAvoidingView>
@@ -138,8 +146,9 @@ const useStyles = createStyles((colors) => ({
   header: { minHeight: 72, paddingVertical: SPACING.md },
   shortHeader: { minHeight: 56, paddingVertical: SPACING.xs },
   stackHeader: { paddingLeft: SPACING.xs },
+  body: { flex: 1 },
   // With no thumb to reach it, the footer stays next to short content.
-  desktopScroller: { flexGrow: 0 },
+  desktopBody: { flexShrink: 1 },
   scrollContent: { flexGrow: 1, gap: SPACING.lg, paddingBottom: SPACING.lg },
   fixedContent: { flex: 1, gap: SPACING.md },
   scrollingFooter: { marginTop: 'auto' },
