@@ -76,7 +76,7 @@ function FeatureSummary({ feature, isFramed }: { feature: Feature; isFramed: boo
       </FontScaleLimit>
       {!readOnlyReason && <SymbolShortcuts feature={feature} onSplit={startSplit} />}
       {feature.notes !== '' && <Text numberOfLines={MAX_NOTES_LINE_COUNT}>{feature.notes}</Text>}
-      <Row gap="sm" wrap>
+      <Row gap="xs" wrap>
         <FeatureSyncBadge feature={feature} />
         <AlertChip feature={feature} />
         <PhotosChip featureId={feature.id} />

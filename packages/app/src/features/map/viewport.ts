@@ -31,19 +31,27 @@ export function getCanvasOffset({ size, sheetInsets, toolCursor }: MapLayoutStat
   return { x, y: Math.min(-size.height * CROSSHAIR_RISE_FRACTION, maxY) };
 }
 
+/** The heights at the top and the bottom of the map that its controls or a sheet cover. */
+function getCoveredHeights(
+  height: number,
+  { panel, sheetInsets }: MapLayoutState,
+): { top: number; bottom: number } {
+  const headerHeight = height * HEADER_FRACTION;
+  if (!panel) {
+    return { top: headerHeight + SPARE_MARGIN, bottom: height * TOOLBAR_FRACTION + SPARE_MARGIN };
+  }
+  // A bottom sheet hides the header. Beside a side panel, equal margins keep the subject centered.
+  return sheetInsets.bottom > 0
+    ? { top: EDGE_MARGIN, bottom: sheetInsets.bottom + EDGE_MARGIN }
+    : { top: headerHeight, bottom: headerHeight };
+}
+
 /** The area of the canvas that is on the screen, and that no control, banner or sheet covers. */
 export function getUncoveredViewport(state: MapLayoutState): Viewport {
-  const { panel, sheetInsets, topInset, bannerHeight } = state;
   const { width, height } = state.size ?? { width: 0, height: 0 };
-  const bottom = panel
-    ? Math.max(height * HEADER_FRACTION, sheetInsets.bottom + EDGE_MARGIN)
-    : height * TOOLBAR_FRACTION + SPARE_MARGIN;
-  const coveredTop = Math.max(
-    height * HEADER_FRACTION + (panel ? 0 : SPARE_MARGIN),
-    topInset + BANNER_MARGIN,
-    bannerHeight + 2 * BANNER_MARGIN,
-  );
-  const top = Math.min(coveredTop, height - bottom - MIN_VIEWPORT_HEIGHT);
+  const { top: controlsTop, bottom } = getCoveredHeights(height, state);
+  const bannersTop = Math.max(state.topInset, state.bannerHeight + BANNER_MARGIN) + BANNER_MARGIN;
+  const top = Math.min(Math.max(controlsTop, bannersTop), height - bottom - MIN_VIEWPORT_HEIGHT);
   const { x, y } = getCanvasOffset(state);
   const side = x + EDGE_MARGIN;
   return { width, height, padding: { top: top - y, right: side, bottom: bottom + y, left: side } };
