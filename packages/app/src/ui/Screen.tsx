@@ -68,6 +68,7 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const maxFooterHeight = useWindowDimensions().height * MAX_FIXED_FOOTER_FRACTION;
   const hasFixedFooter = Boolean(footer) && (!isScrollable || footerHeight <= maxFooterHeight);
+  const bodyStyle = isDesktop && hasFixedFooter && isScrollable ? styles.desktopBody : styles.body;
   const footerContent = (
     <Column gap="sm" onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
       {footer}
@@ -109,12 +110,11 @@ export function Screen({
             {headerActions}
           </Row>
         </FontScaleLimit>
-        <View
-          style={isDesktop && hasFixedFooter && isScrollable ? styles.desktopBody : styles.body}
-        >
+        <View style={bodyStyle}>
           {isScrollable ? (
             <DividedScrollView
               hasFooter={hasFixedFooter}
+              style={bodyStyle}
               contentContainerStyle={[styles.column, styles.scrollContent]}
             >
               {children}
@@ -148,7 +148,7 @@ const useStyles = createStyles((colors) => ({
   stackHeader: { paddingLeft: SPACING.xs },
   body: { flex: 1 },
   // With no thumb to reach it, the footer stays next to short content.
-  desktopBody: { flexShrink: 1 },
+  desktopBody: { flexGrow: 0, flexShrink: 1 },
   scrollContent: { flexGrow: 1, gap: SPACING.lg, paddingBottom: SPACING.lg },
   fixedContent: { flex: 1, gap: SPACING.md },
   scrollingFooter: { marginTop: 'auto' },
