@@ -3,14 +3,15 @@ import { mkdirSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { execa, type Options } from 'execa';
+import desktopConfig from '../apps/desktop/app.json';
 
-/** Metro caches absolute paths in the temporary directory, so each checkout needs its own. */
+/** Metro caches absolute paths and the app's version here, so each checkout and version has its own. */
 function createTemporaryDirectory(): string {
-  const checkoutHash = createHash('sha256')
-    .update(import.meta.dirname)
+  const cacheKey = createHash('sha256')
+    .update(import.meta.dirname + desktopConfig.expo.version)
     .digest('hex')
     .slice(0, 12);
-  const directory = join(tmpdir(), `wildland-expo-${checkoutHash}`);
+  const directory = join(tmpdir(), `wildland-expo-${cacheKey}`);
   mkdirSync(directory, { recursive: true });
   return directory;
 }

@@ -10,7 +10,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { buildDevServer } from '../../dev/server/buildDevServer';
 import { featureCollection } from '../../packages/app/src/data/collections';
 import { overwriteNoticeCollection } from '../../packages/app/src/data/sync/syncCollections';
-import { openSqliteDevice } from '../support/sqliteDevice';
+import { createSqliteAdapter, openSqliteDevice } from '../support/sqliteDevice';
 import { createTemporaryDatabase } from '../support/temporaryDatabase';
 import { getFeatures, TestClient } from '../support/TestClient';
 
@@ -46,7 +46,7 @@ describe.each(readdirSync(FIXTURE_DIRECTORY))('data stored by %s', (fixtureName)
     onTestFinished(() => rmSync(directory, { recursive: true }));
     const databasePath = join(directory, 'device.db');
     new SqliteDatabase(databasePath).exec(readFixture('device.sql')).close();
-    return openSqliteDevice(apiUrl, databasePath);
+    return openSqliteDevice(apiUrl, createSqliteAdapter(databasePath));
   }
 
   test('the device database opens with its features', async () => {

@@ -6,7 +6,7 @@ import { buildTransferBytes } from '@wildland/core/testing/transferFactories';
 import { systemClock } from '@wildland/core/time/clock';
 import { featureCollection } from '../../packages/app/src/data/collections';
 import { postConcurrentEdits } from '../support/concurrentEdits';
-import { openSqliteDevice } from '../support/sqliteDevice';
+import { createSqliteAdapter, openSqliteDevice } from '../support/sqliteDevice';
 import { startTestServer } from '../support/startTestServer';
 import { TestClient } from '../support/TestClient';
 import { dumpPostgres, dumpSqlite } from './databaseDumps';
@@ -34,7 +34,7 @@ await postConcurrentEdits(client, creation, [
 
 const temporaryDirectory = mkdtempSync(join(tmpdir(), 'fixtures-'));
 const databasePath = join(temporaryDirectory, 'device.db');
-const device = await openSqliteDevice(url, databasePath);
+const device = await openSqliteDevice(url, createSqliteAdapter(databasePath));
 await device.session.startSession(editor);
 await device.sync.requestSync();
 const dropPoint = await device.documents.readDocument(featureCollection, creation.featureId);

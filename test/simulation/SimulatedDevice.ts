@@ -18,7 +18,8 @@ export class SimulatedDevice {
   /** The index of the first step at which the device has a network again. */
   offlineUntilStep = 0;
   readonly services;
-  private remainingWriteCount = Infinity;
+  /** How many more writes succeed. */
+  remainingWriteCount = Infinity;
 
   constructor(
     readonly name: string,

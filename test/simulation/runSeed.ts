@@ -23,6 +23,7 @@ const NETWORK_ACTIONS = expandWeights([
   [15, sync.syncWithDuplicate],
   [40, sync.syncWithSlowResponse],
   [25, sync.syncWithKill],
+  [15, sync.syncWithKillAfterTwoRequests],
   [15, sync.syncWithServerCrash],
 ]);
 

@@ -110,6 +110,19 @@ export const syncWithKill: Action = async (scenario, device) => {
   await device.restartApp();
 };
 
+/** A save during the first request reaches the server, and neither response is stored. */
+export const syncWithKillAfterTwoRequests: Action = async (scenario, device) => {
+  scenario.recordEvent('kills before a local commit');
+  await syncDevice(scenario, device, async (path, init) => {
+    const response = await deliverRequest(scenario, path, init);
+    await editFeature(scenario, device).catch((error) => scenario.violations.push(error.stack));
+    device.remainingWriteCount = 0;
+    return response;
+  });
+  device.remainingWriteCount = Infinity;
+  await device.restartApp();
+};
+
 export const syncWithServerCrash: Action = (scenario, device) => {
   const { server, random } = scenario;
   scenario.recordEvent('requests cut off in the server');

@@ -1,3 +1,4 @@
+import { createGunzip } from 'node:zlib';
 import fastifyCompress from '@fastify/compress';
 import fastifyCors from '@fastify/cors';
 import fastifyHelmet, { type FastifyHelmetOptions } from '@fastify/helmet';
@@ -7,6 +8,8 @@ import { handleRequestError } from './errorHandler';
 import { RequestLogController, serializeRequest } from './requestLogging';
 
 const CORS_PREFLIGHT_MAX_AGE_S = 7200;
+// Each chunk is a round trip to the thread pool. The default of 16 KB takes five times as long.
+const GUNZIP_CHUNK_BYTES = 256 * 1024;
 
 const SECURITY_HEADERS: FastifyHelmetOptions = {
   contentSecurityPolicy: {
@@ -52,6 +55,10 @@ export async function createHttpServer(config: Config): Promise<FastifyInstance>
     origin: new URL(config.DESKTOP_APP_URL).origin,
     maxAge: CORS_PREFLIGHT_MAX_AGE_S,
   });
-  await server.register(fastifyCompress, { encodings: ['br', 'gzip'], requestEncodings: ['gzip'] });
+  await server.register(fastifyCompress, {
+    encodings: ['br', 'gzip'],
+    requestEncodings: ['gzip'],
+    zlib: { createGunzip: () => createGunzip({ chunkSize: GUNZIP_CHUNK_BYTES }) },
+  });
   return server;
 }

@@ -8,12 +8,11 @@ import type {
 import type { Database } from '../db/database';
 import { findIncidentRecord } from '../incidents/incidentRecords';
 import { getRoomName, publishEvent } from '../realtime/events';
-import { writeFeatureRows } from './featureRows';
-import { appendHistory, findAppliedChangeIds } from './history';
+import { findAppliedChangeIds } from './history';
 import { mergeBatch, type MergedBatch } from './mergeBatch';
-import { appendNotices } from './notices';
 import { lockScope, type SequenceRange } from './scopes';
 import type { Sender } from './sender';
+import { writeBatch } from './writeBatch';
 
 /** Consecutive changes to features of one scope. */
 export interface FeatureBatch {
@@ -67,9 +66,7 @@ export async function applyFeatureChanges(
   const lastChange = batch.accepted.at(-1);
   if (!lastChange) return { created: [], rejected: batch.rejected, writtenRanges: [] };
 
-  const range = await writeFeatureRows(transaction, scopeId, [...batch.rowsById.values()]);
-  await appendHistory(transaction, scopeId, userId, batch.accepted);
-  await appendNotices(transaction, scopeId, batch.notices);
+  const writtenRanges = await writeBatch(transaction, scopeId, userId, batch);
   // One event per batch is enough, because a device answers it by pulling everything new.
   await publishEvent(transaction, {
     type: 'room-message',
@@ -80,5 +77,5 @@ export async function applyFeatureChanges(
       version: lastChange.version,
     },
   });
-  return { created: listCreationReceipts(batch), rejected: batch.rejected, writtenRanges: [range] };
+  return { created: listCreationReceipts(batch), rejected: batch.rejected, writtenRanges };
 }

@@ -23,11 +23,11 @@ function toMultirange(ranges: SequenceRange[]): string {
 /** Lists up to one more than a page, so that the caller can tell whether a scope is complete. */
 export const listChangedRows = batchReads(
   async (db, ranges: readonly PullRange[]): Promise<ChangedRow[][]> => {
-    const { rows } = await sql<{ changedRows: ChangedRow[] }>`
-      SELECT (
-        SELECT coalesce(json_agg(changed ORDER BY sequence), '[]') FROM (
-          SELECT feature_id AS "featureId", scope_id AS "scopeId", sequence, byte_count AS "byteCount"
-          FROM (
+    // The driver reads one JSON value several times faster than it reads 2,000 rows.
+    const { rows } = await sql<{ scopeId: string; tuples: [string | null, number, number][] }>`
+      SELECT scope_id, (
+        SELECT coalesce(json_agg(json_build_array(feature_id, sequence, byte_count)), '[]') FROM (
+          SELECT * FROM (
             SELECT feature_id, scope_id, sequence, byte_count FROM features
             UNION ALL
             SELECT null::uuid, scope_id, sequence, byte_count FROM notices
@@ -38,7 +38,7 @@ export const listChangedRows = batchReads(
           ORDER BY sequence
           LIMIT ${MAX_PAGE_LENGTH + 1}
         ) AS changed
-      ) AS changed_rows
+      ) AS tuples
       FROM unnest(
         ${ranges.map((range) => range.userId)}::uuid[],
         ${ranges.map((range) => range.scopeId)}::uuid[],
@@ -48,6 +48,10 @@ export const listChangedRows = batchReads(
       ) WITH ORDINALITY AS input (user_id, scope_id, after_sequence, last_sequence, skipped, ordinal)
       ORDER BY ordinal
     `.execute(db);
-    return rows.map((row) => row.changedRows);
+    return rows.map(({ scopeId, tuples }) =>
+      tuples
+        .map(([featureId, sequence, byteCount]) => ({ featureId, scopeId, sequence, byteCount }))
+        .sort((a, b) => a.sequence - b.sequence),
+    );
   },
 );

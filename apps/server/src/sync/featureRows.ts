@@ -2,7 +2,7 @@ import type { ServerChange } from '@wildland/core/sync/protocol';
 import { sql, type Selectable } from 'kysely';
 import { matchAnyId, toInputTable } from '../db/arrayParameters';
 import type { Database } from '../db/database';
-import { reserveSequences, type SequenceRange } from './scopes';
+import { reserveFeatureSequences, type SequenceRange } from './scopes';
 import type { SyncTables } from './syncTables';
 
 export type FeatureRow = Omit<Selectable<SyncTables['features']>, 'byteCount' | 'sequence'>;
@@ -36,7 +36,7 @@ export async function writeFeatureRows(
   scopeId: string,
   rows: FeatureRow[],
 ): Promise<SequenceRange> {
-  const afterSequence = (await reserveSequences(transaction, scopeId, rows.length, 'features')) - 1;
+  const range = await reserveFeatureSequences(transaction, scopeId, rows.length);
   const input = toInputTable(rows, {
     feature_id: ['uuid', (row) => row.featureId],
     author_id: ['uuid', (row) => row.authorId],
@@ -49,7 +49,7 @@ export async function writeFeatureRows(
   const { numAffectedRows } = await sql`
     INSERT INTO features
       (scope_id, feature_id, author_id, fields, conflicts, version, sequence, updated_at, deleted_at)
-    SELECT ${scopeId}, feature_id, author_id, fields, conflicts, version, ${afterSequence} + ordinal,
+    SELECT ${scopeId}, feature_id, author_id, fields, conflicts, version, ${range.afterSequence} + ordinal,
       to_timestamp(updated_ms / 1000), to_timestamp(deleted_ms / 1000)
     FROM ${input}
     ON CONFLICT (feature_id) DO UPDATE SET
@@ -64,7 +64,7 @@ export async function writeFeatureRows(
   if (Number(numAffectedRows) !== rows.length) {
     throw new Error(`A feature id for scope ${scopeId} was concurrently created in another scope`);
   }
-  return { scopeId, afterSequence, lastSequence: afterSequence + rows.length };
+  return range;
 }
 
 /** Converts a row of a scope that `userId` can read. */

@@ -8,6 +8,7 @@ import type { SequenceRange } from './scopes';
 export interface PushedRecords {
   /** The features whose rows the response must carry. */
   featureIds: string[];
+  /** The incidents whose details the response must carry. */
   incidentIds: string[];
   /** A pull skips these rows, since each has a receipt or is among `featureIds`. */
   writtenRanges: SequenceRange[];
@@ -25,7 +26,10 @@ export function getPushedRecords(
   const otherInputs = inputs.filter(({ changeId }) => !receiptIds.has(changeId));
   return {
     featureIds: listIds(otherInputs, 'featureId'),
-    incidentIds: listIds(inputs, 'incidentId'),
+    incidentIds: listIds(
+      inputs.filter(({ type }) => type === 'incident'),
+      'incidentId',
+    ),
     writtenRanges,
   };
 }

@@ -62,6 +62,15 @@ export async function reserveSequences(
   return sequence - count + 1;
 }
 
+export async function reserveFeatureSequences(
+  transaction: Database,
+  scopeId: string,
+  count: number,
+): Promise<SequenceRange> {
+  const afterSequence = (await reserveSequences(transaction, scopeId, count, 'features')) - 1;
+  return { scopeId, afterSequence, lastSequence: afterSequence + count };
+}
+
 /** The user's personal map and each incident they are a member of. */
 export const listScopes = batchReads(async (db, userIds: readonly string[]): Promise<Scope[][]> => {
   const { rows } = await sql<Scope & { key: string }>`

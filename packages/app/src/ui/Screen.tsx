@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DividedScrollView } from './DividedScrollView';
@@ -65,6 +65,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isShort = useIsShortLayout();
   const isDesktop = useIsDesktopLayout();
+  const contentRef = useRef<View>(null);
+  // An alert above the screen moves it down, which `KeyboardAvoidingView` cannot see.
+  const [screenTop, setScreenTop] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const maxFooterHeight = useWindowDimensions().height * MAX_FIXED_FOOTER_FRACTION;
   const hasFixedFooter = Boolean(footer) && (!isScrollable || footerHeight <= maxFooterHeight);
@@ -80,10 +83,19 @@ export function Screen({
     paddingRight: insets.right,
     paddingBottom: isTab ? 0 : insets.bottom,
   };
+
+  function measureScreenTop(): void {
+    contentRef.current?.measure((_x, _y, _width, _height, _pageX, pageY) => setScreenTop(pageY));
+  }
+
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={screenTop}
+      style={styles.screen}
+    >
       <ThemedStatusBar />
-      <Column grow style={safeArea}>
+      <View ref={contentRef} onLayout={measureScreenTop} style={[styles.body, safeArea]}>
         <FontScaleLimit maxScale={MAX_HEADER_FONT_SCALE}>
           <Row
             gap={isTab ? 'sm' : 'xs'}
@@ -130,7 +142,7 @@ export function Screen({
           </SnackbarOverlay>
         </View>
         {hasFixedFooter && <View style={[styles.column, styles.footer]}>{footerContent}</View>}
-      </Column>
+      </View>
     </KeyboardAvoidingView>
   );
 }

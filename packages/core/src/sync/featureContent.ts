@@ -2,11 +2,11 @@ import { dequal as isEqual } from 'dequal/lite';
 import { buildFeatureFields, featureFieldsSchema, type FeatureFields } from '../model/feature';
 import type { FeatureChange } from './protocol';
 
-const FIELD_NAMES = Object.keys(featureFieldsSchema.entries);
+export const FEATURE_FIELD_NAMES = Object.keys(featureFieldsSchema.entries);
 
 /** True for the fields of a change that creates a feature. */
 export function hasAllFields(fields: Partial<FeatureFields>): fields is FeatureFields {
-  return FIELD_NAMES.every((name) => name in fields);
+  return FEATURE_FIELD_NAMES.every((name) => name in fields);
 }
 
 /** The editable fields of `feature`, without its id, version and other metadata. */

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { expect, test, vi } from 'vitest';
 import { createFailure, createSuccess } from '../result';
 import { buildFeatureChange, buildSyncResponse } from '../testing/syncFactories';
@@ -9,10 +10,13 @@ function createEngine(outboxPages: Change[][] = []) {
   const clock = new FakeClock();
   const onStatusChange = vi.fn();
   const sendRequest = vi.fn<SyncEngineOptions['sendRequest']>();
-  sendRequest.mockResolvedValue(createSuccess(buildSyncResponse()));
+  sendRequest.mockImplementation(async ({ changes }) =>
+    createSuccess(buildSyncResponse({ processedCount: changes.length })),
+  );
   const store = {
     readCursor: async () => INITIAL_CURSOR,
-    readOutboxPage: async () => outboxPages[0] ?? [],
+    readOutboxPage: async (excluded: Change[] = []) =>
+      outboxPages.find((page) => !excluded.includes(page[0])) ?? [],
     applyResponse: vi.fn(async () => {
       outboxPages.shift();
     }),
@@ -37,6 +41,43 @@ test('pulls again while the server has more', async () => {
   await engine.requestSync();
 
   expect(sendRequest).toHaveBeenCalledTimes(2);
+});
+
+test('requests the page after the cursor of a response that is not stored yet', async () => {
+  const { engine, store, sendRequest } = createEngine();
+  const cursor = { epoch: null, sequences: { scope: 2000 } };
+  sendRequest.mockResolvedValueOnce(createSuccess(buildSyncResponse({ cursor, hasMore: true })));
+  store.applyResponse.mockReturnValueOnce(new Promise(() => undefined));
+
+  void engine.requestSync();
+  await setImmediate();
+
+  expect(sendRequest.mock.calls.map(([{ since }]) => since)).toEqual([INITIAL_CURSOR, cursor]);
+});
+
+test.each([
+  ['a reset', { status: 'reset' }],
+  ['a rejection', { rejected: [{ changeId: 'change', reason: 'invalid' }] }],
+  ['a removal', { serverChanges: [{ type: 'removal' }] }],
+])('stores %s before it sends the next request', async (_description, overrides) => {
+  const { engine, store, sendRequest } = createEngine();
+  const response = buildSyncResponse({ ...overrides, hasMore: true });
+  sendRequest.mockResolvedValueOnce(createSuccess(response));
+  store.applyResponse.mockReturnValueOnce(new Promise(() => undefined));
+
+  void engine.requestSync();
+  await setImmediate();
+
+  expect(sendRequest).toHaveBeenCalledOnce();
+});
+
+test('discards the next page when the previous one could not be stored', async () => {
+  const { engine, store } = createEngine([[buildFeatureChange()], [buildFeatureChange()]]);
+  store.applyResponse.mockRejectedValueOnce(new Error('disk full'));
+
+  await engine.requestSync();
+
+  expect(store.applyResponse).toHaveBeenCalledOnce();
 });
 
 test('coalesces syncs requested during a request into one more request', async () => {

@@ -6,8 +6,8 @@ import type { Change, SyncCursor, SyncRequest, SyncResponse } from './protocol';
 
 export interface SyncStore {
   readCursor: () => Promise<SyncCursor>;
-  /** The oldest outbox entries that fit in one request; empty while sync is paused. */
-  readOutboxPage: () => Promise<Change[]>;
+  /** The oldest outbox entries, apart from `excluded`, that fit in one request; none while paused. */
+  readOutboxPage: (excluded?: Change[]) => Promise<Change[]>;
   /** Applies `response`, clears the settled `sentChanges` and stores the cursor, atomically. */
   applyResponse: (sentChanges: Change[], response: SyncResponse) => Promise<void>;
 }
@@ -25,7 +25,16 @@ export interface SyncEngineOptions {
   onStatusChange: (status: SyncStatus) => void;
 }
 
-/** Pushes the outbox and pulls server changes, with one request in flight at a time. */
+/** Whether storing `response` changes the cursor and the outbox only as the response itself states. */
+function canSendBeforeStoring({ status, rejected, serverChanges }: SyncResponse): boolean {
+  const hasRemoval = serverChanges.some(({ type }) => type === 'removal');
+  return status === 'ok' && rejected.length === 0 && !hasRemoval;
+}
+
+/**
+ * Pushes the outbox and pulls server changes, with one request in flight at a time. The next page
+ * travels while the last is stored. If that write fails, the next response is discarded.
+ */
 export class SyncEngine {
   private currentRun: Promise<void> | null = null;
   private abortController = new AbortController();
@@ -80,21 +89,38 @@ export class SyncEngine {
   private async exchangePages(signal: AbortSignal): Promise<SyncStatus> {
     const { store, clock, sendRequest } = this.options;
     let changes = await store.readOutboxPage();
+    let unstoredCursor: SyncCursor | null = null;
+    let write = Promise.resolve();
 
     while (this.isRequestNeeded || changes.length > 0) {
       this.isRequestNeeded = false;
-      const since = await store.readCursor();
-      const result = await sendRequest({ since, changes, clientTime: clock.getTimeMs() }, signal);
+      const since: SyncCursor = unstoredCursor ?? (await store.readCursor());
+      const request = sendRequest({ since, changes, clientTime: clock.getTimeMs() }, signal);
+      await write.finally(() => request);
+      const result = await request;
       if (signal.aborted) break;
       if (!result.ok) return { phase: 'failed', error: result.error };
 
-      await store.applyResponse(changes, result.value);
-      this.failureCount = 0;
-      if (result.value.hasMore) this.isRequestNeeded = true;
+      const response = result.value;
+      write = this.storeResponse(changes, response);
+      if (response.hasMore) this.isRequestNeeded = true;
+      if (canSendBeforeStoring(response)) {
+        changes = await store.readOutboxPage(changes.slice(0, response.processedCount));
+        unstoredCursor = response.cursor;
+        if (response.hasMore || changes.length > 0) continue;
+      }
+
+      await write;
+      unstoredCursor = null;
       // With a wrong clock, the store can still consider an expired entitlement valid.
-      changes = result.value.status === 'paused' ? [] : await store.readOutboxPage();
+      changes = response.status === 'paused' ? [] : await store.readOutboxPage();
     }
     return { phase: 'idle' };
+  }
+
+  private async storeResponse(sentChanges: Change[], response: SyncResponse): Promise<void> {
+    await this.options.store.applyResponse(sentChanges, response);
+    this.failureCount = 0;
   }
 
   private scheduleRetry(): void {

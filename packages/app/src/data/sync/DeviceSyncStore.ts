@@ -37,9 +37,10 @@ export class DeviceSyncStore implements SyncStore {
     return { ...cursor, sequences };
   }
 
-  readOutboxPage(): Promise<Change[]> {
+  readOutboxPage(excluded: Change[] = []): Promise<Change[]> {
     const { outbox, session, clock } = this.context;
-    const changes = session.getCapabilities(clock.getTimeMs()).canSync ? outbox.getChanges() : [];
+    if (!session.getCapabilities(clock.getTimeMs()).canSync) return Promise.resolve([]);
+    const changes = outbox.getChangesExcept(excluded);
     return Promise.resolve(takePage(changes, estimateByteCount));
   }
 
@@ -62,14 +63,10 @@ export class DeviceSyncStore implements SyncStore {
     const { created, rejected, cursor, incidentOverwrites = [] } = response;
     const serverChanges = [...expandReceipts(created, sentChanges), ...response.serverChanges];
     const settledChanges = sentChanges.slice(0, response.processedCount);
-    const settledIds = new Set(settledChanges.map(({ changeId }) => changeId));
 
     return documents.writeBatch(async (batch) => {
-      for (const changeId of settledIds) outbox.removeChange(batch, changeId);
-      const pendingChanges = outbox
-        .getChanges()
-        .filter(({ changeId }) => !settledIds.has(changeId));
-      const pendingRecordIds = new Set(pendingChanges.map(getRecordId));
+      for (const { changeId } of settledChanges) outbox.removeChange(batch, changeId);
+      const pendingRecordIds = new Set(outbox.getChangesExcept(settledChanges).map(getRecordId));
       await applyRejections(this.context, batch, { settledChanges, rejected, pendingRecordIds });
       await applyServerChanges(documents, batch, serverChanges, pendingRecordIds);
       await addIncidentEvents(documents, batch, 'incident_overwritten', incidentOverwrites);

@@ -43,6 +43,11 @@ export class Outbox {
     return changes;
   }
 
+  getChangesExcept(excluded: Change[]): Change[] {
+    const excludedIds = new Set(excluded.map(({ changeId }) => changeId));
+    return this.getChanges().filter(({ changeId }) => !excludedIds.has(changeId));
+  }
+
   appendChange(batch: WriteBatch, change: Change, replacedFields?: Partial<FeatureFields>): void {
     this.lastSequence += 1;
     batch.putDocument(outboxCollection, { sequence: this.lastSequence, change, replacedFields });

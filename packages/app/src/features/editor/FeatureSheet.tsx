@@ -24,7 +24,9 @@ import { FeatureStats } from './sheet/FeatureStats';
 import { SymbolShortcuts } from './sheet/SymbolShortcuts';
 import { useKeepInView } from './sheet/useKeepInView';
 import { SplitPanel } from './split/SplitPanel';
-import { useAuthorName, useFeature, useFormatTime } from './useFeature';
+import { useAuthorName } from './useAuthorName';
+import { useFeature } from './useFeature';
+import { useFormatTime } from './useFormatTime';
 import { useClosePanelWhen } from './usePanelGuards';
 
 const MAX_NOTES_LINE_COUNT = 3;

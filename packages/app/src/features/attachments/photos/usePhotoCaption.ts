@@ -1,6 +1,7 @@
 import type { LocalAttachment } from '../../../data/attachmentCollection';
 import { joinDetails } from '../../../ui/joinDetails';
-import { useAuthorName, useFormatTime } from '../../editor/useFeature';
+import { useAuthorName } from '../../editor/useAuthorName';
+import { useFormatTime } from '../../editor/useFormatTime';
 
 /** Who added the photo, and when. */
 export function usePhotoCaption(photo: LocalAttachment): string {

@@ -3,7 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { ListGroup } from '../../../ui/ListGroup';
 import { ListRow } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
-import { useAuthorName, useFormatTime } from '../useFeature';
+import { useAuthorName } from '../useAuthorName';
+import { useFormatTime } from '../useFormatTime';
 
 const ATTRIBUTE_PAGE_SIZE = 12;
 

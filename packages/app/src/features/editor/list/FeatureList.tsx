@@ -25,7 +25,7 @@ import { useIsShortLayout } from '../../../ui/useWindowClass';
 import { useDistanceOrigin, type DistanceOrigin } from '../../coordinates/useDistanceOrigin';
 import { featureOrderSetting } from '../editorSettings';
 import { FeatureRow } from '../FeatureRow';
-import { useFormatTime } from '../useFeature';
+import { useFormatTime } from '../useFormatTime';
 import { useHiddenCategories } from '../useHiddenCategories';
 import { useShowFeature } from '../useShowFeature';
 import { FeatureTotals } from './FeatureTotals';

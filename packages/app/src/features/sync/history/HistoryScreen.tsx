@@ -13,7 +13,7 @@ import { LoadingState } from '../../../ui/LoadingState';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { useIsNarrowLayout } from '../../../ui/useWindowClass';
-import { useFormatTime } from '../../editor/useFeature';
+import { useFormatTime } from '../../editor/useFormatTime';
 import { NotFoundScreen } from '../../shell/NotFoundScreen';
 import { FeatureIcon } from '../../symbols/FeatureIcon';
 import { UNKNOWN_AUTHOR_NAME } from '../useGetAuthorName';

@@ -21,7 +21,7 @@ import { Screen } from '../../../ui/Screen';
 import { SPACING } from '../../../ui/tokens';
 import { useIsNarrowLayout } from '../../../ui/useWindowClass';
 import { useExclusiveSave } from '../../editor/useExclusiveSave';
-import { useFormatTime } from '../../editor/useFeature';
+import { useFormatTime } from '../../editor/useFormatTime';
 import { getMapName } from '../../incidents/incidentText';
 import { useMapContent } from '../../map/useMapContent';
 import { FeatureIcon } from '../../symbols/FeatureIcon';

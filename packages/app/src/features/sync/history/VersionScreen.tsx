@@ -14,7 +14,7 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { LoadingState } from '../../../ui/LoadingState';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
-import { useFormatTime } from '../../editor/useFeature';
+import { useFormatTime } from '../../editor/useFormatTime';
 import { useMapContent } from '../../map/useMapContent';
 import { NotFoundScreen } from '../../shell/NotFoundScreen';
 import { VersionComparison } from '../comparison/VersionComparison';

@@ -8,7 +8,7 @@ import { Button } from '../../../ui/Button';
 import { joinDetails } from '../../../ui/joinDetails';
 import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/Screen';
-import { useFormatTime } from '../../editor/useFeature';
+import { useFormatTime } from '../../editor/useFormatTime';
 import { useMapContent } from '../../map/useMapContent';
 import { VersionComparison, type Version } from '../comparison/VersionComparison';
 import { ReadOnlyNotice } from '../ReadOnlyNotice';

@@ -9,7 +9,7 @@ import { useFeedback } from '../../../ui/feedback/useFeedback';
 import { Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
-import { useFormatTime } from '../../editor/useFeature';
+import { useFormatTime } from '../../editor/useFormatTime';
 import { useMapContent } from '../../map/useMapContent';
 import { VersionComparison } from '../comparison/VersionComparison';
 import { useSaveAndClose } from './useSaveAndClose';

@@ -2,7 +2,7 @@ import { getFeatureTitle } from '@wildland/core/model/featureNames';
 import type { ReactNode } from 'react';
 import { joinDetails } from '../../../ui/joinDetails';
 import { ListRow } from '../../../ui/ListRow';
-import { useFormatTime } from '../../editor/useFeature';
+import { useFormatTime } from '../../editor/useFormatTime';
 import { FeatureIcon } from '../../symbols/FeatureIcon';
 import { describeChange } from '../history/describeChange';
 import { useGetAuthorName } from '../useGetAuthorName';

@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { joinDetails } from '../../../ui/joinDetails';
 import { ListRow } from '../../../ui/ListRow';
-import { useFormatTime } from '../../editor/useFeature';
+import { useFormatTime } from '../../editor/useFormatTime';
 import { FeatureIcon } from '../../symbols/FeatureIcon';
 import { describeChange } from '../history/describeChange';
 
