@@ -49,7 +49,9 @@ test('member marker', async ({ openDevice }) => {
   });
   await pressControl(page, 'Locate me');
   await waitForMaps(page);
-  await page.getByTestId('map-canvas').click();
+  const canvas = await page.locator('.maplibregl-canvas:visible').boundingBox();
+  await page.mouse.click(canvas.x + canvas.width / 2, canvas.y + canvas.height / 2);
+  await expect(page.getByRole('heading', { name: 'LOOKOUT 1' })).toBeVisible();
   await captureScreen(page, 'location-member');
 });
 

@@ -6,6 +6,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useSettingValue } from '../../runtime/useSetting';
 import { Button } from '../../ui/Button';
+import { FontScaleLimit } from '../../ui/FontScaleLimit';
 import { Icon } from '../../ui/Icon';
 import { joinDetails } from '../../ui/joinDetails';
 import { Row } from '../../ui/layout';
@@ -112,7 +113,9 @@ export function PositionSheet({
         <PositionText position={position} />
         <Icon icon={Maximize2} color="textMuted" size={18} />
       </Touchable>
-      <PointTerrainStats position={position} />
+      <FontScaleLimit>
+        <PointTerrainStats position={position} />
+      </FontScaleLimit>
       {readOnlyReason && <Notice message={READ_ONLY_MESSAGES[readOnlyReason]} />}
     </Sheet>
   );

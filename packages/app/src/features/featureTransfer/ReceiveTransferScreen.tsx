@@ -15,6 +15,7 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { QrScanner } from '../../ui/QrScanner';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { CaptionedSquare } from './CaptionedSquare';
 import {
   TRANSFER_ERROR_MESSAGES,
   TransferPreviewScreen,
@@ -74,16 +75,17 @@ export function ReceiveTransferScreen(): ReactNode {
         />
       }
     >
-      <QrScanner onScan={handleScan} />
-      {warning !== null && <Notice tone="warning" message={warning} />}
-      {progress ? (
-        <ScanProgress {...progress} />
-      ) : (
-        <Text color="textMuted" align="center">
-          Point the camera at the other phone’s hand-off code. You’ll see the features before
-          they’re added.
-        </Text>
-      )}
+      <CaptionedSquare square={<QrScanner onScan={handleScan} />}>
+        {warning !== null && <Notice tone="warning" message={warning} />}
+        {progress ? (
+          <ScanProgress {...progress} />
+        ) : (
+          <Text color="textMuted" align="center">
+            Point the camera at the other phone’s hand-off code. You’ll see the features before
+            they’re added.
+          </Text>
+        )}
+      </CaptionedSquare>
     </Screen>
   );
 }

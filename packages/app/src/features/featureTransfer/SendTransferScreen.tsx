@@ -46,8 +46,7 @@ function TransferCode({ bytes, frames }: EncodedTransfer): ReactNode {
     );
   }
   return (
-    <>
-      <AnimatedQrCode frames={frames} />
+    <AnimatedQrCode frames={frames}>
       <Column gap="xs">
         <Text variant="button" align="center">
           Scan this with the other phone
@@ -56,7 +55,7 @@ function TransferCode({ bytes, frames }: EncodedTransfer): ReactNode {
           On its map, tap More, Hand off, then Receive. In sunlight, shade this screen.
         </Text>
       </Column>
-    </>
+    </AnimatedQrCode>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { Button } from '../../ui/Button';
 import { Column, Row } from '../../ui/layout';
-import { useIsLandscapePhone } from './useIsLandscapePhone';
+import { useIsLandscapePhone } from '../../ui/useIsLandscapePhone';
 
 type Action = Pick<ComponentProps<typeof Button>, 'label' | 'icon' | 'onPress'>;
 

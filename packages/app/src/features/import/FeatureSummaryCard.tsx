@@ -19,10 +19,10 @@ import { StatRow } from '../../ui/StatRow';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
 import { useIsShortLayout } from '../../ui/useWindowClass';
+import { useIsLandscapePhone } from '../../ui/useIsLandscapePhone';
 import { MapPreview } from '../map/MapPreview';
 import { buildSceneFeature } from '../map/scene/featureScene';
 import { unitSystemSetting } from '../settings/displaySettings';
-import { useIsLandscapePhone } from './useIsLandscapePhone';
 
 const MAP_HEIGHT = 220;
 const SHORT_MAP_HEIGHT = 150;

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Screen } from '../../../ui/Screen';
 import { SPACING } from '../../../ui/tokens';
-import { useIsLandscapePhone } from '../../import/useIsLandscapePhone';
+import { useIsLandscapePhone } from '../../../ui/useIsLandscapePhone';
 import { PdfViewer } from './PdfViewer';
 
 interface PdfViewerScreenProps extends ComponentProps<typeof PdfViewer> {

@@ -54,27 +54,26 @@ export function ConflictReview({ feature, conflict }: ConflictReviewProps): Reac
   }
 
   const buttons = (
-    <>
-      <Row gap="sm">
-        <Button
-          label={getKeepLabel('A', winner.title, loser.title)}
-          grow
-          onPress={() => keepVersion('winner')}
-        />
-        <Button
-          label={getKeepLabel('B', loser.title, winner.title)}
-          grow
-          onPress={() => keepVersion('loser')}
-        />
-      </Row>
+    <Row gap="sm" wrap>
+      <Button
+        label={getKeepLabel('A', winner.title, loser.title)}
+        grow
+        onPress={() => keepVersion('winner')}
+      />
+      <Button
+        label={getKeepLabel('B', loser.title, winner.title)}
+        grow
+        onPress={() => keepVersion('loser')}
+      />
       {!winner.fields.deleted && !loser.fields.deleted && (
         <Button
           label="Keep both as two features"
           variant="secondary"
+          grow
           onPress={() => keepVersion('both')}
         />
       )}
-    </>
+    </Row>
   );
 
   return (

@@ -53,25 +53,24 @@ export function RejectionReview({ feature, edit }: RejectionReviewProps): ReactN
   }
 
   const footer = (
-    <>
+    <Row gap="sm" wrap>
+      {readOnlyReason === null && (
+        <Button
+          label="Send again"
+          variant="secondary"
+          grow
+          onPress={() => saveAndClose('Back on the map', () => reviews.retryRejectedEdit(edit))}
+        />
+      )}
+      <Button label="Discard" variant="dangerMuted" grow onPress={() => void discardEdit()} />
       {!edit.fields.deleted && (
         <Button
           label="Copy to My map"
+          grow
           onPress={() => saveAndClose('Copied to My map', () => reviews.copyRejectedEdits([edit]))}
         />
       )}
-      <Row gap="sm">
-        {readOnlyReason === null && (
-          <Button
-            label="Send again"
-            variant="secondary"
-            grow
-            onPress={() => saveAndClose('Back on the map', () => reviews.retryRejectedEdit(edit))}
-          />
-        )}
-        <Button label="Discard" variant="dangerMuted" grow onPress={() => void discardEdit()} />
-      </Row>
-    </>
+    </Row>
   );
 
   return (

@@ -1,5 +1,5 @@
-import { useIsWideLayout } from '../../ui/useIsWideLayout';
-import { useIsShortLayout } from '../../ui/useWindowClass';
+import { useIsWideLayout } from './useIsWideLayout';
+import { useIsShortLayout } from './useWindowClass';
 
 export function useIsLandscapePhone(): boolean {
   const isWide = useIsWideLayout();
