@@ -130,6 +130,7 @@ test('hand-off', async ({ server, openDevice }) => {
   await captureScreen(sender, 'hand-off-code');
   const download = sender.waitForEvent('download');
   await pressControl(sender, 'Send as a file');
+  await sender.setViewportSize(SCANNED_VIEWPORT);
 
   const receiver = await openDevice();
   await receiver.goto('/sync');
@@ -138,7 +139,6 @@ test('hand-off', async ({ server, openDevice }) => {
   const showToCamera = await installFakeCamera(receiver);
   await pressControl(receiver, /^Hand off/);
   await pressControl(receiver, 'Receive');
-  await sender.setViewportSize(SCANNED_VIEWPORT);
   const clip = await sender.evaluate(() => {
     const codes = [...document.querySelectorAll('[aria-label="Hand-off code"]')];
     return codes.map((code) => code.getBoundingClientRect().toJSON()).find((box) => box.width > 0);
