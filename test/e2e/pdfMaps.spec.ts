@@ -19,12 +19,17 @@ test('an imported PDF is drawn on the map with north up', async ({ openDevice, s
 
   await pressControl(page, 'Add PDF map');
 
+  // The import preview shows the same colors, so the pixels are read once the map has replaced it.
+  await expect(page.getByRole('button', { name: 'Layers' })).toBeVisible();
   await expect
-    .poll(() => readPixel(page, 140, 310))
-    .toEqual([255, 0, 0].map((value) => expect.closeTo(value, -1)));
-  expect(await readPixel(page, 140, 420)).toEqual(
-    [0, 255, 0].map((value) => expect.closeTo(value, -1)),
-  );
+    .poll(async () => ({
+      north: await readPixel(page, 140, 310),
+      south: await readPixel(page, 140, 420),
+    }))
+    .toEqual({
+      north: [255, 0, 0].map((value) => expect.closeTo(value, -1)),
+      south: [0, 255, 0].map((value) => expect.closeTo(value, -1)),
+    });
 });
 
 test('printing gives the browser a PDF', async ({ openDevice, server }) => {
