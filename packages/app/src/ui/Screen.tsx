@@ -159,7 +159,7 @@ const useStyles = createStyles((colors) => ({
   shortHeader: { minHeight: 56, paddingVertical: SPACING.xs },
   stackHeader: { paddingLeft: SPACING.xs },
   body: { flex: 1 },
-  // With no thumb to reach it, the footer stays next to short content.
+  // In the desktop layout, the footer stays next to short content.
   desktopBody: { flexGrow: 0, flexShrink: 1 },
   scrollContent: { flexGrow: 1, gap: SPACING.lg, paddingBottom: SPACING.lg },
   fixedContent: { flex: 1, gap: SPACING.md },

@@ -33,7 +33,7 @@ function canSendBeforeStoring({ status, rejected, serverChanges }: SyncResponse)
 
 /**
  * Pushes the outbox and pulls server changes, with one request in flight at a time. The next page
- * travels while the last is stored. If that write fails, the next response is discarded.
+ * is sent while the last is stored. If that write fails, the next response is discarded.
  */
 export class SyncEngine {
   private currentRun: Promise<void> | null = null;

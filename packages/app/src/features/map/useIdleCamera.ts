@@ -4,7 +4,7 @@ import { useMap } from './useMap';
 
 const IDLE_DELAY_MS = 100;
 
-/** The camera when the map last came to rest, for work that is too slow for every frame. */
+/** The camera when the map was last idle, for work that is too slow for every frame. */
 export function useIdleCamera(): Camera {
   const map = useMap();
   const [idleCamera, setIdleCamera] = useState(map.state.getState().camera);

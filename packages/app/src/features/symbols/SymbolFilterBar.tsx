@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../ui/Chip';
 import { SearchField } from '../../ui/SearchField';
 import { SPACING } from '../../ui/tokens';
-import { useIsWideLayout } from '../../ui/useIsWideLayout';
+import { useIsLandscapePhone } from '../../ui/useIsLandscapePhone';
 import { useIsShortLayout } from '../../ui/useWindowClass';
 import { buildGroupSections, type SymbolFilter } from './symbolSections';
 
@@ -24,7 +24,7 @@ interface SymbolFilterBarProps {
 /** The search field and the group chips. Using one clears the other. */
 export function SymbolFilterBar({ kind, filter, onChange }: SymbolFilterBarProps): ReactNode {
   const isShort = useIsShortLayout();
-  const isOneRow = useIsWideLayout() && isShort;
+  const isOneRow = useIsLandscapePhone();
   return (
     <View style={isOneRow ? styles.row : styles.column}>
       <View style={isOneRow && styles.half}>

@@ -18,7 +18,7 @@ interface SnackbarState {
 
 export const SnackbarContext = createContext<SnackbarState | null>(null);
 
-/** The place of the snackbar in a screen's layout, where it covers none of the screen's controls. */
+/** The snackbar's position in a screen's layout, where it covers none of the screen's controls. */
 export function SnackbarOutlet(): ReactNode {
   const state = use(SnackbarContext);
   if (!state) throw new Error('SnackbarOutlet was rendered outside FeedbackProvider');

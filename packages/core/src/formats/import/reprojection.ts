@@ -1,4 +1,5 @@
 import { createCrsConverter, parseCrs } from '../../geo/crs';
+import { preventWrapping } from '../../text/preventWrapping';
 import type { Task } from '../../time/task';
 import { ImportError } from './ImportError';
 import { listPaths, type SourceRecord } from './sourceRecord';
@@ -8,8 +9,10 @@ const VERTICES_PER_STEP = 100;
 /** Converts the positions of `records` to WGS 84 in place. */
 export function* reprojectRecords(records: SourceRecord[], crsDefinition: string): Task<void> {
   const crs = parseCrs(crsDefinition);
-  if (!crs.ok)
-    throw new ImportError('unsupported-crs', `${crs.error} Ask for the file in WGS\u00a084.`);
+  if (!crs.ok) {
+    const advice = `Ask for the file in ${preventWrapping('WGS 84')}.`;
+    throw new ImportError('unsupported-crs', `${crs.error} ${advice}`);
+  }
 
   const { toWgs84 } = createCrsConverter(crs.value);
   let vertexCount = 0;

@@ -28,7 +28,7 @@ export function useCrosshair(): CrosshairControls {
   };
 }
 
-/** Pans each new `position` under the reticle. The map holds still under a mouse. */
+/** Pans each new `position` under the reticle. Does nothing while `mouseOffset` is set. */
 export function useInitialCrosshairPosition(position: Position | undefined): void {
   const map = useMap();
   useEffect(() => {
@@ -42,7 +42,7 @@ interface CrosshairState {
   toleranceM: number;
 }
 
-/** Follows a mouse at once, and the map once that comes to rest. */
+/** Updates on each mouse move, and when the camera becomes idle. */
 export function useIdleCrosshair(): CrosshairState {
   const camera = useIdleCamera();
   const mouseOffset = useMapState((state) => state.mouseOffset);
